@@ -1,0 +1,29 @@
+import { homedir } from 'node:os';
+import { join } from 'node:path';
+
+import { z } from 'zod';
+
+const configSchema = z.object({
+  HOST: z.string().min(1).default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
+  RELAY_KEY: z
+    .string('required: set it to a random secret that the app will send')
+    .regex(/^[\x21-\x7e]+$/, 'expected printable ASCII without spaces'),
+  MODELS_DIRECTORY: z
+    .string()
+    .min(1)
+    .default(join(homedir(), '.cache', 'saidso', 'models')),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export type RelayConfig = z.infer<typeof configSchema>;
+
+export class ConfigError extends Error {}
+
+export function parseConfig(environment: Record<string, string | undefined>): RelayConfig {
+  const result = configSchema.safeParse(environment);
+  if (!result.success) {
+    throw new ConfigError(`Invalid relay configuration:\n${z.prettifyError(result.error)}`);
+  }
+  return result.data;
+}

@@ -1,0 +1,33 @@
+import { Hono } from 'hono';
+import type { Logger } from 'pino';
+
+import type { RelayConfig } from './config';
+import type { Engines } from './engines/create-engines';
+import { createErrorResponse } from './http/error-response';
+import { logRequests } from './http/log-requests';
+import type { RelayEnv } from './http/relay-env';
+import { requireRelayKey } from './http/require-relay-key';
+import { RelayError } from './relay-error';
+import { createHealthHandler } from './routes/health';
+
+export interface AppDependencies {
+  config: RelayConfig;
+  logger: Logger;
+  engines: Engines;
+}
+
+export function createApp({ config, logger, engines }: AppDependencies): Hono<RelayEnv> {
+  const app = new Hono<RelayEnv>();
+  app.onError(createErrorResponse);
+  app.use(logRequests(logger));
+
+  app.get('/health', createHealthHandler(engines));
+
+  // Every route below requires the key.
+  app.use(requireRelayKey(config.RELAY_KEY));
+
+  app.all('*', (context) => {
+    throw new RelayError('not_found', `No ${context.req.method} route matches the request path`);
+  });
+  return app;
+}
