@@ -8,6 +8,7 @@ import { logRequests } from './http/log-requests';
 import type { RelayEnv } from './http/relay-env';
 import { requireRelayKey } from './http/require-relay-key';
 import { RelayError } from './relay-error';
+import { createEmbedHandler } from './routes/embed';
 import { createHealthHandler } from './routes/health';
 
 export interface AppDependencies {
@@ -25,6 +26,7 @@ export function createApp({ config, logger, engines }: AppDependencies): Hono<Re
 
   // Every route below requires the key.
   app.use(requireRelayKey(config.RELAY_KEY));
+  app.post('/embed', createEmbedHandler(engines.embedding));
 
   app.all('*', (context) => {
     throw new RelayError('not_found', `No ${context.req.method} route matches the request path`);

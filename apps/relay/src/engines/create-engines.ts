@@ -1,12 +1,17 @@
 import type { Logger } from 'pino';
 
 import type { RelayConfig } from '../config';
-import type { Engine } from './engine';
+import type { EmbeddingModel } from './embedding-model';
+import { GloveEmbeddingModel } from './glove/glove-embedding-model';
 
-export type Engines = Record<string, Engine>;
+export type Engines = {
+  embedding: EmbeddingModel;
+};
 
 export function createEngines(_config: RelayConfig, _logger: Logger): Engines {
-  return {};
+  return {
+    embedding: new GloveEmbeddingModel(),
+  };
 }
 
 export async function closeEngines(engines: Engines): Promise<void> {

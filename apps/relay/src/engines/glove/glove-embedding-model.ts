@@ -1,0 +1,41 @@
+import type { EngineStatus } from '@saidso/contracts/health';
+
+import { RelayError } from '../../relay-error';
+import type { EmbeddingModel } from '../embedding-model';
+import { loadWordVectors } from './load-word-vectors';
+import { TextEmbedder } from './text-embedder';
+
+const VOCABULARY_SIZE = 100_000;
+
+export class GloveEmbeddingModel implements EmbeddingModel {
+  /** Increment the version with any change to the vectors that a text gets. */
+  readonly name = 'glove-100d-v1';
+  private status: EngineStatus = { model: this.name, languages: ['en'], state: 'loading' };
+  private readonly embedderPromise = this.loadEmbedder();
+
+  getStatus(): EngineStatus {
+    return this.status;
+  }
+
+  /** Waits for the vectors instead of rejecting, because they load in about a second. */
+  async embedTexts(texts: readonly string[]): Promise<Float32Array[]> {
+    const embedder = await this.embedderPromise;
+    if (!embedder) throw new RelayError('engine_failed', `${this.name}: ${this.status.error}`);
+    return texts.map((text) => embedder.embedText(text));
+  }
+
+  async close(): Promise<void> {
+    await this.embedderPromise;
+  }
+
+  private async loadEmbedder(): Promise<TextEmbedder | undefined> {
+    try {
+      const embedder = new TextEmbedder(await loadWordVectors(VOCABULARY_SIZE));
+      this.status = { ...this.status, state: 'ready' };
+      return embedder;
+    } catch (error) {
+      this.status = { ...this.status, state: 'failed', error: String(error) };
+      return undefined;
+    }
+  }
+}

@@ -1,0 +1,50 @@
+import { hashWordVector } from './hash-word-vector';
+import { STOP_WORDS } from './stop-words';
+import { addScaledVector, normalizeVector } from './vector-math';
+import { WORD_VECTOR_DIMENSIONS, type WordVectors } from './word-vectors';
+
+/** The frequency rank at which a word gets half of the maximum weight. */
+const HALF_WEIGHT_RANK = 10_000;
+
+/** Approximates the weighted norm of a rare word's vector. */
+const HASHED_WORD_WEIGHT = 3;
+
+const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+(?:'\p{L}+)?|\p{Extended_Pictographic}/gu;
+const CLITIC_PATTERN = /'(?:d|ll|m|re|s|ve)\b/g;
+
+function splitWords(text: string): string[] {
+  const normalizedText = text.normalize('NFKC').toLowerCase().replaceAll('’', "'");
+  return normalizedText.replace(CLITIC_PATTERN, '').match(WORD_PATTERN) ?? [];
+}
+
+/** Embeds a text as the mean of its centred word vectors, weighted towards rare words. */
+export class TextEmbedder {
+  private readonly meanVector: Float32Array;
+
+  constructor(private readonly wordVectors: WordVectors) {
+    this.meanVector = wordVectors.computeMeanVector();
+  }
+
+  /** Returns a unit vector, or a zero vector if `text` has no words. */
+  embedText(text: string): Float32Array {
+    const words = splitWords(text);
+    const contentWords = words.filter((word) => !STOP_WORDS.has(word));
+    // A hashed vector is nearly orthogonal to every topic, and keeps cosine similarity defined.
+    if (words.length > 0 && contentWords.length === 0) return hashWordVector(words.join(' '));
+
+    const sum = new Float32Array(WORD_VECTOR_DIMENSIONS);
+    for (const word of contentWords) this.addWord(sum, word);
+    return normalizeVector(sum);
+  }
+
+  private addWord(sum: Float32Array, word: string): void {
+    const rank = this.wordVectors.getRank(word);
+    if (rank === undefined) {
+      addScaledVector(sum, hashWordVector(word), HASHED_WORD_WEIGHT);
+      return;
+    }
+    const weight = rank / (rank + HALF_WEIGHT_RANK);
+    addScaledVector(sum, this.wordVectors.getVectorAtRank(rank), weight);
+    addScaledVector(sum, this.meanVector, -weight);
+  }
+}
