@@ -1,0 +1,19 @@
+const WORD_BOUNDARY = '▁';
+
+/** Parses `tokenizer.bin`: each token's UTF-8 bytes, after a length of one or two bytes. */
+export function parseTokenPieces(file: Buffer): Buffer[] {
+  const pieces: Buffer[] = [];
+  let offset = 0;
+  while (offset < file.length) {
+    let length = file.readUInt8(offset++);
+    if (length >= 128) length = file.readUInt8(offset++) * 128 + length - 128;
+    pieces.push(file.subarray(offset, offset + length));
+    offset += length;
+  }
+  return pieces;
+}
+
+export function decodeTokens(pieces: Buffer[], tokens: number[]): string {
+  const bytes = Buffer.concat(tokens.flatMap((token) => pieces[token] ?? []));
+  return bytes.toString().replaceAll(WORD_BOUNDARY, ' ').trim();
+}
