@@ -1,4 +1,4 @@
-import { homedir } from 'node:os';
+import { availableParallelism, homedir } from 'node:os';
 import { join } from 'node:path';
 
 import { z } from 'zod';
@@ -13,6 +13,7 @@ const configSchema = z.object({
     .string()
     .min(1)
     .default(join(homedir(), '.cache', 'saidso', 'models')),
+  SPEECH_WORKER_COUNT: z.coerce.number().int().min(1).default(Math.min(4, availableParallelism())),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

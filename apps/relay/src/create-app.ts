@@ -8,8 +8,10 @@ import { logRequests } from './http/log-requests';
 import type { RelayEnv } from './http/relay-env';
 import { requireRelayKey } from './http/require-relay-key';
 import { RelayError } from './relay-error';
+import { handleConvert } from './routes/convert';
 import { createEmbedHandler } from './routes/embed';
 import { createHealthHandler } from './routes/health';
+import { createTranscribeHandler } from './routes/transcribe';
 
 export interface AppDependencies {
   config: RelayConfig;
@@ -26,6 +28,8 @@ export function createApp({ config, logger, engines }: AppDependencies): Hono<Re
 
   // Every route below requires the key.
   app.use(requireRelayKey(config.RELAY_KEY));
+  app.post('/transcribe', createTranscribeHandler(engines));
+  app.post('/convert', handleConvert);
   app.post('/embed', createEmbedHandler(engines.embedding));
 
   app.all('*', (context) => {

@@ -3,13 +3,18 @@ import type { Logger } from 'pino';
 import type { RelayConfig } from '../config';
 import type { EmbeddingModel } from './embedding-model';
 import { GloveEmbeddingModel } from './glove/glove-embedding-model';
+import { createSpeechEngines } from './speech/create-speech-engines';
+import type { SpeechEngine, VoiceEngine } from './speech/speech-engine';
 
 export type Engines = {
+  speech: SpeechEngine;
+  voice: VoiceEngine;
   embedding: EmbeddingModel;
 };
 
-export function createEngines(_config: RelayConfig, _logger: Logger): Engines {
+export function createEngines(config: RelayConfig, logger: Logger): Engines {
   return {
+    ...createSpeechEngines(config, logger),
     embedding: new GloveEmbeddingModel(),
   };
 }

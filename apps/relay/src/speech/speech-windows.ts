@@ -30,7 +30,10 @@ function splitLongWindow(
 ): FrameRange[] {
   if (window.end - window.start <= maxFrames) return [window];
   const searchStart = window.start + Math.floor(maxFrames / 3);
-  const candidates = probabilities.subarray(searchStart, window.start + maxFrames - MIN_PAUSE_FRAMES);
+  const candidates = probabilities.subarray(
+    searchStart,
+    window.start + maxFrames - MIN_PAUSE_FRAMES,
+  );
   const boundary = searchStart + candidates.indexOf(Math.min(...candidates));
   return [
     { start: window.start, end: boundary },

@@ -5,7 +5,12 @@ import type { TaskOptions } from '../engines/workers/worker-protocol';
 import type { JobContext } from '../job-context';
 import { RelayError } from '../relay-error';
 import { decodeAudio } from './audio/decode-audio';
-import { convertSecondsToFrames, FRAME_MS, FRAME_SAMPLE_COUNT, SAMPLE_RATE } from './audio/sample-format';
+import {
+  convertSecondsToFrames,
+  FRAME_MS,
+  FRAME_SAMPLE_COUNT,
+  SAMPLE_RATE,
+} from './audio/sample-format';
 import { findSpeechWindows, MIN_PAUSE_FRAMES, PADDING_FRAMES } from './speech-windows';
 
 const MAX_FILE_WINDOW_FRAMES = convertSecondsToFrames(20);
@@ -30,7 +35,10 @@ export async function transcribeAudio(
   const samples = await decodeAudio(file, signal);
   const durationMs = Math.ceil((samples.length * 1000) / SAMPLE_RATE);
   const probabilities = await voice.detectVoiceActivity(samples, taskOptions);
-  const windows = findSpeechWindows(probabilities, live ? MAX_LIVE_WINDOW_FRAMES : MAX_FILE_WINDOW_FRAMES);
+  const windows = findSpeechWindows(
+    probabilities,
+    live ? MAX_LIVE_WINDOW_FRAMES : MAX_FILE_WINDOW_FRAMES,
+  );
 
   const lastWindow = windows.at(-1);
   const pauseStart = probabilities.length - MIN_PAUSE_FRAMES;

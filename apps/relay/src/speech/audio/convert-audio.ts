@@ -10,7 +10,10 @@ const MIN_DURATION_LIMIT_SECONDS = 20 * 60;
 const MAX_DURATION_LIMIT_SECONDS = 24 * 60 * 60;
 
 const ENCODE_ARGUMENTS = [
-  ['-filter:a', 'aformat=sample_rates=16000|22050|24000|32000|44100|48000:channel_layouts=mono|stereo'],
+  [
+    '-filter:a',
+    'aformat=sample_rates=16000|22050|24000|32000|44100|48000:channel_layouts=mono|stereo',
+  ],
   ['-codec:a', 'aac'],
   ['-aac_coder', 'fast'],
   ['-progress', 'pipe:1'],
