@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { RelayConfig } from './config';
 import type { Engines } from './engines/create-engines';
 import { createErrorResponse } from './http/error-response';
+import { createJobQueues } from './http/job-queue';
 import { logRequests } from './http/log-requests';
 import type { RelayEnv } from './http/relay-env';
 import { requireRelayKey } from './http/require-relay-key';
@@ -21,6 +22,7 @@ export interface AppDependencies {
 
 export function createApp({ config, logger, engines }: AppDependencies): Hono<RelayEnv> {
   const app = new Hono<RelayEnv>();
+  const queues = createJobQueues(config);
   app.onError(createErrorResponse);
   app.use(logRequests(logger));
 
@@ -28,9 +30,9 @@ export function createApp({ config, logger, engines }: AppDependencies): Hono<Re
 
   // Every route below requires the key.
   app.use(requireRelayKey(config.RELAY_KEY));
-  app.post('/transcribe', createTranscribeHandler(engines));
-  app.post('/convert', handleConvert);
-  app.post('/embed', createEmbedHandler(engines.embedding));
+  app.post('/transcribe', queues.transcription, createTranscribeHandler(engines));
+  app.post('/convert', queues.conversion, handleConvert);
+  app.post('/embed', queues.interactive, createEmbedHandler(engines.embedding));
 
   app.all('*', (context) => {
     throw new RelayError('not_found', `No ${context.req.method} route matches the request path`);

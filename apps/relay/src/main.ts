@@ -1,20 +1,20 @@
 import { pino } from 'pino';
 
 import { ConfigError, parseConfig } from './config';
-import { createApp } from './create-app';
-import { closeEngines, createEngines } from './engines/create-engines';
-import { startServer } from './start-server';
+import { createEngines } from './engines/create-engines';
+import { startRelay } from './start-relay';
+
+/** Shorter than the 30 s that Kubernetes allows before it sends SIGKILL. */
+const SHUTDOWN_GRACE_PERIOD_MS = 25_000;
 
 async function runRelay(): Promise<void> {
   const config = parseConfig(process.env);
   const logger = pino({ level: config.LOG_LEVEL, base: null });
-  const engines = createEngines(config, logger);
-  const server = await startServer(createApp({ config, logger, engines }).fetch, config);
-  logger.info({ host: config.HOST, port: server.port }, 'listening');
+  const relay = await startRelay({ config, logger, engines: createEngines(config, logger) });
 
   await new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
-  await server.close();
-  await closeEngines(engines);
+  logger.info({ gracePeriodMs: SHUTDOWN_GRACE_PERIOD_MS }, 'shutting down');
+  await relay.close(SHUTDOWN_GRACE_PERIOD_MS);
 }
 
 try {

@@ -1,21 +1,30 @@
 import type { Logger } from 'pino';
 
 import type { RelayConfig } from '../config';
+import { createEmbeddingModel, createLanguageModel } from './create-text-models';
 import type { EmbeddingModel } from './embedding-model';
-import { GloveEmbeddingModel } from './glove/glove-embedding-model';
+import type { LanguageModel } from './language-model';
 import { createSpeechEngines } from './speech/create-speech-engines';
-import type { SpeechEngine, VoiceEngine } from './speech/speech-engine';
+import type { SpeechEngine, SpeechEngines, VoiceEngine } from './speech/speech-engine';
 
 export type Engines = {
   speech: SpeechEngine;
   voice: VoiceEngine;
   embedding: EmbeddingModel;
+  /** Present if `LANGUAGE_MODEL` is set. */
+  language?: LanguageModel;
 };
 
-export function createEngines(config: RelayConfig, logger: Logger): Engines {
+export function createEngines(
+  config: RelayConfig,
+  logger: Logger,
+  speechEngines: SpeechEngines = createSpeechEngines(config, logger),
+): Engines {
+  const language = createLanguageModel(config);
   return {
-    ...createSpeechEngines(config, logger),
-    embedding: new GloveEmbeddingModel(),
+    ...speechEngines,
+    embedding: createEmbeddingModel(config),
+    ...(language && { language }),
   };
 }
 

@@ -45,8 +45,12 @@ function ignoreDisconnect(): void {}
 
 /** Responds with the job's result as JSON, or as NDJSON events if the client accepts them. */
 export async function respondWithJob(context: Context<RelayEnv>, runJob: Job): Promise<Response> {
+  const { scheduleJob } = context.var;
+  const runQueuedJob: Job = async (jobContext) =>
+    scheduleJob ? scheduleJob(() => runJob(jobContext)) : runJob(jobContext);
+
   if (context.req.header('Accept')?.includes(NDJSON_MEDIA_TYPE)) {
-    return streamJob(context, async (jobContext) => runJob(jobContext));
+    return streamJob(context, runQueuedJob);
   }
-  return context.json(await runJob({ signal: context.req.raw.signal, emitEvent: () => {} }));
+  return context.json(await runQueuedJob({ signal: context.req.raw.signal, emitEvent: () => {} }));
 }
