@@ -1,0 +1,76 @@
+import type { WordVectors } from '../../engines/glove/word-vectors';
+import { formatTitle, isTopicToken, type KeyPhrase, scoreKeyPhrases } from './key-phrases';
+import type { ScoredSentence } from './scored-sentence';
+
+const MAX_TOPIC_COUNT = 16;
+
+/** The topic count grows with the square root of length: 5 for 15 minutes, 10 for an hour. */
+const TOKENS_IN_SINGLE_TOPIC = 90;
+const MAX_WINDOW_SENTENCE_COUNT = 30;
+
+/** The shortest topic, as a fraction of the mean length. */
+const MIN_LENGTH_FRACTION = 0.5;
+
+export interface Topic {
+  title: string;
+  /** The phrases that distinguish it from the other topics, best first. */
+  keyPhrases: KeyPhrase[];
+  sentences: ScoredSentence[];
+}
+
+function measureCohesion(lemmasBefore: string[], lemmasAfter: string[]): number {
+  const [before, after] = [new Set(lemmasBefore), new Set(lemmasAfter)];
+  const sharedCount = [...before].filter((lemma) => after.has(lemma)).length;
+  return (sharedCount + 1) / (Math.sqrt(before.size * after.size) + 1);
+}
+
+/** TextTiling: topics start where the sentences before and after share the least vocabulary. */
+function findStartIndices(sentences: readonly ScoredSentence[], topicCount: number): number[] {
+  const minLength = Math.ceil((MIN_LENGTH_FRACTION * sentences.length) / topicCount);
+  const windowLength = Math.min(minLength, MAX_WINDOW_SENTENCE_COUNT);
+  const lemmas = sentences.map(({ tokens }) =>
+    tokens.filter(isTopicToken).map((token) => token.lemma),
+  );
+  const candidates = sentences.slice(minLength, -minLength).map(({ index }) => ({
+    index,
+    cohesion: measureCohesion(
+      lemmas.slice(index - windowLength, index).flat(),
+      lemmas.slice(index, index + windowLength).flat(),
+    ),
+  }));
+
+  const startIndices = [0];
+  for (const { index } of candidates.sort((a, b) => a.cohesion - b.cohesion)) {
+    if (startIndices.length >= topicCount) break;
+    if (startIndices.every((startIndex) => Math.abs(startIndex - index) >= minLength))
+      startIndices.push(index);
+  }
+  return startIndices.sort((a, b) => a - b);
+}
+
+export function splitTopics(
+  sentences: readonly ScoredSentence[],
+  wordVectors: WordVectors,
+): Topic[] {
+  const tokenCount = sentences.reduce((sum, sentence) => sum + sentence.tokens.length, 0);
+  const topicCount = Math.min(
+    Math.floor(Math.sqrt(tokenCount / TOKENS_IN_SINGLE_TOPIC)) || 1,
+    MAX_TOPIC_COUNT,
+  );
+  const startIndices = findStartIndices(sentences, topicCount);
+  const overallPhrases = scoreKeyPhrases(sentences, wordVectors);
+
+  return startIndices
+    .map((startIndex, topicIndex) => {
+      const topicSentences = sentences.slice(startIndex, startIndices[topicIndex + 1]);
+      const keyPhrases = Array.from(
+        scoreKeyPhrases(topicSentences, wordVectors),
+        ([key, phrase]) => {
+          const shareInTopic = phrase.score / (overallPhrases.get(key)?.score ?? phrase.score);
+          return { ...phrase, score: phrase.score * shareInTopic };
+        },
+      ).sort((a, b) => b.score - a.score);
+      return { title: formatTitle(keyPhrases), keyPhrases, sentences: topicSentences };
+    })
+    .filter((topic) => topic.title !== '');
+}

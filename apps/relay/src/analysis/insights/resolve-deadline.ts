@@ -1,0 +1,62 @@
+import type { AnalyseRequest } from '@saidso/contracts/analyse';
+import {
+  type Chrono,
+  de,
+  es,
+  fr,
+  it,
+  ja,
+  nl,
+  type ParsedResult,
+  pt,
+  ru,
+  sv,
+  uk,
+  zh,
+} from 'chrono-node';
+import { formatISO, parseISO } from 'date-fns';
+
+import { removeFillers } from '../../text/remove-fillers';
+import { createEnglishDeadlineParser } from './english-deadline-parser';
+
+const PARSER_BY_LANGUAGE = new Map<string, Pick<Chrono, 'parse'>>(
+  Object.entries({ en: createEnglishDeadlineParser(), de, es, fr, it, ja, nl, pt, ru, sv, uk, zh }),
+);
+
+const DEADLINE_PREFIX_PATTERN = /\b(?:by|before|until|due|no later than) (?:the )?$/i;
+
+/** A date that describes something else: "the notes from Monday", "every Friday". */
+const DESCRIPTIVE_PREFIX_PATTERN = /\b(?:from|since|every|each|last|about) (?:the )?$/i;
+const NON_DATE_PATTERN =
+  /^(?:for |now$|(?:an?|the) (?:second|minute|hour|day|week|month|year)$|(?:sat|sun|wed)$)/i;
+
+function hasDeadlinePrefix(text: string, result: ParsedResult): boolean {
+  return DEADLINE_PREFIX_PATTERN.test(text.slice(0, result.index));
+}
+
+function isDeadline(text: string, result: ParsedResult): boolean {
+  if (NON_DATE_PATTERN.test(result.text)) return false;
+  if (hasDeadlinePrefix(text, result)) return true;
+  const isPossessive = /^['’]s/.test(text.slice(result.index + result.text.length));
+  const namesDay = result.start.isCertain('day') || result.start.isCertain('weekday');
+  return namesDay && !isPossessive && !DESCRIPTIVE_PREFIX_PATTERN.test(text.slice(0, result.index));
+}
+
+/** Returns the calendar date that `spokenText` sets as a deadline, counted from the recording. */
+export function resolveDeadline(
+  spokenText: string,
+  { recordingDate, language = 'en' }: Pick<AnalyseRequest, 'recordingDate' | 'language'>,
+): string | null {
+  const text = language === 'en' ? removeFillers(spokenText) : spokenText;
+  // Early in the day, so that "by 9 a.m." falls on it, and after any clock change.
+  const referenceDate = parseISO(`${recordingDate}T05:00`);
+  const results = PARSER_BY_LANGUAGE.get(language)?.parse(text, referenceDate, {
+    forwardDate: true,
+  });
+  const candidates = results?.filter((result) => isDeadline(text, result)) ?? [];
+  const result =
+    candidates.find((candidate) => hasDeadlinePrefix(text, candidate)) ?? candidates[0];
+  if (!result) return null;
+  const deadline = formatISO((result.end ?? result.start).date(), { representation: 'date' });
+  return deadline.length === recordingDate.length && deadline >= recordingDate ? deadline : null;
+}

@@ -1,0 +1,102 @@
+import type { AnalysedInsight, AnalyseRequest } from '@saidso/contracts/analyse';
+
+import { countWords, splitWords } from '../../text/split-words';
+import type { ClaimDraft, InsightDraft } from '../drafter';
+import { countSharedTerms, extractClaimTerms, stemWord } from './claim-terms';
+import { type EvidenceIndex, type EvidenceMatch, isSpokenNearby } from './evidence-index';
+import { mergeInsights } from './merge-insights';
+import { resolveDeadline } from './resolve-deadline';
+import { resolveOwner } from './resolve-owner';
+
+/** A single word, such as "yes", can be found in any transcript. */
+const MIN_EVIDENCE_WORD_COUNT = 2;
+
+/** The fraction of a claim's terms that must have been spoken in or near its evidence. */
+const MIN_SUPPORTED_FRACTION = 0.4;
+
+interface VerifiedClaim<Draft> {
+  draft: Draft;
+  text: string;
+  match: EvidenceMatch;
+}
+
+function verifyClaim<Draft extends ClaimDraft>(
+  draft: Draft,
+  evidenceIndex: EvidenceIndex,
+): VerifiedClaim<Draft> | undefined {
+  if (countWords(draft.evidence) < MIN_EVIDENCE_WORD_COUNT) return undefined;
+  const match = evidenceIndex.findEvidence(draft.evidence, draft.segmentIndex);
+  if (!match || countWords(draft.text) === 0) return undefined;
+
+  const speakerWords = splitWords([match.segment.speaker, ...match.otherSpeakers].join(' '));
+  const spokenTerms = new Set(
+    [...match.contextWords, ...speakerWords.map((word) => word.normal)].map(stemWord),
+  );
+  const { subjectTerms, valueTerms } = extractClaimTerms(draft.text);
+  if (countSharedTerms(subjectTerms, spokenTerms) < subjectTerms.size * MIN_SUPPORTED_FRACTION) {
+    return undefined;
+  }
+  // An unspoken number or date may be invented or only respelled. The spoken words suit both cases.
+  const hasUnspokenValue = [...valueTerms].some((term) => !spokenTerms.has(stemWord(term)));
+  return { draft, match, text: hasUnspokenValue ? match.passage : draft.text.trim() };
+}
+
+/** Drops the drafts that the transcript does not support, and sorts the rest in spoken order. */
+function verifyClaims<Draft extends ClaimDraft>(
+  drafts: readonly Draft[],
+  evidenceIndex: EvidenceIndex,
+): VerifiedClaim<Draft>[] {
+  return drafts
+    .flatMap((draft) => verifyClaim(draft, evidenceIndex) ?? [])
+    .sort((a, b) => a.match.wordIndex - b.match.wordIndex);
+}
+
+export function filterSupportedClaims<Draft extends ClaimDraft>(
+  drafts: readonly Draft[],
+  evidenceIndex: EvidenceIndex,
+): Draft[] {
+  return verifyClaims(drafts, evidenceIndex).map(({ draft, text }) => ({ ...draft, text }));
+}
+
+export function verifyKeyPoints(
+  drafts: readonly ClaimDraft[],
+  evidenceIndex: EvidenceIndex,
+): { text: string; segmentId: string }[] {
+  const segmentIdByText = new Map(
+    verifyClaims(drafts, evidenceIndex).map(({ text, match }) => [text, match.segment.id]),
+  );
+  return Array.from(segmentIdByText, ([text, segmentId]) => ({ text, segmentId }));
+}
+
+function findDeadline(
+  { draft: { deadlineHint }, match }: VerifiedClaim<InsightDraft>,
+  request: AnalyseRequest,
+): string | null {
+  const hintedDeadline =
+    deadlineHint && isSpokenNearby(deadlineHint, match)
+      ? resolveDeadline(deadlineHint, request)
+      : null;
+  return hintedDeadline ?? resolveDeadline(match.passage, request);
+}
+
+export function verifyInsights(
+  drafts: readonly InsightDraft[],
+  evidenceIndex: EvidenceIndex,
+  request: AnalyseRequest,
+): AnalysedInsight[] {
+  const insights = verifyClaims(drafts, evidenceIndex).map((claim) => {
+    const { draft, match, text } = claim;
+    const isFollowUp = draft.kind === 'followup';
+    const insight: AnalysedInsight = {
+      kind: draft.kind,
+      text: draft.kind === 'quote' ? match.evidence : text,
+      segmentId: match.segment.id,
+      evidence: match.evidence,
+      owner: isFollowUp ? resolveOwner(match, draft.ownerHint ?? null) : null,
+      deadline: isFollowUp ? findDeadline(claim, request) : null,
+      suggested: draft.suggested,
+    };
+    return { insight, match };
+  });
+  return mergeInsights(insights);
+}

@@ -1,0 +1,26 @@
+import type {
+  AnalyseRequest,
+  AnalyseResponse,
+  NotesRequest,
+  NotesResponse,
+} from '@saidso/contracts/analyse';
+
+import { analyseConversation, writeNotes } from '../../analysis/analyse-conversation';
+import { ExtractiveDrafter } from '../../analysis/extractive/extractive-drafter';
+import { serveTasks } from '../workers/serve-tasks';
+import { loadSentenceClassifier } from './sentence-classifier';
+
+export type ClassifierTasks = {
+  analyseConversation: (request: AnalyseRequest) => Promise<AnalyseResponse>;
+  writeNotes: (request: NotesRequest) => Promise<NotesResponse>;
+};
+
+await serveTasks(async (): Promise<ClassifierTasks> => {
+  const classifier = await loadSentenceClassifier();
+  return {
+    analyseConversation: (request) =>
+      analyseConversation(request, new ExtractiveDrafter(request.segments, classifier)),
+    writeNotes: (request) =>
+      writeNotes(request, new ExtractiveDrafter(request.segments, classifier)),
+  };
+});

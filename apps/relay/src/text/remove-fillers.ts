@@ -1,0 +1,44 @@
+const BACKCHANNEL_PATTERN = /\b(?:mm-?hmm|uh-?huh|mhm)\b/gi;
+/** Case-sensitive, so that "ER" and "UM" stay; "mm" after a number is a unit. */
+const HESITATION_PATTERN =
+  /(?:, )?(?<![\p{L}\p{N}'-])(?:[Uu]h+m*|[Uu]m+|[Ee]rm?|[Ee]h|[Aa]h|[Hh]m+|(?<!\d )[Mm]m+)(?![\p{L}\p{N}'-]),?/gu;
+const PARENTHETICAL_PATTERN =
+  /, (?:you know|I mean|like|sort of|kind of|basically|I guess|right|okay)(?:,|(?=[.?]?$))/gi;
+const REPETITION_PATTERN = /(?<![\p{L}'-])([\p{L}']+(?: [\p{L}']+){0,2})(?:,? \1(?![\p{L}'-]))+/giu;
+/** Repetition changes the meaning of these: "twenty twenty", "she had had enough". */
+const REPEATABLE_PATTERN =
+  /\b(?:had|oh|zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w+teen|twenty|thirty|forty|fifty)$/i;
+const LEADING_MARKER_PATTERN =
+  /^(?:(?:okay|ok|yeah|yep|oh|alright|all right|anyway|and|but|basically|I mean|so(?! (?:far|many|much|long)\b))(?![\w'-])[,.]? |(?:well|right|yes|no|now|look|fine|good|great|sure|cool|perfect|like|you know|actually|honestly|also|then|plus)[,.] )+/i;
+
+export function capitalizeText(text: string): string {
+  // The lookahead keeps names such as "iPhone".
+  return text.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());
+}
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** Removes English hesitations, parenthetical fillers and immediately repeated words. */
+export function removeFillers(text: string): string {
+  const withoutHesitations = collapseWhitespace(text)
+    .replaceAll('’', "'")
+    .replace(BACKCHANNEL_PATTERN, 'yeah')
+    .replace(HESITATION_PATTERN, ' ');
+  return collapseWhitespace(withoutHesitations)
+    .replace(/, (?:right|you know|okay)\?$/i, '.')
+    .replace(PARENTHETICAL_PATTERN, '')
+    .replace(REPETITION_PATTERN, (match, phrase: string) =>
+      REPEATABLE_PATTERN.test(phrase) ? match : phrase,
+    )
+    .replace(/\b(g)onna\b/gi, '$1oing to')
+    .replace(/\b(w)anna\b/gi, '$1ant to')
+    .replace(/ (?=[,.?!](?: |$))|^(?:[,.?!](?: |$))+/g, '');
+}
+
+/** Turns a spoken sentence into a written one: no fillers, no opening "okay, so", a full stop. */
+export function cleanSentence(sentence: string): string {
+  const text = capitalizeText(removeFillers(sentence).replace(LEADING_MARKER_PATTERN, ''));
+  return text.replace(/(?<=[\p{Script=Latin}\p{N}%])[,;:]?$/u, '.');
+}
