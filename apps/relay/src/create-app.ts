@@ -9,9 +9,11 @@ import { logRequests } from './http/log-requests';
 import type { RelayEnv } from './http/relay-env';
 import { requireRelayKey } from './http/require-relay-key';
 import { RelayError } from './relay-error';
+import { createAnalyseHandler } from './routes/analyse';
 import { handleConvert } from './routes/convert';
 import { createEmbedHandler } from './routes/embed';
 import { createHealthHandler } from './routes/health';
+import { createNotesHandler } from './routes/notes';
 import { createTranscribeHandler } from './routes/transcribe';
 
 export interface AppDependencies {
@@ -33,6 +35,8 @@ export function createApp({ config, logger, engines }: AppDependencies): Hono<Re
   app.post('/transcribe', queues.transcription, createTranscribeHandler(engines));
   app.post('/convert', queues.conversion, handleConvert);
   app.post('/embed', queues.interactive, createEmbedHandler(engines.embedding));
+  app.post('/analyse', queues.batch, createAnalyseHandler(engines.analysis));
+  app.post('/notes', queues.batch, createNotesHandler(engines.analysis));
 
   app.all('*', (context) => {
     throw new RelayError('not_found', `No ${context.req.method} route matches the request path`);

@@ -1,6 +1,8 @@
 import type { Logger } from 'pino';
 
+import type { Analyser } from '../analysis/analyser';
 import type { RelayConfig } from '../config';
+import { ClassifierEngine } from './classifier/classifier-engine';
 import { createEmbeddingModel, createLanguageModel } from './create-text-models';
 import type { EmbeddingModel } from './embedding-model';
 import type { LanguageModel } from './language-model';
@@ -11,6 +13,7 @@ export type Engines = {
   speech: SpeechEngine;
   voice: VoiceEngine;
   embedding: EmbeddingModel;
+  analysis: Analyser;
   /** Present if `LANGUAGE_MODEL` is set. */
   language?: LanguageModel;
 };
@@ -24,6 +27,7 @@ export function createEngines(
   return {
     ...speechEngines,
     embedding: createEmbeddingModel(config),
+    analysis: new ClassifierEngine(),
     ...(language && { language }),
   };
 }

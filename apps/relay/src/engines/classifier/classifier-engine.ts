@@ -8,14 +8,13 @@ import type { EngineStatus } from '@saidso/contracts/health';
 
 import type { Analyser } from '../../analysis/analyser';
 import type { JobContext } from '../../job-context';
-import type { Engine } from '../engine';
 import { WorkerPool } from '../workers/worker-pool';
 import { assertEnglish } from './assert-english';
 import { CLASSIFIER_NAME } from './classifier-name';
 import type { ClassifierTasks } from './classifier-worker';
 
 /** Analyses in a child process, so that a long transcript never blocks the relay's event loop. */
-export class ClassifierEngine implements Engine, Analyser {
+export class ClassifierEngine implements Analyser {
   private status: EngineStatus = { model: CLASSIFIER_NAME, languages: ['en'], state: 'loading' };
   private readonly pool = new WorkerPool<ClassifierTasks>(1, {
     moduleUrl: new URL('classifier-worker.ts', import.meta.url),
