@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { MAX_EMBED_TEXT_COUNT } from './limits';
+import { MAX_EMBED_TEXT_COUNT, MAX_EMBED_TEXT_LENGTH } from './limits';
 
 export const embedRequestSchema = z.object({
-  texts: z.array(z.string()).max(MAX_EMBED_TEXT_COUNT),
+  texts: z.array(z.string().max(MAX_EMBED_TEXT_LENGTH)).max(MAX_EMBED_TEXT_COUNT),
 });
 
 export const embedResponseSchema = z.object({

@@ -6,6 +6,7 @@ import { ClassifierEngine } from './classifier/classifier-engine';
 import { createEmbeddingModel, createLanguageModel } from './create-text-models';
 import type { EmbeddingModel } from './embedding-model';
 import type { LanguageModel } from './language-model';
+import { createServerSpeechEngine } from './openai/server-speech-engine';
 import { createSpeechEngines } from './speech/create-speech-engines';
 import type { SpeechEngine, SpeechEngines, VoiceEngine } from './speech/speech-engine';
 
@@ -18,10 +19,18 @@ export type Engines = {
   language?: LanguageModel;
 };
 
+/** A speech server only recognises words: voice activity and speakers stay on the relay. */
+function selectSpeechEngines(config: RelayConfig, logger: Logger): SpeechEngines {
+  const speech = createServerSpeechEngine(config);
+  if (!speech) return createSpeechEngines(config, logger);
+  const { voice } = createSpeechEngines({ ...config, SPEECH_MODEL: undefined }, logger);
+  return { speech, voice };
+}
+
 export function createEngines(
   config: RelayConfig,
   logger: Logger,
-  speechEngines: SpeechEngines = createSpeechEngines(config, logger),
+  speechEngines: SpeechEngines = selectSpeechEngines(config, logger),
 ): Engines {
   const language = createLanguageModel(config);
   return {

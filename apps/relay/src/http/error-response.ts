@@ -1,20 +1,15 @@
 import { type ErrorResponse, STATUS_BY_ERROR_CODE } from '@saidso/contracts/errors';
 import type { Context } from 'hono';
 
+import { redactError } from '../redact-error';
 import { RelayError } from '../relay-error';
 import type { RelayEnv } from './relay-env';
-
-/** Returns the stack without the message, which a library may have built from user content. */
-function getStackFrames(error: Error): string[] {
-  const stack = error.stack?.replace(error.message, '') ?? '';
-  return stack.split('\n').filter((line) => /^\s+at /.test(line));
-}
 
 /** Logs an unexpected error without its message, and returns the error to send instead. */
 export function sanitizeError(context: Context<RelayEnv>, error: unknown): RelayError {
   if (error instanceof RelayError) return error;
   if (error instanceof Error && !context.req.raw.signal.aborted) {
-    context.var.logger.error({ type: error.name, stack: getStackFrames(error) }, 'unhandled error');
+    context.var.logger.error(redactError(error), 'unhandled error');
   }
   return new RelayError('internal_error', 'Unhandled error; see the relay log');
 }

@@ -1,4 +1,10 @@
-import { HEARTBEAT_INTERVAL_MS, NDJSON_MEDIA_TYPE } from '@saidso/contracts/stream';
+import { setMaxListeners } from 'node:events';
+
+import {
+  HEARTBEAT_INTERVAL_MS,
+  NDJSON_MEDIA_TYPE,
+  type StreamEvent,
+} from '@saidso/contracts/stream';
 import type { Context } from 'hono';
 
 import type { JobContext } from '../job-context';
@@ -6,6 +12,28 @@ import { sanitizeError, serializeError } from './error-response';
 import type { RelayEnv } from './relay-env';
 
 type Job = (jobContext: JobContext) => Promise<object>;
+
+/** The job's signal also aborts when the job ends, which stops the siblings of a failed step. */
+async function executeJob(
+  context: Context<RelayEnv>,
+  runJob: Job,
+  emitEvent: (event: StreamEvent) => void,
+): Promise<object> {
+  const requestSignal = context.req.raw.signal;
+  requestSignal.throwIfAborted();
+  const controller = new AbortController();
+  requestSignal.addEventListener('abort', () => controller.abort());
+  // Every queued step of a long job adds a listener.
+  setMaxListeners(Infinity, controller.signal);
+
+  const startJob = (): Promise<object> => runJob({ signal: controller.signal, emitEvent });
+  const { scheduleJob } = context.var;
+  try {
+    return await (scheduleJob ? scheduleJob(startJob) : startJob());
+  } finally {
+    controller.abort();
+  }
+}
 
 /** Headers wait for the first line, so that an early failure keeps its HTTP status. */
 function streamJob(context: Context<RelayEnv>, runJob: Job): Promise<Response> {
@@ -26,13 +54,18 @@ function streamJob(context: Context<RelayEnv>, runJob: Job): Promise<Response> {
       );
     }
 
+    function reportFailure(error: unknown): void {
+      if (!hasSentHeaders) return reject(error);
+      if (context.req.raw.signal.aborted) return;
+      const relayError = sanitizeError(context, error);
+      context.var.logger.warn({ errorCode: relayError.code }, 'streamed job failed');
+      writeLine(serializeError(relayError));
+    }
+
     const heartbeat = setInterval(() => writeLine({ event: 'heartbeat' }), HEARTBEAT_INTERVAL_MS);
-    runJob({ signal: context.req.raw.signal, emitEvent: writeLine })
+    executeJob(context, runJob, writeLine)
       .then(writeLine)
-      .catch((error: unknown) => {
-        if (hasSentHeaders) writeLine(serializeError(sanitizeError(context, error)));
-        else reject(error);
-      })
+      .catch(reportFailure)
       .finally(() => {
         clearInterval(heartbeat);
         writer.close().catch(ignoreDisconnect);
@@ -45,12 +78,6 @@ function ignoreDisconnect(): void {}
 
 /** Responds with the job's result as JSON, or as NDJSON events if the client accepts them. */
 export async function respondWithJob(context: Context<RelayEnv>, runJob: Job): Promise<Response> {
-  const { scheduleJob } = context.var;
-  const runQueuedJob: Job = async (jobContext) =>
-    scheduleJob ? scheduleJob(() => runJob(jobContext)) : runJob(jobContext);
-
-  if (context.req.header('Accept')?.includes(NDJSON_MEDIA_TYPE)) {
-    return streamJob(context, runQueuedJob);
-  }
-  return context.json(await runQueuedJob({ signal: context.req.raw.signal, emitEvent: () => {} }));
+  if (context.req.header('Accept')?.includes(NDJSON_MEDIA_TYPE)) return streamJob(context, runJob);
+  return context.json(await executeJob(context, runJob, () => {}));
 }

@@ -15,4 +15,6 @@ export const modelServerConfigShape = {
   EMBEDDING_MODEL: modelNameSchema.optional(),
   EMBEDDING_SERVER_URL: baseUrlSchema.optional(),
   EMBEDDING_SERVER_KEY: z.string().optional(),
+  SPEECH_SERVER_URL: baseUrlSchema.optional(),
+  SPEECH_SERVER_KEY: z.string().optional(),
 };

@@ -9,6 +9,7 @@ export interface ModelServerTarget {
 }
 
 const INPUT_TOO_LONG_PATTERN = /context (?:length|size)|too large to process/i;
+const UNSUPPORTED_LANGUAGE_PATTERN = /unsupported language/i;
 const OUT_OF_MEMORY_PATTERN = /out of memory|more system memory/i;
 
 /** Maps a server's error text to a fixed phrase, because that text can quote user content. */
@@ -33,6 +34,10 @@ export function createResponseError(
   errorText: string,
 ): RelayError {
   if (status === 404) return createModelNotFoundError(target);
+  if (status === 400 && UNSUPPORTED_LANGUAGE_PATTERN.test(errorText)) {
+    const message = `Model "${target.model}" does not support the requested language`;
+    return new RelayError('unsupported_language', message);
+  }
   const outcome = status === undefined ? 'failed mid-response' : `returned HTTP ${status}`;
   return new RelayError(
     'engine_failed',

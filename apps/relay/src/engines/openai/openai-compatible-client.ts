@@ -14,10 +14,22 @@ import {
   createTransportError,
   type ModelServerTarget,
 } from '../model-server/model-server-error';
-import { embeddingListSchema, modelListSchema } from './openai-responses';
+import {
+  embeddingListSchema,
+  modelListSchema,
+  type Transcription,
+  transcriptionSchema,
+} from './openai-responses';
 
 /** An extension of vLLM and llama.cpp. Reasoning would consume `max_tokens` before any output. */
 const DISABLE_THINKING = { chat_template_kwargs: { enable_thinking: false } };
+
+interface TranscriptionRequest {
+  file: File;
+  response_format: 'json' | 'verbose_json';
+  language?: string | undefined;
+  prompt?: string | undefined;
+}
 
 /** A self-hosted server with OpenAI's API, such as vLLM or llama.cpp. */
 export class OpenAiCompatibleClient implements ModelServerClient {
@@ -84,6 +96,13 @@ export class OpenAiCompatibleClient implements ModelServerClient {
       .then((response) => embeddingListSchema.parse(response.data))
       .catch(this.throwRelayError);
     return items.sort((left, right) => left.index - right.index).map((item) => item.embedding);
+  }
+
+  transcribeAudio(request: TranscriptionRequest, signal: AbortSignal): Promise<Transcription> {
+    return this.sdk.audio.transcriptions
+      .create({ ...request, model: this.model, temperature: 0 }, { signal })
+      .then((response) => transcriptionSchema.parse(response))
+      .catch(this.throwRelayError);
   }
 
   private readonly throwRelayError = (error: unknown): never => {

@@ -13,3 +13,7 @@ export const modelListSchema = z.array(
 export const embeddingListSchema = z.array(
   z.object({ index: z.number(), embedding: z.array(z.number()).min(1) }),
 );
+
+export const transcriptionSchema = z.object({ text: z.string(), language: z.string().nullish() });
+
+export type Transcription = z.infer<typeof transcriptionSchema>;
