@@ -1,0 +1,58 @@
+import type { AgentService } from '@saidso/core/agent/agent-service';
+import type { Device } from '@saidso/core/ports/device';
+import { ProcessingQueue } from '@saidso/core/queue/processing-queue';
+import type { ProcessingServices, Services } from '@saidso/core/services';
+import { readRelayConnection, type RelayConnection } from '@saidso/core/settings/relay-connection';
+
+import { audioSplitter } from './audio/audio-splitter';
+import { createEncryptedFileStore } from './files/encrypted-file-store';
+import { createStores } from './persistence/create-stores';
+import { listReferencedFiles } from './persistence/list-referenced-files';
+import { openDatabase } from './persistence/open-database';
+import { createRelayClient, type RelayClient } from './relay/relay-client';
+
+export interface ServiceOptions {
+  device: Device;
+  createAgentService: (client: RelayClient) => AgentService;
+  /** Used until the user saves a relay in Settings. */
+  defaultRelay?: RelayConnection;
+}
+
+/** Opens storage, removes what an earlier process left behind, and starts background work. */
+export async function createServices({ device, createAgentService, defaultRelay }: ServiceOptions): Promise<Services> {
+  await device.fileSystem.deleteTemporaryFiles();
+  const database = await openDatabase(device);
+  const stores = createStores(database);
+  const files = createEncryptedFileStore(device);
+  await files.deleteFilesExcept(await listReferencedFiles(database.reader));
+
+  const relayClient = createRelayClient(
+    device,
+    async () => (await readRelayConnection(stores.settings, device.secureStore)) ?? defaultRelay ?? null,
+  );
+  const processingServices: ProcessingServices = {
+    agent: createAgentService(relayClient),
+    audioSplitter,
+    changes: database,
+    device,
+    files,
+    stores,
+  };
+
+  const queue = new ProcessingQueue(processingServices);
+  const subscriptions = [
+    device.network.subscribe(() => queue.resumeProcessing()),
+    device.lifecycle.subscribeToForeground(() => queue.resumeProcessing()),
+  ];
+  queue.resumeProcessing();
+
+  return {
+    ...processingServices,
+    queue,
+    async close() {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      await queue.stopProcessing();
+      await database.close();
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import type { Stores } from '@saidso/core/stores';
+
+import type { Database } from './database';
+import { createConversationStore } from './stores/conversation-store';
+import { createInsightStore } from './stores/insight-store';
+import { createSegmentStore } from './stores/segment-store';
+import { createSettingsStore } from './stores/settings-store';
+import { createVectorStore } from './stores/vector-store';
+
+export function createStores(database: Database): Stores {
+  return {
+    conversations: createConversationStore(database),
+    insights: createInsightStore(database),
+    segments: createSegmentStore(database),
+    settings: createSettingsStore(database),
+    vectors: createVectorStore(database),
+  };
+}

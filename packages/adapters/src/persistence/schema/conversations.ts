@@ -1,0 +1,35 @@
+import type { NoteStyle } from '@saidso/contracts/analyse';
+import type { EngineInfo } from '@saidso/contracts/engine-info';
+import type { AudioFormat } from '@saidso/core/audio/audio-format';
+import type { ConversationSource, ConversationStatus, KeyPoint } from '@saidso/core/conversations/conversation';
+import type { EncryptedFile } from '@saidso/core/files/file-store';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export const conversations = sqliteTable(
+  'conversations',
+  {
+    id: text().primaryKey(),
+    title: text().notNull(),
+    hasCustomTitle: integer({ mode: 'boolean' }).notNull().default(false),
+    createdAt: integer({ mode: 'timestamp_ms' }).notNull(),
+    durationSec: integer().notNull().default(0),
+    source: text().$type<ConversationSource>().notNull(),
+    audioFile: text({ mode: 'json' }).$type<EncryptedFile>(),
+    format: text().$type<AudioFormat>().notNull(),
+    status: text().$type<ConversationStatus>().notNull(),
+    errorCode: text(),
+    errorMsg: text(),
+    transcribedMs: integer().notNull().default(0),
+    isTranscribed: integer({ mode: 'boolean' }).notNull().default(false),
+    requestedLanguage: text(),
+    language: text(),
+    speakerState: text(),
+    speechModel: text(),
+    summary: text(),
+    keyPoints: text({ mode: 'json' }).$type<KeyPoint[]>().notNull().default([]),
+    noteStyle: text().$type<NoteStyle>().notNull(),
+    styledNotes: text(),
+    analysisEngine: text({ mode: 'json' }).$type<EngineInfo>(),
+  },
+  (table) => [index('conversations_created_at').on(table.createdAt), index('conversations_status').on(table.status)],
+);

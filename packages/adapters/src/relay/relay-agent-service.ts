@@ -1,0 +1,42 @@
+import { analyseResponseSchema } from '@saidso/contracts/analyse';
+import { embedResponseSchema } from '@saidso/contracts/embed';
+import { healthResponseSchema } from '@saidso/contracts/health';
+import { SPEAKER_STATE_HEADER, transcribeResponseSchema, VOCABULARY_HEADER } from '@saidso/contracts/transcribe';
+import type { AgentService, CallOptions } from '@saidso/core/agent/agent-service';
+import type { z } from 'zod';
+
+import { encodeJsonBody, type RelayClient } from './relay-client';
+
+export function createRelayAgentService(client: RelayClient): AgentService {
+  function createJsonCall<Result>(path: string, responseSchema: z.ZodType<Result>) {
+    return (request: unknown, options?: CallOptions): Promise<Result> =>
+      client.sendRequest({ method: 'POST', path, body: encodeJsonBody(request), responseSchema }, options);
+  }
+
+  return {
+    getHealth: (options) => client.sendRequest({ method: 'GET', path: '/health', responseSchema: healthResponseSchema }, options),
+
+    transcribeAudio: (request, options) =>
+      client.sendRequest(
+        {
+          method: 'POST',
+          path: '/transcribe',
+          query: {
+            language: request.language,
+            live: request.live ? '1' : undefined,
+            continues: request.continues ? '1' : undefined,
+          },
+          headers: {
+            [SPEAKER_STATE_HEADER]: request.speakerState,
+            [VOCABULARY_HEADER]: request.vocabulary?.map(encodeURIComponent).join(',') || undefined,
+          },
+          body: request.audio,
+          responseSchema: transcribeResponseSchema,
+        },
+        options,
+      ),
+
+    analyseTranscript: createJsonCall('/analyse', analyseResponseSchema),
+    embedTexts: createJsonCall('/embed', embedResponseSchema),
+  };
+}

@@ -1,0 +1,108 @@
+import { NDJSON_MEDIA_TYPE } from '@saidso/contracts/stream';
+import type { CallOptions } from '@saidso/core/agent/agent-service';
+import { AppError, assertNotAborted } from '@saidso/core/errors/app-error';
+import type { Device } from '@saidso/core/ports/device';
+import type { RelayConnection } from '@saidso/core/settings/relay-connection';
+import { create as createAxios } from 'axios';
+import type { z } from 'zod';
+
+import { readLines } from './read-lines';
+import { readRelayResponse } from './read-relay-response';
+
+export const INACTIVITY_TIMEOUT_MS = 60_000;
+
+/** `fetch` reports no upload progress, so an upload is allowed the time it takes at 32 KB/s. */
+const MIN_UPLOAD_BYTES_PER_MS = 32;
+
+export interface RequestBody {
+  bytes: Uint8Array;
+  mimeType: string;
+}
+
+export interface RelayRequest<Result> {
+  method: 'GET' | 'POST' | 'DELETE';
+  path: string;
+  /** Never user content: URLs reach proxy logs. */
+  query?: Record<string, string | undefined>;
+  headers?: Record<string, string | undefined>;
+  body?: RequestBody;
+  responseSchema: z.ZodType<Result>;
+}
+
+export interface RelayClient {
+  sendRequest<Result>(request: RelayRequest<Result>, options?: CallOptions): Promise<Result>;
+}
+
+export function encodeJsonBody(value: unknown): RequestBody {
+  return { bytes: new TextEncoder().encode(JSON.stringify(value)), mimeType: 'application/json' };
+}
+
+/** axios sends the whole buffer behind a view, so a partial view is copied. */
+function getExactBuffer(bytes: Uint8Array): ArrayBufferLike {
+  return bytes.length === bytes.buffer.byteLength ? bytes.buffer : new Uint8Array(bytes).buffer;
+}
+
+export function createRelayClient(
+  device: Pick<Device, 'clock' | 'fetch' | 'network'>,
+  getConnection: () => Promise<RelayConnection | null>,
+): RelayClient {
+  const http = createAxios({
+    adapter: 'fetch',
+    // React Native's `Request` would copy every body again.
+    env: { fetch: device.fetch, Request: null, Response: null },
+    responseType: 'stream',
+    // A redirect would send the key and the content to another host.
+    maxRedirects: 0,
+    validateStatus: null,
+  });
+
+  return {
+    async sendRequest(request, options = {}) {
+      const connection = await getConnection();
+      if (!connection) throw new AppError('relay_not_configured', 'No relay URL and key are stored');
+      assertNotAborted(options.signal);
+
+      const controller = new AbortController();
+      const abortRequest = (): void => controller.abort();
+      const uploadTimeoutMs = (request.body?.bytes.length ?? 0) / MIN_UPLOAD_BYTES_PER_MS;
+      let cancelTimeout = device.clock.scheduleCallback(INACTIVITY_TIMEOUT_MS + uploadTimeoutMs, abortRequest);
+      function resetTimeout(): void {
+        cancelTimeout();
+        cancelTimeout = device.clock.scheduleCallback(INACTIVITY_TIMEOUT_MS, abortRequest);
+      }
+      options.signal?.addEventListener('abort', abortRequest);
+
+      try {
+        const response = await http.request<ReadableStream<Uint8Array>>({
+          method: request.method,
+          baseURL: connection.url,
+          url: request.path,
+          params: request.query,
+          headers: {
+            ...request.headers,
+            Accept: NDJSON_MEDIA_TYPE,
+            Authorization: `Bearer ${connection.key}`,
+            'Content-Type': request.body?.mimeType,
+          },
+          data: request.body && getExactBuffer(request.body.bytes),
+          signal: controller.signal,
+        });
+        const retryAfterSeconds = Number(response.headers['retry-after']) || undefined;
+        const lines = readLines(response.data, resetTimeout);
+        return await readRelayResponse({ status: response.status, retryAfterSeconds, lines }, request.responseSchema, options);
+      } catch (cause) {
+        assertNotAborted(options.signal);
+        const call = `${request.method} ${request.path}`;
+        if (controller.signal.aborted) {
+          throw new AppError('timeout', `${call} received no data for ${INACTIVITY_TIMEOUT_MS} ms`);
+        }
+        if (cause instanceof AppError) throw cause;
+        const code = (await device.network.isOnline()) ? 'relay_unreachable' : 'offline';
+        throw new AppError(code, `${call} failed: ${String(cause)}`, { cause });
+      } finally {
+        cancelTimeout();
+        options.signal?.removeEventListener('abort', abortRequest);
+      }
+    },
+  };
+}

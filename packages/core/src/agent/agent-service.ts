@@ -1,0 +1,26 @@
+import type { AnalyseRequest, AnalyseResponse } from '@saidso/contracts/analyse';
+import type { EmbedRequest, EmbedResponse } from '@saidso/contracts/embed';
+import type { HealthResponse } from '@saidso/contracts/health';
+import type { TranscribeQuery, TranscribeResponse } from '@saidso/contracts/transcribe';
+
+import type { AudioPayload } from '../audio/audio-splitter';
+
+export interface CallOptions {
+  signal?: AbortSignal;
+  onProgress?: (fraction: number) => void;
+  onText?: (delta: string) => void;
+}
+
+export interface TranscribeRequest extends Partial<TranscribeQuery> {
+  audio: AudioPayload;
+  speakerState?: string;
+  vocabulary?: string[];
+}
+
+/** The processing that cannot run on the device. Results are validated; failures are `AppError`s. */
+export interface AgentService {
+  getHealth(options?: CallOptions): Promise<HealthResponse>;
+  transcribeAudio(request: TranscribeRequest, options?: CallOptions): Promise<TranscribeResponse>;
+  analyseTranscript(request: AnalyseRequest, options?: CallOptions): Promise<AnalyseResponse>;
+  embedTexts(request: EmbedRequest, options?: CallOptions): Promise<EmbedResponse>;
+}

@@ -1,0 +1,57 @@
+import type { NoteStyle } from '@saidso/contracts/analyse';
+import type { EngineInfo } from '@saidso/contracts/engine-info';
+import { z } from 'zod';
+
+import type { AudioFormat } from '../audio/audio-format';
+import type { EncryptedFile } from '../files/file-store';
+
+export type ConversationSource = 'live' | 'import' | 'bot';
+
+export type ConversationStatus = 'recording' | 'pending' | 'transcribing' | 'analysing' | 'ready' | 'failed';
+
+/** The statuses in which the queue has work left to do. */
+export const QUEUED_STATUSES: readonly ConversationStatus[] = ['pending', 'transcribing', 'analysing'];
+
+export const MAX_CONVERSATION_TITLE_LENGTH = 200;
+
+export const conversationTitleSchema = z.string().trim().min(1).max(MAX_CONVERSATION_TITLE_LENGTH);
+
+export interface KeyPoint {
+  text: string;
+  segmentId: string | null;
+}
+
+export interface Conversation {
+  id: string;
+  title: string;
+  /** The title came from the user or a file name, so analysis must not replace it. */
+  hasCustomTitle: boolean;
+  createdAt: Date;
+  durationSec: number;
+  source: ConversationSource;
+  /** Null while recording. */
+  audioFile: EncryptedFile | null;
+  format: AudioFormat;
+  status: ConversationStatus;
+  errorCode: string | null;
+  errorMsg: string | null;
+  /** The offset at which transcription resumes. */
+  transcribedMs: number;
+  isTranscribed: boolean;
+  /** The language that the user chose, which disables detection. */
+  requestedLanguage: string | null;
+  /** The language of the transcript. */
+  language: string | null;
+  speakerState: string | null;
+  speechModel: string | null;
+  summary: string | null;
+  keyPoints: KeyPoint[];
+  noteStyle: NoteStyle;
+  /** Markdown. */
+  styledNotes: string | null;
+  analysisEngine: EngineInfo | null;
+}
+
+export type NewConversation = Pick<Conversation, 'id' | 'title' | 'createdAt' | 'source' | 'format' | 'status' | 'noteStyle'> & Partial<Conversation>;
+
+export type ConversationChanges = Partial<Omit<Conversation, 'id'>>;

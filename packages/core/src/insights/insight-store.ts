@@ -1,0 +1,14 @@
+import type { Conversation } from '../conversations/conversation';
+import type { Insight } from './insight';
+
+export interface Analysis extends Pick<Conversation, 'title' | 'summary' | 'keyPoints' | 'styledNotes' | 'analysisEngine'> {
+  insights: Insight[];
+}
+
+export interface InsightStore {
+  /** In the order in which they were said. Includes dismissed insights. */
+  listInsights(conversationId: string): Promise<Insight[]>;
+  getInsight(id: string): Promise<Insight | null>;
+  /** Saves the analysis and the `ready` status in one transaction. A custom title is kept. */
+  saveAnalysis(conversationId: string, analysis: Analysis): Promise<void>;
+}

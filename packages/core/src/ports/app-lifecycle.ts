@@ -1,0 +1,5 @@
+import type { Unsubscribe } from './unsubscribe';
+
+export interface AppLifecycle {
+  subscribeToForeground(listener: () => void): Unsubscribe;
+}

@@ -1,0 +1,32 @@
+import type { AppLifecycle } from './app-lifecycle';
+import type { AudioPlayback } from './audio-playback';
+import type { Clipboard } from './clipboard';
+import type { Clock } from './clock';
+import type { Cryptography } from './cryptography';
+import type { Dialogs } from './dialogs';
+import type { FilePicker } from './file-picker';
+import type { FileSystem } from './file-system';
+import type { KeyValueStore } from './key-value-store';
+import type { NetworkMonitor } from './network-monitor';
+import type { ShareSheet } from './share-sheet';
+import type { SqlDriver } from './sql-driver';
+
+/** Every capability of the device that the app uses. An entry point supplies the adapters. */
+export interface Device {
+  audioPlayback: AudioPlayback;
+  clipboard: Clipboard;
+  clock: Clock;
+  cryptography: Cryptography;
+  dialogs: Dialogs;
+  /** Must stream response bodies. */
+  fetch: typeof fetch;
+  filePicker: FilePicker;
+  fileSystem: FileSystem;
+  lifecycle: AppLifecycle;
+  network: NetworkMonitor;
+  /** Unencrypted: only for values that reveal nothing about the user. */
+  preferences: KeyValueStore;
+  secureStore: KeyValueStore;
+  shareSheet: ShareSheet;
+  sqlDriver: SqlDriver;
+}

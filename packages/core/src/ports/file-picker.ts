@@ -1,0 +1,14 @@
+import type { ByteSource } from '../files/byte-source';
+
+export interface PickedFile {
+  name: string;
+  mimeType: string | null;
+  source: ByteSource;
+  /** Deletes the plaintext copy that the picker made. */
+  deleteCopy(): Promise<void>;
+}
+
+export interface FilePicker {
+  /** Resolves with no files if the user cancels. */
+  pickFiles(options: { mimeTypes: string[]; multiple: boolean }): Promise<PickedFile[]>;
+}

@@ -1,0 +1,26 @@
+import { QUEUED_STATUSES } from '../conversations/conversation';
+import { assertNotAborted } from '../errors/app-error';
+import { analyseConversation } from '../insights/analyse-conversation';
+import { indexConversation } from '../search/index-conversation';
+import type { ProcessingServices } from '../services';
+import { transcribeConversation } from '../transcripts/transcribe-conversation';
+
+export interface JobOptions {
+  signal: AbortSignal;
+  /** Receives the completed fraction of the current status. */
+  onProgress: (fraction: number) => void;
+}
+
+/** Runs the remaining steps. Each step persists its result, so a rerun repeats nothing. */
+export async function processConversation(services: ProcessingServices, id: string, options: JobOptions): Promise<void> {
+  const { conversations } = services.stores;
+  const conversation = await conversations.getConversation(id);
+  assertNotAborted(options.signal);
+  if (!conversation || !QUEUED_STATUSES.includes(conversation.status)) return;
+
+  await conversations.updateConversation(id, { status: conversation.isTranscribed ? 'analysing' : 'transcribing' });
+  if (!conversation.isTranscribed) await transcribeConversation(services, conversation, options);
+  options.onProgress(0);
+  await indexConversation(services, id, options.signal);
+  await analyseConversation(services, id, options);
+}

@@ -1,0 +1,131 @@
+import { createStore } from 'zustand/vanilla';
+
+import { type AppError, normalizeError } from '../errors/app-error';
+import type { ProcessingServices } from '../services';
+import { processConversation } from './process-conversation';
+import { getBackoffDelayMs, getWaitReason, type WaitReason } from './wait-reason';
+
+/** The second job lets a new recording finish while a long import is running. */
+const MAX_JOB_COUNT = 2;
+
+export interface QueueState {
+  /** Why pending conversations are not being processed. */
+  waitReason: WaitReason | null;
+  progressByConversationId: Record<string, number | undefined>;
+}
+
+/** Processes queued conversations. The database holds all the state that must survive a restart. */
+export class ProcessingQueue {
+  readonly state = createStore<QueueState>(() => ({ waitReason: null, progressByConversationId: {} }));
+
+  private readonly services: ProcessingServices;
+  private readonly controllersById = new Map<string, AbortController>();
+  private readonly interruptedIds = new Set<string>();
+  private readonly activePromises = new Set<Promise<void>>();
+  private cancelRetry: (() => void) | undefined;
+  private retryCount = 0;
+  private isRateLimited = false;
+  private isStopped = false;
+
+  constructor(services: ProcessingServices) {
+    this.services = services;
+  }
+
+  resumeProcessing(): void {
+    this.trackPromise(this.startJobs());
+  }
+
+  /** Resolves once every queued conversation is ready, failed or waiting. */
+  async waitUntilIdle(): Promise<void> {
+    while (this.activePromises.size > 0) await Promise.all(this.activePromises);
+  }
+
+  /** Aborts the conversation's job and keeps it from restarting until `operation` ends. */
+  async interruptJob(id: string, operation: () => Promise<void>): Promise<void> {
+    this.interruptedIds.add(id);
+    this.controllersById.get(id)?.abort();
+    try {
+      await operation();
+    } finally {
+      this.interruptedIds.delete(id);
+      this.resumeProcessing();
+    }
+  }
+
+  async stopProcessing(): Promise<void> {
+    this.isStopped = true;
+    for (const controller of this.controllersById.values()) controller.abort();
+    await this.waitUntilIdle();
+    this.cancelRetry?.();
+  }
+
+  private trackPromise(promise: Promise<void>): void {
+    // Only a storage error rejects here. It changed no status, so a later attempt is safe.
+    const trackedPromise = promise
+      .catch(() => this.scheduleRetry())
+      .finally(() => this.activePromises.delete(trackedPromise));
+    this.activePromises.add(trackedPromise);
+  }
+
+  private async startJobs(): Promise<void> {
+    if (this.isStopped) return;
+    if (!(await this.services.device.network.isOnline())) {
+      this.state.setState({ waitReason: 'offline' });
+      return;
+    }
+    for (const id of await this.services.stores.conversations.listQueuedIds()) {
+      if (this.isStopped || this.isRateLimited || this.controllersById.size >= MAX_JOB_COUNT) return;
+      if (this.controllersById.has(id) || this.interruptedIds.has(id)) continue;
+      this.trackPromise(this.runJob(id));
+    }
+  }
+
+  private async runJob(id: string): Promise<void> {
+    const controller = new AbortController();
+    this.controllersById.set(id, controller);
+    this.state.setState({ waitReason: null });
+    try {
+      await processConversation(this.services, id, {
+        signal: controller.signal,
+        onProgress: (fraction) => this.setProgress(id, Math.min(fraction, 1)),
+      });
+      this.retryCount = 0;
+    } catch (error) {
+      if (!controller.signal.aborted) await this.recordError(id, normalizeError(error));
+    } finally {
+      this.controllersById.delete(id);
+      this.setProgress(id, undefined);
+    }
+    if (this.state.getState().waitReason === null) this.resumeProcessing();
+  }
+
+  private async recordError(id: string, error: AppError): Promise<void> {
+    const { conversations } = this.services.stores;
+    const waitReason = getWaitReason(error.code);
+    if (!waitReason) {
+      await conversations.updateConversation(id, { status: 'failed', errorCode: error.code, errorMsg: error.message });
+      return;
+    }
+    await conversations.updateConversation(id, { status: 'pending' });
+    this.state.setState({ waitReason });
+    this.scheduleRetry(error.retryAfterMs);
+    this.isRateLimited ||= waitReason === 'relay_busy';
+  }
+
+  private scheduleRetry(delayMs = getBackoffDelayMs(this.retryCount)): void {
+    // The timer for `Retry-After` must not be replaced by a shorter one.
+    if (this.isRateLimited) return;
+    this.retryCount += 1;
+    this.cancelRetry?.();
+    this.cancelRetry = this.services.device.clock.scheduleCallback(delayMs, () => {
+      this.isRateLimited = false;
+      this.resumeProcessing();
+    });
+  }
+
+  private setProgress(id: string, fraction: number | undefined): void {
+    this.state.setState((state) => ({
+      progressByConversationId: { ...state.progressByConversationId, [id]: fraction },
+    }));
+  }
+}

@@ -1,0 +1,24 @@
+import type { AgentService } from './agent/agent-service';
+import type { AudioSplitter } from './audio/audio-splitter';
+import type { ChangeFeed } from './change-feed';
+import type { FileStore } from './files/file-store';
+import type { Device } from './ports/device';
+import type { ProcessingQueue } from './queue/processing-queue';
+import type { Stores } from './stores';
+
+/** The dependencies of the queue and of other long-lived services. */
+export interface ProcessingServices {
+  agent: AgentService;
+  audioSplitter: AudioSplitter;
+  changes: ChangeFeed;
+  device: Device;
+  files: FileStore;
+  stores: Stores;
+}
+
+/** The dependencies of use cases and screens. */
+export interface Services extends ProcessingServices {
+  queue: ProcessingQueue;
+  /** Stops background work and closes the database. */
+  close(): Promise<void>;
+}

@@ -1,0 +1,24 @@
+import { noteStyleSchema } from '@saidso/contracts/analyse';
+import { z } from 'zod';
+
+import type { KeyValueStore } from '../ports/key-value-store';
+
+export const PREFERENCES_KEY = 'preferences';
+
+/** Stored unencrypted, so no field may reveal anything about the user. */
+const preferencesSchema = z.object({
+  appearance: z.enum(['system', 'light', 'dark']).catch('system'),
+  defaultNoteStyle: noteStyleSchema.catch('general'),
+});
+
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export async function readPreferences(store: KeyValueStore): Promise<Preferences> {
+  return preferencesSchema.parse(JSON.parse((await store.getItem(PREFERENCES_KEY)) ?? '{}'));
+}
+
+export async function updatePreferences(store: KeyValueStore, changes: Partial<Preferences>): Promise<Preferences> {
+  const preferences = { ...(await readPreferences(store)), ...changes };
+  await store.setItem(PREFERENCES_KEY, JSON.stringify(preferences));
+  return preferences;
+}

@@ -1,0 +1,5 @@
+/** Every key in the secure store, which cannot enumerate its own. */
+export const SECURE_STORE_KEYS = {
+  databaseKey: 'database-key',
+  relayKey: 'relay-key',
+} as const;

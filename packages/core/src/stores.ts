@@ -1,0 +1,13 @@
+import type { ConversationStore } from './conversations/conversation-store';
+import type { InsightStore } from './insights/insight-store';
+import type { VectorStore } from './search/vector-store';
+import type { SettingsStore } from './settings/settings-store';
+import type { SegmentStore } from './transcripts/segment-store';
+
+export interface Stores {
+  conversations: ConversationStore;
+  insights: InsightStore;
+  segments: SegmentStore;
+  settings: SettingsStore;
+  vectors: VectorStore;
+}
