@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+interface ControlledTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+}
+
+export function ControlledTextField<Values extends FieldValues, Output>({ control, name, ...props }: ControlledTextFieldProps<Values, Output>): ReactNode {
+  const { value, onChange, onBlur } = useController({ control, name }).field;
+  return <TextField value={value} onChangeText={onChange} onBlur={onBlur} {...props} />;
+}

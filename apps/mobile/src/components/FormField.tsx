@@ -1,0 +1,21 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+
+export interface FormFieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+export function FormField({ label, hint, error, children }: PropsWithChildren<FormFieldProps>): ReactNode {
+  return (
+    <View className="gap-1.5">
+      <AppText variant="label" color="secondary">{label}</AppText>
+      {children}
+      {error !== undefined && <AppText role="alert" aria-live="polite" variant="caption" color="danger">{error}</AppText>}
+      {hint !== undefined && <AppText variant="caption" color="muted">{hint}</AppText>}
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { usePalette } from '../theme/ThemeProvider';
+
+export function LoadingState(): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  return (
+    <View className="flex-1 items-center justify-center p-6">
+      <ActivityIndicator aria-label={t('loading')} color={palette.muted} />
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from './Banner';
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface TextEditSheetProps extends TextFieldProps {
+  title: string;
+  description?: string;
+  initialText: string;
+  /** Returns the message for invalid text. */
+  validateText: (text: string) => string | undefined;
+  isSaving: boolean;
+  onSave: (text: string) => void;
+  onClose: () => void;
+}
+
+/** Edits one text value. Mount it to open it, and unmount it once the value is saved. */
+export function TextEditSheet({ title, description, initialText, validateText, isSaving, onSave, onClose, ...fieldProps }: TextEditSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useState(initialText);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isDiscardPromptVisible, setIsDiscardPromptVisible] = useState(false);
+  const error = validateText(text);
+
+  function submitText(): void {
+    setIsSubmitted(true);
+    if (error === undefined) onSave(text);
+  }
+
+  function requestClose(): void {
+    if (text === initialText) onClose();
+    else setIsDiscardPromptVisible(true);
+  }
+
+  return (
+    <BottomSheet isOpen title={title} description={description} onClose={requestClose}>
+      {isDiscardPromptVisible && (
+        <Banner tone="warning" message={t('discard.title')}>
+          <Button size="compact" variant="danger" label={t('discard.confirm')} onPress={onClose} />
+          <Button size="compact" variant="neutral" label={t('discard.cancel')} onPress={() => setIsDiscardPromptVisible(false)} />
+        </Banner>
+      )}
+      <TextField autoFocus value={text} onChangeText={setText} onSubmitEditing={fieldProps.multiline ? undefined : submitText} error={isSubmitted ? error : undefined} {...fieldProps} />
+      <Button label={t('save')} isLoading={isSaving} onPress={submitText} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,25 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { z } from 'zod';
+
+export const CONVERSATION_TABS = ['summary', 'insights', 'transcript', 'tasks'] as const;
+
+export type ConversationTab = (typeof CONVERSATION_TABS)[number];
+
+const routeParamsSchema = z.object({
+  id: z.string(),
+  tab: z.enum(CONVERSATION_TABS).catch('summary'),
+  /** The segment to scroll to and highlight. */
+  segmentId: z.string().optional().catch(undefined),
+});
+
+export function useConversationParams(): z.infer<typeof routeParamsSchema> {
+  return routeParamsSchema.parse(useLocalSearchParams());
+}
+
+export function openConversation(id: string): void {
+  router.navigate({ pathname: '/conversations/[id]', params: { id } });
+}
+
+export function openSegment(conversationId: string, segmentId: string): void {
+  router.navigate({ pathname: '/conversations/[id]', params: { id: conversationId, tab: 'transcript', segmentId } });
+}

@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Mic from 'lucide-react-native/icons/mic';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { useImportMutation } from '../import/import-queries';
+
+export function CaptureButtons(): ReactNode {
+  const { t } = useTranslation('hub');
+  const importMutation = useImportMutation();
+  return (
+    <>
+      <Button icon={Mic} label={t('record')} className="rounded-full" onPress={() => router.navigate('/record')} />
+      <Button variant="neutral" icon={FileUp} label={t('import')} className="rounded-full" isLoading={importMutation.isPending} onPress={importMutation.mutate} />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { formatDateTime, formatTimestamp } from '@saidso/adapters/presenters/format-time';
+import { INSIGHT_KINDS } from '@saidso/contracts/analyse';
+import type { ConversationListItem } from '@saidso/core/conversations/conversation-store';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { PressableCard } from '../../components/Card';
+import { useServices } from '../../providers/services-context';
+import { openConversation } from '../conversation/conversation-route';
+import { StatusBadge } from '../conversation/StatusBadge';
+import { ICON_BY_INSIGHT_KIND } from '../insights/insight-icons';
+
+export function ConversationRow({ conversation }: { conversation: ConversationListItem }): ReactNode {
+  const { t } = useTranslation('hub');
+  const now = useServices().device.clock.getCurrentTime();
+  const { id, title, createdAt, durationSec, status, insightCounts } = conversation;
+  const insightKinds = INSIGHT_KINDS.filter((kind) => insightCounts[kind]);
+  return (
+    <PressableCard className="mb-2 gap-1" onPress={() => openConversation(id)}>
+      <View className="flex-row gap-3">
+        <AppText variant="rowTitle" numberOfLines={2} className="flex-1">{title}</AppText>
+        <StatusBadge status={status} />
+      </View>
+      <AppText variant="caption" color="muted">
+        {formatDateTime(createdAt, now)} · {formatTimestamp(durationSec * 1000)}
+      </AppText>
+      {insightKinds.length > 0 && (
+        <View className="mt-2 flex-row flex-wrap gap-1.5">
+          {insightKinds.map((kind) => (
+            <Badge key={kind} icon={ICON_BY_INSIGHT_KIND[kind]} label={t(`insightCounts.${kind}`, { count: insightCounts[kind] ?? 0 })} />
+          ))}
+        </View>
+      )}
+    </PressableCard>
+  );
+}

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Settings from 'lucide-react-native/icons/settings';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/TabHeader';
+import { QueryContent } from '../../providers/QueryContent';
+import { ImportStatus } from '../import/ImportStatus';
+import { CaptureButtons } from './CaptureButtons';
+import { ConversationList } from './ConversationList';
+import { useConversationListQuery } from './hub-queries';
+
+const PAGE_SIZE = 30;
+
+export function HubScreen(): ReactNode {
+  const { t } = useTranslation('hub');
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const query = useConversationListQuery(limit);
+  return (
+    <Screen hasTabBar>
+      <TabHeader title={t('title')}>
+        <IconButton icon={Settings} label={t('settings')} onPress={() => router.navigate('/settings')} />
+      </TabHeader>
+      <ImportStatus />
+      <QueryContent query={query}>
+        {(conversations) =>
+          conversations.length === 0 ? (
+            <EmptyState icon={AudioLines} title={t('empty.title')} hint={t('empty.hint')}>
+              <CaptureButtons />
+            </EmptyState>
+          ) : (
+            <>
+              <ConversationList conversations={conversations} onEndReached={() => setLimit(conversations.length + PAGE_SIZE)} />
+              <View pointerEvents="box-none" className="absolute right-4 bottom-4 left-4 flex-row-reverse flex-wrap gap-3">
+                <CaptureButtons />
+              </View>
+            </>
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}

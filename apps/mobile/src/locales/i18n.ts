@@ -1,0 +1,44 @@
+import { createInstance } from 'i18next';
+
+import ask from './en/ask.json';
+import common from './en/common.json';
+import conversation from './en/conversation.json';
+import errors from './en/errors.json';
+import hub from './en/hub.json';
+import imports from './en/imports.json';
+import insights from './en/insights.json';
+import notes from './en/notes.json';
+import prep from './en/prep.json';
+import tasks from './en/tasks.json';
+import transcript from './en/transcript.json';
+
+const ENGLISH = {
+  ask,
+  common,
+  conversation,
+  errors,
+  hub,
+  imports,
+  insights,
+  notes,
+  prep,
+  tasks,
+  transcript,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof ENGLISH;
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  defaultNS: 'common',
+  resources: { en: ENGLISH },
+  // React Native renders strings as text, so HTML escaping would show up as entities.
+  interpolation: { escapeValue: false },
+});

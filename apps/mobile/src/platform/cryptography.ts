@@ -1,0 +1,18 @@
+import type { Cryptography } from '@saidso/core/ports/cryptography';
+import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData, getRandomValues, randomUUID } from 'expo-crypto';
+
+export const cryptography: Cryptography = {
+  generateUuid: randomUUID,
+  // `getRandomBytes` can fall back to Math.random in development builds; this never does.
+  generateRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+  async createCipher(keyBytes) {
+    const key = await AESEncryptionKey.import(keyBytes);
+    return {
+      async encryptBytes(plaintext, additionalData) {
+        const ciphertext = await aesEncryptAsync(plaintext, key, { additionalData });
+        return ciphertext.combined();
+      },
+      decryptBytes: (ciphertext, additionalData) => aesDecryptAsync(AESSealedData.fromCombined(ciphertext), key, { additionalData }),
+    };
+  },
+};

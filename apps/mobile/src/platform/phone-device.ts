@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Device } from '@saidso/core/ports/device';
+
+import { audioPlayback } from './audio-playback';
+import { clipboard } from './clipboard';
+import { systemClock } from './clock';
+import { cryptography } from './cryptography';
+import { dialogs } from './dialogs';
+import { filePicker } from './file-picker';
+import { fileSystem } from './file-system';
+import { lifecycle } from './lifecycle';
+import { network } from './network';
+import { secureStore } from './secure-store';
+import { shareSheet } from './share-sheet';
+import { sqlDriver } from './sql-driver';
+import { fetchWithStreaming } from './streaming-fetch';
+
+export const phoneDevice: Device = {
+  audioPlayback,
+  clipboard,
+  clock: systemClock,
+  cryptography,
+  dialogs,
+  fetch: fetchWithStreaming,
+  filePicker,
+  fileSystem,
+  lifecycle,
+  network,
+  preferences: AsyncStorage,
+  secureStore,
+  shareSheet,
+  sqlDriver,
+};
