@@ -1,4 +1,4 @@
-import { Hono } from 'hono';
+import { Hono, type MiddlewareHandler } from 'hono';
 import type { Logger } from 'pino';
 
 import type { RelayConfig } from './config';
@@ -20,13 +20,21 @@ export interface AppDependencies {
   config: RelayConfig;
   logger: Logger;
   engines: Engines;
+  /** Runs before every route, and before the key is checked. */
+  middleware?: MiddlewareHandler;
 }
 
-export function createApp({ config, logger, engines }: AppDependencies): Hono<RelayEnv> {
+export function createApp({
+  config,
+  logger,
+  engines,
+  middleware,
+}: AppDependencies): Hono<RelayEnv> {
   const app = new Hono<RelayEnv>();
   const queues = createJobQueues(config);
   app.onError(createErrorResponse);
   app.use(logRequests(logger));
+  if (middleware) app.use(middleware);
 
   app.get('/health', createHealthHandler(engines));
 

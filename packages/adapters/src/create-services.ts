@@ -19,7 +19,11 @@ export interface ServiceOptions {
 }
 
 /** Opens storage, removes what an earlier process left behind, and starts background work. */
-export async function createServices({ device, createAgentService, defaultRelay }: ServiceOptions): Promise<Services> {
+export async function createServices({
+  device,
+  createAgentService,
+  defaultRelay,
+}: ServiceOptions): Promise<Services> {
   await device.fileSystem.deleteTemporaryFiles();
   const database = await openDatabase(device);
   const stores = createStores(database);
@@ -28,7 +32,8 @@ export async function createServices({ device, createAgentService, defaultRelay 
 
   const relayClient = createRelayClient(
     device,
-    async () => (await readRelayConnection(stores.settings, device.secureStore)) ?? defaultRelay ?? null,
+    async () =>
+      (await readRelayConnection(stores.settings, device.secureStore)) ?? defaultRelay ?? null,
   );
   const processingServices: ProcessingServices = {
     agent: createAgentService(relayClient),

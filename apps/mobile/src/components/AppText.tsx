@@ -21,6 +21,16 @@ export interface AppTextProps extends TextProps {
   color?: ContentColor;
 }
 
-export function AppText({ variant = 'body', color = 'foreground', className, ...props }: AppTextProps): ReactNode {
-  return <Text className={mergeClasses(CLASS_BY_VARIANT[variant], TEXT_CLASS_BY_COLOR[color], className)} {...props} />;
+export function AppText({
+  variant = 'body',
+  color = 'foreground',
+  className,
+  ...props
+}: AppTextProps): ReactNode {
+  return (
+    <Text
+      className={mergeClasses(CLASS_BY_VARIANT[variant], TEXT_CLASS_BY_COLOR[color], className)}
+      {...props}
+    />
+  );
 }

@@ -16,9 +16,16 @@ interface BadgeProps {
 /** A non-interactive chip. */
 export function Badge({ label, tone = 'secondary', icon }: BadgeProps): ReactNode {
   return (
-    <View className={mergeClasses('max-w-full flex-row items-center gap-1 self-start rounded-full px-2.5 py-1', FILL_CLASS_BY_TONE[tone])}>
+    <View
+      className={mergeClasses(
+        'max-w-full flex-row items-center gap-1 self-start rounded-full px-2.5 py-1',
+        FILL_CLASS_BY_TONE[tone],
+      )}
+    >
       {icon && <ThemedIcon icon={icon} color={tone} size={12} />}
-      <AppText variant="badge" color={tone} numberOfLines={1} className="shrink">{label}</AppText>
+      <AppText variant="badge" color={tone} numberOfLines={1} className="shrink">
+        {label}
+      </AppText>
     </View>
   );
 }

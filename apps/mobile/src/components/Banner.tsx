@@ -17,12 +17,27 @@ interface BannerProps {
 }
 
 /** An inline notice. Its children are actions. */
-export function Banner({ tone, message, title, icon = CircleAlert, className, children }: PropsWithChildren<BannerProps>): ReactNode {
+export function Banner({
+  tone,
+  message,
+  title,
+  icon = CircleAlert,
+  className,
+  children,
+}: PropsWithChildren<BannerProps>): ReactNode {
   return (
-    <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" className={mergeClasses('flex-row gap-3 rounded-md p-3', FILL_CLASS_BY_TONE[tone], className)}>
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      className={mergeClasses('flex-row gap-3 rounded-md p-3', FILL_CLASS_BY_TONE[tone], className)}
+    >
       <ThemedIcon icon={icon} color={tone} />
       <View className="flex-1 gap-1">
-        {title !== undefined && <AppText variant="detail" className="font-semibold">{title}</AppText>}
+        {title !== undefined && (
+          <AppText variant="detail" className="font-semibold">
+            {title}
+          </AppText>
+        )}
         <AppText variant="detail">{message}</AppText>
         {Boolean(children) && <View className="mt-1 flex-row flex-wrap gap-2">{children}</View>}
       </View>

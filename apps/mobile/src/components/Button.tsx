@@ -28,7 +28,17 @@ export interface ButtonProps {
   className?: string;
 }
 
-export function Button({ label, onPress, variant = 'primary', size = 'regular', icon, isLoading = false, disabled = false, accessibilityLabel, className }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  isLoading = false,
+  disabled = false,
+  accessibilityLabel,
+  className,
+}: ButtonProps): ReactNode {
   const palette = usePalette();
   const { container, color } = STYLE_BY_VARIANT[variant];
   const isCompact = size === 'compact';
@@ -49,7 +59,13 @@ export function Button({ label, onPress, variant = 'primary', size = 'regular', 
     >
       {isLoading && <ActivityIndicator aria-hidden color={palette[color]} />}
       {!isLoading && icon && <ThemedIcon icon={icon} color={color} size={isCompact ? 16 : 20} />}
-      <AppText variant={isCompact ? 'label' : 'rowTitle'} color={color} className="shrink text-center">{label}</AppText>
+      <AppText
+        variant={isCompact ? 'label' : 'rowTitle'}
+        color={color}
+        className="shrink text-center"
+      >
+        {label}
+      </AppText>
     </Pressable>
   );
 }

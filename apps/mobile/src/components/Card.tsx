@@ -10,5 +10,11 @@ export function Card({ className, ...props }: ViewProps): ReactNode {
 }
 
 export function PressableCard({ className, ...props }: PressableProps): ReactNode {
-  return <Pressable role="button" className={mergeClasses(CARD_CLASS, 'active:opacity-70', className)} {...props} />;
+  return (
+    <Pressable
+      role="button"
+      className={mergeClasses(CARD_CLASS, 'active:opacity-70', className)}
+      {...props}
+    />
+  );
 }

@@ -10,7 +10,12 @@ interface ChoiceSheetProps<Value> extends Omit<BottomSheetProps, 'onDismiss'> {
   onChange: (value: Value) => void;
 }
 
-export function ChoiceSheet<Value>({ options, value, onChange, ...sheetProps }: ChoiceSheetProps<Value>): ReactNode {
+export function ChoiceSheet<Value>({
+  options,
+  value,
+  onChange,
+  ...sheetProps
+}: ChoiceSheetProps<Value>): ReactNode {
   return (
     <MenuSheet
       {...sheetProps}

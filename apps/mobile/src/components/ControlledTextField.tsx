@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -8,7 +13,11 @@ interface ControlledTextFieldProps<Values extends FieldValues, Output> extends T
   name: FieldPathByValue<Values, string>;
 }
 
-export function ControlledTextField<Values extends FieldValues, Output>({ control, name, ...props }: ControlledTextFieldProps<Values, Output>): ReactNode {
+export function ControlledTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: ControlledTextFieldProps<Values, Output>): ReactNode {
   const { value, onChange, onBlur } = useController({ control, name }).field;
   return <TextField value={value} onChangeText={onChange} onBlur={onBlur} {...props} />;
 }

@@ -19,7 +19,14 @@ interface DateFieldProps extends FormFieldProps {
   getInitialValue: () => Date;
 }
 
-export function DateField({ mode, value, onChange, addLabel, getInitialValue, ...field }: DateFieldProps): ReactNode {
+export function DateField({
+  mode,
+  value,
+  onChange,
+  addLabel,
+  getInitialValue,
+  ...field
+}: DateFieldProps): ReactNode {
   const { t } = useTranslation();
   const platform = use(DateTimeInputContext);
   if (!platform) throw new Error('DateField must be rendered inside DateTimeInputContext');
@@ -28,8 +35,18 @@ export function DateField({ mode, value, onChange, addLabel, getInitialValue, ..
       <View className="flex-row items-center gap-2">
         {value ? (
           <>
-            <platform.DateTimeInput label={field.label} mode={mode} value={value} onChange={onChange} />
-            <IconButton variant="plain" icon={X} label={t('clearDate')} onPress={() => onChange(null)} />
+            <platform.DateTimeInput
+              label={field.label}
+              mode={mode}
+              value={value}
+              onChange={onChange}
+            />
+            <IconButton
+              variant="plain"
+              icon={X}
+              label={t('clearDate')}
+              onPress={() => onChange(null)}
+            />
           </>
         ) : (
           <Chip icon={CalendarPlus} label={addLabel} onPress={() => onChange(getInitialValue())} />

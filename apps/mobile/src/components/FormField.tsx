@@ -9,13 +9,28 @@ export interface FormFieldProps {
   error?: string;
 }
 
-export function FormField({ label, hint, error, children }: PropsWithChildren<FormFieldProps>): ReactNode {
+export function FormField({
+  label,
+  hint,
+  error,
+  children,
+}: PropsWithChildren<FormFieldProps>): ReactNode {
   return (
     <View className="gap-1.5">
-      <AppText variant="label" color="secondary">{label}</AppText>
+      <AppText variant="label" color="secondary">
+        {label}
+      </AppText>
       {children}
-      {error !== undefined && <AppText role="alert" aria-live="polite" variant="caption" color="danger">{error}</AppText>}
-      {hint !== undefined && <AppText variant="caption" color="muted">{hint}</AppText>}
+      {error !== undefined && (
+        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
+          {error}
+        </AppText>
+      )}
+      {hint !== undefined && (
+        <AppText variant="caption" color="muted">
+          {hint}
+        </AppText>
+      )}
     </View>
   );
 }

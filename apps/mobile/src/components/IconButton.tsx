@@ -22,7 +22,14 @@ interface IconButtonProps {
   className?: string;
 }
 
-export function IconButton({ icon, label, onPress, variant = 'glass', disabled, className }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'glass',
+  disabled,
+  className,
+}: IconButtonProps): ReactNode {
   const { container, color } = STYLE_BY_VARIANT[variant];
   return (
     <Pressable
@@ -30,9 +37,16 @@ export function IconButton({ icon, label, onPress, variant = 'glass', disabled, 
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      className={mergeClasses('h-11 w-11 items-center justify-center overflow-hidden rounded-full active:opacity-70', container, disabled && 'opacity-60', className)}
+      className={mergeClasses(
+        'h-11 w-11 items-center justify-center overflow-hidden rounded-full active:opacity-70',
+        container,
+        disabled && 'opacity-60',
+        className,
+      )}
     >
-      {variant === 'glass' && isLiquidGlassAvailable() && <GlassView pointerEvents="none" style={StyleSheet.absoluteFill} />}
+      {variant === 'glass' && isLiquidGlassAvailable() && (
+        <GlassView pointerEvents="none" style={StyleSheet.absoluteFill} />
+      )}
       <ThemedIcon icon={icon} color={color} />
     </Pressable>
   );

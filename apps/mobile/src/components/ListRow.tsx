@@ -15,20 +15,39 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checke
   onPress?: () => void;
 }
 
-export function ListRow({ label, description, value, icon, trailingIcon, isDestructive = false, onPress, ...props }: ListRowProps): ReactNode {
+export function ListRow({
+  label,
+  description,
+  value,
+  icon,
+  trailingIcon,
+  isDestructive = false,
+  onPress,
+  ...props
+}: ListRowProps): ReactNode {
   const content = (
     <View className="min-h-13 flex-row items-center gap-3 px-4 py-2.5">
       {icon && <ThemedIcon icon={icon} color={isDestructive ? 'danger' : 'secondary'} />}
       <View className="flex-1">
         <AppText color={isDestructive ? 'danger' : 'foreground'}>{label}</AppText>
-        {description !== undefined && <AppText variant="caption" color="muted">{description}</AppText>}
+        {description !== undefined && (
+          <AppText variant="caption" color="muted">
+            {description}
+          </AppText>
+        )}
       </View>
-      {value !== undefined && <AppText variant="detail" color="muted" numberOfLines={1} className="max-w-[45%]">{value}</AppText>}
+      {value !== undefined && (
+        <AppText variant="detail" color="muted" numberOfLines={1} className="max-w-[45%]">
+          {value}
+        </AppText>
+      )}
       {trailingIcon && <ThemedIcon icon={trailingIcon} color="muted" />}
     </View>
   );
   if (!onPress) return content;
   return (
-    <Pressable role="button" onPress={() => onPress()} className="active:opacity-70" {...props}>{content}</Pressable>
+    <Pressable role="button" onPress={() => onPress()} className="active:opacity-70" {...props}>
+      {content}
+    </Pressable>
   );
 }

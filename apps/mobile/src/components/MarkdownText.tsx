@@ -22,8 +22,21 @@ class OfflineRenderer extends Renderer {
 }
 
 function createStyles(palette: Palette): MarkedStyles {
-  const text: TextStyle = { color: palette.foreground, fontFamily: FONT_FAMILIES.normal, fontSize: 16, fontWeight: 'normal', lineHeight: 23 };
-  const heading: TextStyle = { ...text, fontFamily: FONT_FAMILIES.bold, borderBottomWidth: 0, marginTop: 16, marginBottom: 4, paddingBottom: 0 };
+  const text: TextStyle = {
+    color: palette.foreground,
+    fontFamily: FONT_FAMILIES.normal,
+    fontSize: 16,
+    fontWeight: 'normal',
+    lineHeight: 23,
+  };
+  const heading: TextStyle = {
+    ...text,
+    fontFamily: FONT_FAMILIES.bold,
+    borderBottomWidth: 0,
+    marginTop: 16,
+    marginBottom: 4,
+    paddingBottom: 0,
+  };
   return {
     text,
     li: text,
@@ -35,7 +48,13 @@ function createStyles(palette: Palette): MarkedStyles {
     h3: heading,
     h4: heading,
     paragraph: { paddingVertical: 4 },
-    blockquote: { borderLeftColor: palette.primary, borderLeftWidth: 3, marginVertical: 4, opacity: 1, paddingLeft: 12 },
+    blockquote: {
+      borderLeftColor: palette.primary,
+      borderLeftWidth: 3,
+      marginVertical: 4,
+      opacity: 1,
+      paddingLeft: 12,
+    },
   };
 }
 

@@ -32,7 +32,9 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactNode {
   return (
     <BottomSheet {...sheetProps} onDismiss={runPendingItem}>
       <ListGroup>
-        {items.map((item) => <ListRow key={item.label} {...item} onPress={() => selectItem(item)} />)}
+        {items.map((item) => (
+          <ListRow key={item.label} {...item} onPress={() => selectItem(item)} />
+        ))}
       </ListGroup>
     </BottomSheet>
   );

@@ -8,13 +8,20 @@ import { Chip } from './Chip';
 import type { DateTimeInputProps } from './date-time-input-context';
 
 /** Android has no inline picker, and separate dialogs for the date and the time. */
-function AndroidPickerButton({ label, mode, value, onChange }: Omit<DateTimeInputProps, 'mode'> & { mode: 'date' | 'time' }): ReactNode {
+function AndroidPickerButton({
+  label,
+  mode,
+  value,
+  onChange,
+}: Omit<DateTimeInputProps, 'mode'> & { mode: 'date' | 'time' }): ReactNode {
   const text = format(value, mode === 'date' ? 'PP' : 'p');
   return (
     <Chip
       label={text}
       aria-label={`${label}, ${text}`}
-      onPress={() => DateTimePickerAndroid.open({ mode, value, onValueChange: (_event, date) => onChange(date) })}
+      onPress={() =>
+        DateTimePickerAndroid.open({ mode, value, onValueChange: (_event, date) => onChange(date) })
+      }
     />
   );
 }
@@ -23,7 +30,14 @@ export function NativeDateTimeInput(props: DateTimeInputProps): ReactNode {
   const palette = usePalette();
   if (Platform.OS === 'ios') {
     return (
-      <DateTimePicker accessibilityLabel={props.label} display="compact" mode={props.mode} value={props.value} accentColor={palette.primary} onValueChange={(_event, date) => props.onChange(date)} />
+      <DateTimePicker
+        accessibilityLabel={props.label}
+        display="compact"
+        mode={props.mode}
+        value={props.value}
+        accentColor={palette.primary}
+        onValueChange={(_event, date) => props.onChange(date)}
+      />
     );
   }
   return (

@@ -4,7 +4,15 @@ import { View } from 'react-native';
 export function ProgressBar({ fraction, label }: { fraction: number; label: string }): ReactNode {
   const percent = Math.round(fraction * 100);
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} className="h-1.5 overflow-hidden rounded-full bg-border">
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-1.5 overflow-hidden rounded-full bg-border"
+    >
       <View className="h-full rounded-full bg-primary" style={{ width: `${percent}%` }} />
     </View>
   );

@@ -3,7 +3,10 @@ import { ScrollView, View } from 'react-native';
 
 import { mergeClasses } from '../theme/merge-classes';
 
-export function ScreenScrollView({ className, children }: PropsWithChildren<{ className?: string }>): ReactNode {
+export function ScreenScrollView({
+  className,
+  children,
+}: PropsWithChildren<{ className?: string }>): ReactNode {
   return (
     <ScrollView className="flex-1" keyboardShouldPersistTaps="handled" tabIndex={0}>
       <View className={mergeClasses('gap-6 p-4 pb-8', className)}>{children}</View>

@@ -32,7 +32,14 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNo
         className="min-h-11 min-w-0 flex-1 font-normal text-[16px] text-foreground"
         {...inputProps}
       />
-      {inputProps.value !== '' && <IconButton variant="plain" icon={X} label={t('clearSearch')} onPress={() => inputProps.onChangeText('')} />}
+      {inputProps.value !== '' && (
+        <IconButton
+          variant="plain"
+          icon={X}
+          label={t('clearSearch')}
+          onPress={() => inputProps.onChangeText('')}
+        />
+      )}
     </View>
   );
 }

@@ -10,7 +10,11 @@ interface SegmentedTabsProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-export function SegmentedTabs<Value extends string>({ tabs, value, onChange }: SegmentedTabsProps<Value>): ReactNode {
+export function SegmentedTabs<Value extends string>({
+  tabs,
+  value,
+  onChange,
+}: SegmentedTabsProps<Value>): ReactNode {
   return (
     <View role="tablist" className="flex-row rounded-full bg-control">
       {tabs.map((tab) => {
@@ -21,9 +25,19 @@ export function SegmentedTabs<Value extends string>({ tabs, value, onChange }: S
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(tab.value)}
-            className={mergeClasses('min-h-11 shrink grow items-center justify-center rounded-full border px-2 active:opacity-70', isSelected ? 'border-primary bg-primary-fill' : 'border-transparent')}
+            className={mergeClasses(
+              'min-h-11 shrink grow items-center justify-center rounded-full border px-2 active:opacity-70',
+              isSelected ? 'border-primary bg-primary-fill' : 'border-transparent',
+            )}
           >
-            <AppText variant="label" color={isSelected ? 'primary' : 'secondary'} numberOfLines={1} adjustsFontSizeToFit>{tab.label}</AppText>
+            <AppText
+              variant="label"
+              color={isSelected ? 'primary' : 'secondary'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {tab.label}
+            </AppText>
           </Pressable>
         );
       })}

@@ -13,7 +13,9 @@ export function StackHeader({ title, children }: PropsWithChildren<{ title: stri
   return (
     <View className="flex-row items-center gap-3 px-4 py-2">
       <IconButton icon={ChevronLeft} label={t('back')} onPress={navigateBack} />
-      <AppText role="heading" variant="barTitle" numberOfLines={2} className="flex-1 text-center">{title}</AppText>
+      <AppText role="heading" variant="barTitle" numberOfLines={2} className="flex-1 text-center">
+        {title}
+      </AppText>
       <View className="min-w-11 flex-row justify-end gap-2">{children}</View>
     </View>
   );

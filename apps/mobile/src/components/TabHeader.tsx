@@ -7,7 +7,9 @@ import { AppText } from './AppText';
 export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
   return (
     <View className="min-h-16 flex-row items-center gap-2 px-4 py-2">
-      <AppText role="heading" variant="display" numberOfLines={1} className="flex-1">{title}</AppText>
+      <AppText role="heading" variant="display" numberOfLines={1} className="flex-1">
+        {title}
+      </AppText>
       {children}
     </View>
   );

@@ -18,7 +18,16 @@ interface TextEditSheetProps extends TextFieldProps {
 }
 
 /** Edits one text value. Mount it to open it, and unmount it once the value is saved. */
-export function TextEditSheet({ title, description, initialText, validateText, isSaving, onSave, onClose, ...fieldProps }: TextEditSheetProps): ReactNode {
+export function TextEditSheet({
+  title,
+  description,
+  initialText,
+  validateText,
+  isSaving,
+  onSave,
+  onClose,
+  ...fieldProps
+}: TextEditSheetProps): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -40,10 +49,22 @@ export function TextEditSheet({ title, description, initialText, validateText, i
       {isDiscardPromptVisible && (
         <Banner tone="warning" message={t('discard.title')}>
           <Button size="compact" variant="danger" label={t('discard.confirm')} onPress={onClose} />
-          <Button size="compact" variant="neutral" label={t('discard.cancel')} onPress={() => setIsDiscardPromptVisible(false)} />
+          <Button
+            size="compact"
+            variant="neutral"
+            label={t('discard.cancel')}
+            onPress={() => setIsDiscardPromptVisible(false)}
+          />
         </Banner>
       )}
-      <TextField autoFocus value={text} onChangeText={setText} onSubmitEditing={fieldProps.multiline ? undefined : submitText} error={isSubmitted ? error : undefined} {...fieldProps} />
+      <TextField
+        autoFocus
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={fieldProps.multiline ? undefined : submitText}
+        error={isSubmitted ? error : undefined}
+        {...fieldProps}
+      />
       <Button label={t('save')} isLoading={isSaving} onPress={submitText} />
     </BottomSheet>
   );

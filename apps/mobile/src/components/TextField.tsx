@@ -7,7 +7,13 @@ import { FormField, type FormFieldProps } from './FormField';
 
 export type TextFieldProps = FormFieldProps & TextInputProps;
 
-export function TextField({ label, hint, error, className, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  hint,
+  error,
+  className,
+  ...inputProps
+}: TextFieldProps): ReactNode {
   const palette = usePalette();
   return (
     <FormField label={label} hint={hint} error={error}>

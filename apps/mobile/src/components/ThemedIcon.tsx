@@ -11,7 +11,11 @@ interface ThemedIconProps {
   size?: number;
 }
 
-export function ThemedIcon({ icon: Glyph, color = 'foreground', size = 20 }: ThemedIconProps): ReactNode {
+export function ThemedIcon({
+  icon: Glyph,
+  color = 'foreground',
+  size = 20,
+}: ThemedIconProps): ReactNode {
   const palette = usePalette();
   return (
     <View aria-hidden>

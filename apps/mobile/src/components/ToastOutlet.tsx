@@ -13,7 +13,9 @@ const BOTTOM_OFFSET_POINTS = 72;
 export function ToastOutlet(): ReactNode {
   const outletId = useId();
   const insets = useSafeAreaInsets();
-  const toast = useToastStore((state) => (state.outletIds.at(-1) === outletId ? state.toast : null));
+  const toast = useToastStore((state) =>
+    state.outletIds.at(-1) === outletId ? state.toast : null,
+  );
 
   useEffect(() => registerOutlet(outletId), [outletId]);
   useEffect(() => {
@@ -25,9 +27,18 @@ export function ToastOutlet(): ReactNode {
   if (!toast) return null;
   const { message, action } = toast;
   return (
-    <View pointerEvents={action ? 'box-none' : 'none'} className="absolute right-4 left-4" style={{ bottom: insets.bottom + BOTTOM_OFFSET_POINTS }}>
-      <View role="status" className="min-h-12 w-full max-w-2xl flex-row items-center self-center rounded-lg bg-foreground">
-        <AppText variant="detail" color="background" className="flex-1 px-4 py-3">{message}</AppText>
+    <View
+      pointerEvents={action ? 'box-none' : 'none'}
+      className="absolute right-4 left-4"
+      style={{ bottom: insets.bottom + BOTTOM_OFFSET_POINTS }}
+    >
+      <View
+        role="status"
+        className="min-h-12 w-full max-w-2xl flex-row items-center self-center rounded-lg bg-foreground"
+      >
+        <AppText variant="detail" color="background" className="flex-1 px-4 py-3">
+          {message}
+        </AppText>
         {action && (
           <Pressable
             role="button"
@@ -37,7 +48,9 @@ export function ToastOutlet(): ReactNode {
               action.onPress();
             }}
           >
-            <AppText variant="detail" color="background" className="font-bold underline">{action.label}</AppText>
+            <AppText variant="detail" color="background" className="font-bold underline">
+              {action.label}
+            </AppText>
           </Pressable>
         )}
       </View>

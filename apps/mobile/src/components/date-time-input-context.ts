@@ -8,4 +8,6 @@ export interface DateTimeInputProps {
   onChange: (value: Date) => void;
 }
 
-export const DateTimeInputContext = createContext<{ DateTimeInput: ComponentType<DateTimeInputProps> } | null>(null);
+export const DateTimeInputContext = createContext<{
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+} | null>(null);

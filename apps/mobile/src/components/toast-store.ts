@@ -26,5 +26,8 @@ export function hideToast(): void {
 /** Returns a function that unregisters the outlet. */
 export function registerOutlet(outletId: string): () => void {
   useToastStore.setState((state) => ({ outletIds: [...state.outletIds, outletId] }));
-  return () => useToastStore.setState((state) => ({ outletIds: state.outletIds.filter((id) => id !== outletId) }));
+  return () =>
+    useToastStore.setState((state) => ({
+      outletIds: state.outletIds.filter((id) => id !== outletId),
+    }));
 }

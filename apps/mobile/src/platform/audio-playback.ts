@@ -6,7 +6,10 @@ const STATUS_INTERVAL_MS = 250;
 export const audioPlayback: AudioPlayback = {
   async createPlayer(uri, onStatusChange) {
     // Without `keepAudioSessionActive`, pausing deactivates the session under a running recorder.
-    const player = createAudioPlayer({ uri }, { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true });
+    const player = createAudioPlayer(
+      { uri },
+      { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true },
+    );
     const subscription = player.addListener('playbackStatusUpdate', (status) =>
       onStatusChange({ isPlaying: status.playing, positionMs: status.currentTime * 1000 }),
     );

@@ -8,7 +8,10 @@ const MINIMUM_INTERVAL_MINUTES = 15;
 
 export function registerBackgroundWork(runWork: () => Promise<void>): void {
   defineTask(TASK_NAME, () =>
-    runWork().then(() => BackgroundTaskResult.Success, () => BackgroundTaskResult.Failed),
+    runWork().then(
+      () => BackgroundTaskResult.Success,
+      () => BackgroundTaskResult.Failed,
+    ),
   );
   void registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES });
 }

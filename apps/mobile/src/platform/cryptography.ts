@@ -1,5 +1,12 @@
 import type { Cryptography } from '@saidso/core/ports/cryptography';
-import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData, getRandomValues, randomUUID } from 'expo-crypto';
+import {
+  aesDecryptAsync,
+  aesEncryptAsync,
+  AESEncryptionKey,
+  AESSealedData,
+  getRandomValues,
+  randomUUID,
+} from 'expo-crypto';
 
 export const cryptography: Cryptography = {
   generateUuid: randomUUID,
@@ -12,7 +19,8 @@ export const cryptography: Cryptography = {
         const ciphertext = await aesEncryptAsync(plaintext, key, { additionalData });
         return ciphertext.combined();
       },
-      decryptBytes: (ciphertext, additionalData) => aesDecryptAsync(AESSealedData.fromCombined(ciphertext), key, { additionalData }),
+      decryptBytes: (ciphertext, additionalData) =>
+        aesDecryptAsync(AESSealedData.fromCombined(ciphertext), key, { additionalData }),
     };
   },
 };

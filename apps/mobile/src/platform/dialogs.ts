@@ -9,7 +9,11 @@ export const dialogs: Dialogs = {
         message,
         [
           { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
-          { text: confirmLabel, style: isDestructive ? 'destructive' : 'default', onPress: () => resolve(true) },
+          {
+            text: confirmLabel,
+            style: isDestructive ? 'destructive' : 'default',
+            onPress: () => resolve(true),
+          },
         ],
         { cancelable: true, onDismiss: () => resolve(false) },
       );

@@ -6,7 +6,11 @@ import { createPickedFile } from './file-source';
 export const filePicker: FilePicker = {
   async pickFiles({ mimeTypes, multiple }) {
     // A provider's own URI can be a pipe, which cannot seek; the copy can.
-    const { assets } = await getDocumentAsync({ type: mimeTypes, multiple, copyToCacheDirectory: true });
+    const { assets } = await getDocumentAsync({
+      type: mimeTypes,
+      multiple,
+      copyToCacheDirectory: true,
+    });
     return (assets ?? []).map(createPickedFile);
   },
 };

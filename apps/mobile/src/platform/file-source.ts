@@ -23,7 +23,20 @@ export function deleteIfExists(entry: File | Directory): void {
 }
 
 /** Wraps the copy that a native picker made in the cache directory. */
-export function createPickedFile({ uri, name, mimeType }: { uri: string; name: string; mimeType?: string | null }): PickedFile {
+export function createPickedFile({
+  uri,
+  name,
+  mimeType,
+}: {
+  uri: string;
+  name: string;
+  mimeType?: string | null;
+}): PickedFile {
   const file = new File(uri);
-  return { name, mimeType: mimeType ?? null, source: createFileSource(file), deleteCopy: async () => deleteIfExists(file) };
+  return {
+    name,
+    mimeType: mimeType ?? null,
+    source: createFileSource(file),
+    deleteCopy: async () => deleteIfExists(file),
+  };
 }

@@ -6,7 +6,10 @@ import { ThemeProvider, useActiveScheme } from '../theme/ThemeProvider';
 import { usePreferencesQuery } from './preferences-queries';
 
 /** Overrides the system's color scheme with the user's preference. */
-export function AppearanceProvider({ applyAppearance, children }: PropsWithChildren<Pick<AppPlatform, 'applyAppearance'>>): ReactNode {
+export function AppearanceProvider({
+  applyAppearance,
+  children,
+}: PropsWithChildren<Pick<AppPlatform, 'applyAppearance'>>): ReactNode {
   const systemScheme = useActiveScheme();
   const preferences = usePreferencesQuery();
   const appearance = preferences.data?.appearance ?? 'system';

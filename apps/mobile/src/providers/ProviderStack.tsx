@@ -22,7 +22,11 @@ interface ProviderStackProps {
   host: ServiceHost;
 }
 
-export function ProviderStack({ platform, host, children }: PropsWithChildren<ProviderStackProps>): ReactNode {
+export function ProviderStack({
+  platform,
+  host,
+  children,
+}: PropsWithChildren<ProviderStackProps>): ReactNode {
   const systemScheme = useColorScheme();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   if (!areFontsLoaded && !fontError) return null;

@@ -42,6 +42,9 @@ async function refetchQueries(client: QueryClient, topics: readonly ChangeTopic[
 export function QueryProvider({ children }: PropsWithChildren): ReactNode {
   const { changes } = useServices();
   const [client] = useState(createQueryClient);
-  useEffect(() => changes.subscribe((topics) => void refetchQueries(client, topics)), [changes, client]);
+  useEffect(
+    () => changes.subscribe((topics) => void refetchQueries(client, topics)),
+    [changes, client],
+  );
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }

@@ -20,7 +20,11 @@ export function ServicesProvider({ children }: PropsWithChildren): ReactNode {
 
   switch (state.status) {
     case 'starting':
-      return <Screen><LoadingState /></Screen>;
+      return (
+        <Screen>
+          <LoadingState />
+        </Screen>
+      );
     case 'failed':
       return <StorageErrorScreen error={state.error} onRetry={() => startServices(host)} />;
     case 'ready':

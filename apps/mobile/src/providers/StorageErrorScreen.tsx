@@ -8,13 +8,21 @@ import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
 
-export function StorageErrorScreen({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+export function StorageErrorScreen({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen>
       <EmptyState icon={DatabaseZap} title={t('storageError.title')} hint={t('storageError.hint')}>
         <Button label={t('retry')} onPress={onRetry} />
-        <AppText selectable variant="caption" color="muted" className="text-center">{normalizeError(error).message}</AppText>
+        <AppText selectable variant="caption" color="muted" className="text-center">
+          {normalizeError(error).message}
+        </AppText>
       </EmptyState>
     </Screen>
   );

@@ -1,5 +1,15 @@
-import { type Preferences, readPreferences, updatePreferences } from '@saidso/core/settings/preferences';
-import { useMutation, type UseMutationResult, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type Preferences,
+  readPreferences,
+  updatePreferences,
+} from '@saidso/core/settings/preferences';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useServices } from './services-context';
 
@@ -10,7 +20,11 @@ export function usePreferencesQuery(): UseQueryResult<Preferences> {
   return useQuery({ queryKey: QUERY_KEY, queryFn: () => readPreferences(device.preferences) });
 }
 
-export function usePreferencesMutation(): UseMutationResult<Preferences, Error, Partial<Preferences>> {
+export function usePreferencesMutation(): UseMutationResult<
+  Preferences,
+  Error,
+  Partial<Preferences>
+> {
   const { device } = useServices();
   const client = useQueryClient();
   return useMutation({

@@ -14,9 +14,15 @@ export function usePalette(): Palette {
 }
 
 /** Can be nested to give part of a screen another scheme. */
-export function ThemeProvider({ scheme, children }: PropsWithChildren<{ scheme: ColorScheme }>): ReactNode {
+export function ThemeProvider({
+  scheme,
+  children,
+}: PropsWithChildren<{ scheme: ColorScheme }>): ReactNode {
   const variables = useMemo(
-    () => Object.fromEntries(Object.entries(PALETTES[scheme]).map(([name, color]) => [`--${name}`, color])),
+    () =>
+      Object.fromEntries(
+        Object.entries(PALETTES[scheme]).map(([name, color]) => [`--${name}`, color]),
+      ),
     [scheme],
   );
   return (

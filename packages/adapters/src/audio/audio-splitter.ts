@@ -1,7 +1,19 @@
 import type { AudioFormat } from '@saidso/core/audio/audio-format';
 import type { AudioReader, AudioSplitter } from '@saidso/core/audio/audio-splitter';
 import { AppError } from '@saidso/core/errors/app-error';
-import { ADTS, CustomSource, EncodedPacketSink, FLAC, Input, type InputFormat, MP3, MP4, OGG, QTFF, WAVE } from 'mediabunny';
+import {
+  ADTS,
+  CustomSource,
+  EncodedPacketSink,
+  FLAC,
+  Input,
+  type InputFormat,
+  MP3,
+  MP4,
+  OGG,
+  QTFF,
+  WAVE,
+} from 'mediabunny';
 
 import { remuxChunk } from './remux-chunk';
 
@@ -24,11 +36,14 @@ async function createAudioReader(input: Input): Promise<AudioReader> {
     throw new AppError('unsupported_audio', 'source has no audio track with a supported codec');
   }
   const packets = new EncodedPacketSink(track);
-  if (!(await packets.getFirstPacket())) throw new AppError('empty_audio', 'source has 0 audio packets');
+  if (!(await packets.getFirstPacket()))
+    throw new AppError('empty_audio', 'source has 0 audio packets');
   return {
     format,
-    getDurationMs: async () => 1000 * ((await track.getDurationFromMetadata()) ?? (await track.computeDuration())),
-    readChunk: (startMs, limits) => remuxChunk({ format, codec, decoderConfig, packets }, startMs, limits),
+    getDurationMs: async () =>
+      1000 * ((await track.getDurationFromMetadata()) ?? (await track.computeDuration())),
+    readChunk: (startMs, limits) =>
+      remuxChunk({ format, codec, decoderConfig, packets }, startMs, limits),
     close: () => input.dispose(),
   };
 }

@@ -1,7 +1,16 @@
 import { type AudioFormat, MIME_TYPES_BY_AUDIO_FORMAT } from '@saidso/core/audio/audio-format';
 import type { AudioChunk, ChunkLimits } from '@saidso/core/audio/audio-splitter';
 import {
-  type AudioCodec, BufferTarget, EncodedAudioPacketSource, type EncodedPacketSink, FlacOutputFormat, Mp3OutputFormat, Mp4OutputFormat, OggOutputFormat, Output, WavOutputFormat,
+  type AudioCodec,
+  BufferTarget,
+  EncodedAudioPacketSource,
+  type EncodedPacketSink,
+  FlacOutputFormat,
+  Mp3OutputFormat,
+  Mp4OutputFormat,
+  OggOutputFormat,
+  Output,
+  WavOutputFormat,
 } from 'mediabunny';
 
 /** The remainder is reserved for container headers and packet tables. */
@@ -26,14 +35,22 @@ export interface DemuxedTrack {
 }
 
 /** Copies the packets from `startMs` up to `limits` into a new file. Raw AAC becomes M4A. */
-export async function remuxChunk({ format, codec, decoderConfig, packets }: DemuxedTrack, startMs: number, limits: ChunkLimits): Promise<AudioChunk> {
+export async function remuxChunk(
+  { format, codec, decoderConfig, packets }: DemuxedTrack,
+  startMs: number,
+  limits: ChunkLimits,
+): Promise<AudioChunk> {
   const outputFormat = format === 'aac' ? 'm4a' : format;
-  const output = new Output({ format: new OUTPUT_FORMAT_CLASSES[outputFormat](), target: new BufferTarget() });
+  const output = new Output({
+    format: new OUTPUT_FORMAT_CLASSES[outputFormat](),
+    target: new BufferTarget(),
+  });
   const outputTrack = new EncodedAudioPacketSource(codec);
   output.addAudioTrack(outputTrack);
   await output.start();
 
-  let packet = startMs > 0 ? await packets.getPacket(startMs / 1000) : await packets.getFirstPacket();
+  let packet =
+    startMs > 0 ? await packets.getPacket(startMs / 1000) : await packets.getFirstPacket();
   const startSeconds = packet?.timestamp ?? 0;
   let durationSeconds = 0;
   let payloadBytes = 0;

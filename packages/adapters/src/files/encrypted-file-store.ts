@@ -2,7 +2,11 @@ import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { AppError } from '@saidso/core/errors/app-error';
 import type { ByteSource } from '@saidso/core/files/byte-source';
 import type { EncryptedFile, FileStore } from '@saidso/core/files/file-store';
-import { type Cipher, CIPHER_KEY_BYTES, CIPHER_OVERHEAD_BYTES } from '@saidso/core/ports/cryptography';
+import {
+  type Cipher,
+  CIPHER_KEY_BYTES,
+  CIPHER_OVERHEAD_BYTES,
+} from '@saidso/core/ports/cryptography';
 import type { Device } from '@saidso/core/ports/device';
 
 import { splitIntoBlocks } from './split-into-blocks';
@@ -16,14 +20,23 @@ function encodeBlockIndex(blockIndex: number): Uint8Array {
   return utf8ToBytes(String(blockIndex));
 }
 
-function createDecryptingSource(file: EncryptedFile, ciphertext: ByteSource, cipher: Cipher): ByteSource {
+function createDecryptingSource(
+  file: EncryptedFile,
+  ciphertext: ByteSource,
+  cipher: Cipher,
+): ByteSource {
   async function decryptBlock(blockIndex: number): Promise<Uint8Array> {
     const start = blockIndex * CIPHERTEXT_BLOCK_BYTES;
     const end = Math.min(start + CIPHERTEXT_BLOCK_BYTES, ciphertext.sizeBytes);
     try {
-      return await cipher.decryptBytes(await ciphertext.readRange(start, end), encodeBlockIndex(blockIndex));
+      return await cipher.decryptBytes(
+        await ciphertext.readRange(start, end),
+        encodeBlockIndex(blockIndex),
+      );
     } catch (cause) {
-      throw new AppError('corrupt_file', `Cannot decrypt block ${blockIndex} of ${file.path}`, { cause });
+      throw new AppError('corrupt_file', `Cannot decrypt block ${blockIndex} of ${file.path}`, {
+        cause,
+      });
     }
   }
 
@@ -44,7 +57,10 @@ function createDecryptingSource(file: EncryptedFile, ciphertext: ByteSource, cip
 }
 
 /** Stores each file as independent AES-GCM blocks under its own key, so any range can be read. */
-export function createEncryptedFileStore({ fileSystem, cryptography }: Pick<Device, 'fileSystem' | 'cryptography'>): FileStore {
+export function createEncryptedFileStore({
+  fileSystem,
+  cryptography,
+}: Pick<Device, 'fileSystem' | 'cryptography'>): FileStore {
   return {
     async writeFile(plaintext) {
       const path = `${ENCRYPTED_DIRECTORY}/${cryptography.generateUuid()}`;
@@ -55,7 +71,10 @@ export function createEncryptedFileStore({ fileSystem, cryptography }: Pick<Devi
         await fileSystem.appendBytes(path, new Uint8Array());
         for await (const block of splitIntoBlocks(plaintext, PLAINTEXT_BLOCK_BYTES)) {
           const blockIndex = sizeBytes / PLAINTEXT_BLOCK_BYTES;
-          await fileSystem.appendBytes(path, await cipher.encryptBytes(block, encodeBlockIndex(blockIndex)));
+          await fileSystem.appendBytes(
+            path,
+            await cipher.encryptBytes(block, encodeBlockIndex(blockIndex)),
+          );
           sizeBytes += block.length;
         }
       } catch (error) {

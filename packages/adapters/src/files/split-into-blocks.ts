@@ -1,7 +1,10 @@
 import type { ByteStream } from '@saidso/core/files/byte-source';
 
 /** Regroups a stream into blocks of `blockSize` bytes. Only the last block can be shorter. */
-export async function* splitIntoBlocks(stream: ByteStream, blockSize: number): AsyncGenerator<Uint8Array> {
+export async function* splitIntoBlocks(
+  stream: ByteStream,
+  blockSize: number,
+): AsyncGenerator<Uint8Array> {
   let block = new Uint8Array(blockSize);
   let blockLength = 0;
   for await (const chunk of stream) {

@@ -11,7 +11,8 @@ export type Reader = Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct' | 'v
 function createDrizzle(executeStatement: SqlConnection['executeStatement']): SqliteRemoteDatabase {
   return drizzle(
     async (sql, parameters, method) => {
-      if (method === 'get') throw new Error('method "get" is unsupported; destructure the first row');
+      if (method === 'get')
+        throw new Error('method "get" is unsupported; destructure the first row');
       return { rows: await executeStatement(sql, parameters) };
     },
     undefined,
@@ -34,7 +35,9 @@ export class Database implements ChangeFeed {
 
   constructor(connection: SqlConnection) {
     this.connection = connection;
-    this.transaction = createDrizzle((sql, parameters) => connection.executeStatement(sql, parameters));
+    this.transaction = createDrizzle((sql, parameters) =>
+      connection.executeStatement(sql, parameters),
+    );
     this.reader = createDrizzle((sql, parameters) =>
       this.mutex.runExclusive(() => connection.executeStatement(sql, parameters)),
     );
@@ -59,7 +62,9 @@ export class Database implements ChangeFeed {
     return this.mutex.runExclusive(() => this.connection.close());
   }
 
-  private async commitOrRollBack<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+  private async commitOrRollBack<Result>(
+    work: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
     await this.connection.executeStatement('BEGIN IMMEDIATE', []);
     try {
       const result = await work(this.transaction);

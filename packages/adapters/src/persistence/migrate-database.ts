@@ -10,9 +10,13 @@ export async function migrateDatabase(database: Database, migrations: string[][]
     const version = row?.[0] ?? 0;
     if (version === migrations.length) return;
     if (version > migrations.length) {
-      throw new AppError('database_too_new', `user_version is ${version}; this build supports up to ${migrations.length}`);
+      throw new AppError(
+        'database_too_new',
+        `user_version is ${version}; this build supports up to ${migrations.length}`,
+      );
     }
-    for (const statement of migrations.slice(version).flat()) await transaction.run(sql.raw(statement));
+    for (const statement of migrations.slice(version).flat())
+      await transaction.run(sql.raw(statement));
     await transaction.run(sql.raw(`PRAGMA user_version = ${migrations.length}`));
   });
 }

@@ -27,7 +27,10 @@ async function loadDatabaseKey({ secureStore, cryptography }: Device): Promise<s
   }
   // The drivers interpolate the key, because PRAGMA takes no parameters.
   if (!/^[0-9a-f]{64}$/.test(storedKey)) {
-    throw new AppError('invalid_database_key', 'The stored database key is not 64 hexadecimal digits');
+    throw new AppError(
+      'invalid_database_key',
+      'The stored database key is not 64 hexadecimal digits',
+    );
   }
   return storedKey;
 }

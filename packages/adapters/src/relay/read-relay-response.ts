@@ -31,7 +31,11 @@ async function readBody(lines: AsyncIterable<string>, options: CallOptions): Pro
   return parseJson(body);
 }
 
-export async function readRelayResponse<Result>(response: RelayResponse, schema: z.ZodType<Result>, options: CallOptions): Promise<Result> {
+export async function readRelayResponse<Result>(
+  response: RelayResponse,
+  schema: z.ZodType<Result>,
+  options: CallOptions,
+): Promise<Result> {
   const body = await readBody(response.lines, options);
 
   const error = errorResponseSchema.safeParse(body).data?.error;
@@ -39,9 +43,13 @@ export async function readRelayResponse<Result>(response: RelayResponse, schema:
     // A reverse proxy's own error page has a status but no error body.
     const statusCode = response.status === 429 ? 'relay_busy' : 'unexpected_status';
     const retryAfterSeconds = error?.retryAfterSeconds ?? response.retryAfterSeconds;
-    throw new AppError(error?.code ?? statusCode, error?.message ?? `HTTP status ${response.status}`, {
-      retryAfterMs: retryAfterSeconds ? retryAfterSeconds * 1000 : undefined,
-    });
+    throw new AppError(
+      error?.code ?? statusCode,
+      error?.message ?? `HTTP status ${response.status}`,
+      {
+        retryAfterMs: retryAfterSeconds ? retryAfterSeconds * 1000 : undefined,
+      },
+    );
   }
 
   const result = schema.safeParse(body);

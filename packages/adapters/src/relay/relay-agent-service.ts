@@ -1,7 +1,11 @@
 import { analyseResponseSchema } from '@saidso/contracts/analyse';
 import { embedResponseSchema } from '@saidso/contracts/embed';
 import { healthResponseSchema } from '@saidso/contracts/health';
-import { SPEAKER_STATE_HEADER, transcribeResponseSchema, VOCABULARY_HEADER } from '@saidso/contracts/transcribe';
+import {
+  SPEAKER_STATE_HEADER,
+  transcribeResponseSchema,
+  VOCABULARY_HEADER,
+} from '@saidso/contracts/transcribe';
 import type { AgentService, CallOptions } from '@saidso/core/agent/agent-service';
 import type { z } from 'zod';
 
@@ -10,11 +14,18 @@ import { encodeJsonBody, type RelayClient } from './relay-client';
 export function createRelayAgentService(client: RelayClient): AgentService {
   function createJsonCall<Result>(path: string, responseSchema: z.ZodType<Result>) {
     return (request: unknown, options?: CallOptions): Promise<Result> =>
-      client.sendRequest({ method: 'POST', path, body: encodeJsonBody(request), responseSchema }, options);
+      client.sendRequest(
+        { method: 'POST', path, body: encodeJsonBody(request), responseSchema },
+        options,
+      );
   }
 
   return {
-    getHealth: (options) => client.sendRequest({ method: 'GET', path: '/health', responseSchema: healthResponseSchema }, options),
+    getHealth: (options) =>
+      client.sendRequest(
+        { method: 'GET', path: '/health', responseSchema: healthResponseSchema },
+        options,
+      ),
 
     transcribeAudio: (request, options) =>
       client.sendRequest(

@@ -48,8 +48,7 @@ export function createRelayClient(
 ): RelayClient {
   const http = createAxios({
     adapter: 'fetch',
-    // React Native's `Request` would copy every body again.
-    env: { fetch: device.fetch, Request: null, Response: null },
+    env: { fetch: device.fetch },
     responseType: 'stream',
     // A redirect would send the key and the content to another host.
     maxRedirects: 0,
@@ -59,13 +58,17 @@ export function createRelayClient(
   return {
     async sendRequest(request, options = {}) {
       const connection = await getConnection();
-      if (!connection) throw new AppError('relay_not_configured', 'No relay URL and key are stored');
+      if (!connection)
+        throw new AppError('relay_not_configured', 'No relay URL and key are stored');
       assertNotAborted(options.signal);
 
       const controller = new AbortController();
       const abortRequest = (): void => controller.abort();
       const uploadTimeoutMs = (request.body?.bytes.length ?? 0) / MIN_UPLOAD_BYTES_PER_MS;
-      let cancelTimeout = device.clock.scheduleCallback(INACTIVITY_TIMEOUT_MS + uploadTimeoutMs, abortRequest);
+      let cancelTimeout = device.clock.scheduleCallback(
+        INACTIVITY_TIMEOUT_MS + uploadTimeoutMs,
+        abortRequest,
+      );
       function resetTimeout(): void {
         cancelTimeout();
         cancelTimeout = device.clock.scheduleCallback(INACTIVITY_TIMEOUT_MS, abortRequest);
@@ -89,7 +92,11 @@ export function createRelayClient(
         });
         const retryAfterSeconds = Number(response.headers['retry-after']) || undefined;
         const lines = readLines(response.data, resetTimeout);
-        return await readRelayResponse({ status: response.status, retryAfterSeconds, lines }, request.responseSchema, options);
+        return await readRelayResponse(
+          { status: response.status, retryAfterSeconds, lines },
+          request.responseSchema,
+          options,
+        );
       } catch (cause) {
         assertNotAborted(options.signal);
         const call = `${request.method} ${request.path}`;

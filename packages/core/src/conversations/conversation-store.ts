@@ -2,7 +2,10 @@ import type { InsightKind } from '@saidso/contracts/analyse';
 
 import type { Conversation, ConversationChanges, NewConversation } from './conversation';
 
-export interface ConversationListItem extends Pick<Conversation, 'id' | 'title' | 'createdAt' | 'durationSec' | 'source' | 'status'> {
+export interface ConversationListItem extends Pick<
+  Conversation,
+  'id' | 'title' | 'createdAt' | 'durationSec' | 'source' | 'status'
+> {
   /** Excludes dismissed and suggested insights. */
   insightCounts: Partial<Record<InsightKind, number>>;
 }

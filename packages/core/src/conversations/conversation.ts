@@ -7,10 +7,20 @@ import type { EncryptedFile } from '../files/file-store';
 
 export type ConversationSource = 'live' | 'import' | 'bot';
 
-export type ConversationStatus = 'recording' | 'pending' | 'transcribing' | 'analysing' | 'ready' | 'failed';
+export type ConversationStatus =
+  | 'recording'
+  | 'pending'
+  | 'transcribing'
+  | 'analysing'
+  | 'ready'
+  | 'failed';
 
 /** The statuses in which the queue has work left to do. */
-export const QUEUED_STATUSES: readonly ConversationStatus[] = ['pending', 'transcribing', 'analysing'];
+export const QUEUED_STATUSES: readonly ConversationStatus[] = [
+  'pending',
+  'transcribing',
+  'analysing',
+];
 
 export const MAX_CONVERSATION_TITLE_LENGTH = 200;
 
@@ -52,6 +62,10 @@ export interface Conversation {
   analysisEngine: EngineInfo | null;
 }
 
-export type NewConversation = Pick<Conversation, 'id' | 'title' | 'createdAt' | 'source' | 'format' | 'status' | 'noteStyle'> & Partial<Conversation>;
+export type NewConversation = Pick<
+  Conversation,
+  'id' | 'title' | 'createdAt' | 'source' | 'format' | 'status' | 'noteStyle'
+> &
+  Partial<Conversation>;
 
 export type ConversationChanges = Partial<Omit<Conversation, 'id'>>;

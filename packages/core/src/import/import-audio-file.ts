@@ -11,17 +11,27 @@ const AUDIO_EXTENSION_PATTERN = new RegExp(`\\.(${AUDIO_FORMATS.join('|')})$`, '
 
 function validateFileMetadata({ name, source }: PickedFile): void {
   if (!AUDIO_EXTENSION_PATTERN.test(name)) {
-    throw new AppError('unsupported_extension', `name must end in one of ${AUDIO_FORMATS.join(', ')}`);
+    throw new AppError(
+      'unsupported_extension',
+      `name must end in one of ${AUDIO_FORMATS.join(', ')}`,
+    );
   }
   if (source.sizeBytes === 0) throw new AppError('empty_file', 'sizeBytes is 0');
   if (source.sizeBytes > MAX_AUDIO_FILE_BYTES) {
-    throw new AppError('file_too_large', `sizeBytes is ${source.sizeBytes}; the limit is ${MAX_AUDIO_FILE_BYTES}`, {
-      details: { maxMegabytes: MAX_AUDIO_FILE_BYTES / BYTES_PER_MEGABYTE },
-    });
+    throw new AppError(
+      'file_too_large',
+      `sizeBytes is ${source.sizeBytes}; the limit is ${MAX_AUDIO_FILE_BYTES}`,
+      {
+        details: { maxMegabytes: MAX_AUDIO_FILE_BYTES / BYTES_PER_MEGABYTE },
+      },
+    );
   }
 }
 
-async function saveAudioFile({ audioSplitter, device, files, stores }: Services, file: PickedFile): Promise<string> {
+async function saveAudioFile(
+  { audioSplitter, device, files, stores }: Services,
+  file: PickedFile,
+): Promise<string> {
   const reader = await audioSplitter.openAudio(file.source);
   const durationMs = await reader.getDurationMs().finally(() => reader.close());
   const { defaultNoteStyle } = await readPreferences(device.preferences);

@@ -19,7 +19,13 @@ export async function analyseConversation(
   }
 
   const request = {
-    segments: segments.map(({ id, startMs, endMs, speaker, text }) => ({ id, startMs, endMs, speaker, text })),
+    segments: segments.map(({ id, startMs, endMs, speaker, text }) => ({
+      id,
+      startMs,
+      endMs,
+      speaker,
+      text,
+    })),
     noteStyle: conversation.noteStyle,
     recordingDate: getCalendarDate(conversation.createdAt),
     language: conversation.language ?? undefined,
@@ -28,7 +34,8 @@ export async function analyseConversation(
   assertNotAborted(options.signal);
 
   const segmentIds = new Set(segments.map((segment) => segment.id));
-  const validateSegmentId = (id: string | null | undefined): string | null => (id && segmentIds.has(id) ? id : null);
+  const validateSegmentId = (id: string | null | undefined): string | null =>
+    id && segmentIds.has(id) ? id : null;
 
   await stores.insights.saveAnalysis(conversationId, {
     title: response.title.trim() || conversation.title,

@@ -1,7 +1,10 @@
 import type { Conversation } from '../conversations/conversation';
 import type { Insight } from './insight';
 
-export interface Analysis extends Pick<Conversation, 'title' | 'summary' | 'keyPoints' | 'styledNotes' | 'analysisEngine'> {
+export interface Analysis extends Pick<
+  Conversation,
+  'title' | 'summary' | 'keyPoints' | 'styledNotes' | 'analysisEngine'
+> {
   insights: Insight[];
 }
 

@@ -43,10 +43,17 @@ export class PlaybackSession {
   private async loadAudio(): Promise<LoadedAudio> {
     const { device, files, stores } = this.services;
     const conversation = await stores.conversations.getConversation(this.conversationId);
-    if (!conversation?.audioFile) throw new AppError('empty_audio', `Conversation ${this.conversationId} has no audioFile`);
+    if (!conversation?.audioFile)
+      throw new AppError('empty_audio', `Conversation ${this.conversationId} has no audioFile`);
     const plaintext = streamBytes(await files.openFile(conversation.audioFile));
-    const plaintextFile = await writeTemporaryFile(device, `audio.${conversation.format}`, plaintext);
-    const player = await device.audioPlayback.createPlayer(plaintextFile.uri, (status) => this.state.setState(status));
+    const plaintextFile = await writeTemporaryFile(
+      device,
+      `audio.${conversation.format}`,
+      plaintext,
+    );
+    const player = await device.audioPlayback.createPlayer(plaintextFile.uri, (status) =>
+      this.state.setState(status),
+    );
     return { player, plaintextFile };
   }
 }

@@ -12,13 +12,19 @@ export interface JobOptions {
 }
 
 /** Runs the remaining steps. Each step persists its result, so a rerun repeats nothing. */
-export async function processConversation(services: ProcessingServices, id: string, options: JobOptions): Promise<void> {
+export async function processConversation(
+  services: ProcessingServices,
+  id: string,
+  options: JobOptions,
+): Promise<void> {
   const { conversations } = services.stores;
   const conversation = await conversations.getConversation(id);
   assertNotAborted(options.signal);
   if (!conversation || !QUEUED_STATUSES.includes(conversation.status)) return;
 
-  await conversations.updateConversation(id, { status: conversation.isTranscribed ? 'analysing' : 'transcribing' });
+  await conversations.updateConversation(id, {
+    status: conversation.isTranscribed ? 'analysing' : 'transcribing',
+  });
   if (!conversation.isTranscribed) await transcribeConversation(services, conversation, options);
   options.onProgress(0);
   await indexConversation(services, id, options.signal);

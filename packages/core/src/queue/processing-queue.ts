@@ -16,7 +16,10 @@ export interface QueueState {
 
 /** Processes queued conversations. The database holds all the state that must survive a restart. */
 export class ProcessingQueue {
-  readonly state = createStore<QueueState>(() => ({ waitReason: null, progressByConversationId: {} }));
+  readonly state = createStore<QueueState>(() => ({
+    waitReason: null,
+    progressByConversationId: {},
+  }));
 
   private readonly services: ProcessingServices;
   private readonly controllersById = new Map<string, AbortController>();
@@ -74,7 +77,8 @@ export class ProcessingQueue {
       return;
     }
     for (const id of await this.services.stores.conversations.listQueuedIds()) {
-      if (this.isStopped || this.isRateLimited || this.controllersById.size >= MAX_JOB_COUNT) return;
+      if (this.isStopped || this.isRateLimited || this.controllersById.size >= MAX_JOB_COUNT)
+        return;
       if (this.controllersById.has(id) || this.interruptedIds.has(id)) continue;
       this.trackPromise(this.runJob(id));
     }
@@ -103,7 +107,11 @@ export class ProcessingQueue {
     const { conversations } = this.services.stores;
     const waitReason = getWaitReason(error.code);
     if (!waitReason) {
-      await conversations.updateConversation(id, { status: 'failed', errorCode: error.code, errorMsg: error.message });
+      await conversations.updateConversation(id, {
+        status: 'failed',
+        errorCode: error.code,
+        errorMsg: error.message,
+      });
       return;
     }
     await conversations.updateConversation(id, { status: 'pending' });

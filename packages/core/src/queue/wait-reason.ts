@@ -1,5 +1,11 @@
 /** Error codes that leave a conversation pending, because they resolve without changing it. */
-const WAIT_REASONS = ['offline', 'relay_not_configured', 'relay_unreachable', 'relay_busy', 'engine_loading'] as const;
+const WAIT_REASONS = [
+  'offline',
+  'relay_not_configured',
+  'relay_unreachable',
+  'relay_busy',
+  'engine_loading',
+] as const;
 
 const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;

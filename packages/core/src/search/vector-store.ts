@@ -6,6 +6,9 @@ export interface SegmentVector {
 }
 
 export interface VectorStore {
-  listUnindexedSegments(conversationId: string, limit: number): Promise<Pick<Segment, 'id' | 'text'>[]>;
+  listUnindexedSegments(
+    conversationId: string,
+    limit: number,
+  ): Promise<Pick<Segment, 'id' | 'text'>[]>;
   saveVectors(model: string, vectors: SegmentVector[]): Promise<void>;
 }

@@ -17,7 +17,10 @@ export async function readPreferences(store: KeyValueStore): Promise<Preferences
   return preferencesSchema.parse(JSON.parse((await store.getItem(PREFERENCES_KEY)) ?? '{}'));
 }
 
-export async function updatePreferences(store: KeyValueStore, changes: Partial<Preferences>): Promise<Preferences> {
+export async function updatePreferences(
+  store: KeyValueStore,
+  changes: Partial<Preferences>,
+): Promise<Preferences> {
   const preferences = { ...(await readPreferences(store)), ...changes };
   await store.setItem(PREFERENCES_KEY, JSON.stringify(preferences));
   return preferences;

@@ -7,7 +7,10 @@ export interface RelayConnection {
   key: string;
 }
 
-export async function readRelayConnection(settings: SettingsStore, secureStore: KeyValueStore): Promise<RelayConnection | null> {
+export async function readRelayConnection(
+  settings: SettingsStore,
+  secureStore: KeyValueStore,
+): Promise<RelayConnection | null> {
   const { relayUrl: url } = await settings.getSettings();
   const key = await secureStore.getItem(SECURE_STORE_KEYS.relayKey);
   return url && key ? { url, key } : null;

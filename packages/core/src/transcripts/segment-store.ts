@@ -6,5 +6,9 @@ export interface SegmentStore {
   listSegments(conversationId: string): Promise<Segment[]>;
   getSegment(id: string): Promise<Segment | null>;
   /** Saves a chunk's segments and the new progress in one transaction. */
-  appendSegments(conversationId: string, segments: Segment[], progress: ConversationChanges): Promise<void>;
+  appendSegments(
+    conversationId: string,
+    segments: Segment[],
+    progress: ConversationChanges,
+  ): Promise<void>;
 }

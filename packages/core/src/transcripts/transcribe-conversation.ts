@@ -27,7 +27,8 @@ export async function transcribeConversation(
         },
         {
           signal,
-          onProgress: (fraction) => onProgress((chunk.startMs + fraction * chunk.durationMs) / (durationSec * 1000)),
+          onProgress: (fraction) =>
+            onProgress((chunk.startMs + fraction * chunk.durationMs) / (durationSec * 1000)),
         },
       );
       assertNotAborted(signal);

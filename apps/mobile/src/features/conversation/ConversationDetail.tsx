@@ -14,7 +14,11 @@ import { PlaybackProvider } from '../player/PlaybackProvider';
 import { PlayerBar } from '../player/PlayerBar';
 import { ConversationTasksTab } from '../tasks/ConversationTasksTab';
 import { TranscriptTab } from '../transcript/TranscriptTab';
-import { CONVERSATION_TABS, type ConversationTab, useConversationParams } from './conversation-route';
+import {
+  CONVERSATION_TABS,
+  type ConversationTab,
+  useConversationParams,
+} from './conversation-route';
 import { ProcessingStatus } from './ProcessingStatus';
 import { StatusBadge } from './StatusBadge';
 
@@ -40,11 +44,17 @@ export function ConversationDetail({ conversation }: { conversation: Conversatio
     <PlaybackProvider conversation={conversation}>
       <View className="gap-3 px-4 pt-1 pb-2">
         <View className="flex-row items-center gap-3">
-          <AppText variant="caption" color="muted" className="flex-1">{metadata.join(' · ')}</AppText>
+          <AppText variant="caption" color="muted" className="flex-1">
+            {metadata.join(' · ')}
+          </AppText>
           <StatusBadge status={conversation.status} />
         </View>
         <ProcessingStatus conversation={conversation} />
-        <SegmentedTabs tabs={CONVERSATION_TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))} value={tab} onChange={(value) => router.setParams({ tab: value })} />
+        <SegmentedTabs
+          tabs={CONVERSATION_TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+          value={tab}
+          onChange={(value) => router.setParams({ tab: value })}
+        />
       </View>
       <TabContent conversation={conversation} />
       <PlayerBar conversation={conversation} />

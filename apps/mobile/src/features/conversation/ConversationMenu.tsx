@@ -38,7 +38,12 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
         onClose={closeSheet}
         items={[
           { icon: Pencil, label: t('rename.action'), onPress: () => setActiveSheet('rename') },
-          { icon: Trash, label: t('common:delete'), isDestructive: true, onPress: () => void confirmDeletion() },
+          {
+            icon: Trash,
+            label: t('common:delete'),
+            isDestructive: true,
+            onPress: () => void confirmDeletion(),
+          },
         ]}
       />
       {activeSheet === 'rename' && <RenameSheet conversation={conversation} onClose={closeSheet} />}

@@ -21,7 +21,11 @@ export function ConversationScreen(): ReactNode {
       </StackHeader>
       <QueryContent query={query}>
         {(conversation) =>
-          conversation ? <ConversationDetail conversation={conversation} /> : <EmptyState icon={Trash} title={t('missing.title')} hint={t('missing.hint')} />
+          conversation ? (
+            <ConversationDetail conversation={conversation} />
+          ) : (
+            <EmptyState icon={Trash} title={t('missing.title')} hint={t('missing.hint')} />
+          )
         }
       </QueryContent>
     </Screen>

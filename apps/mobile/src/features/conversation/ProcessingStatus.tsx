@@ -22,13 +22,23 @@ export function ProcessingStatus({ conversation }: { conversation: Conversation 
   if (status === 'failed') {
     return (
       <Banner tone="danger" message={describeErrorCode(errorCode ?? 'unexpected')}>
-        <Button size="compact" label={t('common:retry')} isLoading={retryMutation.isPending} onPress={retryMutation.mutate} />
+        <Button
+          size="compact"
+          label={t('common:retry')}
+          isLoading={retryMutation.isPending}
+          onPress={retryMutation.mutate}
+        />
       </Banner>
     );
   }
   if (status === 'pending' && waitReason) {
     return (
-      <Banner tone="warning" icon={CloudOff} title={describeErrorCode(waitReason)} message={t(waitReason === 'offline' ? 'waitingOffline' : 'waitingHint')} />
+      <Banner
+        tone="warning"
+        icon={CloudOff}
+        title={describeErrorCode(waitReason)}
+        message={t(waitReason === 'offline' ? 'waitingOffline' : 'waitingHint')}
+      />
     );
   }
   if (status === 'transcribing' || status === 'analysing') {

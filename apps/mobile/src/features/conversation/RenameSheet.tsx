@@ -1,4 +1,8 @@
-import { type Conversation, conversationTitleSchema, MAX_CONVERSATION_TITLE_LENGTH } from '@saidso/core/conversations/conversation';
+import {
+  type Conversation,
+  conversationTitleSchema,
+  MAX_CONVERSATION_TITLE_LENGTH,
+} from '@saidso/core/conversations/conversation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +23,9 @@ export function RenameSheet({ conversation, onClose }: RenameSheetProps): ReactN
       title={t('rename.action')}
       label={t('rename.label')}
       initialText={conversation.title}
-      validateText={(title) => (conversationTitleSchema.safeParse(title).success ? undefined : invalidMessage)}
+      validateText={(title) =>
+        conversationTitleSchema.safeParse(title).success ? undefined : invalidMessage
+      }
       isSaving={renameMutation.isPending}
       onSave={(title) => renameMutation.mutate(title, { onSuccess: onClose })}
       onClose={onClose}

@@ -2,7 +2,12 @@ import type { Conversation } from '@saidso/core/conversations/conversation';
 import { deleteConversation } from '@saidso/core/conversations/delete-conversation';
 import { renameConversation } from '@saidso/core/conversations/rename-conversation';
 import { retryConversation } from '@saidso/core/conversations/retry-conversation';
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { navigateBack } from '../../components/navigate-back';
 import { useServices } from '../../providers/services-context';
@@ -28,5 +33,8 @@ export function useRetryMutation(id: string): UseMutationResult<void, Error, voi
 
 export function useDeleteMutation(id: string): UseMutationResult<void, Error, void> {
   const services = useServices();
-  return useMutation({ mutationFn: () => deleteConversation(services, id), onSuccess: navigateBack });
+  return useMutation({
+    mutationFn: () => deleteConversation(services, id),
+    onSuccess: navigateBack,
+  });
 }

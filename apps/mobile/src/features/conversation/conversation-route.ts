@@ -21,5 +21,8 @@ export function openConversation(id: string): void {
 }
 
 export function openSegment(conversationId: string, segmentId: string): void {
-  router.navigate({ pathname: '/conversations/[id]', params: { id: conversationId, tab: 'transcript', segmentId } });
+  router.navigate({
+    pathname: '/conversations/[id]',
+    params: { id: conversationId, tab: 'transcript', segmentId },
+  });
 }

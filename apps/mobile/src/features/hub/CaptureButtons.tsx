@@ -12,8 +12,20 @@ export function CaptureButtons(): ReactNode {
   const importMutation = useImportMutation();
   return (
     <>
-      <Button icon={Mic} label={t('record')} className="rounded-full" onPress={() => router.navigate('/record')} />
-      <Button variant="neutral" icon={FileUp} label={t('import')} className="rounded-full" isLoading={importMutation.isPending} onPress={importMutation.mutate} />
+      <Button
+        icon={Mic}
+        label={t('record')}
+        className="rounded-full"
+        onPress={() => router.navigate('/record')}
+      />
+      <Button
+        variant="neutral"
+        icon={FileUp}
+        label={t('import')}
+        className="rounded-full"
+        isLoading={importMutation.isPending}
+        onPress={importMutation.mutate}
+      />
     </>
   );
 }

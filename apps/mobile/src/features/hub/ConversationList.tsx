@@ -12,7 +12,10 @@ interface ConversationListProps {
   onEndReached: () => void;
 }
 
-export function ConversationList({ conversations, onEndReached }: ConversationListProps): ReactNode {
+export function ConversationList({
+  conversations,
+  onEndReached,
+}: ConversationListProps): ReactNode {
   return (
     <FlashList
       data={conversations}

@@ -13,7 +13,11 @@ import { openConversation } from '../conversation/conversation-route';
 import { StatusBadge } from '../conversation/StatusBadge';
 import { ICON_BY_INSIGHT_KIND } from '../insights/insight-icons';
 
-export function ConversationRow({ conversation }: { conversation: ConversationListItem }): ReactNode {
+export function ConversationRow({
+  conversation,
+}: {
+  conversation: ConversationListItem;
+}): ReactNode {
   const { t } = useTranslation('hub');
   const now = useServices().device.clock.getCurrentTime();
   const { id, title, createdAt, durationSec, status, insightCounts } = conversation;
@@ -21,7 +25,9 @@ export function ConversationRow({ conversation }: { conversation: ConversationLi
   return (
     <PressableCard className="mb-2 gap-1" onPress={() => openConversation(id)}>
       <View className="flex-row gap-3">
-        <AppText variant="rowTitle" numberOfLines={2} className="flex-1">{title}</AppText>
+        <AppText variant="rowTitle" numberOfLines={2} className="flex-1">
+          {title}
+        </AppText>
         <StatusBadge status={status} />
       </View>
       <AppText variant="caption" color="muted">
@@ -30,7 +36,11 @@ export function ConversationRow({ conversation }: { conversation: ConversationLi
       {insightKinds.length > 0 && (
         <View className="mt-2 flex-row flex-wrap gap-1.5">
           {insightKinds.map((kind) => (
-            <Badge key={kind} icon={ICON_BY_INSIGHT_KIND[kind]} label={t(`insightCounts.${kind}`, { count: insightCounts[kind] ?? 0 })} />
+            <Badge
+              key={kind}
+              icon={ICON_BY_INSIGHT_KIND[kind]}
+              label={t(`insightCounts.${kind}`, { count: insightCounts[kind] ?? 0 })}
+            />
           ))}
         </View>
       )}

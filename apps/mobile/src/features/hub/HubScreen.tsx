@@ -24,7 +24,11 @@ export function HubScreen(): ReactNode {
   return (
     <Screen hasTabBar>
       <TabHeader title={t('title')}>
-        <IconButton icon={Settings} label={t('settings')} onPress={() => router.navigate('/settings')} />
+        <IconButton
+          icon={Settings}
+          label={t('settings')}
+          onPress={() => router.navigate('/settings')}
+        />
       </TabHeader>
       <ImportStatus />
       <QueryContent query={query}>
@@ -35,8 +39,14 @@ export function HubScreen(): ReactNode {
             </EmptyState>
           ) : (
             <>
-              <ConversationList conversations={conversations} onEndReached={() => setLimit(conversations.length + PAGE_SIZE)} />
-              <View pointerEvents="box-none" className="absolute right-4 bottom-4 left-4 flex-row-reverse flex-wrap gap-3">
+              <ConversationList
+                conversations={conversations}
+                onEndReached={() => setLimit(conversations.length + PAGE_SIZE)}
+              />
+              <View
+                pointerEvents="box-none"
+                className="absolute right-4 bottom-4 left-4 flex-row-reverse flex-wrap gap-3"
+              >
                 <CaptureButtons />
               </View>
             </>

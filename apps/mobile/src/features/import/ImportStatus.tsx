@@ -10,7 +10,13 @@ export function ImportStatus(): ReactNode {
   const { t } = useTranslation('imports');
   const failures = useImportStore((state) => state.failures);
   return failures.map(({ fileName, error }) => (
-    <Banner key={fileName} tone="danger" title={t('failed', { name: fileName })} message={describeError(error)} className="mx-4 mb-2">
+    <Banner
+      key={fileName}
+      tone="danger"
+      title={t('failed', { name: fileName })}
+      message={describeError(error)}
+      className="mx-4 mb-2"
+    >
       <Button size="compact" variant="neutral" label={t('dismiss')} onPress={clearImportFailures} />
     </Banner>
   ));

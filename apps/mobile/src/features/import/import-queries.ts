@@ -10,9 +10,14 @@ export function useImportMutation(): UseMutationResult<void, Error, void> {
   return useMutation({
     async mutationFn() {
       clearImportFailures();
-      const files = await services.device.filePicker.pickFiles({ mimeTypes: Object.values(MIME_TYPES_BY_AUDIO_FORMAT).flat(), multiple: true });
+      const files = await services.device.filePicker.pickFiles({
+        mimeTypes: Object.values(MIME_TYPES_BY_AUDIO_FORMAT).flat(),
+        multiple: true,
+      });
       for (const file of files) {
-        await importAudioFile(services, file).catch((error: unknown) => addImportFailure({ fileName: file.name, error }));
+        await importAudioFile(services, file).catch((error: unknown) =>
+          addImportFailure({ fileName: file.name, error }),
+        );
       }
     },
   });

@@ -15,20 +15,32 @@ import { useInsightsQuery } from './insight-queries';
 
 function InsightGroups({ insights }: { insights: Insight[] }): ReactNode {
   const { t } = useTranslation('insights');
-  if (insights.length === 0) return <EmptyState icon={Lightbulb} title={t('empty.title')} hint={t('empty.hint')} />;
-  const groups = INSIGHT_KINDS.map((kind) => ({ kind, items: insights.filter((insight) => insight.kind === kind) }));
+  if (insights.length === 0)
+    return <EmptyState icon={Lightbulb} title={t('empty.title')} hint={t('empty.hint')} />;
+  const groups = INSIGHT_KINDS.map((kind) => ({
+    kind,
+    items: insights.filter((insight) => insight.kind === kind),
+  }));
   return (
     <ScreenScrollView>
-      {groups.filter(({ items }) => items.length > 0).map(({ kind, items }) => (
-        <Section key={kind} title={t(`kinds.${kind}`)}>
-          {items.map(({ id, text }) => <Card key={id}><AppText>{text}</AppText></Card>)}
-        </Section>
-      ))}
+      {groups
+        .filter(({ items }) => items.length > 0)
+        .map(({ kind, items }) => (
+          <Section key={kind} title={t(`kinds.${kind}`)}>
+            {items.map(({ id, text }) => (
+              <Card key={id}>
+                <AppText>{text}</AppText>
+              </Card>
+            ))}
+          </Section>
+        ))}
     </ScreenScrollView>
   );
 }
 
 export function InsightsTab({ conversation }: { conversation: Conversation }): ReactNode {
   const query = useInsightsQuery(conversation.id);
-  return <QueryContent query={query}>{(insights) => <InsightGroups insights={insights} />}</QueryContent>;
+  return (
+    <QueryContent query={query}>{(insights) => <InsightGroups insights={insights} />}</QueryContent>
+  );
 }

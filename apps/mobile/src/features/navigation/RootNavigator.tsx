@@ -5,5 +5,9 @@ import { usePalette } from '../../theme/ThemeProvider';
 
 export function RootNavigator(): ReactNode {
   const palette = usePalette();
-  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.background } }} />;
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.background } }}
+    />
+  );
 }

@@ -15,7 +15,9 @@ import { usePalette } from '../../theme/ThemeProvider';
 const TAB_BAR_HEIGHT_POINTS = 60;
 
 function createIconRenderer(icon: LucideIcon): (state: { focused: boolean }) => ReactNode {
-  return ({ focused }) => <ThemedIcon icon={icon} color={focused ? 'primary' : 'muted'} size={24} />;
+  return ({ focused }) => (
+    <ThemedIcon icon={icon} color={focused ? 'primary' : 'muted'} size={24} />
+  );
 }
 
 const TABS = [
@@ -37,11 +39,19 @@ export function TabNavigator(): ReactNode {
         tabBarActiveTintColor: palette.primary,
         tabBarInactiveTintColor: palette.muted,
         tabBarLabelStyle: { fontFamily: FONT_FAMILIES.medium, fontSize: 12, fontWeight: 'normal' },
-        tabBarStyle: { backgroundColor: palette.background, borderTopColor: palette.border, height: TAB_BAR_HEIGHT_POINTS + insets.bottom },
+        tabBarStyle: {
+          backgroundColor: palette.background,
+          borderTopColor: palette.border,
+          height: TAB_BAR_HEIGHT_POINTS + insets.bottom,
+        },
       }}
     >
       {TABS.map(({ name, renderIcon }) => (
-        <Tabs.Screen key={name} name={name} options={{ title: t(`tabs.${name}`), tabBarIcon: renderIcon }} />
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{ title: t(`tabs.${name}`), tabBarIcon: renderIcon }}
+        />
       ))}
     </Tabs>
   );

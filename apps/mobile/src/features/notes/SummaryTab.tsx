@@ -14,14 +14,24 @@ export function SummaryTab({ conversation }: { conversation: Conversation }): Re
   const { t } = useTranslation('notes');
   const { summary, keyPoints, status } = conversation;
   if (summary === null) {
-    return status === 'ready' ? <NoSpeechState /> : <EmptyState icon={FileText} title={t('pending.title')} hint={t('pending.hint')} />;
+    return status === 'ready' ? (
+      <NoSpeechState />
+    ) : (
+      <EmptyState icon={FileText} title={t('pending.title')} hint={t('pending.hint')} />
+    );
   }
   return (
     <ScreenScrollView>
-      <Section title={t('summary')}><AppText selectable>{summary}</AppText></Section>
+      <Section title={t('summary')}>
+        <AppText selectable>{summary}</AppText>
+      </Section>
       {keyPoints.length > 0 && (
         <Section title={t('keyPoints')}>
-          {keyPoints.map(({ text }) => <Card key={text}><AppText selectable>{text}</AppText></Card>)}
+          {keyPoints.map(({ text }) => (
+            <Card key={text}>
+              <AppText selectable>{text}</AppText>
+            </Card>
+          ))}
         </Section>
       )}
     </ScreenScrollView>

@@ -1,6 +1,13 @@
 import type { Conversation } from '@saidso/core/conversations/conversation';
 import { PlaybackSession } from '@saidso/core/playback/playback-session';
-import { createContext, type PropsWithChildren, type ReactNode, use, useEffect, useMemo } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useEffect,
+  useMemo,
+} from 'react';
 
 import { showToast } from '../../components/toast-store';
 import { describeError } from '../../providers/describe-error';
@@ -21,14 +28,19 @@ export function usePlayback(): Playback {
 }
 
 /** Lets its descendants play the conversation's audio. Playback ends when it unmounts. */
-export function PlaybackProvider({ conversation, children }: PropsWithChildren<{ conversation: Pick<Conversation, 'id'> }>): ReactNode {
+export function PlaybackProvider({
+  conversation,
+  children,
+}: PropsWithChildren<{ conversation: Pick<Conversation, 'id'> }>): ReactNode {
   const services = useServices();
   const playback = useMemo<Playback>(() => {
     const session = new PlaybackSession(services, conversation.id);
     return {
       session,
       playFrom(positionMs) {
-        session.playFrom(positionMs).catch((error: unknown) => showToast({ message: describeError(error) }));
+        session
+          .playFrom(positionMs)
+          .catch((error: unknown) => showToast({ message: describeError(error) }));
       },
     };
   }, [services, conversation.id]);

@@ -18,7 +18,12 @@ export function PlayerBar({ conversation }: { conversation: Conversation }): Rea
   if (!conversation.audioFile) return null;
   return (
     <View className="mx-4 my-2 flex-row items-center gap-3 rounded-2xl border border-border bg-surface p-1.5">
-      <IconButton variant="primary" icon={isPlaying ? Pause : Play} label={t(isPlaying ? 'pause' : 'play')} onPress={() => (isPlaying ? void session.pause() : playFrom(positionMs))} />
+      <IconButton
+        variant="primary"
+        icon={isPlaying ? Pause : Play}
+        label={t(isPlaying ? 'pause' : 'play')}
+        onPress={() => (isPlaying ? void session.pause() : playFrom(positionMs))}
+      />
       <AppText variant="label" color="secondary">
         {formatTimestamp(positionMs)} / {formatTimestamp(conversation.durationSec * 1000)}
       </AppText>

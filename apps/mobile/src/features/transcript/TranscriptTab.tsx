@@ -14,11 +14,21 @@ export function TranscriptTab({ conversation }: { conversation: Conversation }):
   const { t } = useTranslation('transcript');
   const query = useSegmentsQuery(conversation.id);
   if (query.data?.length === 0) {
-    return conversation.isTranscribed ? <NoSpeechState /> : <EmptyState icon={Captions} title={t('empty.title')} hint={t('empty.hint')} />;
+    return conversation.isTranscribed ? (
+      <NoSpeechState />
+    ) : (
+      <EmptyState icon={Captions} title={t('empty.title')} hint={t('empty.hint')} />
+    );
   }
   return (
     <QueryContent query={query}>
-      {(segments) => <FlashList data={segments} keyExtractor={(segment) => segment.id} renderItem={({ item }) => <SegmentRow segment={item} />} />}
+      {(segments) => (
+        <FlashList
+          data={segments}
+          keyExtractor={(segment) => segment.id}
+          renderItem={({ item }) => <SegmentRow segment={item} />}
+        />
+      )}
     </QueryContent>
   );
 }

@@ -14,8 +14,12 @@ export const briefs = sqliteTable('briefs', {
 export const briefConversations = sqliteTable(
   'brief_conversations',
   {
-    briefId: text().notNull().references(() => briefs.id, { onDelete: 'cascade' }),
-    conversationId: text().notNull().references(() => conversations.id, { onDelete: 'cascade' }),
+    briefId: text()
+      .notNull()
+      .references(() => briefs.id, { onDelete: 'cascade' }),
+    conversationId: text()
+      .notNull()
+      .references(() => conversations.id, { onDelete: 'cascade' }),
   },
   (table) => [
     primaryKey({ columns: [table.briefId, table.conversationId] }),
@@ -26,7 +30,9 @@ export const briefConversations = sqliteTable(
 export const briefVersions = sqliteTable(
   'brief_versions',
   {
-    briefId: text().notNull().references(() => briefs.id, { onDelete: 'cascade' }),
+    briefId: text()
+      .notNull()
+      .references(() => briefs.id, { onDelete: 'cascade' }),
     versionNumber: integer().notNull(),
     instruction: text(),
     body: text().notNull(),

@@ -1,7 +1,11 @@
 import type { NoteStyle } from '@saidso/contracts/analyse';
 import type { EngineInfo } from '@saidso/contracts/engine-info';
 import type { AudioFormat } from '@saidso/core/audio/audio-format';
-import type { ConversationSource, ConversationStatus, KeyPoint } from '@saidso/core/conversations/conversation';
+import type {
+  ConversationSource,
+  ConversationStatus,
+  KeyPoint,
+} from '@saidso/core/conversations/conversation';
 import type { EncryptedFile } from '@saidso/core/files/file-store';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
@@ -31,5 +35,8 @@ export const conversations = sqliteTable(
     styledNotes: text(),
     analysisEngine: text({ mode: 'json' }).$type<EngineInfo>(),
   },
-  (table) => [index('conversations_created_at').on(table.createdAt), index('conversations_status').on(table.status)],
+  (table) => [
+    index('conversations_created_at').on(table.createdAt),
+    index('conversations_status').on(table.status),
+  ],
 );

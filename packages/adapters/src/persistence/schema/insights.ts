@@ -8,7 +8,9 @@ export const insights = sqliteTable(
   'insights',
   {
     id: text().primaryKey(),
-    conversationId: text().notNull().references(() => conversations.id, { onDelete: 'cascade' }),
+    conversationId: text()
+      .notNull()
+      .references(() => conversations.id, { onDelete: 'cascade' }),
     kind: text().$type<InsightKind>().notNull(),
     text: text().notNull(),
     segmentId: text().references(() => segments.id, { onDelete: 'set null' }),
@@ -19,5 +21,8 @@ export const insights = sqliteTable(
     dismissed: integer({ mode: 'boolean' }).notNull(),
     edited: integer({ mode: 'boolean' }).notNull(),
   },
-  (table) => [index('insights_conversation').on(table.conversationId), index('insights_segment').on(table.segmentId)],
+  (table) => [
+    index('insights_conversation').on(table.conversationId),
+    index('insights_segment').on(table.segmentId),
+  ],
 );

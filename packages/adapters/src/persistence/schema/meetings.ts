@@ -7,6 +7,8 @@ export const meetingBots = sqliteTable('meeting_bots', {
   platform: text({ enum: ['zoom', 'meet'] }).notNull(),
   meetingUrl: text().notNull(),
   joinAt: integer({ mode: 'timestamp_ms' }).notNull(),
-  state: text({ enum: ['scheduled', 'joining', 'in_call', 'processing', 'done', 'failed'] }).notNull(),
+  state: text({
+    enum: ['scheduled', 'joining', 'in_call', 'processing', 'done', 'failed'],
+  }).notNull(),
   conversationId: text().references(() => conversations.id, { onDelete: 'set null' }),
 });

@@ -6,7 +6,9 @@ export const rehearsalAnswers = sqliteTable(
   'rehearsal_answers',
   {
     id: text().primaryKey(),
-    briefId: text().notNull().references(() => briefs.id, { onDelete: 'cascade' }),
+    briefId: text()
+      .notNull()
+      .references(() => briefs.id, { onDelete: 'cascade' }),
     runId: text().notNull(),
     question: text().notNull(),
     transcript: text().notNull(),

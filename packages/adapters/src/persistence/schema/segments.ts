@@ -6,7 +6,9 @@ export const segments = sqliteTable(
   'segments',
   {
     id: text().primaryKey(),
-    conversationId: text().notNull().references(() => conversations.id, { onDelete: 'cascade' }),
+    conversationId: text()
+      .notNull()
+      .references(() => conversations.id, { onDelete: 'cascade' }),
     startMs: integer().notNull(),
     endMs: integer().notNull(),
     speaker: text(),

@@ -4,7 +4,9 @@ import { bytes } from './columns';
 import { segments } from './segments';
 
 export const segmentVectors = sqliteTable('segment_vectors', {
-  segmentId: text().primaryKey().references(() => segments.id, { onDelete: 'cascade' }),
+  segmentId: text()
+    .primaryKey()
+    .references(() => segments.id, { onDelete: 'cascade' }),
   model: text().notNull(),
   vector: bytes().notNull(),
 });

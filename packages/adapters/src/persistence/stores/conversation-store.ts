@@ -1,6 +1,9 @@
 import { CHANGE_TOPICS } from '@saidso/core/change-feed';
 import { QUEUED_STATUSES } from '@saidso/core/conversations/conversation';
-import type { ConversationListItem, ConversationStore } from '@saidso/core/conversations/conversation-store';
+import type {
+  ConversationListItem,
+  ConversationStore,
+} from '@saidso/core/conversations/conversation-store';
 import { desc, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Database } from '../database';
@@ -26,7 +29,11 @@ export function createConversationStore(database: Database): ConversationStore {
   const { reader } = database;
   return {
     async listConversations(limit) {
-      return reader.select(LIST_ITEM_COLUMNS).from(conversations).orderBy(desc(conversations.createdAt)).limit(limit);
+      return reader
+        .select(LIST_ITEM_COLUMNS)
+        .from(conversations)
+        .orderBy(desc(conversations.createdAt))
+        .limit(limit);
     },
 
     async listQueuedIds() {
@@ -39,12 +46,17 @@ export function createConversationStore(database: Database): ConversationStore {
     },
 
     async getConversation(id) {
-      const [conversation] = await reader.select().from(conversations).where(eq(conversations.id, id));
+      const [conversation] = await reader
+        .select()
+        .from(conversations)
+        .where(eq(conversations.id, id));
       return conversation ?? null;
     },
 
     async insertConversation(conversation) {
-      await database.runTransaction(['conversations'], (transaction) => transaction.insert(conversations).values(conversation));
+      await database.runTransaction(['conversations'], (transaction) =>
+        transaction.insert(conversations).values(conversation),
+      );
     },
 
     async updateConversation(id, changes) {

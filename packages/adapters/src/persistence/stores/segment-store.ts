@@ -10,7 +10,11 @@ export function createSegmentStore(database: Database): SegmentStore {
   const { reader } = database;
   return {
     async listSegments(conversationId) {
-      return reader.select().from(segments).where(eq(segments.conversationId, conversationId)).orderBy(segments.startMs);
+      return reader
+        .select()
+        .from(segments)
+        .where(eq(segments.conversationId, conversationId))
+        .orderBy(segments.startMs);
     },
 
     async getSegment(id) {
@@ -21,7 +25,10 @@ export function createSegmentStore(database: Database): SegmentStore {
     async appendSegments(conversationId, newSegments, progress) {
       await database.runTransaction(['segments', 'conversations'], async (transaction) => {
         await insertRows(transaction, segments, newSegments);
-        await transaction.update(conversations).set(progress).where(eq(conversations.id, conversationId));
+        await transaction
+          .update(conversations)
+          .set(progress)
+          .where(eq(conversations.id, conversationId));
       });
     },
   };

@@ -5,7 +5,12 @@ import { settings } from '../schema/settings';
 
 const SETTINGS_ROW_ID = 1;
 
-const DEFAULT_SETTINGS: Settings = { notesEmail: null, relayUrl: null, speechLanguage: null, vocabulary: [] };
+const DEFAULT_SETTINGS: Settings = {
+  notesEmail: null,
+  relayUrl: null,
+  speechLanguage: null,
+  vocabulary: [],
+};
 
 export function createSettingsStore(database: Database): SettingsStore {
   return {

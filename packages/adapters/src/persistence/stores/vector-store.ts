@@ -18,8 +18,14 @@ export function createVectorStore(database: Database): VectorStore {
     },
 
     async saveVectors(model, vectors) {
-      const rows = vectors.map(({ segmentId, vector }) => ({ segmentId, model, vector: new Uint8Array(vector.buffer) }));
-      await database.runTransaction(['vectors'], (transaction) => insertRows(transaction, segmentVectors, rows));
+      const rows = vectors.map(({ segmentId, vector }) => ({
+        segmentId,
+        model,
+        vector: new Uint8Array(vector.buffer),
+      }));
+      await database.runTransaction(['vectors'], (transaction) =>
+        insertRows(transaction, segmentVectors, rows),
+      );
     },
   };
 }

@@ -1,0 +1,11 @@
+import { registerApp } from '@saidso/mobile/src/register-app';
+
+import { createPreviewPlatform } from '../preview/preview-platform';
+import { createScriptedAgentService } from '../scripted/scripted-agent-service';
+import { DemoWrapper } from './DemoWrapper';
+
+registerApp({
+  platform: createPreviewPlatform('demo'),
+  createAgentService: createScriptedAgentService,
+  Wrapper: DemoWrapper,
+});

@@ -1,0 +1,1 @@
+export { default } from '@saidso/mobile/postcss.config.mjs';

@@ -1,0 +1,44 @@
+import './preview.css';
+
+import type { AppPlatform } from '@saidso/mobile/src/app-platform';
+import { audioPlayback } from '@saidso/mobile/src/platform/audio-playback';
+import { clipboard } from '@saidso/mobile/src/platform/clipboard';
+import { systemClock } from '@saidso/mobile/src/platform/clock';
+import { cryptography } from '@saidso/mobile/src/platform/cryptography';
+import { lifecycle } from '@saidso/mobile/src/platform/lifecycle';
+import { network } from '@saidso/mobile/src/platform/network';
+
+import { previewDialogs } from './preview-dialogs';
+import { previewFilePicker } from './preview-file-picker';
+import { createPreviewPreferences, createPreviewSecureStore } from './preview-key-value-stores';
+import { previewShareSheet } from './preview-share-sheet';
+import { createPreviewStorage } from './preview-storage';
+import { PreviewDateTimeInput } from './PreviewDateTimeInput';
+
+/** Reuses each phone adapter whose Expo module also runs in a browser. */
+export function createPreviewPlatform(storageName: string): AppPlatform {
+  return {
+    device: {
+      ...createPreviewStorage(storageName),
+      audioPlayback,
+      clipboard,
+      clock: systemClock,
+      cryptography,
+      dialogs: previewDialogs,
+      fetch: (input, init) => fetch(input, init),
+      filePicker: previewFilePicker,
+      lifecycle,
+      network,
+      preferences: createPreviewPreferences(storageName),
+      secureStore: createPreviewSecureStore(storageName),
+      shareSheet: previewShareSheet,
+    },
+    DateTimeInput: PreviewDateTimeInput,
+    applyAppearance(appearance) {
+      document.documentElement.style.colorScheme =
+        appearance === 'system' ? 'light dark' : appearance;
+    },
+    // A closed page cannot run; the queue resumes when it loads again.
+    registerBackgroundWork: () => {},
+  };
+}

@@ -1,0 +1,23 @@
+import type { EngineStatus } from '@saidso/contracts/health';
+import { MAX_CHUNK_BYTES, MAX_CHUNK_SECONDS } from '@saidso/contracts/limits';
+import type { AgentService } from '@saidso/core/agent/agent-service';
+
+import { analyseScripted } from './scripted-analysis';
+import { embedScripted } from './scripted-embedding';
+import { transcribeScripted } from './scripted-transcription';
+
+const ENGINE_STATUS: EngineStatus = { model: 'scripted', languages: ['en'], state: 'ready' };
+
+/** Returns fixed results without a relay, for tests and the demo. */
+export function createScriptedAgentService(): AgentService {
+  return {
+    getHealth: async () => ({
+      ready: true,
+      engines: { speech: ENGINE_STATUS, analysis: ENGINE_STATUS, embedding: ENGINE_STATUS },
+      limits: { maxChunkBytes: MAX_CHUNK_BYTES, maxChunkSeconds: MAX_CHUNK_SECONDS },
+    }),
+    transcribeAudio: transcribeScripted,
+    analyseTranscript: analyseScripted,
+    embedTexts: embedScripted,
+  };
+}

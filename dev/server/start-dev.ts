@@ -1,0 +1,50 @@
+import { randomBytes } from 'node:crypto';
+import { networkInterfaces } from 'node:os';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { parseConfig } from '@saidso/relay/config';
+import { createEngines } from '@saidso/relay/engines/create-engines';
+import { startRelay } from '@saidso/relay/start-relay';
+import { cors } from 'hono/cors';
+import { pino } from 'pino';
+
+import { PREVIEW_PORT, PREVIEW_URL, runExpo } from './run-expo';
+
+const LOOPBACK_RELAY_KEY = 'saidso-dev-key';
+
+function getLanAddress(): string {
+  const lanInterface = Object.values(networkInterfaces())
+    .flat()
+    .find((entry) => entry?.family === 'IPv4' && !entry.internal);
+  if (!lanInterface) throw new Error('--lan requires a network interface with an IPv4 address');
+  return lanInterface.address;
+}
+
+const { lan: isLan } = parseArgs({ options: { lan: { type: 'boolean', default: false } } }).values;
+const config = parseConfig({
+  LOG_LEVEL: 'warn',
+  ...process.env,
+  HOST: isLan ? getLanAddress() : '127.0.0.1',
+  RELAY_KEY: isLan ? randomBytes(24).toString('base64url') : LOOPBACK_RELAY_KEY,
+});
+const logger = pino({ level: config.LOG_LEVEL, base: null });
+const relay = await startRelay({
+  config,
+  logger,
+  engines: createEngines(config, logger),
+  middleware: cors({
+    origin: [PREVIEW_URL, `http://127.0.0.1:${PREVIEW_PORT}`],
+    exposeHeaders: ['*'],
+    maxAge: 3600,
+  }),
+});
+const relayUrl = `http://${config.HOST}:${relay.port}`;
+console.log(`Saidso relay:   ${relayUrl}\nSaidso preview: ${PREVIEW_URL}`);
+
+process.exitCode = await runExpo(
+  join(import.meta.dirname, '..'),
+  ['start', '--dev-client', isLan ? '--lan' : '--localhost', '--port', PREVIEW_PORT],
+  { EXPO_PUBLIC_RELAY_URL: relayUrl, EXPO_PUBLIC_RELAY_KEY: config.RELAY_KEY },
+);
+await relay.close();

@@ -1,0 +1,51 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
+
+const ROOT_DIRECTORY = join(import.meta.dirname, '../../..');
+
+function findChromium() {
+  const candidates = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((directory) =>
+      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(directory, name)),
+    );
+  return process.env.CHROMIUM_PATH ?? candidates.find((path) => existsSync(path));
+}
+
+export const LAUNCH_OPTIONS = {
+  executablePath: findChromium(),
+  args: ['--use-fake-device-for-media-stream', '--autoplay-policy=no-user-gesture-required'],
+};
+
+/** With `PREVIEW_PORT` set, a server that already listens there is reused. */
+export function createPlaywrightConfig(
+  command: string,
+  defaultPort: number,
+  overrides: PlaywrightTestConfig,
+) {
+  const previewPort = Number(process.env.PREVIEW_PORT ?? defaultPort);
+  const baseURL = `http://localhost:${previewPort}`;
+  return defineConfig({
+    testMatch: '*.spec.ts',
+    outputDir: join(ROOT_DIRECTORY, 'test-results'),
+    reporter: 'list',
+    forbidOnly: Boolean(process.env.CI),
+    use: {
+      baseURL,
+      viewport: { width: 390, height: 844 },
+      launchOptions: LAUNCH_OPTIONS,
+      screenshot: 'only-on-failure',
+    },
+    webServer: {
+      command,
+      cwd: ROOT_DIRECTORY,
+      url: baseURL,
+      env: { PREVIEW_PORT: String(previewPort), PORT: String(previewPort + 1) },
+      reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
+      timeout: 600_000,
+    },
+    ...overrides,
+  });
+}

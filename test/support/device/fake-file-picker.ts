@@ -1,0 +1,27 @@
+import { type ByteSource, createByteSource } from '@saidso/core/files/byte-source';
+import type { FilePicker, PickedFile } from '@saidso/core/ports/file-picker';
+
+export function createFakePickedFile(
+  name: string,
+  content: Uint8Array | ByteSource,
+  mimeType: string | null = null,
+) {
+  const file = {
+    name,
+    mimeType,
+    source: 'readRange' in content ? content : createByteSource(content),
+    isCopyDeleted: false,
+    async deleteCopy() {
+      file.isCopyDeleted = true;
+    },
+  };
+  return file;
+}
+
+export class FakeFilePicker implements FilePicker {
+  selectedFiles: PickedFile[] = [];
+
+  async pickFiles() {
+    return this.selectedFiles;
+  }
+}

@@ -1,0 +1,53 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import type { Device } from '@saidso/core/ports/device';
+
+import { FakeAudioPlayback } from './fake-audio-playback';
+import { FakeClock } from './fake-clock';
+import { FakeFilePicker } from './fake-file-picker';
+import {
+  FakeAppLifecycle,
+  FakeClipboard,
+  FakeDialogs,
+  FakeNetworkMonitor,
+  MemoryKeyValueStore,
+} from './fake-ports';
+import { FakeShareSheet } from './fake-share-sheet';
+import { createNodeFileSystem, createNodeSqlDriver, nodeCryptography } from './node-storage';
+
+/** A device with real files, encryption and SQLite in a temporary directory, and fakes for the rest. */
+export function createTestDevice() {
+  const rootDirectory = mkdtempSync(join(tmpdir(), 'saidso-device-'));
+  const ports = {
+    audioPlayback: new FakeAudioPlayback(),
+    clipboard: new FakeClipboard(),
+    clock: new FakeClock(),
+    cryptography: nodeCryptography,
+    dialogs: new FakeDialogs(),
+    fetch: (input, init) => fetch(input, init),
+    filePicker: new FakeFilePicker(),
+    fileSystem: createNodeFileSystem(rootDirectory),
+    lifecycle: new FakeAppLifecycle(),
+    network: new FakeNetworkMonitor(),
+    preferences: new MemoryKeyValueStore(),
+    secureStore: new MemoryKeyValueStore(),
+    shareSheet: new FakeShareSheet(),
+    sqlDriver: createNodeSqlDriver(rootDirectory),
+  } satisfies Device;
+
+  return {
+    ...ports,
+    rootDirectory,
+    /** Concatenates every stored file, the database included. */
+    readRawStorage() {
+      const entries = readdirSync(rootDirectory, { recursive: true, withFileTypes: true });
+      const files = entries.filter((entry) => entry.isFile());
+      return Buffer.concat(files.map((file) => readFileSync(join(file.parentPath, file.name))));
+    },
+    deleteStorage: () => rmSync(rootDirectory, { recursive: true, force: true }),
+  };
+}
+
+export type TestDevice = ReturnType<typeof createTestDevice>;
