@@ -11,7 +11,7 @@ export function getVisibleText(page: Page, text: string | RegExp) {
 }
 
 export async function selectTab(page: Page, name: string) {
-  await page.getByRole('tab', { name }).click();
+  await page.getByRole('tab', { name, exact: true }).click();
 }
 
 export async function loadSampleLibrary(page: Page) {

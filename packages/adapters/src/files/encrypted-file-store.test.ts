@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 
 import { CIPHER_OVERHEAD_BYTES } from '@saidso/core/ports/cryptography';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { createScopedTestDevice } from '../../../../test/support/test-services';

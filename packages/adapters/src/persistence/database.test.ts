@@ -34,7 +34,7 @@ test('no spoken word or audio header is readable in storage', async () => {
 
 test('a read never sees the rows of a transaction that rolls back', async () => {
   const database = await openTestDatabase();
-  let concurrentRead;
+  let concurrentRead: Promise<unknown> | undefined;
 
   const transactionPromise = database.runTransaction([], async (transaction) => {
     await transaction.insert(settings).values({ id: 1 });
