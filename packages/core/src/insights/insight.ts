@@ -18,3 +18,5 @@ export interface Insight {
   /** The user wrote or changed it. */
   edited: boolean;
 }
+
+export type InsightChanges = Partial<Omit<Insight, 'id' | 'conversationId'>>;

@@ -24,6 +24,18 @@ export function createInsightStore(database: Database): InsightStore {
       return insight ?? null;
     },
 
+    async insertInsight(insight) {
+      await database.runTransaction(['insights'], (transaction) =>
+        transaction.insert(insights).values(insight),
+      );
+    },
+
+    async updateInsight(id, changes) {
+      await database.runTransaction(['insights'], (transaction) =>
+        transaction.update(insights).set(changes).where(eq(insights.id, id)),
+      );
+    },
+
     async saveAnalysis(conversationId, { title, insights: newInsights, ...notes }) {
       await database.runTransaction(['conversations', 'insights', 'tasks'], async (transaction) => {
         await transaction.delete(insights).where(eq(insights.conversationId, conversationId));
