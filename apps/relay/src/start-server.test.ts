@@ -1,3 +1,7 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { promisify } from 'node:util';
+
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { startLoopbackServer } from '../../../test/support/loopback-server';
@@ -40,6 +44,18 @@ test('disconnects a request that outlasts the grace period', async () => {
   await server.close(1);
 
   expect(await responsePromise).toBeInstanceOf(TypeError);
+});
+
+test('lets an upload finish after an early response', async () => {
+  const server = await startLoopbackServer(() => new Response(null, { status: 429 }));
+  onTestFinished(() => server.close());
+  const body = Buffer.alloc(100 * 1024 * 1024);
+  const socket = connect(server.port, '127.0.0.1');
+
+  socket.write(`POST / HTTP/1.1\r\nHost: relay\r\nContent-Length: ${body.length}\r\n\r\n`);
+  await promisify(socket.write).call(socket, body);
+
+  expect(String(await once(socket, 'data'))).toContain('HTTP/1.1 429');
 });
 
 test('names a port that is in use', async () => {

@@ -38,7 +38,10 @@ export async function startServer(
   handleRequest: (request: Request) => Response | Promise<Response>,
   { HOST, PORT }: Pick<RelayConfig, 'HOST' | 'PORT'>,
 ): Promise<RunningServer> {
-  const server = createServer(SERVER_OPTIONS, getRequestListener(handleRequest));
+  // Cleanup disconnects an upload 500 ms after an early response. A client that reads only after
+  // uploading would then see a network error instead of the 403 or 429.
+  const listener = getRequestListener(handleRequest, { autoCleanupIncoming: false });
+  const server = createServer(SERVER_OPTIONS, listener);
   server.listen(PORT, HOST);
   await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
     throw new ConfigError(`Cannot listen on HOST=${HOST} PORT=${PORT}: ${error.code}`);
