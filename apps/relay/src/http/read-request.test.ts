@@ -8,7 +8,7 @@ const MAX_BYTES = 1000;
 
 /** Uploads `byteCount` bytes of a chunked body that never ends. */
 async function startUnfinishedUpload(byteCount, signal) {
-  let readPromise;
+  let readPromise: Promise<{ code?: string }>;
   const app = new Hono().post('/', async (context) => {
     readPromise = readBody(context, MAX_BYTES).catch((error) => error);
     return context.json({ code: (await readPromise).code });
