@@ -1,3 +1,5 @@
+import type { AttachmentStore } from './attachments/attachment-store';
+import type { TaskStore } from './tasks/task-store';
 import type { ConversationStore } from './conversations/conversation-store';
 import type { InsightStore } from './insights/insight-store';
 import type { VectorStore } from './search/vector-store';
@@ -5,9 +7,11 @@ import type { SettingsStore } from './settings/settings-store';
 import type { SegmentStore } from './transcripts/segment-store';
 
 export interface Stores {
+  attachments: AttachmentStore;
   conversations: ConversationStore;
   insights: InsightStore;
   segments: SegmentStore;
   settings: SettingsStore;
+  tasks: TaskStore;
   vectors: VectorStore;
 }

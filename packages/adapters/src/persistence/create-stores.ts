@@ -5,14 +5,18 @@ import { createConversationStore } from './stores/conversation-store';
 import { createInsightStore } from './stores/insight-store';
 import { createSegmentStore } from './stores/segment-store';
 import { createSettingsStore } from './stores/settings-store';
+import { createAttachmentStore } from './stores/attachment-store';
+import { createTaskStore } from './stores/task-store';
 import { createVectorStore } from './stores/vector-store';
 
 export function createStores(database: Database): Stores {
   return {
+    attachments: createAttachmentStore(database),
     conversations: createConversationStore(database),
     insights: createInsightStore(database),
     segments: createSegmentStore(database),
     settings: createSettingsStore(database),
+    tasks: createTaskStore(database),
     vectors: createVectorStore(database),
   };
 }

@@ -14,6 +14,8 @@ export const tasks = sqliteTable(
     segmentId: text().references(() => segments.id, { onDelete: 'set null' }),
     title: text().notNull(),
     owner: text(),
+    /** `getOwnerKey(owner)`. SQLite's own `lower()` folds only ASCII letters. */
+    ownerKey: text(),
     deadline: text(),
     priority: text().$type<TaskPriority>().notNull(),
     status: text().$type<TaskStatus>().notNull(),
@@ -23,6 +25,7 @@ export const tasks = sqliteTable(
   (table) => [
     index('tasks_conversation').on(table.conversationId),
     index('tasks_insight').on(table.insightId),
+    index('tasks_owner').on(table.ownerKey, table.createdAt),
     index('tasks_segment').on(table.segmentId),
   ],
 );
