@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 
 import type { Analyser } from '../analysis/analyser';
+import { createGenerativeAnalyser } from '../analysis/generative/generative-analyser';
 import type { RelayConfig } from '../config';
 import { ClassifierEngine } from './classifier/classifier-engine';
 import { createEmbeddingModel, createLanguageModel } from './create-text-models';
@@ -36,7 +37,7 @@ export function createEngines(
   return {
     ...speechEngines,
     embedding: createEmbeddingModel(config),
-    analysis: new ClassifierEngine(),
+    analysis: language ? createGenerativeAnalyser(language) : new ClassifierEngine(),
     ...(language && { language }),
   };
 }

@@ -7,11 +7,21 @@ import type {
 import type { EngineStatus } from '@saidso/contracts/health';
 
 import type { Analyser } from '../../analysis/analyser';
+import { isEnglish } from '../../analysis/is-english';
 import type { JobContext } from '../../job-context';
+import { RelayError } from '../../relay-error';
 import { WorkerPool } from '../workers/worker-pool';
-import { assertEnglish } from './assert-english';
 import { CLASSIFIER_NAME } from './classifier-name';
 import type { ClassifierTasks } from './classifier-worker';
+
+/** The classifier would pick arbitrary sentences from any other language. */
+function assertEnglish(request: AnalyseRequest): void {
+  if (request.segments.length === 0 || isEnglish(request) !== false) return;
+  throw new RelayError(
+    'unsupported_language',
+    `language is ${request.language ?? 'not English'}, but the built-in classifier supports only en; set LANGUAGE_MODEL to analyse other languages`,
+  );
+}
 
 /** Analyses in a child process, so that a long transcript never blocks the relay's event loop. */
 export class ClassifierEngine implements Analyser {
