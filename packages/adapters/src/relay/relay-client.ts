@@ -51,7 +51,7 @@ export function createRelayClient(
     env: { fetch: device.fetch },
     responseType: 'stream',
     // A redirect would send the key and the content to another host.
-    maxRedirects: 0,
+    fetchOptions: { redirect: 'manual' },
     validateStatus: null,
   });
 
