@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 export const languageCodeSchema = z.string().regex(/^[a-z]{2,3}$/, 'expected an ISO 639 code');
 
+/** The ISO 639 code of a response without speech. As a request's language, it means "detect". */
+export const UNDETERMINED_LANGUAGE = 'und';
+
 export const transcribeQuerySchema = z.object({
   language: languageCodeSchema.optional(),
   live: z.stringbool().default(false),

@@ -1,52 +1,81 @@
-import { convertSecondsToFrames } from './audio/sample-format';
+import { convertSecondsToFrames, type FrameRange } from './audio/sample-format';
+import { measurePause } from './find-phrases';
 
-/** Silero's default of 0.5 drops quiet speech. */
-const SPEECH_THRESHOLD = 0.25;
-const MIN_SPEECH_FRAMES = 3;
-export const MIN_PAUSE_FRAMES = convertSecondsToFrames(0.5);
-export const PADDING_FRAMES = convertSecondsToFrames(0.2);
+const RECOGNITION_PADDING_FRAMES = convertSecondsToFrames(0.2);
 
-/** A half-open range of frame indexes. */
-export interface FrameRange {
-  start: number;
-  end: number;
+export interface SpeechRange extends FrameRange {
+  speakerIndex?: number;
 }
 
-function findSpeechRanges(probabilities: Float32Array): FrameRange[] {
-  const ranges: FrameRange[] = [];
-  probabilities.forEach((probability, frame) => {
-    if (probability < SPEECH_THRESHOLD) return;
-    const previous = ranges.at(-1);
-    if (previous && frame - previous.end < MIN_PAUSE_FRAMES) previous.end = frame + 1;
-    else ranges.push({ start: frame, end: frame + 1 });
-  });
-  return ranges.filter(({ start, end }) => end - start >= MIN_SPEECH_FRAMES);
+export interface WindowLimits {
+  /** A pause of this length ends a window. */
+  pauseFrames: number;
+  maxFrames: number;
 }
 
-function splitLongWindow(
-  window: FrameRange,
+/** Context improves recognition, so a file's windows span short pauses. */
+export const FILE_WINDOW_LIMITS: WindowLimits = {
+  pauseFrames: convertSecondsToFrames(1.2),
+  maxFrames: convertSecondsToFrames(14),
+};
+
+/** A live window is recognized again on every call until it ends, so it is kept short. */
+export const LIVE_WINDOW_LIMITS: WindowLimits = {
+  pauseFrames: convertSecondsToFrames(0.5),
+  maxFrames: convertSecondsToFrames(6.5),
+};
+
+function splitAtClearestPauses(
+  phrases: SpeechRange[],
   probabilities: Float32Array,
   maxFrames: number,
-): FrameRange[] {
-  if (window.end - window.start <= maxFrames) return [window];
-  const searchStart = window.start + Math.floor(maxFrames / 3);
-  const candidates = probabilities.subarray(
-    searchStart,
-    window.start + maxFrames - MIN_PAUSE_FRAMES,
+): SpeechRange[] {
+  const [first, ...others] = phrases;
+  const last = others.at(-1);
+  if (first === undefined || last === undefined) return phrases;
+  if (last.end - first.start <= maxFrames) return [{ ...first, end: last.end }];
+
+  const pauses = others.map((phrase, index) =>
+    measurePause(probabilities, { start: phrases[index]?.end ?? 0, end: phrase.start }),
   );
-  const boundary = searchStart + candidates.indexOf(Math.min(...candidates));
-  return [
-    { start: window.start, end: boundary },
-    ...splitLongWindow({ start: boundary, end: window.end }, probabilities, maxFrames),
-  ];
+  const splitIndex = pauses.indexOf(Math.max(...pauses)) + 1;
+  return [phrases.slice(0, splitIndex), phrases.slice(splitIndex)].flatMap((part) =>
+    splitAtClearestPauses(part, probabilities, maxFrames),
+  );
 }
 
-/** Returns disjoint ranges of at most `maxFrames` that cover all speech. */
-export function findSpeechWindows(probabilities: Float32Array, maxFrames: number): FrameRange[] {
-  return findSpeechRanges(probabilities)
-    .map(({ start, end }) => ({
-      start: Math.max(0, start - PADDING_FRAMES),
-      end: Math.min(probabilities.length, end + PADDING_FRAMES),
-    }))
-    .flatMap((window) => splitLongWindow(window, probabilities, maxFrames));
+/** Joins consecutive phrases of one speaker into the windows that are recognized as a whole. */
+export function joinPhrases(
+  phrases: SpeechRange[],
+  probabilities: Float32Array,
+  { pauseFrames, maxFrames }: WindowLimits,
+): SpeechRange[] {
+  const turns: SpeechRange[][] = [];
+  for (const [index, phrase] of phrases.entries()) {
+    const previous = phrases[index - 1];
+    const continuesTurn =
+      previous !== undefined &&
+      previous.speakerIndex === phrase.speakerIndex &&
+      phrase.start - previous.end < pauseFrames;
+    if (continuesTurn) turns.at(-1)?.push(phrase);
+    else turns.push([phrase]);
+  }
+  return turns.flatMap((turn) => splitAtClearestPauses(turn, probabilities, maxFrames));
+}
+
+/** Extends each window into the silence around it, without overlap and not past `endFrame`. */
+export function padWindows(
+  windows: SpeechRange[],
+  endFrame: number,
+  paddingFrames = RECOGNITION_PADDING_FRAMES,
+): SpeechRange[] {
+  const boundaries = windows.map((window, index) => {
+    const next = windows[index + 1];
+    return next === undefined ? endFrame : Math.floor((window.end + next.start) / 2);
+  });
+  return windows.map((window, index) => ({
+    ...window,
+    start: Math.max(window.start - paddingFrames, boundaries[index - 1] ?? 0),
+    end: Math.min(window.end + paddingFrames, boundaries[index] ?? endFrame),
+  }));
 }

@@ -1,76 +1,104 @@
-import type { TranscribeQuery, TranscribeResponse } from '@saidso/contracts/transcribe';
+import {
+  type TranscribeQuery,
+  type TranscribeResponse,
+  UNDETERMINED_LANGUAGE,
+} from '@saidso/contracts/transcribe';
 
-import type { SpeechEngines } from '../engines/speech/speech-engine';
-import type { TaskOptions } from '../engines/workers/worker-protocol';
+import type {
+  Recognition,
+  RecognitionOptions,
+  SpeechEngine,
+  SpeechEngines,
+} from '../engines/speech/speech-engine';
 import type { JobContext } from '../job-context';
 import { RelayError } from '../relay-error';
 import { decodeAudio } from './audio/decode-audio';
-import {
-  convertSecondsToFrames,
-  FRAME_MS,
-  FRAME_SAMPLE_COUNT,
-  SAMPLE_RATE,
-} from './audio/sample-format';
-import { findSpeechWindows, MIN_PAUSE_FRAMES, PADDING_FRAMES } from './speech-windows';
+import { FRAME_MS, SAMPLE_RATE, sliceFrames } from './audio/sample-format';
+import { segmentAudio } from './segment-audio';
+import { decodeSpeakerState, encodeSpeakerState } from './speakers/speaker-state';
+import { padWindows } from './speech-windows';
+import { applyVocabularySpelling } from './vocabulary';
 
-const MAX_FILE_WINDOW_FRAMES = convertSecondsToFrames(20);
-const MAX_LIVE_WINDOW_FRAMES = convertSecondsToFrames(7);
+/** Playback from a segment's start must include the onset of its first word. */
+const SEGMENT_PADDING_FRAMES = 2;
 
-export interface TranscriptionRequest extends TranscribeQuery {
+interface TranscriptionRequest extends TranscribeQuery {
   file: Buffer;
   vocabulary: string[];
   speakerState: string | undefined;
 }
 
+/** Returns `undefined` if the engine is to detect the language. */
+function resolveLanguage(speech: SpeechEngine, language: string | undefined): string | undefined {
+  if (language === undefined || language === UNDETERMINED_LANGUAGE) return undefined;
+  const { model, languages } = speech.getStatus();
+  if (languages.includes(language) || languages.includes('*')) return language;
+  throw new RelayError(
+    'unsupported_language',
+    `${model} does not support language=${language}; set SPEECH_MODEL to a model that does`,
+  );
+}
+
+async function recognizeSpeech(
+  speech: SpeechEngine,
+  windows: Float32Array[],
+  options: RecognitionOptions,
+): Promise<Recognition> {
+  if (windows.length === 0)
+    return { language: options.language ?? UNDETERMINED_LANGUAGE, texts: [] };
+  const { language, texts } = await speech.recognizeSpeech(windows, options);
+  return {
+    language,
+    texts: texts.map((text) => applyVocabularySpelling(text, options.vocabulary)),
+  };
+}
+
 export async function transcribeAudio(
   { speech, voice }: SpeechEngines,
-  { file, language, live, continues, vocabulary }: TranscriptionRequest,
+  request: TranscriptionRequest,
   { signal, emitEvent }: JobContext,
 ): Promise<TranscribeResponse> {
-  const { model, languages } = speech.getStatus();
-  if (language !== undefined && !languages.includes(language) && !languages.includes('*')) {
-    throw new RelayError('unsupported_language', `${model} does not support language=${language}`);
-  }
-  const taskOptions: TaskOptions = { priority: live ? 'live' : 'file', signal };
-  const samples = await decodeAudio(file, signal);
+  const { live, continues, vocabulary } = request;
+  const priority = live ? 'live' : 'file';
+  const language = resolveLanguage(speech, request.language);
+  const knownSpeakers = decodeSpeakerState(request.speakerState);
+  const samples = await decodeAudio(request.file, signal);
+
+  const { windows, openWindow, finalizedFrame, speakers } = await segmentAudio(voice, samples, {
+    priority,
+    signal,
+    live,
+    continues,
+    knownSpeakers,
+  });
+  const paddedWindows = padWindows(windows, finalizedFrame);
+  const recognizedWindows = live && openWindow ? [...paddedWindows, openWindow] : paddedWindows;
+  const windowSamples = recognizedWindows.map((window) => sliceFrames(samples, window));
+  const recognition = await recognizeSpeech(speech, windowSamples, {
+    priority,
+    signal,
+    language,
+    vocabulary,
+    reportProgress: (fraction) => emitEvent({ event: 'progress', fraction }),
+  });
+
   const durationMs = Math.ceil((samples.length * 1000) / SAMPLE_RATE);
-  const probabilities = await voice.detectVoiceActivity(samples, taskOptions);
-  const windows = findSpeechWindows(
-    probabilities,
-    live ? MAX_LIVE_WINDOW_FRAMES : MAX_FILE_WINDOW_FRAMES,
+  const convertFrameToMs = (frame: number): number => Math.min(frame * FRAME_MS, durationMs);
+  const segments = padWindows(windows, finalizedFrame, SEGMENT_PADDING_FRAMES).map(
+    ({ start, end, speakerIndex = 0 }, index) => ({
+      startMs: convertFrameToMs(start),
+      endMs: convertFrameToMs(end),
+      speaker: `Speaker ${speakerIndex + 1}`,
+      text: recognition.texts[index] ?? '',
+    }),
   );
-
-  const lastWindow = windows.at(-1);
-  const pauseStart = probabilities.length - MIN_PAUSE_FRAMES;
-  const isOpen = lastWindow !== undefined && lastWindow.end - PADDING_FRAMES > pauseStart;
-  const boundary = isOpen ? lastWindow.start : Math.max(lastWindow?.end ?? 0, pauseStart);
-  const finalizedFrame = live || (continues && boundary > 0) ? boundary : probabilities.length;
-  const finalWindows = windows.filter(({ end }) => end <= finalizedFrame);
-
-  const windowSamples = (live ? windows : finalWindows).map(({ start, end }) =>
-    samples.subarray(start * FRAME_SAMPLE_COUNT, end * FRAME_SAMPLE_COUNT),
-  );
-  const recognition =
-    windowSamples.length === 0
-      ? { language: language ?? 'en', texts: [] }
-      : await speech.recognizeSpeech(windowSamples, {
-          ...taskOptions,
-          language,
-          vocabulary,
-          reportProgress: (fraction) => emitEvent({ event: 'progress', fraction }),
-        });
-  const segments = finalWindows.map(({ start, end }, index) => ({
-    startMs: start * FRAME_MS,
-    endMs: Math.min(durationMs, end * FRAME_MS),
-    speaker: null,
-    text: recognition.texts[index] ?? '',
-  }));
   return {
-    model,
+    model: speech.getStatus().model,
     language: recognition.language,
     durationMs,
     segments: segments.filter(({ text }) => text !== ''),
-    partial: live ? recognition.texts.slice(finalWindows.length).join(' ') : undefined,
-    finalizedMs: live || continues ? Math.min(durationMs, finalizedFrame * FRAME_MS) : undefined,
+    partial: live ? (recognition.texts[windows.length] ?? '') : undefined,
+    finalizedMs: live || continues ? convertFrameToMs(finalizedFrame) : undefined,
+    speakerState: encodeSpeakerState(speakers),
   };
 }

@@ -21,29 +21,28 @@ export const MODEL_PATHS = {
   resemblyzer: 'resemblyzer/pretrained.pt',
 };
 
-export const MOONSHINE_WHEEL: ModelWheel = {
-  requirement: 'moonshine-voice==0.1.0',
-  byteCount: 56_369_045,
-  files: [
-    {
-      entryPath: 'moonshine_voice/assets/tiny-en/encoder_model.ort',
-      path: MODEL_PATHS.moonshineEncoder,
-      sha256: '94e90a4654fc45cdfedb77c4c08e1739f48862998e58fada384b25118134f221',
-    },
-    {
-      entryPath: 'moonshine_voice/assets/tiny-en/decoder_model_merged.ort',
-      path: MODEL_PATHS.moonshineDecoder,
-      sha256: 'cf524c4862d36e9e5ab032eddc73637efd822d70e868ac575cf1a46e1e4708a0',
-    },
-    {
-      entryPath: 'moonshine_voice/assets/tiny-en/tokenizer.bin',
-      path: MODEL_PATHS.moonshineTokenizer,
-      sha256: '6884b35fd6377d4c4d32336a0bc152f36b64d1e45b6503683cdc238250a8472d',
-    },
-  ],
-};
-
-export const VOICE_WHEELS: ModelWheel[] = [
+export const BUILT_IN_WHEELS: ModelWheel[] = [
+  {
+    requirement: 'moonshine-voice==0.1.0',
+    byteCount: 56_369_045,
+    files: [
+      {
+        entryPath: 'moonshine_voice/assets/tiny-en/encoder_model.ort',
+        path: MODEL_PATHS.moonshineEncoder,
+        sha256: '94e90a4654fc45cdfedb77c4c08e1739f48862998e58fada384b25118134f221',
+      },
+      {
+        entryPath: 'moonshine_voice/assets/tiny-en/decoder_model_merged.ort',
+        path: MODEL_PATHS.moonshineDecoder,
+        sha256: 'cf524c4862d36e9e5ab032eddc73637efd822d70e868ac575cf1a46e1e4708a0',
+      },
+      {
+        entryPath: 'moonshine_voice/assets/tiny-en/tokenizer.bin',
+        path: MODEL_PATHS.moonshineTokenizer,
+        sha256: '6884b35fd6377d4c4d32336a0bc152f36b64d1e45b6503683cdc238250a8472d',
+      },
+    ],
+  },
   {
     requirement: 'silero-vad==6.3',
     byteCount: 7_169_709,

@@ -1,6 +1,8 @@
 import type { Engine } from '../engine';
 import type { TaskOptions } from '../workers/worker-protocol';
 
+export const VOICE_EMBEDDING_SIZE = 256;
+
 export interface RecognitionOptions extends TaskOptions {
   /** An ISO 639 code, or `undefined` to detect the language. */
   language: string | undefined;
@@ -29,6 +31,8 @@ export interface SpeechEngine extends Engine {
 export interface VoiceEngine extends Engine {
   /** Returns the speech probability of each frame of `FRAME_SAMPLE_COUNT` samples. */
   detectVoiceActivity(samples: Float32Array, options: TaskOptions): Promise<Float32Array>;
+  /** Returns a non-negative unit vector of `VOICE_EMBEDDING_SIZE` values for each short phrase. */
+  embedVoices(phrases: Float32Array[], options: TaskOptions): Promise<Float32Array[]>;
 }
 
 export interface SpeechEngines {

@@ -2,24 +2,30 @@ import { join } from 'node:path';
 
 import { MODEL_PATHS } from '../model-files/built-in-models';
 import { serveTasks } from '../workers/serve-tasks';
-import type { YieldControl } from '../workers/worker-protocol';
-import { loadMoonshine, recognizeWindow } from './moonshine/moonshine';
+import { loadMoonshineTasks, type MoonshineTasks } from './moonshine/moonshine-tasks';
 import { loadSession } from './onnx-session';
+import { computeVoiceEmbeddings, loadResemblyzer } from './resemblyzer/resemblyzer';
 import { computeSpeechProbabilities } from './silero';
 
-export type SpeechTasks = {
-  detectVoiceActivity: (samples: Float32Array, yieldControl: YieldControl) => Promise<Float32Array>;
-  recognizeWindow: (samples: Float32Array, yieldControl: YieldControl) => Promise<string>;
+type VoiceTasks = {
+  detectVoiceActivity: (samples: Float32Array) => Promise<Float32Array>;
+  embedVoices: (phrases: Float32Array[]) => Promise<Float32Array[]>;
 };
+
+export type SpeechTasks = VoiceTasks & MoonshineTasks;
+
+async function loadVoiceTasks(directory: string): Promise<VoiceTasks> {
+  const silero = await loadSession(join(directory, MODEL_PATHS.silero));
+  const resemblyzer = await loadResemblyzer(join(directory, MODEL_PATHS.resemblyzer));
+  return {
+    detectVoiceActivity: (samples) => computeSpeechProbabilities(silero, samples),
+    embedVoices: (phrases) => computeVoiceEmbeddings(resemblyzer, phrases),
+  };
+}
 
 const [modelsDirectory = ''] = process.argv.slice(2);
 
-await serveTasks(async (): Promise<SpeechTasks> => {
-  const silero = await loadSession(join(modelsDirectory, MODEL_PATHS.silero));
-  const moonshine = await loadMoonshine(modelsDirectory);
-  return {
-    detectVoiceActivity: (samples, yieldControl) =>
-      computeSpeechProbabilities(silero, samples, yieldControl),
-    recognizeWindow: (samples, yieldControl) => recognizeWindow(moonshine, samples, yieldControl),
-  };
-});
+await serveTasks(async () => ({
+  ...(await loadVoiceTasks(modelsDirectory)),
+  ...(await loadMoonshineTasks(modelsDirectory)),
+}));

@@ -1,7 +1,15 @@
+export const START_TOKEN = 1;
+export const END_TOKEN = 2;
+
+/** Tokens from this index on are unused placeholders. */
+export const TEXT_TOKEN_LIMIT = 32_000;
+
 const WORD_BOUNDARY = '▁';
 
-/** Parses `tokenizer.bin`: each token's UTF-8 bytes, after a length of one or two bytes. */
-export function parseTokenPieces(file: Buffer): Buffer[] {
+export type DecodeTokens = (tokens: number[]) => string;
+
+/** `file` is `tokenizer.bin`: each token's UTF-8 bytes, after a length of one or two bytes. */
+export function createTokenDecoder(file: Buffer): DecodeTokens {
   const pieces: Buffer[] = [];
   let offset = 0;
   while (offset < file.length) {
@@ -10,10 +18,9 @@ export function parseTokenPieces(file: Buffer): Buffer[] {
     pieces.push(file.subarray(offset, offset + length));
     offset += length;
   }
-  return pieces;
-}
 
-export function decodeTokens(pieces: Buffer[], tokens: number[]): string {
-  const bytes = Buffer.concat(tokens.flatMap((token) => pieces[token] ?? []));
-  return bytes.toString().replaceAll(WORD_BOUNDARY, ' ').trim();
+  return (tokens) => {
+    const bytes = Buffer.concat(tokens.flatMap((token) => pieces[token] ?? []));
+    return bytes.toString().replaceAll(WORD_BOUNDARY, ' ');
+  };
 }

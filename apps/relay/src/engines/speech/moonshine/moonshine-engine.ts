@@ -1,0 +1,39 @@
+import { RelayError } from '../../../relay-error';
+import type { PoolLoader } from '../../workers/pool-loader';
+import { recognizeWindows } from '../recognize-windows';
+import type { SpeechEngine } from '../speech-engine';
+import type { SpeechTasks } from '../speech-worker';
+import { isEnglishSpeech } from './detect-english';
+
+const MODEL_NAME = 'moonshine-tiny-en';
+
+/** What the model writes for a sound that holds no words. */
+const NON_SPEECH_PATTERN = /^(you)?\W*$/i;
+
+export function createMoonshineEngine(loader: PoolLoader<SpeechTasks>): SpeechEngine {
+  return {
+    getStatus: () => ({ model: MODEL_NAME, languages: ['en'], ...loader.status }),
+    close: () => loader.close(),
+
+    async recognizeSpeech(windows, options) {
+      const { language, priority, vocabulary, reportProgress } = options;
+      const pool = loader.getPool();
+      const transcripts = await recognizeWindows(
+        windows,
+        (samples) => pool.runTask('recognizeWindow', { samples, vocabulary }, options),
+        reportProgress,
+      );
+
+      // A live chunk is too short to judge.
+      if (language === undefined && priority === 'file' && !isEnglishSpeech(transcripts)) {
+        throw new RelayError(
+          'unsupported_language',
+          `the speech does not appear to be English, the only language of ${MODEL_NAME}; ` +
+            'set SPEECH_MODEL to a multilingual model, or send language=en to skip this check',
+        );
+      }
+      const texts = transcripts.map(({ text }) => (NON_SPEECH_PATTERN.test(text) ? '' : text));
+      return { language: 'en', texts };
+    },
+  };
+}

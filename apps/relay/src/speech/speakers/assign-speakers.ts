@@ -1,0 +1,71 @@
+import { convertSecondsToFrames, FRAME_MS, type FrameRange } from '../audio/sample-format';
+import { clusterVoices } from './cluster-voices';
+import { computeDotProduct, type VoiceProfile } from './voice-profile';
+
+export const MAX_SPEAKER_COUNT = 20;
+
+/** A shorter phrase gets a label, but is too noisy to shape a speaker's profile. */
+const MIN_CLUSTERED_PHRASE_SECONDS = 0.8;
+const MIN_NEW_SPEAKER_SECONDS = 2;
+const MIN_NEW_SPEAKER_SHARE = 0.01;
+
+const ADJACENT_GAP_FRAMES = convertSecondsToFrames(0.5);
+const ADJACENT_PHRASE_WEIGHT = 0.2;
+
+export interface EmbeddedPhrase extends FrameRange {
+  embedding: Float32Array;
+}
+
+interface SpeakerAssignment {
+  /** An index into `speakers` for each phrase; 0 while no voice has been heard long enough. */
+  speakerIndexes: number[];
+  speakers: VoiceProfile[];
+}
+
+function getSeconds({ start, end }: FrameRange): number {
+  return ((end - start) * FRAME_MS) / 1000;
+}
+
+function findSpeakers(phrases: EmbeddedPhrase[], knownSpeakers: VoiceProfile[]): VoiceProfile[] {
+  const profiles = phrases
+    .map((phrase) => ({ centroid: phrase.embedding, seconds: getSeconds(phrase) }))
+    .filter(({ seconds }) => seconds >= MIN_CLUSTERED_PHRASE_SECONDS);
+  const speechSeconds = profiles.reduce((sum, { seconds }) => sum + seconds, 0);
+  const minSeconds = Math.max(MIN_NEW_SPEAKER_SECONDS, MIN_NEW_SPEAKER_SHARE * speechSeconds);
+  return clusterVoices(knownSpeakers, profiles)
+    .filter(({ seconds }, index) => index < knownSpeakers.length || seconds >= minSeconds)
+    .slice(0, MAX_SPEAKER_COUNT);
+}
+
+/** Adjacent phrases also count, so that one ambiguous phrase does not split a sentence. */
+function scoreSpeaker(
+  speaker: VoiceProfile,
+  phrase: EmbeddedPhrase,
+  context: EmbeddedPhrase[],
+): number {
+  let score = 0;
+  for (const other of context) {
+    const gapFrames = Math.max(other.start - phrase.end, phrase.start - other.end);
+    if (gapFrames >= ADJACENT_GAP_FRAMES) continue;
+    const weight = other === phrase ? 1 : ADJACENT_PHRASE_WEIGHT;
+    score += weight * getSeconds(other) * computeDotProduct(other.embedding, speaker.centroid);
+  }
+  return score;
+}
+
+/** `knownSpeakers` keep their indexes. New speakers follow in the order in which they speak. */
+export function assignSpeakers(
+  phrases: EmbeddedPhrase[],
+  knownSpeakers: VoiceProfile[],
+): SpeakerAssignment {
+  const candidates = findSpeakers(phrases, knownSpeakers);
+  if (candidates.length === 0) return { speakers: [], speakerIndexes: phrases.map(() => 0) };
+
+  const phraseSpeakers = phrases.flatMap((phrase, index) => {
+    const context = phrases.slice(Math.max(0, index - 1), index + 2);
+    const scores = candidates.map((speaker) => scoreSpeaker(speaker, phrase, context));
+    return candidates.at(scores.indexOf(Math.max(...scores))) ?? [];
+  });
+  const speakers = [...new Set([...candidates.slice(0, knownSpeakers.length), ...phraseSpeakers])];
+  return { speakers, speakerIndexes: phraseSpeakers.map((speaker) => speakers.indexOf(speaker)) };
+}
