@@ -11,6 +11,8 @@ import { network } from '@saidso/mobile/src/platform/network';
 import { previewDialogs } from './preview-dialogs';
 import { previewFilePicker } from './preview-file-picker';
 import { createPreviewPreferences, createPreviewSecureStore } from './preview-key-value-stores';
+import { createPreviewNotifications } from './preview-notifications';
+import { previewPhotoPicker } from './preview-photo-picker';
 import { previewShareSheet } from './preview-share-sheet';
 import { createPreviewStorage } from './preview-storage';
 import { PreviewDateTimeInput } from './PreviewDateTimeInput';
@@ -27,8 +29,11 @@ export function createPreviewPlatform(storageName: string): AppPlatform {
       dialogs: previewDialogs,
       fetch: (input, init) => fetch(input, init),
       filePicker: previewFilePicker,
+      fileViewer: { openFile: (file) => previewShareSheet.shareFile(file) },
       lifecycle,
       network,
+      notifications: createPreviewNotifications(),
+      photoPicker: previewPhotoPicker,
       preferences: createPreviewPreferences(storageName),
       secureStore: createPreviewSecureStore(storageName),
       shareSheet: previewShareSheet,

@@ -24,7 +24,8 @@ export function registerApp({ platform, Wrapper = Fragment, ...options }: AppOpt
   const host = new ServiceHost({ ...options, device: platform.device });
 
   platform.registerBackgroundWork(async () => {
-    const { queue } = await host.getServices();
+    const { queue, reminders } = await host.getServices();
+    await reminders.updateReminders();
     queue.resumeProcessing();
     await queue.waitUntilIdle();
   });

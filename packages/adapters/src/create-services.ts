@@ -1,6 +1,7 @@
 import type { AgentService } from '@saidso/core/agent/agent-service';
 import type { Device } from '@saidso/core/ports/device';
 import { ProcessingQueue } from '@saidso/core/queue/processing-queue';
+import { ReminderScheduler } from '@saidso/core/reminders/reminder-scheduler';
 import type { ProcessingServices, Services } from '@saidso/core/services';
 import { readRelayConnection, type RelayConnection } from '@saidso/core/settings/relay-connection';
 
@@ -50,13 +51,17 @@ export async function createServices({
     device.lifecycle.subscribeToForeground(() => queue.resumeProcessing()),
   ];
   queue.resumeProcessing();
+  const reminders = new ReminderScheduler(processingServices);
+  reminders.startScheduling();
 
   return {
     ...processingServices,
     queue,
+    reminders,
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();
       await queue.stopProcessing();
+      await reminders.stopScheduling();
       await database.close();
     },
   };

@@ -4,6 +4,7 @@ import type { ChangeFeed } from './change-feed';
 import type { FileStore } from './files/file-store';
 import type { Device } from './ports/device';
 import type { ProcessingQueue } from './queue/processing-queue';
+import type { ReminderScheduler } from './reminders/reminder-scheduler';
 import type { Stores } from './stores';
 
 /** The dependencies of the queue and of other long-lived services. */
@@ -19,6 +20,7 @@ export interface ProcessingServices {
 /** The dependencies of use cases and screens. */
 export interface Services extends ProcessingServices {
   queue: ProcessingQueue;
+  reminders: ReminderScheduler;
   /** Stops background work and closes the database. */
   close(): Promise<void>;
 }

@@ -1,11 +1,18 @@
 import type { Clock } from '@saidso/core/ports/clock';
+import { createTimeZone } from '@saidso/core/time/time-zone';
 
 export class FakeClock implements Clock {
+  /** Defaults to the zone of the test process. */
+  timeZoneName: string | undefined;
   private timeMs = new Date('2030-03-06T10:00:00').getTime();
   private readonly timers = new Set<{ dueMs: number; callback: () => void }>();
 
   getCurrentTime() {
     return new Date(this.timeMs);
+  }
+
+  getTimeZone() {
+    return createTimeZone(this.timeZoneName);
   }
 
   scheduleCallback(delayMs: number, callback: () => void) {

@@ -14,6 +14,9 @@ import {
   FakeNetworkMonitor,
   MemoryKeyValueStore,
 } from './fake-ports';
+import { FakeFileViewer } from './fake-file-viewer';
+import { FakeNotifications } from './fake-notifications';
+import { FakePhotoPicker } from './fake-photo-picker';
 import { FakeShareSheet } from './fake-share-sheet';
 import { createNodeFileSystem, createNodeSqlDriver, nodeCryptography } from './node-storage';
 
@@ -29,8 +32,11 @@ export function createTestDevice() {
     fetch: (input, init) => fetch(input, init),
     filePicker: new FakeFilePicker(),
     fileSystem: createNodeFileSystem(rootDirectory),
+    fileViewer: new FakeFileViewer(),
     lifecycle: new FakeAppLifecycle(),
     network: new FakeNetworkMonitor(),
+    notifications: new FakeNotifications(),
+    photoPicker: new FakePhotoPicker(),
     preferences: new MemoryKeyValueStore(),
     secureStore: new MemoryKeyValueStore(),
     shareSheet: new FakeShareSheet(),

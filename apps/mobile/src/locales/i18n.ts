@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 
 import ask from './en/ask.json';
+import attachments from './en/attachments.json';
 import common from './en/common.json';
 import conversation from './en/conversation.json';
 import errors from './en/errors.json';
@@ -14,6 +15,7 @@ import transcript from './en/transcript.json';
 
 const ENGLISH = {
   ask,
+  attachments,
   common,
   conversation,
   errors,

@@ -10,6 +10,9 @@ import { filePicker } from './file-picker';
 import { fileSystem } from './file-system';
 import { lifecycle } from './lifecycle';
 import { network } from './network';
+import { fileViewer } from './file-viewer';
+import { notifications } from './notifications';
+import { photoPicker } from './photo-picker';
 import { secureStore } from './secure-store';
 import { shareSheet } from './share-sheet';
 import { sqlDriver } from './sql-driver';
@@ -24,8 +27,11 @@ export const phoneDevice: Device = {
   fetch: fetchWithStreaming,
   filePicker,
   fileSystem,
+  fileViewer,
   lifecycle,
   network,
+  notifications,
+  photoPicker,
   preferences: AsyncStorage,
   secureStore,
   shareSheet,

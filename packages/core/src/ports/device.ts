@@ -8,6 +8,9 @@ import type { FilePicker } from './file-picker';
 import type { FileSystem } from './file-system';
 import type { KeyValueStore } from './key-value-store';
 import type { NetworkMonitor } from './network-monitor';
+import type { FileViewer } from './file-viewer';
+import type { Notifications } from './notifications';
+import type { PhotoPicker } from './photo-picker';
 import type { ShareSheet } from './share-sheet';
 import type { SqlDriver } from './sql-driver';
 
@@ -22,8 +25,11 @@ export interface Device {
   fetch: typeof fetch;
   filePicker: FilePicker;
   fileSystem: FileSystem;
+  fileViewer: FileViewer;
   lifecycle: AppLifecycle;
   network: NetworkMonitor;
+  notifications: Notifications;
+  photoPicker: PhotoPicker;
   /** Unencrypted: only for values that reveal nothing about the user. */
   preferences: KeyValueStore;
   secureStore: KeyValueStore;

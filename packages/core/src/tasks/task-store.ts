@@ -29,7 +29,11 @@ export interface TaskStore {
   /** One name for each owner key, most recently assigned first. */
   listOwners(): Promise<string[]>;
   getTask(id: string): Promise<Task | null>;
-  /** Inserts or replaces the task and its attachments. Returns the attachments that it removed. */
+  findTaskIdByInsight(insightId: string): Promise<string | null>;
+  /**
+   * Inserts or updates the task and replaces its attachments. An update leaves the source links
+   * unchanged. Returns the attachments that it removed.
+   */
   saveTask(task: Task, attachments?: Attachment[]): Promise<Attachment[]>;
   /** Does nothing if the task was deleted. */
   updateTaskProgress(id: string, progress: TaskProgress): Promise<void>;

@@ -17,6 +17,7 @@ import {
 import type { Database, Reader } from '../database';
 import { attachments } from '../schema/attachments';
 import { conversations } from '../schema/conversations';
+import { insights } from '../schema/insights';
 import { segments } from '../schema/segments';
 import { tasks } from '../schema/tasks';
 import { replaceAttachments } from './attachment-store';
@@ -36,6 +37,14 @@ function buildFilterCondition({ status, priority, owner }: TaskFilter): SQL | un
     priority ? eq(tasks.priority, priority) : undefined,
     owner ? eq(tasks.ownerKey, getOwnerKey(owner)) : undefined,
   );
+}
+
+/** Evaluates to NULL if the source row was deleted while the editor was open. */
+function selectExistingId(
+  table: typeof conversations | typeof insights | typeof segments,
+  id: string | null,
+): SQL {
+  return sql`(SELECT id FROM ${table} WHERE id = ${id})`;
 }
 
 async function selectListItems(
@@ -97,12 +106,25 @@ export function createTaskStore(database: Database): TaskStore {
       return task ?? null;
     },
 
-    saveTask(task, newAttachments = []) {
+    async findTaskIdByInsight(insightId) {
+      const [task] = await reader
+        .select({ id: tasks.id })
+        .from(tasks)
+        .where(eq(tasks.insightId, insightId));
+      return task?.id ?? null;
+    },
+
+    saveTask({ conversationId, insightId, segmentId, ...task }, newAttachments = []) {
       const row = { ...task, ownerKey: task.owner === null ? null : getOwnerKey(task.owner) };
+      const sourceLinks = {
+        conversationId: selectExistingId(conversations, conversationId),
+        insightId: selectExistingId(insights, insightId),
+        segmentId: selectExistingId(segments, segmentId),
+      };
       return database.runTransaction(['tasks', 'attachments'], async (transaction) => {
         await transaction
           .insert(tasks)
-          .values(row)
+          .values({ ...row, ...sourceLinks })
           .onConflictDoUpdate({ target: tasks.id, set: row });
         const owner = { ownerType: 'task', ownerId: task.id } as const;
         return replaceAttachments(transaction, owner, newAttachments);

@@ -1,0 +1,9 @@
+import type { FileViewer } from '@saidso/core/ports/file-viewer';
+
+export class FakeFileViewer implements FileViewer {
+  readonly openedUris: string[] = [];
+
+  async openFile({ uri }: { uri: string }) {
+    this.openedUris.push(uri);
+  }
+}
