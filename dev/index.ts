@@ -6,14 +6,15 @@ import { z } from 'zod';
 
 import { createPreviewPlatform } from './preview/preview-platform';
 
-// `npm run dev` sets both variables for Metro.
+// `npm run dev` sets these variables for Metro.
 const defaultRelay = z.object({ url: z.url(), key: z.string() }).parse({
   url: process.env.EXPO_PUBLIC_RELAY_URL,
   key: process.env.EXPO_PUBLIC_RELAY_KEY,
 });
+const printUrl = z.url().parse(process.env.EXPO_PUBLIC_PRINT_URL);
 
 registerApp({
-  platform: Platform.OS === 'web' ? createPreviewPlatform('dev') : phonePlatform,
+  platform: Platform.OS === 'web' ? createPreviewPlatform('dev', printUrl) : phonePlatform,
   createAgentService: createRelayAgentService,
   defaultRelay,
 });

@@ -5,7 +5,7 @@ import { createScriptedAgentService } from '../scripted/scripted-agent-service';
 import { DemoWrapper } from './DemoWrapper';
 
 registerApp({
-  platform: createPreviewPlatform('demo'),
+  platform: createPreviewPlatform('demo', '/print'),
   createAgentService: createScriptedAgentService,
   Wrapper: DemoWrapper,
 });

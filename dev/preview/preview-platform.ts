@@ -13,12 +13,14 @@ import { previewFilePicker } from './preview-file-picker';
 import { createPreviewPreferences, createPreviewSecureStore } from './preview-key-value-stores';
 import { createPreviewNotifications } from './preview-notifications';
 import { previewPhotoPicker } from './preview-photo-picker';
+import { previewMailComposer } from './preview-mail-composer';
+import { createPreviewPrinter } from './preview-printer';
 import { previewShareSheet } from './preview-share-sheet';
 import { createPreviewStorage } from './preview-storage';
 import { PreviewDateTimeInput } from './PreviewDateTimeInput';
 
 /** Reuses each phone adapter whose Expo module also runs in a browser. */
-export function createPreviewPlatform(storageName: string): AppPlatform {
+export function createPreviewPlatform(storageName: string, printUrl: string): AppPlatform {
   return {
     device: {
       ...createPreviewStorage(storageName),
@@ -31,10 +33,12 @@ export function createPreviewPlatform(storageName: string): AppPlatform {
       filePicker: previewFilePicker,
       fileViewer: { openFile: (file) => previewShareSheet.shareFile(file) },
       lifecycle,
+      mailComposer: previewMailComposer,
       network,
       notifications: createPreviewNotifications(),
       photoPicker: previewPhotoPicker,
       preferences: createPreviewPreferences(storageName),
+      printer: createPreviewPrinter(printUrl),
       secureStore: createPreviewSecureStore(storageName),
       shareSheet: previewShareSheet,
     },

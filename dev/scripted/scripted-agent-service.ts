@@ -4,6 +4,7 @@ import type { AgentService } from '@saidso/core/agent/agent-service';
 
 import { analyseScripted } from './scripted-analysis';
 import { embedScripted } from './scripted-embedding';
+import { writeScriptedNotes } from './scripted-notes';
 import { transcribeScripted } from './scripted-transcription';
 
 const ENGINE_STATUS: EngineStatus = { model: 'scripted', languages: ['en'], state: 'ready' };
@@ -18,6 +19,7 @@ export function createScriptedAgentService(): AgentService {
     }),
     transcribeAudio: transcribeScripted,
     analyseTranscript: analyseScripted,
+    writeNotes: writeScriptedNotes,
     embedTexts: embedScripted,
   };
 }

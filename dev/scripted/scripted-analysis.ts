@@ -1,9 +1,11 @@
 import type { AnalysedInsight, AnalyseRequest, AnalyseResponse } from '@saidso/contracts/analyse';
 
 import { LAUNCH_PLANNING, SAMPLE_CONVERSATIONS } from '../samples/sample-conversations';
+import { writeScriptedNotes } from './scripted-notes';
 
 /** Returns the fixed analysis of the sample that starts with the request's first segment. */
-export async function analyseScripted({ segments }: AnalyseRequest): Promise<AnalyseResponse> {
+export async function analyseScripted(request: AnalyseRequest): Promise<AnalyseResponse> {
+  const { segments } = request;
   const sample =
     SAMPLE_CONVERSATIONS.find(({ utterances }) => utterances[0]?.text === segments[0]?.text) ??
     LAUNCH_PLANNING;
@@ -23,13 +25,12 @@ export async function analyseScripted({ segments }: AnalyseRequest): Promise<Ana
     ];
   });
   const keyInsights = insights.filter(({ kind }) => kind === 'decision' || kind === 'insight');
-  return {
+  const analysis = {
     title: sample.title,
     summary: sample.summary,
     keyPoints: keyInsights.map(({ text }) => text),
     keyPointSegmentIds: keyInsights.map(({ segmentId }) => segmentId),
     insights,
-    styledNotes: `## Summary\n\n${sample.summary}`,
-    engine: { kind: 'extractive', model: 'scripted' },
   };
+  return { ...analysis, ...(await writeScriptedNotes({ ...request, ...analysis })) };
 }

@@ -8,6 +8,7 @@ const require = createRequire(import.meta.url);
 
 export const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8081';
 export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
+export const PREVIEW_ORIGINS = [PREVIEW_URL, `http://127.0.0.1:${PREVIEW_PORT}`];
 
 /** Keeps Expo's command line from contacting any other host. */
 const OFFLINE_ENVIRONMENT = {

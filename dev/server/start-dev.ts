@@ -9,7 +9,8 @@ import { startRelay } from '@saidso/relay/start-relay';
 import { cors } from 'hono/cors';
 import { pino } from 'pino';
 
-import { PREVIEW_PORT, PREVIEW_URL, runExpo } from './run-expo';
+import { startPrintServer } from './print-server';
+import { PREVIEW_ORIGINS, PREVIEW_PORT, PREVIEW_URL, runExpo } from './run-expo';
 
 const LOOPBACK_RELAY_KEY = 'saidso-dev-key';
 
@@ -34,7 +35,7 @@ const relay = await startRelay({
   logger,
   engines: createEngines(config, logger),
   middleware: cors({
-    origin: [PREVIEW_URL, `http://127.0.0.1:${PREVIEW_PORT}`],
+    origin: PREVIEW_ORIGINS,
     exposeHeaders: ['*'],
     maxAge: 3600,
   }),
@@ -45,6 +46,10 @@ console.log(`Saidso relay:   ${relayUrl}\nSaidso preview: ${PREVIEW_URL}`);
 process.exitCode = await runExpo(
   join(import.meta.dirname, '..'),
   ['start', '--dev-client', isLan ? '--lan' : '--localhost', '--port', PREVIEW_PORT],
-  { EXPO_PUBLIC_RELAY_URL: relayUrl, EXPO_PUBLIC_RELAY_KEY: config.RELAY_KEY },
+  {
+    EXPO_PUBLIC_PRINT_URL: await startPrintServer(),
+    EXPO_PUBLIC_RELAY_URL: relayUrl,
+    EXPO_PUBLIC_RELAY_KEY: config.RELAY_KEY,
+  },
 );
 await relay.close();

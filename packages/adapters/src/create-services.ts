@@ -6,6 +6,7 @@ import type { ProcessingServices, Services } from '@saidso/core/services';
 import { readRelayConnection, type RelayConnection } from '@saidso/core/settings/relay-connection';
 
 import { audioSplitter } from './audio/audio-splitter';
+import { docxEncoder } from './export/docx-encoder';
 import { createEncryptedFileStore } from './files/encrypted-file-store';
 import { createStores } from './persistence/create-stores';
 import { listReferencedFiles } from './persistence/list-referenced-files';
@@ -56,6 +57,7 @@ export async function createServices({
 
   return {
     ...processingServices,
+    docxEncoder,
     queue,
     reminders,
     async close() {

@@ -1,6 +1,7 @@
 import type { AgentService } from './agent/agent-service';
 import type { AudioSplitter } from './audio/audio-splitter';
 import type { ChangeFeed } from './change-feed';
+import type { DocxEncoder } from './export/document';
 import type { FileStore } from './files/file-store';
 import type { Device } from './ports/device';
 import type { ProcessingQueue } from './queue/processing-queue';
@@ -19,6 +20,7 @@ export interface ProcessingServices {
 
 /** The dependencies of use cases and screens. */
 export interface Services extends ProcessingServices {
+  docxEncoder: DocxEncoder;
   queue: ProcessingQueue;
   reminders: ReminderScheduler;
   /** Stops background work and closes the database. */

@@ -1,18 +1,10 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { join } from 'node:path';
 
 import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 
-const ROOT_DIRECTORY = join(import.meta.dirname, '../../..');
+import { findChromium } from '../../../dev/server/find-chromium';
 
-function findChromium() {
-  const candidates = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((directory) =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(directory, name)),
-    );
-  return process.env.CHROMIUM_PATH ?? candidates.find((path) => existsSync(path));
-}
+const ROOT_DIRECTORY = join(import.meta.dirname, '../../..');
 
 export const LAUNCH_OPTIONS = {
   executablePath: findChromium(),

@@ -17,6 +17,8 @@ import {
 import { FakeFileViewer } from './fake-file-viewer';
 import { FakeNotifications } from './fake-notifications';
 import { FakePhotoPicker } from './fake-photo-picker';
+import { FakeMailComposer } from './fake-mail-composer';
+import { fakePrinter } from './fake-printer';
 import { FakeShareSheet } from './fake-share-sheet';
 import { createNodeFileSystem, createNodeSqlDriver, nodeCryptography } from './node-storage';
 
@@ -34,10 +36,12 @@ export function createTestDevice() {
     fileSystem: createNodeFileSystem(rootDirectory),
     fileViewer: new FakeFileViewer(),
     lifecycle: new FakeAppLifecycle(),
+    mailComposer: new FakeMailComposer(),
     network: new FakeNetworkMonitor(),
     notifications: new FakeNotifications(),
     photoPicker: new FakePhotoPicker(),
     preferences: new MemoryKeyValueStore(),
+    printer: fakePrinter,
     secureStore: new MemoryKeyValueStore(),
     shareSheet: new FakeShareSheet(),
     sqlDriver: createNodeSqlDriver(rootDirectory),

@@ -10,6 +10,7 @@ import imports from './en/imports.json';
 import insights from './en/insights.json';
 import notes from './en/notes.json';
 import prep from './en/prep.json';
+import share from './en/share.json';
 import tasks from './en/tasks.json';
 import transcript from './en/transcript.json';
 
@@ -24,6 +25,7 @@ const ENGLISH = {
   insights,
   notes,
   prep,
+  share,
   tasks,
   transcript,
 };

@@ -9,6 +9,8 @@ import { dialogs } from './dialogs';
 import { filePicker } from './file-picker';
 import { fileSystem } from './file-system';
 import { lifecycle } from './lifecycle';
+import { mailComposer } from './mail-composer';
+import { printer } from './printer';
 import { network } from './network';
 import { fileViewer } from './file-viewer';
 import { notifications } from './notifications';
@@ -29,10 +31,12 @@ export const phoneDevice: Device = {
   fileSystem,
   fileViewer,
   lifecycle,
+  mailComposer,
   network,
   notifications,
   photoPicker,
   preferences: AsyncStorage,
+  printer,
   secureStore,
   shareSheet,
   sqlDriver,

@@ -1,4 +1,4 @@
-import { analyseResponseSchema } from '@saidso/contracts/analyse';
+import { analyseResponseSchema, notesResponseSchema } from '@saidso/contracts/analyse';
 import { embedResponseSchema } from '@saidso/contracts/embed';
 import { healthResponseSchema } from '@saidso/contracts/health';
 import {
@@ -48,6 +48,7 @@ export function createRelayAgentService(client: RelayClient): AgentService {
       ),
 
     analyseTranscript: createJsonCall('/analyse', analyseResponseSchema),
+    writeNotes: createJsonCall('/notes', notesResponseSchema),
     embedTexts: createJsonCall('/embed', embedResponseSchema),
   };
 }

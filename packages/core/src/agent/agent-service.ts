@@ -1,4 +1,9 @@
-import type { AnalyseRequest, AnalyseResponse } from '@saidso/contracts/analyse';
+import type {
+  AnalyseRequest,
+  AnalyseResponse,
+  NotesRequest,
+  NotesResponse,
+} from '@saidso/contracts/analyse';
 import type { EmbedRequest, EmbedResponse } from '@saidso/contracts/embed';
 import type { HealthResponse } from '@saidso/contracts/health';
 import type { TranscribeQuery, TranscribeResponse } from '@saidso/contracts/transcribe';
@@ -22,5 +27,6 @@ export interface AgentService {
   getHealth(options?: CallOptions): Promise<HealthResponse>;
   transcribeAudio(request: TranscribeRequest, options?: CallOptions): Promise<TranscribeResponse>;
   analyseTranscript(request: AnalyseRequest, options?: CallOptions): Promise<AnalyseResponse>;
+  writeNotes(request: NotesRequest, options?: CallOptions): Promise<NotesResponse>;
   embedTexts(request: EmbedRequest, options?: CallOptions): Promise<EmbedResponse>;
 }

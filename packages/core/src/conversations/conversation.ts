@@ -57,8 +57,12 @@ export interface Conversation {
   summary: string | null;
   keyPoints: KeyPoint[];
   noteStyle: NoteStyle;
-  /** Markdown. */
+  /** Generated Markdown. Read notes through `getNotes`, which prefers the user's version. */
   styledNotes: string | null;
+  /** The result of `getNotesInputKey` when `styledNotes` was generated. */
+  notesInputKey: string | null;
+  notesEngine: EngineInfo | null;
+  editedNotesByStyle: Partial<Record<NoteStyle, { markdown: string; inputKey: string }>>;
   analysisEngine: EngineInfo | null;
 }
 

@@ -1,8 +1,9 @@
 import { retryOnInvalidOutput } from '../agent/retry-invalid-output';
 import { assertNotAborted } from '../errors/app-error';
+import { getNotesInputKey } from '../notes/notes-input';
 import type { JobOptions } from '../queue/process-conversation';
 import type { ProcessingServices } from '../services';
-import { getCalendarDate } from '../time/calendar-date';
+import { createAnalyseRequest } from './analyse-request';
 
 export async function analyseConversation(
   { agent, device, stores }: ProcessingServices,
@@ -18,18 +19,7 @@ export async function analyseConversation(
     return;
   }
 
-  const request = {
-    segments: segments.map(({ id, startMs, endMs, speaker, text }) => ({
-      id,
-      startMs,
-      endMs,
-      speaker,
-      text,
-    })),
-    noteStyle: conversation.noteStyle,
-    recordingDate: getCalendarDate(conversation.createdAt),
-    language: conversation.language ?? undefined,
-  };
+  const request = createAnalyseRequest(conversation, segments);
   const response = await retryOnInvalidOutput(() => agent.analyseTranscript(request, options));
   assertNotAborted(options.signal);
 
@@ -37,7 +27,7 @@ export async function analyseConversation(
   const validateSegmentId = (id: string | null | undefined): string | null =>
     id && segmentIds.has(id) ? id : null;
 
-  await stores.insights.saveAnalysis(conversationId, {
+  const analysis = {
     title: response.title.trim() || conversation.title,
     summary: response.summary,
     keyPoints: response.keyPoints.map((text, index) => ({
@@ -46,6 +36,7 @@ export async function analyseConversation(
     })),
     styledNotes: response.styledNotes,
     analysisEngine: response.engine ?? null,
+    notesEngine: response.engine ?? null,
     insights: response.insights.map((insight) => ({
       ...insight,
       id: device.cryptography.generateUuid(),
@@ -54,5 +45,9 @@ export async function analyseConversation(
       dismissed: false,
       edited: false,
     })),
+  };
+  await stores.insights.saveAnalysis(conversationId, {
+    ...analysis,
+    notesInputKey: getNotesInputKey({ ...conversation, ...analysis }, analysis.insights),
   });
 }

@@ -1,19 +1,28 @@
 import type { Conversation } from '../conversations/conversation';
-import type { Insight, InsightChanges } from './insight';
+import type { Insight, InsightChanges, InsightListItem } from './insight';
 
 export interface Analysis extends Pick<
   Conversation,
-  'title' | 'summary' | 'keyPoints' | 'styledNotes' | 'analysisEngine'
+  | 'title'
+  | 'summary'
+  | 'keyPoints'
+  | 'styledNotes'
+  | 'notesInputKey'
+  | 'notesEngine'
+  | 'analysisEngine'
 > {
   insights: Insight[];
 }
 
 export interface InsightStore {
   /** In the order in which they were said. Includes dismissed insights. */
-  listInsights(conversationId: string): Promise<Insight[]>;
+  listInsights(conversationId: string): Promise<InsightListItem[]>;
   getInsight(id: string): Promise<Insight | null>;
   insertInsight(insight: Insight): Promise<void>;
   updateInsight(id: string, changes: InsightChanges): Promise<void>;
-  /** Saves the analysis and the `ready` status in one transaction. A custom title is kept. */
+  /**
+   * Saves the analysis and the `ready` status in one transaction. A custom title is kept, and
+   * existing insights are replaced as `reconcileInsights` specifies.
+   */
   saveAnalysis(conversationId: string, analysis: Analysis): Promise<void>;
 }

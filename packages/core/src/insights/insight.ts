@@ -7,6 +7,8 @@ export interface Insight {
   conversationId: string;
   kind: InsightKind;
   text: string;
+  /** The text before the user's first edit, which the summary and key points may repeat. */
+  originalText?: string | null;
   segmentId: string | null;
   /** The words of the segment that support the insight. */
   evidence: string | null;
@@ -15,8 +17,15 @@ export interface Insight {
   /** The engine's confidence was low. */
   suggested: boolean;
   dismissed: boolean;
-  /** The user wrote or changed it. */
+  /** The user wrote, changed or accepted it. */
   edited: boolean;
+}
+
+export interface InsightListItem extends Insight {
+  startMs: number | null;
+  speaker: string | null;
+  /** The newest task that was made from the insight. */
+  taskId: string | null;
 }
 
 export type InsightChanges = Partial<Omit<Insight, 'id' | 'conversationId'>>;

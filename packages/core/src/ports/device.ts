@@ -7,6 +7,8 @@ import type { Dialogs } from './dialogs';
 import type { FilePicker } from './file-picker';
 import type { FileSystem } from './file-system';
 import type { KeyValueStore } from './key-value-store';
+import type { MailComposer } from './mail-composer';
+import type { Printer } from './printer';
 import type { NetworkMonitor } from './network-monitor';
 import type { FileViewer } from './file-viewer';
 import type { Notifications } from './notifications';
@@ -27,11 +29,13 @@ export interface Device {
   fileSystem: FileSystem;
   fileViewer: FileViewer;
   lifecycle: AppLifecycle;
+  mailComposer: MailComposer;
   network: NetworkMonitor;
   notifications: Notifications;
   photoPicker: PhotoPicker;
   /** Unencrypted: only for values that reveal nothing about the user. */
   preferences: KeyValueStore;
+  printer: Printer;
   secureStore: KeyValueStore;
   shareSheet: ShareSheet;
   sqlDriver: SqlDriver;

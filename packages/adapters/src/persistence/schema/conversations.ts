@@ -2,6 +2,7 @@ import type { NoteStyle } from '@saidso/contracts/analyse';
 import type { EngineInfo } from '@saidso/contracts/engine-info';
 import type { AudioFormat } from '@saidso/core/audio/audio-format';
 import type {
+  Conversation,
   ConversationSource,
   ConversationStatus,
   KeyPoint,
@@ -33,6 +34,12 @@ export const conversations = sqliteTable(
     keyPoints: text({ mode: 'json' }).$type<KeyPoint[]>().notNull().default([]),
     noteStyle: text().$type<NoteStyle>().notNull(),
     styledNotes: text(),
+    notesInputKey: text(),
+    notesEngine: text({ mode: 'json' }).$type<EngineInfo>(),
+    editedNotesByStyle: text({ mode: 'json' })
+      .$type<Conversation['editedNotesByStyle']>()
+      .notNull()
+      .default({}),
     analysisEngine: text({ mode: 'json' }).$type<EngineInfo>(),
   },
   (table) => [

@@ -13,6 +13,7 @@ export const insights = sqliteTable(
       .references(() => conversations.id, { onDelete: 'cascade' }),
     kind: text().$type<InsightKind>().notNull(),
     text: text().notNull(),
+    originalText: text(),
     segmentId: text().references(() => segments.id, { onDelete: 'set null' }),
     evidence: text(),
     owner: text(),

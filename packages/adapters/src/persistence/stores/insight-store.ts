@@ -1,23 +1,34 @@
+import type { InsightListItem } from '@saidso/core/insights/insight';
 import type { InsightStore } from '@saidso/core/insights/insight-store';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { reconcileInsights } from '@saidso/core/insights/reconcile-insights';
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 
-import type { Database } from '../database';
+import type { Database, Reader } from '../database';
 import { insertRows } from '../insert-rows';
 import { conversations } from '../schema/conversations';
 import { insights } from '../schema/insights';
 import { segments } from '../schema/segments';
 
+async function selectInsights(reader: Reader, conversationId: string): Promise<InsightListItem[]> {
+  return reader
+    .select({
+      ...getTableColumns(insights),
+      startMs: segments.startMs,
+      speaker: segments.speaker,
+      taskId: sql<string | null>`(
+        SELECT id FROM tasks WHERE insight_id = insights.id ORDER BY created_at DESC LIMIT 1
+      )`,
+    })
+    .from(insights)
+    .leftJoin(segments, eq(segments.id, insights.segmentId))
+    .where(eq(insights.conversationId, conversationId))
+    .orderBy(segments.startMs);
+}
+
 export function createInsightStore(database: Database): InsightStore {
   const { reader } = database;
   return {
-    async listInsights(conversationId) {
-      return reader
-        .select(getTableColumns(insights))
-        .from(insights)
-        .leftJoin(segments, eq(segments.id, insights.segmentId))
-        .where(eq(insights.conversationId, conversationId))
-        .orderBy(segments.startMs);
-    },
+    listInsights: (conversationId) => selectInsights(reader, conversationId),
 
     async getInsight(id) {
       const [insight] = await reader.select().from(insights).where(eq(insights.id, id));
@@ -38,8 +49,10 @@ export function createInsightStore(database: Database): InsightStore {
 
     async saveAnalysis(conversationId, { title, insights: newInsights, ...notes }) {
       await database.runTransaction(['conversations', 'insights', 'tasks'], async (transaction) => {
-        await transaction.delete(insights).where(eq(insights.conversationId, conversationId));
-        await insertRows(transaction, insights, newInsights);
+        const existingInsights = await selectInsights(transaction, conversationId);
+        const { idsToDelete, insightsToInsert } = reconcileInsights(existingInsights, newInsights);
+        await transaction.delete(insights).where(inArray(insights.id, idsToDelete));
+        await insertRows(transaction, insights, insightsToInsert);
         await transaction
           .update(conversations)
           .set({

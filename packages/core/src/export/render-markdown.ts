@@ -1,0 +1,36 @@
+import type { Block, ExportDocument, Span } from './document';
+import { renderTextList } from './render-text-list';
+
+function escapeText(text: string): string {
+  return text
+    .replace(/[\\`*_[\]<>|~#]|&(?=#?\w+;)/g, '\\$&')
+    .replace(/^( *)([-+=])/gm, '$1\\$2')
+    .replace(/^( *\d+)([.)])(?=\s|$)/gm, '$1\\$2');
+}
+
+function renderSpan({ text, isBold, isItalic }: Span): string {
+  const delimiter = (isBold ? '**' : '') + (isItalic ? '*' : '');
+  // A delimiter that touches whitespace on its inner side is not emphasis.
+  return escapeText(text).replace(/\S(?:[^]*\S)?/, `${delimiter}$&${delimiter}`);
+}
+
+function renderBlock(block: Block): string {
+  switch (block.type) {
+    case 'heading':
+      return `${'#'.repeat(block.level)} ${block.spans.map(renderSpan).join('')}`;
+    case 'paragraph':
+      return block.spans.map(renderSpan).join('');
+    case 'quote':
+      return renderMarkdownBlocks(block.blocks).replace(/^/gm, '> ');
+    case 'list':
+      return renderTextList(block, '-', renderMarkdownBlocks);
+  }
+}
+
+export function renderMarkdownBlocks(blocks: Block[]): string {
+  return blocks.map(renderBlock).join('\n\n');
+}
+
+export function renderMarkdown({ title, subtitle, blocks }: ExportDocument): string {
+  return `# ${escapeText(title)}\n\n${escapeText(subtitle)}\n\n${renderMarkdownBlocks(blocks)}\n`;
+}

@@ -1,0 +1,26 @@
+import { type Block, type ExportDocument, joinSpanTexts } from './document';
+import { renderTextList } from './render-text-list';
+
+function renderNestedBlocks(blocks: Block[]): string {
+  return blocks.map(renderBlock).join('\n');
+}
+
+function renderBlock(block: Block): string {
+  switch (block.type) {
+    case 'heading':
+    case 'paragraph':
+      return joinSpanTexts(block.spans);
+    case 'quote':
+      return renderNestedBlocks(block.blocks);
+    case 'list':
+      return renderTextList(block, '•', renderNestedBlocks);
+  }
+}
+
+/** For team chat. It has no markup, because each chat service reads another dialect. */
+export function renderPlainText({ title, subtitle, blocks }: ExportDocument): string {
+  const body = blocks.map(
+    (block) => renderBlock(block) + (block.type === 'heading' ? '\n' : '\n\n'),
+  );
+  return `${title}\n${subtitle}\n\n${body.join('')}`.trimEnd();
+}
