@@ -15,15 +15,17 @@ import { createPreviewNotifications } from './preview-notifications';
 import { previewPhotoPicker } from './preview-photo-picker';
 import { previewMailComposer } from './preview-mail-composer';
 import { createPreviewPrinter } from './preview-printer';
+import { createPreviewMicrophone } from './preview-microphone';
 import { previewShareSheet } from './preview-share-sheet';
 import { createPreviewStorage } from './preview-storage';
 import { PreviewDateTimeInput } from './PreviewDateTimeInput';
 
 /** Reuses each phone adapter whose Expo module also runs in a browser. */
 export function createPreviewPlatform(storageName: string, printUrl: string): AppPlatform {
+  const storage = createPreviewStorage(storageName);
   return {
     device: {
-      ...createPreviewStorage(storageName),
+      ...storage,
       audioPlayback,
       clipboard,
       clock: systemClock,
@@ -34,6 +36,7 @@ export function createPreviewPlatform(storageName: string, printUrl: string): Ap
       fileViewer: { openFile: (file) => previewShareSheet.shareFile(file) },
       lifecycle,
       mailComposer: previewMailComposer,
+      microphone: createPreviewMicrophone(storage.fileSystem),
       network,
       notifications: createPreviewNotifications(),
       photoPicker: previewPhotoPicker,

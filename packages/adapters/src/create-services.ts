@@ -2,6 +2,7 @@ import type { AgentService } from '@saidso/core/agent/agent-service';
 import type { Device } from '@saidso/core/ports/device';
 import { ProcessingQueue } from '@saidso/core/queue/processing-queue';
 import { ReminderScheduler } from '@saidso/core/reminders/reminder-scheduler';
+import { Recorder } from '@saidso/core/recording/recorder';
 import type { ProcessingServices, Services } from '@saidso/core/services';
 import { readRelayConnection, type RelayConnection } from '@saidso/core/settings/relay-connection';
 
@@ -47,6 +48,8 @@ export async function createServices({
   };
 
   const queue = new ProcessingQueue(processingServices);
+  const recorder = new Recorder(processingServices, queue);
+  await recorder.startRecovery();
   const subscriptions = [
     device.network.subscribe(() => queue.resumeProcessing()),
     device.lifecycle.subscribeToForeground(() => queue.resumeProcessing()),
@@ -59,10 +62,12 @@ export async function createServices({
     ...processingServices,
     docxEncoder,
     queue,
+    recorder,
     reminders,
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();
       await queue.stopProcessing();
+      await recorder.close();
       await reminders.stopScheduling();
       await database.close();
     },

@@ -6,6 +6,7 @@ export const CHANGE_TOPICS = [
   'chat',
   'conversations',
   'insights',
+  'marks',
   'meetings',
   'rehearsals',
   'requestLog',

@@ -6,6 +6,7 @@ import type { FileStore } from './files/file-store';
 import type { Device } from './ports/device';
 import type { ProcessingQueue } from './queue/processing-queue';
 import type { ReminderScheduler } from './reminders/reminder-scheduler';
+import type { Recorder } from './recording/recorder';
 import type { Stores } from './stores';
 
 /** The dependencies of the queue and of other long-lived services. */
@@ -22,6 +23,7 @@ export interface ProcessingServices {
 export interface Services extends ProcessingServices {
   docxEncoder: DocxEncoder;
   queue: ProcessingQueue;
+  recorder: Recorder;
   reminders: ReminderScheduler;
   /** Stops background work and closes the database. */
   close(): Promise<void>;

@@ -3,6 +3,8 @@ import type { TaskStore } from './tasks/task-store';
 import type { ConversationStore } from './conversations/conversation-store';
 import type { InsightStore } from './insights/insight-store';
 import type { VectorStore } from './search/vector-store';
+import type { MarkStore } from './recording/mark';
+import type { RecordingStore } from './recording/recording-store';
 import type { SettingsStore } from './settings/settings-store';
 import type { SegmentStore } from './transcripts/segment-store';
 
@@ -10,6 +12,8 @@ export interface Stores {
   attachments: AttachmentStore;
   conversations: ConversationStore;
   insights: InsightStore;
+  marks: MarkStore;
+  recordings: RecordingStore;
   segments: SegmentStore;
   settings: SettingsStore;
   tasks: TaskStore;

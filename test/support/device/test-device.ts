@@ -7,6 +7,7 @@ import type { Device } from '@saidso/core/ports/device';
 import { FakeAudioPlayback } from './fake-audio-playback';
 import { FakeClock } from './fake-clock';
 import { FakeFilePicker } from './fake-file-picker';
+import { FakeMicrophone } from './fake-microphone';
 import {
   FakeAppLifecycle,
   FakeClipboard,
@@ -23,8 +24,7 @@ import { FakeShareSheet } from './fake-share-sheet';
 import { createNodeFileSystem, createNodeSqlDriver, nodeCryptography } from './node-storage';
 
 /** A device with real files, encryption and SQLite in a temporary directory, and fakes for the rest. */
-export function createTestDevice() {
-  const rootDirectory = mkdtempSync(join(tmpdir(), 'saidso-device-'));
+export function createTestDevice(rootDirectory = mkdtempSync(join(tmpdir(), 'saidso-device-'))) {
   const ports = {
     audioPlayback: new FakeAudioPlayback(),
     clipboard: new FakeClipboard(),
@@ -37,6 +37,7 @@ export function createTestDevice() {
     fileViewer: new FakeFileViewer(),
     lifecycle: new FakeAppLifecycle(),
     mailComposer: new FakeMailComposer(),
+    microphone: new FakeMicrophone(rootDirectory),
     network: new FakeNetworkMonitor(),
     notifications: new FakeNotifications(),
     photoPicker: new FakePhotoPicker(),

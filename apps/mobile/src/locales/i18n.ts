@@ -11,6 +11,7 @@ import insights from './en/insights.json';
 import notes from './en/notes.json';
 import prep from './en/prep.json';
 import share from './en/share.json';
+import recorder from './en/recorder.json';
 import tasks from './en/tasks.json';
 import transcript from './en/transcript.json';
 
@@ -25,6 +26,7 @@ const ENGLISH = {
   insights,
   notes,
   prep,
+  recorder,
   share,
   tasks,
   transcript,

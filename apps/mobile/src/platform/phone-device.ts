@@ -11,6 +11,7 @@ import { fileSystem } from './file-system';
 import { lifecycle } from './lifecycle';
 import { mailComposer } from './mail-composer';
 import { printer } from './printer';
+import { microphone } from './microphone';
 import { network } from './network';
 import { fileViewer } from './file-viewer';
 import { notifications } from './notifications';
@@ -32,6 +33,7 @@ export const phoneDevice: Device = {
   fileViewer,
   lifecycle,
   mailComposer,
+  microphone,
   network,
   notifications,
   photoPicker,

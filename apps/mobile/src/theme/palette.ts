@@ -7,6 +7,7 @@ const DARK_PALETTE = {
   border: '#374151',
   scrim: '#000000b3',
   foreground: '#f9fafb',
+  emphasis: '#ffffff',
   secondary: '#d1d5db',
   muted: '#9ca3af',
   primary: '#60a5fa',
@@ -29,6 +30,7 @@ const LIGHT_PALETTE: Palette = {
   border: '#e5e7eb',
   scrim: '#00000080',
   foreground: '#1f2937',
+  emphasis: '#000000',
   secondary: '#4b5563',
   muted: '#5f6774',
   primary: '#2158d6',
@@ -43,3 +45,9 @@ const LIGHT_PALETTE: Palette = {
 };
 
 export const PALETTES: Record<ColorScheme, Palette> = { dark: DARK_PALETTE, light: LIGHT_PALETTE };
+
+/** The same in both schemes. */
+export const ORB_COLORS = {
+  gradient: ['#e4fbff', '#83def8', '#0a88ff', '#006df0'],
+  halo: '#0ea5e92e',
+} as const;

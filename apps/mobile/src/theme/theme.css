@@ -55,6 +55,7 @@
   --color-border: var(--border);
   --color-scrim: var(--scrim);
   --color-foreground: var(--foreground);
+  --color-emphasis: var(--emphasis);
   --color-secondary: var(--secondary);
   --color-muted: var(--muted);
   --color-primary: var(--primary);

@@ -1,6 +1,7 @@
 /** The palette entries that text and icons use. */
 export const TEXT_CLASS_BY_COLOR = {
   foreground: 'text-foreground',
+  emphasis: 'text-emphasis',
   secondary: 'text-secondary',
   muted: 'text-muted',
   background: 'text-background',

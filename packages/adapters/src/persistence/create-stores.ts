@@ -3,6 +3,8 @@ import type { Stores } from '@saidso/core/stores';
 import type { Database } from './database';
 import { createConversationStore } from './stores/conversation-store';
 import { createInsightStore } from './stores/insight-store';
+import { createMarkStore } from './stores/mark-store';
+import { createRecordingStore } from './stores/recording-store';
 import { createSegmentStore } from './stores/segment-store';
 import { createSettingsStore } from './stores/settings-store';
 import { createAttachmentStore } from './stores/attachment-store';
@@ -14,6 +16,8 @@ export function createStores(database: Database): Stores {
     attachments: createAttachmentStore(database),
     conversations: createConversationStore(database),
     insights: createInsightStore(database),
+    marks: createMarkStore(database),
+    recordings: createRecordingStore(database),
     segments: createSegmentStore(database),
     settings: createSettingsStore(database),
     tasks: createTaskStore(database),

@@ -1,10 +1,11 @@
 import type { Services } from '../services';
 
 export async function deleteConversation(
-  { queue, stores, files }: Services,
+  { queue, recorder, stores, files }: Services,
   id: string,
 ): Promise<void> {
   await queue.interruptJob(id, async () => {
+    await recorder.discardRecording(id);
     const conversation = await stores.conversations.deleteConversation(id);
     if (conversation?.audioFile) await files.deleteFile(conversation.audioFile);
   });

@@ -9,6 +9,7 @@ import type { FileSystem } from './file-system';
 import type { KeyValueStore } from './key-value-store';
 import type { MailComposer } from './mail-composer';
 import type { Printer } from './printer';
+import type { Microphone } from './microphone';
 import type { NetworkMonitor } from './network-monitor';
 import type { FileViewer } from './file-viewer';
 import type { Notifications } from './notifications';
@@ -30,6 +31,7 @@ export interface Device {
   fileViewer: FileViewer;
   lifecycle: AppLifecycle;
   mailComposer: MailComposer;
+  microphone: Microphone;
   network: NetworkMonitor;
   notifications: Notifications;
   photoPicker: PhotoPicker;

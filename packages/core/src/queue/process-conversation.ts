@@ -2,6 +2,7 @@ import { QUEUED_STATUSES } from '../conversations/conversation';
 import { assertNotAborted } from '../errors/app-error';
 import { analyseConversation } from '../insights/analyse-conversation';
 import { indexConversation } from '../search/index-conversation';
+import { saveRecording } from '../recording/save-recording';
 import type { ProcessingServices } from '../services';
 import { transcribeConversation } from '../transcripts/transcribe-conversation';
 
@@ -21,6 +22,11 @@ export async function processConversation(
   const conversation = await conversations.getConversation(id);
   assertNotAborted(options.signal);
   if (!conversation || !QUEUED_STATUSES.includes(conversation.status)) return;
+  if (conversation.source === 'live' && !conversation.audioFile && !conversation.isTranscribed) {
+    // Saving failed when the recording stopped. The status stays `pending`, so a new job follows.
+    await saveRecording(services, id);
+    return;
+  }
 
   await conversations.updateConversation(id, {
     status: conversation.isTranscribed ? 'analysing' : 'transcribing',

@@ -9,6 +9,7 @@ export const PREFERENCES_KEY = 'preferences';
 const preferencesSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
   defaultNoteStyle: noteStyleSchema.catch('general'),
+  hasSeenConsentReminder: z.boolean().catch(false),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

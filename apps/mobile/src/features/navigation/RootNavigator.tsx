@@ -2,14 +2,20 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { usePalette } from '../../theme/ThemeProvider';
+import { RecordingOverlay } from '../recorder/RecordingOverlay';
 import { useNotificationRouting } from './useNotificationRouting';
 
 export function RootNavigator(): ReactNode {
   const palette = usePalette();
   useNotificationRouting();
   return (
-    <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.background } }}
-    />
+    <RecordingOverlay>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          contentStyle: { backgroundColor: palette.background },
+        }}
+      />
+    </RecordingOverlay>
   );
 }

@@ -1,0 +1,17 @@
+import type { ByteSource } from '../../files/byte-source';
+
+/** Locates the complete frames of one file, which may still be growing or may end mid-frame. */
+export interface FrameIndex {
+  readonly frameCount: number;
+  /** Indexes the frames that were appended since the previous call. */
+  scanFrames(file: ByteSource): Promise<void>;
+  /** For `frameIndex` equal to `frameCount`, returns the end of the last frame. */
+  getByteOffset(frameIndex: number): number;
+}
+
+/** A file format in which any run of frames, after a header, is a valid file. */
+export interface CaptureContainer {
+  frameMs: number;
+  createFrameIndex(): FrameIndex;
+  createHeader(payloadBytes: number): Uint8Array;
+}
