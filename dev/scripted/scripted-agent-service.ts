@@ -3,6 +3,7 @@ import { MAX_CHUNK_BYTES, MAX_CHUNK_SECONDS } from '@saidso/contracts/limits';
 import type { AgentService } from '@saidso/core/agent/agent-service';
 
 import { analyseScripted } from './scripted-analysis';
+import { answerScripted } from './scripted-answers';
 import { embedScripted } from './scripted-embedding';
 import { writeScriptedNotes } from './scripted-notes';
 import { transcribeScripted } from './scripted-transcription';
@@ -20,6 +21,7 @@ export function createScriptedAgentService(): AgentService {
     transcribeAudio: transcribeScripted,
     analyseTranscript: analyseScripted,
     writeNotes: writeScriptedNotes,
+    answerQuestion: answerScripted,
     embedTexts: embedScripted,
   };
 }

@@ -3,6 +3,7 @@ import type { Device } from '@saidso/core/ports/device';
 import { ProcessingQueue } from '@saidso/core/queue/processing-queue';
 import { ReminderScheduler } from '@saidso/core/reminders/reminder-scheduler';
 import { Recorder } from '@saidso/core/recording/recorder';
+import { startBackgroundIndexer } from '@saidso/core/search/background-indexer';
 import type { ProcessingServices, Services } from '@saidso/core/services';
 import { readRelayConnection, type RelayConnection } from '@saidso/core/settings/relay-connection';
 
@@ -57,6 +58,7 @@ export async function createServices({
   queue.resumeProcessing();
   const reminders = new ReminderScheduler(processingServices);
   reminders.startScheduling();
+  const stopIndexer = startBackgroundIndexer(processingServices);
 
   return {
     ...processingServices,
@@ -69,6 +71,7 @@ export async function createServices({
       await queue.stopProcessing();
       await recorder.close();
       await reminders.stopScheduling();
+      await stopIndexer();
       await database.close();
     },
   };

@@ -1,5 +1,7 @@
 import type { AttachmentStore } from './attachments/attachment-store';
 import type { TaskStore } from './tasks/task-store';
+import type { ChatStore } from './chat/chat-store';
+import type { RetrievalStore } from './search/retrieval-store';
 import type { ConversationStore } from './conversations/conversation-store';
 import type { InsightStore } from './insights/insight-store';
 import type { VectorStore } from './search/vector-store';
@@ -10,10 +12,12 @@ import type { SegmentStore } from './transcripts/segment-store';
 
 export interface Stores {
   attachments: AttachmentStore;
+  chat: ChatStore;
   conversations: ConversationStore;
   insights: InsightStore;
   marks: MarkStore;
   recordings: RecordingStore;
+  retrieval: RetrievalStore;
   segments: SegmentStore;
   settings: SettingsStore;
   tasks: TaskStore;

@@ -1,6 +1,8 @@
 import type { Stores } from '@saidso/core/stores';
 
 import type { Database } from './database';
+import { createChatStore } from './stores/chat-store';
+import { createRetrievalStore } from './stores/retrieval-store';
 import { createConversationStore } from './stores/conversation-store';
 import { createInsightStore } from './stores/insight-store';
 import { createMarkStore } from './stores/mark-store';
@@ -14,10 +16,12 @@ import { createVectorStore } from './stores/vector-store';
 export function createStores(database: Database): Stores {
   return {
     attachments: createAttachmentStore(database),
+    chat: createChatStore(database),
     conversations: createConversationStore(database),
     insights: createInsightStore(database),
     marks: createMarkStore(database),
     recordings: createRecordingStore(database),
+    retrieval: createRetrievalStore(database),
     segments: createSegmentStore(database),
     settings: createSettingsStore(database),
     tasks: createTaskStore(database),

@@ -1,4 +1,5 @@
 import { analyseResponseSchema, notesResponseSchema } from '@saidso/contracts/analyse';
+import { askResponseSchema } from '@saidso/contracts/ask';
 import { embedResponseSchema } from '@saidso/contracts/embed';
 import { healthResponseSchema } from '@saidso/contracts/health';
 import {
@@ -49,6 +50,7 @@ export function createRelayAgentService(client: RelayClient): AgentService {
 
     analyseTranscript: createJsonCall('/analyse', analyseResponseSchema),
     writeNotes: createJsonCall('/notes', notesResponseSchema),
+    answerQuestion: createJsonCall('/ask', askResponseSchema),
     embedTexts: createJsonCall('/embed', embedResponseSchema),
   };
 }

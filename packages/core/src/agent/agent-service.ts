@@ -4,6 +4,7 @@ import type {
   NotesRequest,
   NotesResponse,
 } from '@saidso/contracts/analyse';
+import type { AskRequest, AskResponse } from '@saidso/contracts/ask';
 import type { EmbedRequest, EmbedResponse } from '@saidso/contracts/embed';
 import type { HealthResponse } from '@saidso/contracts/health';
 import type { TranscribeQuery, TranscribeResponse } from '@saidso/contracts/transcribe';
@@ -28,5 +29,6 @@ export interface AgentService {
   transcribeAudio(request: TranscribeRequest, options?: CallOptions): Promise<TranscribeResponse>;
   analyseTranscript(request: AnalyseRequest, options?: CallOptions): Promise<AnalyseResponse>;
   writeNotes(request: NotesRequest, options?: CallOptions): Promise<NotesResponse>;
+  answerQuestion(request: AskRequest, options?: CallOptions): Promise<AskResponse>;
   embedTexts(request: EmbedRequest, options?: CallOptions): Promise<EmbedResponse>;
 }

@@ -1,0 +1,99 @@
+import type { InsightKind } from '@saidso/contracts/analyse';
+import { removeInflection } from '@saidso/contracts/question-terms';
+import type { RetrievalStore, RetrievedSegment } from '@saidso/core/search/retrieval-store';
+import { eq, type SQL, sql } from 'drizzle-orm';
+
+import type { Database, Reader } from '../database';
+import { conversations } from '../schema/conversations';
+import { indexedSegments, indexedSpeakers } from '../schema/search-index';
+import { segments } from '../schema/segments';
+import { isInConversation, isInList, isInScope, KEY_STRIDE, quoteSearchTerm } from './search-sql';
+
+/** A shorter stem is the prefix of too many unrelated words. */
+const MIN_PREFIX_LENGTH = 4;
+const SUFFIXES = ['', 's', 'e', 'es', 'ed', 'ing'];
+
+/** The index holds whole words, so that the Hub can match them while they are being typed. */
+function listInflectionTerms(word: string): string[] {
+  const stem = removeInflection(word);
+  if (stem.length >= MIN_PREFIX_LENGTH) return [`${quoteSearchTerm(stem)}*`];
+  return [word, ...SUFFIXES.map((suffix) => stem + suffix)].map(quoteSearchTerm);
+}
+
+function selectSegments(reader: Reader, condition: SQL): Promise<RetrievedSegment[]> {
+  return reader
+    .select({
+      key: indexedSegments.key,
+      id: segments.id,
+      conversationId: segments.conversationId,
+      startMs: segments.startMs,
+      speaker: segments.speaker,
+      text: segments.text,
+      title: conversations.title,
+      recordedAt: conversations.createdAt,
+      insightKinds: sql`(
+        SELECT json_group_array(DISTINCT kind) FROM insights
+        WHERE segment_id = segments.id AND NOT dismissed AND NOT suggested
+      )`.mapWith((json: string): InsightKind[] => JSON.parse(json)),
+    })
+    .from(indexedSegments)
+    .innerJoin(segments, eq(segments.id, indexedSegments.segmentId))
+    .innerJoin(conversations, eq(conversations.id, segments.conversationId))
+    .where(condition);
+}
+
+export function createRetrievalStore({ reader }: Database): RetrievalStore {
+  return {
+    async listConversations() {
+      const rows = await reader.values<[number, string, string, number]>(sql`
+        SELECT key, id, title, created_at
+        FROM conversations CROSS JOIN indexed_conversations ON conversation_id = id
+        ORDER BY created_at DESC`);
+      return rows.map(([key, id, title, createdAt]) => ({
+        key,
+        id,
+        title,
+        createdAt: new Date(createdAt),
+      }));
+    },
+
+    async listSpeakers() {
+      return reader
+        .select({
+          name: indexedSpeakers.name,
+          conversationKeys: sql`json_group_array(conversation_key)`.mapWith(
+            (json: string): number[] => JSON.parse(json),
+          ),
+        })
+        .from(indexedSpeakers)
+        .groupBy(indexedSpeakers.name);
+    },
+
+    async searchKeywords(words, scope, limit) {
+      const expression = [...new Set(words.flatMap(listInflectionTerms))].join(' OR ');
+      const rows = await reader.values<[number, number]>(sql`
+        SELECT rowid, -bm25(search_text) AS score FROM search_text
+        WHERE search_text MATCH ${expression}
+          AND rowid % ${KEY_STRIDE} > 0 AND ${isInScope(sql`rowid / ${KEY_STRIDE}`, scope)}
+        ORDER BY score DESC, rowid DESC LIMIT ${limit}`);
+      return rows.map(([key, score]) => ({ key, score }));
+    },
+
+    async listSegmentKeys(conversationKey) {
+      const rows = await reader.values<[number]>(sql`
+        SELECT key FROM indexed_segments
+        WHERE ${isInConversation(indexedSegments.key, conversationKey)} ORDER BY start_ms, key`);
+      return rows.flat();
+    },
+
+    async listSegmentsByKey(keys) {
+      const rows = await selectSegments(reader, isInList(indexedSegments.key, keys));
+      return rows.sort((a, b) => keys.indexOf(a.key) - keys.indexOf(b.key));
+    },
+
+    async listSegmentsById(ids) {
+      const rows = await selectSegments(reader, isInList(segments.id, ids));
+      return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import type { InsightKind } from '@saidso/contracts/analyse';
+
+import type { Conversation } from '../conversations/conversation';
+import type { Segment } from '../transcripts/segment';
+import type { ScoredKey, SearchScope } from './search-key';
+
+export interface IndexedConversation extends Pick<Conversation, 'id' | 'title' | 'createdAt'> {
+  key: number;
+}
+
+export interface IndexedSpeaker {
+  name: string;
+  conversationKeys: number[];
+}
+
+export interface RetrievedSegment extends Omit<Segment, 'endMs'> {
+  key: number;
+  title: string;
+  recordedAt: Date;
+  /** The kinds of the insights that cite the segment, except dismissed and suggested ones. */
+  insightKinds: InsightKind[];
+}
+
+/** Reads the search index, which the database's triggers keep current. */
+export interface RetrievalStore {
+  /** Newest first. */
+  listConversations(): Promise<IndexedConversation[]>;
+  listSpeakers(): Promise<IndexedSpeaker[]>;
+  /** Ranks by BM25 the segments that contain an inflection of any of `words`. */
+  searchKeywords(words: string[], scope: SearchScope, limit: number): Promise<ScoredKey[]>;
+  /** In order of start time. */
+  listSegmentKeys(conversationKey: number): Promise<number[]>;
+  /** In the order of `keys`. */
+  listSegmentsByKey(keys: number[]): Promise<RetrievedSegment[]>;
+  /** In the order of `ids`. */
+  listSegmentsById(ids: string[]): Promise<RetrievedSegment[]>;
+}
