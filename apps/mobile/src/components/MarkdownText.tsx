@@ -1,23 +1,39 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { type TextStyle, View } from 'react-native';
-import { type MarkedStyles, Renderer, useMarkdown } from 'react-native-marked';
+import { Text, type TextStyle, View } from 'react-native';
+import { type MarkedStyles, MarkedTokenizer, Renderer, useMarkdown } from 'react-native-marked';
 
 import { FONT_FAMILIES } from '../theme/fonts';
 import type { Palette } from '../theme/palette';
 import { useActiveScheme, usePalette } from '../theme/ThemeProvider';
+import { AppText } from './AppText';
 
 /** Renders images and links as their text, so that model output can contact no host. */
 class OfflineRenderer extends Renderer {
-  override image(): ReactNode {
-    return null;
+  override image(_uri: string, alt = ''): ReactNode {
+    return <AppText key={this.getKey()}>{alt}</AppText>;
   }
 
-  override linkImage(): ReactNode {
-    return null;
+  override linkImage(_href: string, imageUrl: string, alt?: string): ReactNode {
+    return this.image(imageUrl, alt);
   }
 
   override link(children: string | ReactNode[], _href: string, style?: TextStyle): ReactNode {
     return this.text(children, style);
+  }
+
+  override heading(children: string | ReactNode[], style?: TextStyle): ReactNode {
+    return (
+      <Text key={this.getKey()} selectable role="heading" style={style}>
+        {children}
+      </Text>
+    );
+  }
+}
+
+/** Leaves bare URLs as text: an automatic link would show the backslashes of its escapes. */
+class PlainUrlTokenizer extends MarkedTokenizer {
+  override url(): undefined {
+    return undefined;
   }
 }
 
@@ -47,6 +63,8 @@ function createStyles(palette: Palette): MarkedStyles {
     h2: { ...heading, fontSize: 17 },
     h3: heading,
     h4: heading,
+    h5: heading,
+    h6: heading,
     paragraph: { paddingVertical: 4 },
     blockquote: {
       borderLeftColor: palette.primary,
@@ -63,5 +81,6 @@ export function MarkdownText({ markdown }: { markdown: string }): ReactNode {
   const colorScheme = useActiveScheme();
   const styles = useMemo(() => createStyles(palette), [palette]);
   const [renderer] = useState(() => new OfflineRenderer());
-  return <View>{useMarkdown(markdown, { colorScheme, renderer, styles })}</View>;
+  const [tokenizer] = useState(() => new PlainUrlTokenizer());
+  return <View>{useMarkdown(markdown, { colorScheme, renderer, styles, tokenizer })}</View>;
 }

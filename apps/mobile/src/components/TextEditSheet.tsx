@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from './Banner';
-import { BottomSheet } from './BottomSheet';
+import { FormSheet } from './FormSheet';
 import { Button } from './Button';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -31,7 +30,6 @@ export function TextEditSheet({
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [isDiscardPromptVisible, setIsDiscardPromptVisible] = useState(false);
   const error = validateText(text);
 
   function submitText(): void {
@@ -39,24 +37,13 @@ export function TextEditSheet({
     if (error === undefined) onSave(text);
   }
 
-  function requestClose(): void {
-    if (text === initialText) onClose();
-    else setIsDiscardPromptVisible(true);
-  }
-
   return (
-    <BottomSheet isOpen title={title} description={description} onClose={requestClose}>
-      {isDiscardPromptVisible && (
-        <Banner tone="warning" message={t('discard.title')}>
-          <Button size="compact" variant="danger" label={t('discard.confirm')} onPress={onClose} />
-          <Button
-            size="compact"
-            variant="neutral"
-            label={t('discard.cancel')}
-            onPress={() => setIsDiscardPromptVisible(false)}
-          />
-        </Banner>
-      )}
+    <FormSheet
+      title={title}
+      description={description}
+      hasUnsavedChanges={text !== initialText}
+      onClose={onClose}
+    >
       <TextField
         autoFocus
         value={text}
@@ -66,6 +53,6 @@ export function TextEditSheet({
         {...fieldProps}
       />
       <Button label={t('save')} isLoading={isSaving} onPress={submitText} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

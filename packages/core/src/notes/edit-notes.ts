@@ -2,36 +2,40 @@ import { z } from 'zod';
 
 import type { Services } from '../services';
 import { loadAnalysis } from './notes';
-import { getNotesInputKey } from './notes-input';
 
 export const MAX_NOTES_LENGTH = 200_000;
 
-export const notesMarkdownSchema = z.string().trim().min(1).max(MAX_NOTES_LENGTH);
+export const notesEditSchema = z.object({
+  markdown: z.string().trim().min(1).max(MAX_NOTES_LENGTH),
+  /** The key of the notes that the edit started from, so that editing stale notes leaves them stale. */
+  inputKey: z.string(),
+});
+
+export type NotesEdit = z.infer<typeof notesEditSchema>;
+
+async function setEditedNotes(
+  services: Services,
+  conversationId: string,
+  edit: NotesEdit | undefined,
+): Promise<void> {
+  const { conversation } = await loadAnalysis(services, conversationId);
+  await services.stores.conversations.updateConversation(conversationId, {
+    editedNotesByStyle: { ...conversation.editedNotesByStyle, [conversation.noteStyle]: edit },
+  });
+}
 
 /** Saves the user's version of the current style. Only `discardEditedNotes` removes it. */
 export async function saveEditedNotes(
   services: Services,
   conversationId: string,
-  markdown: string,
+  edit: NotesEdit,
 ): Promise<void> {
-  const { conversation, insights } = await loadAnalysis(services, conversationId);
-  await services.stores.conversations.updateConversation(conversationId, {
-    editedNotesByStyle: {
-      ...conversation.editedNotesByStyle,
-      [conversation.noteStyle]: {
-        markdown: notesMarkdownSchema.parse(markdown),
-        inputKey: getNotesInputKey(conversation, insights),
-      },
-    },
-  });
+  await setEditedNotes(services, conversationId, notesEditSchema.parse(edit));
 }
 
 export async function discardEditedNotes(
   services: Services,
   conversationId: string,
 ): Promise<void> {
-  const { conversation } = await loadAnalysis(services, conversationId);
-  await services.stores.conversations.updateConversation(conversationId, {
-    editedNotesByStyle: { ...conversation.editedNotesByStyle, [conversation.noteStyle]: undefined },
-  });
+  await setEditedNotes(services, conversationId, undefined);
 }

@@ -1,21 +1,41 @@
 import type { Conversation } from '@saidso/core/conversations/conversation';
+import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Mail from 'lucide-react-native/icons/mail';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
-import { MenuSheet } from '../../components/MenuSheet';
+import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
 import { useServices } from '../../providers/services-context';
+import { EmailAddressSheet } from '../export/EmailAddressSheet';
+import { useEmailDocumentMutation, useShareDocumentMutation } from '../export/export-queries';
+import { ExportIndicator } from '../export/ExportIndicator';
+import { ConversationShareSheet } from '../notes/ConversationShareSheet';
+import { NoteStyleSheet } from '../notes/NoteStyleSheet';
+import { useNotesDocumentLoader } from '../notes/useNotesDocumentLoader';
 import { useDeleteMutation } from './conversation-queries';
 import { RenameSheet } from './RenameSheet';
 
+type SheetName = 'menu' | 'rename' | 'style' | 'share' | 'emailAddress';
+
 export function ConversationMenu({ conversation }: { conversation: Conversation }): ReactNode {
-  const { t } = useTranslation(['conversation', 'common']);
+  const { t } = useTranslation(['conversation', 'common', 'notes', 'share']);
   const { dialogs } = useServices().device;
-  const [activeSheet, setActiveSheet] = useState<'menu' | 'rename' | null>(null);
-  const deleteMutation = useDeleteMutation(conversation.id);
+  const { id, summary, isTranscribed, status } = conversation;
+  const [activeSheet, setActiveSheet] = useState<SheetName | null>(null);
+  const loadDocument = useNotesDocumentLoader(id);
+  const shareMutation = useShareDocumentMutation(loadDocument);
+  const emailMutation = useEmailDocumentMutation(loadDocument, () =>
+    setActiveSheet('emailAddress'),
+  );
+  const deleteMutation = useDeleteMutation(id);
   const closeSheet = (): void => setActiveSheet(null);
 
   async function confirmDeletion(): Promise<void> {
@@ -29,24 +49,74 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
     if (isConfirmed) deleteMutation.mutate();
   }
 
+  const hasNotes = summary !== null;
+  // A conversation that is ready without notes had no speech.
+  const hasTranscript = hasNotes || (isTranscribed && status !== 'ready');
+  const items: (MenuItem | false)[] = [
+    { icon: Pencil, label: t('rename.action'), onPress: () => setActiveSheet('rename') },
+    {
+      icon: NotebookText,
+      label: t('notes:style.action'),
+      onPress: () => setActiveSheet('style'),
+    },
+    hasNotes && {
+      icon: FileDown,
+      label: t('share:exportPdf'),
+      onPress: () => shareMutation.mutate('pdf'),
+    },
+    hasTranscript && {
+      icon: Share,
+      label: t('share:share'),
+      onPress: () => setActiveSheet('share'),
+    },
+    hasNotes && {
+      icon: Mail,
+      label: t('share:email.action'),
+      onPress: () => emailMutation.mutate({}),
+    },
+    hasTranscript && {
+      icon: MessageCircle,
+      label: t('notes:askAbout'),
+      onPress: () => router.dismissTo({ pathname: '/ask', params: { conversationId: id } }),
+    },
+    {
+      icon: Trash,
+      label: t('common:delete'),
+      isDestructive: true,
+      onPress: () => void confirmDeletion(),
+    },
+  ];
+
   return (
     <>
+      {(shareMutation.isPending || emailMutation.isPending) && <ExportIndicator />}
       <IconButton icon={Ellipsis} label={t('menu')} onPress={() => setActiveSheet('menu')} />
       <MenuSheet
         isOpen={activeSheet === 'menu'}
         title={conversation.title}
         onClose={closeSheet}
-        items={[
-          { icon: Pencil, label: t('rename.action'), onPress: () => setActiveSheet('rename') },
-          {
-            icon: Trash,
-            label: t('common:delete'),
-            isDestructive: true,
-            onPress: () => void confirmDeletion(),
-          },
-        ]}
+        items={items.filter((item) => item !== false)}
       />
       {activeSheet === 'rename' && <RenameSheet conversation={conversation} onClose={closeSheet} />}
+      <NoteStyleSheet
+        conversation={conversation}
+        isOpen={activeSheet === 'style'}
+        onClose={closeSheet}
+      />
+      <ConversationShareSheet
+        conversation={conversation}
+        isOpen={activeSheet === 'share'}
+        onSelect={shareMutation.mutate}
+        onClose={closeSheet}
+      />
+      {activeSheet === 'emailAddress' && (
+        <EmailAddressSheet
+          isSaving={emailMutation.isPending}
+          // The sheet outlives the composer, because iOS cannot present from a closing modal.
+          onSave={(newAddress) => emailMutation.mutate({ newAddress }, { onSuccess: closeSheet })}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

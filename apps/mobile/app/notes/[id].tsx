@@ -1,0 +1,1 @@
+export { NotesEditorScreen as default } from '../../src/features/notes/NotesEditorScreen';

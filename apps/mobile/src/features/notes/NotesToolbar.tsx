@@ -1,0 +1,62 @@
+import type { Conversation } from '@saidso/core/conversations/conversation';
+import { router } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
+import { useShareDocumentMutation } from '../export/export-queries';
+import { ExportIndicator } from '../export/ExportIndicator';
+import { ConversationShareSheet } from './ConversationShareSheet';
+import { useIsChangingNoteStyle } from './notes-queries';
+import { NoteStyleSheet } from './NoteStyleSheet';
+import { useNotesDocumentLoader } from './useNotesDocumentLoader';
+
+export function NotesToolbar({ conversation }: { conversation: Conversation }): ReactNode {
+  const { t } = useTranslation(['notes', 'common']);
+  const { id, noteStyle } = conversation;
+  const [activeSheet, setActiveSheet] = useState<'style' | 'share' | null>(null);
+  const shareMutation = useShareDocumentMutation(useNotesDocumentLoader(id));
+  const isBusy = useIsChangingNoteStyle(id) || shareMutation.isPending;
+  const closeSheet = (): void => setActiveSheet(null);
+  const style = t(`common:noteStyles.${noteStyle}`);
+  return (
+    <View className="flex-row items-center gap-2">
+      <Chip
+        label={style}
+        aria-label={t('style.current', { style })}
+        trailingIcon={ChevronDown}
+        onPress={() => setActiveSheet('style')}
+        className="mr-auto shrink"
+      />
+      {isBusy && <ExportIndicator />}
+      <IconButton
+        icon={Pencil}
+        label={t('editor.title')}
+        disabled={isBusy}
+        onPress={() => router.navigate({ pathname: '/notes/[id]', params: { id } })}
+      />
+      <IconButton
+        icon={Share}
+        label={t('share')}
+        disabled={isBusy}
+        onPress={() => setActiveSheet('share')}
+      />
+      <NoteStyleSheet
+        conversation={conversation}
+        isOpen={activeSheet === 'style'}
+        onClose={closeSheet}
+      />
+      <ConversationShareSheet
+        conversation={conversation}
+        isOpen={activeSheet === 'share'}
+        onSelect={shareMutation.mutate}
+        onClose={closeSheet}
+      />
+    </View>
+  );
+}

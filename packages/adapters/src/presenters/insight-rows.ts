@@ -1,0 +1,39 @@
+import { INSIGHT_KINDS, type InsightKind } from '@saidso/contracts/analyse';
+import type { Insight, InsightListItem } from '@saidso/core/insights/insight';
+
+const INSIGHT_GROUPS = [...INSIGHT_KINDS, 'suggested', 'dismissed'] as const;
+
+export type InsightGroup = InsightKind | 'suggested' | 'dismissed';
+
+export type InsightRow =
+  | { type: 'header'; key: string; group: InsightGroup; insightCount: number }
+  | { type: 'insight'; key: string; insight: InsightListItem };
+
+function getInsightGroup({ dismissed, suggested, kind }: Insight): InsightGroup {
+  if (dismissed) return 'dismissed';
+  return suggested ? 'suggested' : kind;
+}
+
+/** Flattens the non-empty groups for a virtualised list. */
+export function createInsightRows(
+  insights: InsightListItem[],
+  isDismissedExpanded: boolean,
+): InsightRow[] {
+  return INSIGHT_GROUPS.flatMap((group): InsightRow[] => {
+    const rows = insights
+      .filter((insight) => getInsightGroup(insight) === group)
+      .map((insight): InsightRow => ({ type: 'insight', key: insight.id, insight }));
+    if (rows.length === 0) return [];
+    const header: InsightRow = { type: 'header', key: group, group, insightCount: rows.length };
+    return group === 'dismissed' && !isDismissedExpanded ? [header] : [header, ...rows];
+  });
+}
+
+function normalizeText(text: string): string {
+  return text.toLowerCase().replace(/[\p{P}\s]+/gu, '');
+}
+
+/** True if the text and its evidence differ only in case and punctuation. */
+export function isVerbatim({ text, evidence }: Insight): boolean {
+  return evidence !== null && normalizeText(text) === normalizeText(evidence);
+}

@@ -1,0 +1,82 @@
+import type { NoteStyle } from '@saidso/contracts/analyse';
+import { parseMarkdown } from '@saidso/core/export/create-document';
+import { type Block, joinSpanTexts } from '@saidso/core/export/document';
+import type { Notes } from '@saidso/core/notes/notes';
+import type { Overview } from '@saidso/core/notes/notes-input';
+
+/** The Summary tab, from top to bottom. */
+export interface SummarySections {
+  hasSummary: boolean;
+  leadingMarkdown: string;
+  hasKeyPoints: boolean;
+  trailingMarkdown: string;
+}
+
+function listBodyTexts(blocks: Block[]): string[] {
+  return blocks.flatMap((block) => {
+    switch (block.type) {
+      case 'heading':
+        return [];
+      case 'paragraph':
+        return [joinSpanTexts(block.spans)];
+      case 'quote':
+        return listBodyTexts(block.blocks);
+      case 'list':
+        return listBodyTexts(block.items.flat());
+    }
+  });
+}
+
+function joinWithoutWhitespace(texts: string[]): string {
+  return texts.join('').replace(/\s/g, '');
+}
+
+/** Compares content, because headings are in the conversation's language. */
+function findSectionIndex(sections: string[], texts: string[], firstIndex: number): number {
+  const expectedBody = joinWithoutWhitespace(texts);
+  if (expectedBody === '') return -1;
+  return sections.findIndex(
+    (section, index) =>
+      index >= firstIndex &&
+      joinWithoutWhitespace(listBodyTexts(parseMarkdown(section))) === expectedBody,
+  );
+}
+
+/** Combines the summary, the playable key points and the notes, which may contain both, without repeats. */
+export function arrangeSummarySections(
+  { summary, keyPoints }: Overview,
+  { markdown, isEdited }: Pick<Notes, 'markdown' | 'isEdited'>,
+  noteStyle: NoteStyle,
+): SummarySections {
+  const sections = markdown.split(/^(?=#{1,6} )/m);
+  const summaryIndex = findSectionIndex(sections, [summary], 0);
+  const keyPointsIndex = findSectionIndex(
+    sections,
+    keyPoints.map(({ text }) => text),
+    summaryIndex + 1,
+  );
+
+  if (!isEdited) {
+    const otherSections = sections.filter(
+      (_section, index) => index !== summaryIndex && index !== keyPointsIndex,
+    );
+    return {
+      hasSummary: summary !== '',
+      leadingMarkdown: '',
+      hasKeyPoints: keyPoints.length > 0,
+      trailingMarkdown: otherSections.join(''),
+    };
+  }
+
+  // Where the style contains the summary or the key points, the user's version replaces them.
+  const styleHasSummary = noteStyle !== 'followup';
+  const styleHasKeyPoints = noteStyle === 'general';
+  const splitIndex = keyPointsIndex === -1 ? Number(styleHasSummary) : keyPointsIndex;
+  const otherSections = sections.filter((_section, index) => index !== keyPointsIndex);
+  return {
+    hasSummary: summary !== '' && !styleHasSummary,
+    leadingMarkdown: otherSections.slice(0, splitIndex).join(''),
+    hasKeyPoints: keyPoints.length > 0 && (keyPointsIndex !== -1 || !styleHasKeyPoints),
+    trailingMarkdown: otherSections.slice(splitIndex).join(''),
+  };
+}
