@@ -28,6 +28,8 @@ export function createPreviewNotifications(): Notifications {
   return {
     getPermission,
     requestPermission: () => Notification.requestPermission().then(getPermission),
+    openPermissionSettings: async () =>
+      alert("Allow notifications in your browser's site settings."),
     listPendingNotifications: async () => [...pending.values()],
     listDeliveredIds: async () => [],
     scheduleNotification: async (notification) => void pending.set(notification.id, notification),

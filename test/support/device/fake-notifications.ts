@@ -9,6 +9,7 @@ export class FakeNotifications implements Notifications {
   /** The user's answer to the permission prompt. */
   promptResult: NotificationPermission = 'granted';
   promptCount = 0;
+  hasOpenedSettings = false;
   readonly pending = new Map<string, LocalNotification>();
   readonly deliveredIds = new Set<string>();
   private readonly tapListeners = new Set<(route: string) => void>();
@@ -22,6 +23,10 @@ export class FakeNotifications implements Notifications {
     this.promptCount += 1;
     this.permission = this.promptResult;
     return this.permission;
+  }
+
+  async openPermissionSettings() {
+    this.hasOpenedSettings = true;
   }
 
   async listPendingNotifications() {

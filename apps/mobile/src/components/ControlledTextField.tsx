@@ -18,6 +18,7 @@ export function ControlledTextField<Values extends FieldValues, Output>({
   name,
   ...props
 }: ControlledTextFieldProps<Values, Output>): ReactNode {
-  const { value, onChange, onBlur } = useController({ control, name }).field;
-  return <TextField value={value} onChangeText={onChange} onBlur={onBlur} {...props} />;
+  // With `ref`, a failed submit focuses the field, which scrolls its error into view.
+  const { ref, value, onChange, onBlur } = useController({ control, name }).field;
+  return <TextField ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} {...props} />;
 }

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, RefAttributes } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { mergeClasses } from '../theme/merge-classes';
 import { usePalette } from '../theme/ThemeProvider';
 import { FormField, type FormFieldProps } from './FormField';
 
-export type TextFieldProps = FormFieldProps & TextInputProps;
+export type TextFieldProps = FormFieldProps & TextInputProps & RefAttributes<TextInput>;
 
 export function TextField({
   label,

@@ -3,6 +3,7 @@ import type {
   NotificationPermission,
   Notifications,
 } from '@saidso/core/ports/notifications';
+import { openSettings } from 'expo-linking';
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { z } from 'zod';
@@ -52,6 +53,8 @@ export const notifications: Notifications = {
     await createAndroidChannel();
     return convertPermission(await ExpoNotifications.requestPermissionsAsync());
   },
+
+  openPermissionSettings: () => openSettings(),
 
   async listPendingNotifications() {
     const requests = await ExpoNotifications.getAllScheduledNotificationsAsync();

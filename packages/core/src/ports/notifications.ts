@@ -24,6 +24,7 @@ export interface LocalNotification {
 export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
+  openPermissionSettings(): Promise<void>;
   listPendingNotifications(): Promise<LocalNotification[]>;
   /** Lists the notifications that the system still displays. */
   listDeliveredIds(): Promise<string[]>;

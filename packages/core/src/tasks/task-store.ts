@@ -2,6 +2,8 @@ import type { Attachment } from '../attachments/attachment';
 import type { CalendarDate } from '../time/calendar-date';
 import type { Task, TaskPriority, TaskProgress, TaskStatus } from './task';
 
+export const TASK_PAGE_SIZE = 100;
+
 export interface TaskFilter {
   status?: TaskStatus;
   priority?: TaskPriority;

@@ -7,10 +7,13 @@ import { type CalendarDate, getCalendarDate } from './calendar-date';
 import type { TimeZone } from './time-zone';
 
 /** Unlike `getCalendarDate`, this follows a time-zone change while the app is running. */
+export function getLocalDate(instant: Date, timeZone: TimeZone): CalendarDate {
+  const wallClockMs = instant.getTime() + timeZone.getUtcOffsetMs(instant.getTime());
+  return new Date(wallClockMs).toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
+
 export function getToday(clock: Clock): CalendarDate {
-  const nowMs = clock.getCurrentTime().getTime();
-  const wallClockTime = new Date(nowMs + clock.getTimeZone().getUtcOffsetMs(nowMs));
-  return wallClockTime.toISOString().slice(0, 'YYYY-MM-DD'.length);
+  return getLocalDate(clock.getCurrentTime(), clock.getTimeZone());
 }
 
 /** Returns the instant at which `hour` starts on `date` in `timeZone`. */

@@ -1,0 +1,67 @@
+import type { TaskDraft } from '@saidso/core/tasks/task-draft';
+import type { UseQueryResult } from '@tanstack/react-query';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { navigateBack } from '../../components/navigate-back';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { QueryContent } from '../../providers/QueryContent';
+import { useServices } from '../../providers/services-context';
+import { useDeleteTaskMutation } from './task-mutations';
+import { TaskForm } from './TaskForm';
+
+export function TaskEditor({ query }: { query: UseQueryResult<TaskDraft | null> }): ReactNode {
+  const { t } = useTranslation(['tasks', 'common']);
+  const { dialogs } = useServices().device;
+  const [isClosing, setIsClosing] = useState(false);
+  const deleteMutation = useDeleteTaskMutation(() => setIsClosing(true));
+  const savedTask = query.data?.isSaved ? query.data.task : undefined;
+
+  // Navigating in an effect lets the form release its discard guard first.
+  useEffect(() => {
+    if (isClosing) navigateBack();
+  }, [isClosing]);
+
+  async function confirmDeletion(id: string): Promise<void> {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: t('delete.title'),
+      message: t('delete.message'),
+      confirmLabel: t('common:delete'),
+      cancelLabel: t('common:cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteMutation.mutate(id);
+  }
+
+  function renderDraft(draft: TaskDraft | null): ReactNode {
+    if (!draft)
+      return <EmptyState icon={Trash} title={t('missing.title')} hint={t('missing.hint')} />;
+    return (
+      <TaskForm
+        key={draft.task.id}
+        draft={draft}
+        isClosing={isClosing}
+        onSaved={() => setIsClosing(true)}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <StackHeader title={query.data?.isSaved === false ? t('newTask') : t('editor.title')}>
+        {savedTask && (
+          <IconButton
+            icon={Trash}
+            label={t('delete.action')}
+            onPress={() => void confirmDeletion(savedTask.id)}
+          />
+        )}
+      </StackHeader>
+      <QueryContent query={query}>{renderDraft}</QueryContent>
+    </Screen>
+  );
+}
