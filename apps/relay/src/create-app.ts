@@ -10,6 +10,7 @@ import type { RelayEnv } from './http/relay-env';
 import { requireRelayKey } from './http/require-relay-key';
 import { RelayError } from './relay-error';
 import { createAnalyseHandler } from './routes/analyse';
+import { createAskHandler } from './routes/ask';
 import { handleConvert } from './routes/convert';
 import { createEmbedHandler } from './routes/embed';
 import { createHealthHandler } from './routes/health';
@@ -43,6 +44,7 @@ export function createApp({
   app.post('/transcribe', queues.transcription, createTranscribeHandler(engines));
   app.post('/convert', queues.conversion, handleConvert);
   app.post('/embed', queues.interactive, createEmbedHandler(engines.embedding));
+  app.post('/ask', queues.interactive, createAskHandler(engines.language));
   app.post('/analyse', queues.batch, createAnalyseHandler(engines.analysis));
   app.post('/notes', queues.batch, createNotesHandler(engines.analysis));
 

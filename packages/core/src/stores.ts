@@ -4,6 +4,7 @@ import type { ChatStore } from './chat/chat-store';
 import type { RetrievalStore } from './search/retrieval-store';
 import type { ConversationStore } from './conversations/conversation-store';
 import type { InsightStore } from './insights/insight-store';
+import type { TextSearchStore } from './search/text-search-store';
 import type { VectorStore } from './search/vector-store';
 import type { MarkStore } from './recording/mark';
 import type { RecordingStore } from './recording/recording-store';
@@ -21,5 +22,6 @@ export interface Stores {
   segments: SegmentStore;
   settings: SettingsStore;
   tasks: TaskStore;
+  textSearch: TextSearchStore;
   vectors: VectorStore;
 }

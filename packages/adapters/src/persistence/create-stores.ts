@@ -11,6 +11,7 @@ import { createSegmentStore } from './stores/segment-store';
 import { createSettingsStore } from './stores/settings-store';
 import { createAttachmentStore } from './stores/attachment-store';
 import { createTaskStore } from './stores/task-store';
+import { createTextSearchStore } from './stores/text-search-store';
 import { createVectorStore } from './stores/vector-store';
 
 export function createStores(database: Database): Stores {
@@ -25,6 +26,7 @@ export function createStores(database: Database): Stores {
     segments: createSegmentStore(database),
     settings: createSettingsStore(database),
     tasks: createTaskStore(database),
+    textSearch: createTextSearchStore(database),
     vectors: createVectorStore(database),
   };
 }

@@ -4,10 +4,8 @@ import type { EngineStatus } from '@saidso/contracts/health';
 
 import { RelayError } from '../../relay-error';
 import type { EmbeddingModel } from '../embedding-model';
-import { loadWordVectors } from './load-word-vectors';
+import { getSharedWordVectors } from './shared-word-vectors';
 import { TextEmbedder } from './text-embedder';
-
-const VOCABULARY_SIZE = 100_000;
 
 /** A few milliseconds of work, so that a large request does not delay live chunks. */
 const CHARACTERS_PER_YIELD = 50_000;
@@ -44,7 +42,7 @@ export class GloveEmbeddingModel implements EmbeddingModel {
 
   private async loadEmbedder(): Promise<TextEmbedder | undefined> {
     try {
-      const embedder = new TextEmbedder(await loadWordVectors(VOCABULARY_SIZE));
+      const embedder = new TextEmbedder(await getSharedWordVectors());
       this.status = { ...this.status, state: 'ready' };
       return embedder;
     } catch (error) {

@@ -1,0 +1,16 @@
+import { getOwnerKey } from '../tasks/task-owner';
+import type { ParsedQuestion } from './parse-question';
+
+/** There are no accounts, so a speaker or owner is the user only under one of these names. */
+export function isUserName(name: string): boolean {
+  return /^(?:me|myself|i|you)$/i.test(name);
+}
+
+export function isAboutUser({ text, names }: ParsedQuestion): boolean {
+  return names.length === 0 && /\b(?:i|my|mine)\b/i.test(text);
+}
+
+/** Whether `question` names `person`, or names nobody. */
+export function includesPerson({ names }: ParsedQuestion, person: string | null): boolean {
+  return names.length === 0 || names.map(getOwnerKey).includes(getOwnerKey(person ?? ''));
+}

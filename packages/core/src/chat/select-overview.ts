@@ -1,0 +1,86 @@
+import type { InsightKind } from '@saidso/contracts/analyse';
+import { MAX_ASK_SEGMENT_COUNT } from '@saidso/contracts/ask';
+import { detectInsightKind } from '@saidso/contracts/question-terms';
+
+import type { IndexedConversation, RetrievedSegment } from '../search/retrieval-store';
+import type { Stores } from '../stores';
+import { includesPerson, isAboutUser, isUserName } from './match-person';
+import type { ParsedQuestion } from './parse-question';
+
+const MAX_INSIGHT_CONVERSATION_COUNT = 100;
+const MAX_SUMMARY_CONVERSATION_COUNT = 8;
+const FIRST_PERSON_PATTERN = /\b(?:I|let me)\b/i;
+
+async function listInsightSegments(
+  stores: Stores,
+  conversationId: string,
+  kind: InsightKind,
+  question: ParsedQuestion,
+  hasUserSpeaker: boolean,
+): Promise<RetrievedSegment[]> {
+  const insights = (await stores.insights.listInsights(conversationId)).filter(
+    (insight) => insight.kind === kind && !insight.dismissed && !insight.suggested,
+  );
+  const segmentIds = insights.flatMap((insight) => insight.segmentId ?? []);
+  return (await stores.retrieval.listSegmentsById(segmentIds)).filter(({ id, speaker, text }) => {
+    const owner = insights.find((insight) => insight.segmentId === id)?.owner ?? speaker;
+    if (kind !== 'followup' || !isAboutUser(question)) return includesPerson(question, owner);
+    // Until the user names a speaker "Me", any promise in the first person may be theirs.
+    return hasUserSpeaker
+      ? isUserName(owner ?? '')
+      : owner === speaker && FIRST_PERSON_PATTERN.test(text);
+  });
+}
+
+/** Returns the segments behind the key points, then the longest of the others. */
+async function listMainSegmentIds(
+  stores: Stores,
+  conversationId: string,
+  question: ParsedQuestion,
+): Promise<string[]> {
+  const conversation = await stores.conversations.getConversation(conversationId);
+  const keyPointIds = new Set(conversation?.keyPoints.map((keyPoint) => keyPoint.segmentId));
+  return (await stores.segments.listSegments(conversationId))
+    .filter(({ speaker }) => includesPerson(question, speaker))
+    .sort(
+      (a, b) =>
+        Number(keyPointIds.has(b.id)) - Number(keyPointIds.has(a.id)) ||
+        b.text.length - a.text.length,
+    )
+    .map(({ id }) => id);
+}
+
+/** Takes the first item of each list, then the second of each, up to `count` items. */
+function interleaveLists(lists: string[][], count: number): string[] {
+  return Array.from({ length: count }, (_, index) => lists.flatMap((list) => list[index] ?? []))
+    .flat()
+    .slice(0, count);
+}
+
+/**
+ * Selects the segments for a question without a topic, such as "What did we decide yesterday?".
+ * `conversations` are newest first; the user speaks in those of `userConversationKeys`.
+ */
+export async function selectOverviewSegments(
+  stores: Stores,
+  conversations: IndexedConversation[],
+  question: ParsedQuestion,
+  userConversationKeys: number[],
+): Promise<RetrievedSegment[]> {
+  const kind = detectInsightKind(question.text);
+  if (!kind) {
+    const idLists = await Promise.all(
+      conversations
+        .slice(0, MAX_SUMMARY_CONVERSATION_COUNT)
+        .map(({ id }) => listMainSegmentIds(stores, id, question)),
+    );
+    return stores.retrieval.listSegmentsById(interleaveLists(idLists, MAX_ASK_SEGMENT_COUNT));
+  }
+  const segments: RetrievedSegment[] = [];
+  for (const { id, key } of conversations.slice(0, MAX_INSIGHT_CONVERSATION_COUNT)) {
+    const hasUserSpeaker = userConversationKeys.includes(key);
+    segments.push(...(await listInsightSegments(stores, id, kind, question, hasUserSpeaker)));
+    if (segments.length >= MAX_ASK_SEGMENT_COUNT) break;
+  }
+  return segments;
+}

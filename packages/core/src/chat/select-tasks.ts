@@ -1,0 +1,69 @@
+import { detectInsightKind, foldText, removeInflection } from '@saidso/contracts/question-terms';
+
+import { isTaskOpen, isTaskOverdue, type Task } from '../tasks/task';
+import { type CalendarDate, getCalendarDate } from '../time/calendar-date';
+import { includesPerson, isAboutUser, isUserName } from './match-person';
+import { isInPeriod } from './parse-period';
+import type { ParsedQuestion } from './parse-question';
+
+function asksForDoneTasks({ taskWords }: ParsedQuestion): boolean {
+  return taskWords.some((word) => /^(?:done|finished|complete)/.test(word));
+}
+
+function matchesState(task: Task, question: ParsedQuestion, today: CalendarDate): boolean {
+  const { taskWords } = question;
+  if (asksForDoneTasks(question)) return task.status === 'done';
+  if (taskWords.includes('urgent') && task.priority !== 'urgent') return false;
+  if (taskWords.includes('in progress')) return task.status === 'in_progress';
+  if (taskWords.includes('overdue') || taskWords.includes('late'))
+    return isTaskOverdue(task, today);
+  return isTaskOpen(task);
+}
+
+/** Without task words the period is that of the conversations, which the caller has applied. */
+function matchesPeriod(task: Task, question: ParsedQuestion): boolean {
+  if (!question.period || question.taskWords.length === 0) return true;
+  const date = asksForDoneTasks(question)
+    ? task.completedAt && getCalendarDate(task.completedAt)
+    : task.deadline;
+  if (date === null) return false;
+  const isUpperBound =
+    question.taskWords.includes('overdue') || /\b(?:by|before)\b/i.test(question.text);
+  return isUpperBound ? date <= question.period.lastDate : isInPeriod(date, question.period);
+}
+
+function matchesOwner({ owner }: Task, question: ParsedQuestion): boolean {
+  return isAboutUser(question)
+    ? owner === null || isUserName(owner)
+    : includesPerson(question, owner);
+}
+
+/** Returns the tasks whose titles contain any of `topicWords`, those with the most first. */
+function rankByTopic(tasks: Task[], topicWords: string[]): Task[] {
+  const stems = topicWords.map(removeInflection);
+  return tasks
+    .map((task) => {
+      const title = ` ${foldText(task.title)}`;
+      return { task, matchCount: stems.filter((stem) => title.includes(` ${stem}`)).length };
+    })
+    .filter(({ matchCount }) => matchCount > 0)
+    .sort((a, b) => b.matchCount - a.matchCount)
+    .map(({ task }) => task);
+}
+
+/** Returns the tasks that bear on `question`: by its topic if it has one, or else by its filters. */
+export function selectTasks(
+  tasks: Task[],
+  question: ParsedQuestion,
+  topicWords: string[],
+  today: CalendarDate,
+): Task[] {
+  if (topicWords.length > 0) return rankByTopic(tasks, topicWords);
+  if (question.taskWords.length === 0 && detectInsightKind(question.text) !== 'followup') return [];
+  return tasks.filter(
+    (task) =>
+      matchesState(task, question, today) &&
+      matchesPeriod(task, question) &&
+      matchesOwner(task, question),
+  );
+}

@@ -1,0 +1,57 @@
+import type { Stores } from '../stores';
+import { isTaskOpen, isTaskOverdue } from '../tasks/task';
+import type { CalendarDate } from '../time/calendar-date';
+import { isUserName } from './match-person';
+
+const RECENT_CONVERSATION_COUNT = 5;
+const MAX_SUGGESTION_COUNT = 4;
+
+export interface QuestionSuggestion {
+  kind: 'overdueTasks' | 'openTasks' | 'decisions' | 'promises' | 'openQuestions' | 'keyPoints';
+  /** The title or the person that the question names. */
+  subject?: string;
+}
+
+async function suggestForConversation(stores: Stores, id: string): Promise<QuestionSuggestion[]> {
+  const conversation = await stores.conversations.getConversation(id);
+  if (!conversation?.summary) return [];
+  const subject = conversation.title;
+  const suggestions = (await stores.insights.listInsights(id))
+    .filter((insight) => !insight.dismissed && !insight.suggested && insight.segmentId !== null)
+    .flatMap(({ kind, owner }): QuestionSuggestion[] => {
+      if (kind === 'decision') return [{ kind: 'decisions', subject }];
+      if (kind === 'question') return [{ kind: 'openQuestions', subject }];
+      const isPromise = kind === 'followup' && owner !== null && !isUserName(owner);
+      return isPromise ? [{ kind: 'promises', subject: owner }] : [];
+    });
+  return [...suggestions, { kind: 'keyPoints', subject }];
+}
+
+async function suggestForTasks(stores: Stores, today: CalendarDate): Promise<QuestionSuggestion[]> {
+  const [firstTask] = await stores.tasks.listTasks({}, 1);
+  if (!firstTask || !isTaskOpen(firstTask)) return [];
+  return [{ kind: isTaskOverdue(firstTask, today) ? 'overdueTasks' : 'openTasks' }];
+}
+
+/** Suggests questions that the library can answer, each of a different kind. */
+export async function suggestQuestions(
+  stores: Stores,
+  conversationId: string | null,
+  today: CalendarDate,
+): Promise<QuestionSuggestion[]> {
+  const conversations = conversationId
+    ? [{ id: conversationId }]
+    : await stores.conversations.listConversations(RECENT_CONVERSATION_COUNT);
+  const candidateLists = await Promise.all(
+    conversations.map(({ id }) => suggestForConversation(stores, id)),
+  );
+  const suggestions = conversationId ? [] : await suggestForTasks(stores, today);
+  // Each round takes one from every conversation, so that the suggestions span several.
+  for (let round = 0; round < MAX_SUGGESTION_COUNT; round++) {
+    for (const candidates of candidateLists) {
+      const next = candidates.find(({ kind }) => !suggestions.some((taken) => taken.kind === kind));
+      if (next) suggestions.push(next);
+    }
+  }
+  return suggestions.slice(0, MAX_SUGGESTION_COUNT);
+}
