@@ -88,3 +88,8 @@ export type BriefContent = z.infer<typeof briefContentSchema>;
 export type Refinement = z.infer<typeof refinementSchema>;
 export type BriefRequest = z.infer<typeof briefRequestSchema>;
 export type BriefResponse = z.infer<typeof briefResponseSchema>;
+
+export function getCitedConversationId(question: BriefQuestion): string | null {
+  const sources = [question, ...question.expectedPoints].map(({ source }) => source);
+  return sources.find((source) => source.kind === 'conversation')?.conversationId ?? null;
+}

@@ -1,0 +1,47 @@
+import type { BriefContent, BriefRequest } from '@saidso/contracts/brief';
+
+import type { EmbeddingModel } from '../../engines/embedding-model';
+import { listFormEvidence, type RankedEvidence, toBriefPoint } from './evidence';
+import { listLikelyQuestions } from './likely-questions';
+import { rankEvidence } from './rank-evidence';
+import { refineSelection } from './refine-selection';
+import { HEADING_BY_KIND } from './section-headings';
+import { selectEvidence } from './select-evidence';
+
+/** About two minutes of reading. */
+const DEFAULT_POINT_COUNT = 14;
+
+/** A brief stays short instead of filling up with passages below this score. */
+const MIN_PASSAGE_SCORE = 0.3;
+const MIN_POINT_COUNT = 3;
+
+async function selectInitialEvidence(
+  embedding: EmbeddingModel,
+  request: BriefRequest,
+  signal: AbortSignal,
+): Promise<RankedEvidence[]> {
+  const candidates = await rankEvidence(embedding, request, '', signal);
+  const selection = selectEvidence(candidates, DEFAULT_POINT_COUNT).filter(
+    ({ kind, score }, rank) =>
+      kind !== 'passage' || score >= MIN_PASSAGE_SCORE || rank < MIN_POINT_COUNT,
+  );
+  return [...listFormEvidence(request), ...selection];
+}
+
+/** The built-in engine: every point is a verbatim passage, item or note. */
+export async function assembleBrief(
+  embedding: EmbeddingModel,
+  request: BriefRequest,
+  signal: AbortSignal,
+): Promise<BriefContent> {
+  const selection = request.refinement
+    ? await refineSelection(embedding, request, request.refinement, signal)
+    : await selectInitialEvidence(embedding, request, signal);
+  return {
+    sections: Object.entries(HEADING_BY_KIND).map(([kind, heading]) => ({
+      heading,
+      points: selection.filter((evidence) => evidence.kind === kind).map(toBriefPoint),
+    })),
+    questions: listLikelyQuestions(selection, request.currentDate),
+  };
+}

@@ -1,0 +1,82 @@
+import type { BriefPoint, BriefRequest, ConversationItem } from '@saidso/contracts/brief';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+import { collapseWhitespace } from '../../text/remove-fillers';
+import { truncateText } from '../quote-text';
+import { extractTerms } from '../terms';
+
+export const MAX_EVIDENCE_LENGTH = 400;
+
+export type EvidenceKind = 'goal' | 'attendees' | 'passage' | ConversationItem['kind'];
+
+/** A statement from the request that a brief can draw on. */
+export interface Evidence extends BriefPoint {
+  kind: EvidenceKind;
+  /** Of the section that contains a passage. */
+  heading?: string;
+  item?: ConversationItem & { recordingDate: string };
+}
+
+export interface RankedEvidence extends Evidence {
+  terms: Set<string>;
+  /** From 0 to 1: similarity to the meeting's title, goal and instructions. */
+  relevance: number;
+  /** `relevance`, raised for open items and for figures. */
+  score: number;
+}
+
+/** Returns "12 January" for a `YYYY-MM-DD` date. */
+export function formatDay(date: string): string {
+  return format(parseISO(date), 'd MMMM');
+}
+
+export function isOverdue({ deadline }: ConversationItem, currentDate: string): boolean {
+  return deadline !== null && deadline < currentDate;
+}
+
+function describeItem(item: ConversationItem, currentDate: string): string {
+  const text = truncateText(collapseWhitespace(item.text), MAX_EVIDENCE_LENGTH);
+  const deadlineLabel = isOverdue(item, currentDate) ? 'overdue since' : 'due';
+  const details = [
+    item.owner && !text.includes(item.owner) && truncateText(item.owner, MAX_EVIDENCE_LENGTH),
+    item.deadline && `${deadlineLabel} ${formatDay(item.deadline)}`,
+  ].filter(Boolean);
+  return details.length === 0 ? text : `${text.replace(/\.$/, '')} (${details.join(', ')})`;
+}
+
+/** The goal, then one entry for each line of the attendee notes. */
+export function listFormEvidence({ goal, attendeesNote }: BriefRequest): RankedEvidence[] {
+  const createEvidence = (kind: 'goal' | 'attendees', text: string): RankedEvidence => ({
+    kind,
+    text,
+    source: { kind },
+    terms: extractTerms(text),
+    relevance: 1,
+    score: 1,
+  });
+  const attendeeLines = (attendeesNote ?? '').split('\n').map(collapseWhitespace).filter(Boolean);
+  return [
+    createEvidence('goal', collapseWhitespace(goal)),
+    ...attendeeLines.map((line) => createEvidence('attendees', line)),
+  ];
+}
+
+/** Newest conversation first. */
+export function listConversationEvidence({ conversations, currentDate }: BriefRequest): Evidence[] {
+  return [...conversations]
+    .sort((first, second) => second.recordingDate.localeCompare(first.recordingDate))
+    .flatMap(({ id, recordingDate, items }) =>
+      items.map((item): Evidence => ({
+        kind: item.kind,
+        text: describeItem(item, currentDate),
+        source: { kind: 'conversation', conversationId: id, segmentId: item.segmentId },
+        item: { ...item, recordingDate },
+      })),
+    )
+    .filter(({ text }) => text !== '');
+}
+
+export function toBriefPoint({ text, source }: BriefPoint): BriefPoint {
+  return { text, source };
+}

@@ -1,0 +1,92 @@
+import type { BriefRequest } from '@saidso/contracts/brief';
+
+import type { EmbeddingModel } from '../../engines/embedding-model';
+import { countWords } from '../../text/split-words';
+import { parseNumbers } from '../parse-numbers';
+import { extractTerms } from '../terms';
+import {
+  type Evidence,
+  type EvidenceKind,
+  isOverdue,
+  listConversationEvidence,
+  type RankedEvidence,
+} from './evidence';
+import { measureSimilarities } from './measure-similarities';
+import { shortlistEvidence, type WeightByTerm } from './shortlist-evidence';
+
+const KEYWORD_SHARE = 0.65;
+const FIGURE_BONUS = 0.15;
+const OVERDUE_BONUS = 0.15;
+const FRAGMENT_PENALTY = 0.2;
+const MIN_SENTENCE_WORD_COUNT = 5;
+
+/** The user linked each conversation on purpose, so its open items matter whatever their words. */
+const BONUS_BY_KIND: Partial<Record<EvidenceKind, number>> = {
+  task: 0.55,
+  question: 0.5,
+  decision: 0.45,
+  insight: 0.15,
+};
+
+/** They describe any meeting, so they would match arbitrary passages. */
+const MEETING_TERMS = extractTerms('meeting call discuss prepare want need make sure talk go');
+
+/** Later entries override earlier ones, so each term gets its highest weight. */
+function buildQuery(request: BriefRequest, items: Evidence[], focusText: string): WeightByTerm {
+  const weightedTexts = [
+    [items.map((item) => item.text).join('\n'), 0.45],
+    [request.attendeesNote ?? '', 0.6],
+    [request.meetingTitle, 0.7],
+    [request.goal, 1],
+    [focusText, 2],
+  ] as const;
+  return new Map(
+    weightedTexts.flatMap(([text, weight]) =>
+      [...extractTerms(text)]
+        .filter((term) => !MEETING_TERMS.has(term))
+        .map((term) => [term, weight] as const),
+    ),
+  );
+}
+
+function getBonus({ kind, text, item }: Evidence, currentDate: string): number {
+  const hasFigure = parseNumbers(text).length > 0;
+  const isFragment =
+    kind === 'passage' &&
+    (countWords(text) < MIN_SENTENCE_WORD_COUNT || /^\p{Ll}|[^.!?。”")]$/u.test(text));
+  return (
+    (BONUS_BY_KIND[kind] ?? 0) +
+    (hasFigure ? FIGURE_BONUS : 0) +
+    (item && isOverdue(item, currentDate) ? OVERDUE_BONUS : 0) -
+    (isFragment ? FRAGMENT_PENALTY : 0)
+  );
+}
+
+/** Returns the conversations' items and the documents' best passages, the highest score first. */
+export async function rankEvidence(
+  embedding: EmbeddingModel,
+  request: BriefRequest,
+  focusText: string,
+  signal: AbortSignal,
+): Promise<RankedEvidence[]> {
+  const items = listConversationEvidence(request);
+  const query = buildQuery(request, items, focusText);
+  const shortlist = await shortlistEvidence(request.documents, items, query, signal);
+  const similarities = await measureSimilarities(
+    embedding,
+    [focusText, request.meetingTitle, request.goal].join('\n'),
+    shortlist.map(({ evidence }) => evidence.text),
+    signal,
+  );
+  const maxKeywordScore = Math.max(...shortlist.map((match) => match.keywordScore)) || 1;
+  const maxSimilarity = Math.max(...similarities) || 1;
+  return shortlist
+    .map(({ evidence, keywordScore }, index) => {
+      const relevance =
+        (KEYWORD_SHARE * keywordScore) / maxKeywordScore +
+        ((1 - KEYWORD_SHARE) * (similarities[index] ?? 0)) / maxSimilarity;
+      const score = relevance + getBonus(evidence, request.currentDate);
+      return { ...evidence, terms: extractTerms(evidence.text), relevance, score };
+    })
+    .sort((first, second) => second.score - first.score);
+}

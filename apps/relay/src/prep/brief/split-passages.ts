@@ -1,0 +1,76 @@
+import type { BriefRequest } from '@saidso/contracts/brief';
+import { PAGE_TERMINATOR } from '@saidso/contracts/extract';
+
+import { unwrapLines } from '../../documents/unwrap-lines';
+import { collapseWhitespace } from '../../text/remove-fillers';
+import { splitSentences } from '../../text/split-sentences';
+import { countWords } from '../../text/split-words';
+import { type Evidence, MAX_EVIDENCE_LENGTH } from './evidence';
+
+const MAX_HEADING_LENGTH = 60;
+const MAX_HEADING_WORD_COUNT = 5;
+
+const BULLET_PATTERN = /^[-*•◦▪●–] /;
+const NUMBERING_PATTERN = /^(?:#+|\d+(?:\.\d+)*[.)]|\d+(?:\.\d+)+(?= \p{Lu})|\(?[a-z]\)) /u;
+
+/** Such a sentence is unclear without the one before it. */
+const ANAPHORA_PATTERN =
+  /^(?:It|They|He|She|Otherwise|(?:This|That|These|Those) (?:is|was|are|were|would|will|means))\b/;
+
+/** Bounds the work between two yields. A block ends at a line break where there is one. */
+const BLOCK_PATTERN = /[^]{1,50000}(?:\n\n|$)|[^]{1,50000}[\n.]|[^]{1,50000}/g;
+const FRAGMENT_PATTERN = new RegExp(
+  `.{1,${MAX_EVIDENCE_LENGTH}}(?: |$)|.{1,${MAX_EVIDENCE_LENGTH}}`,
+  'gu',
+);
+
+function isHeading(line: string): boolean {
+  return (
+    line.length <= MAX_HEADING_LENGTH &&
+    !/[.!?。]$|: .| \| |[\p{Sc}%]/u.test(line) &&
+    countWords(line) <= MAX_HEADING_WORD_COUNT
+  );
+}
+
+function splitLine(line: string): string[] {
+  const passages: string[] = [];
+  for (const sentence of splitSentences(line)) {
+    const previous = passages.at(-1);
+    const isContinuation =
+      previous !== undefined &&
+      ANAPHORA_PATTERN.test(sentence) &&
+      previous.length + sentence.length < MAX_EVIDENCE_LENGTH;
+    if (isContinuation) passages.splice(-1, 1, `${previous} ${sentence}`);
+    else passages.push(...(sentence.match(FRAGMENT_PATTERN) ?? []).map((text) => text.trim()));
+  }
+  return passages;
+}
+
+/** Yields each sentence, list item and table row, with its page and the heading above it. */
+export function* splitPassages({
+  name,
+  text,
+}: BriefRequest['documents'][number]): Generator<Evidence> {
+  const pages = text.split(PAGE_TERMINATOR);
+  let heading: string | undefined;
+  for (const [pageIndex, page] of pages.entries()) {
+    const pageNumber = pages.length > 1 ? pageIndex + 1 : null;
+    const source = { kind: 'document', name, pageNumber } as const;
+    for (const [block] of page.matchAll(BLOCK_PATTERN)) {
+      const lines = unwrapLines(block).split('\n').map(collapseWhitespace).filter(Boolean);
+      // A block of short lines alone is a list, and has no headings.
+      const hasBody = !lines.every(isHeading);
+      for (const line of lines) {
+        const content = line.replace(BULLET_PATTERN, '').replace(NUMBERING_PATTERN, '');
+        if (hasBody && !BULLET_PATTERN.test(line) && isHeading(content)) heading = content;
+        else
+          yield* splitLine(content).map((passage): Evidence => ({
+            kind: 'passage',
+            text: passage,
+            heading,
+            source,
+          }));
+      }
+    }
+  }
+}

@@ -1,0 +1,49 @@
+import {
+  type BriefQuestion,
+  type BriefRequest,
+  type BriefResponse,
+  getCitedConversationId,
+} from '@saidso/contracts/brief';
+
+import type { EmbeddingModel } from '../../engines/embedding-model';
+import type { LanguageModel } from '../../engines/language-model';
+import { assembleBrief } from './assemble-brief';
+import { enforceShorterBrief } from './brief-length';
+import { generateBrief } from './generate-brief';
+import { hasOperation, parseInstruction } from './parse-instruction';
+
+export interface BriefEngines {
+  embedding: EmbeddingModel;
+  language?: LanguageModel;
+}
+
+/** The app deletes a question with the conversation that it cites, so it must cite only one. */
+function restrictToOneConversation(question: BriefQuestion): BriefQuestion {
+  const conversationId = getCitedConversationId(question);
+  const expectedPoints = question.expectedPoints.filter(
+    ({ source }) => source.kind !== 'conversation' || source.conversationId === conversationId,
+  );
+  return { ...question, expectedPoints };
+}
+
+export async function writeBrief(
+  { embedding, language }: BriefEngines,
+  request: BriefRequest,
+  signal: AbortSignal,
+): Promise<BriefResponse> {
+  const { refinement } = request;
+  const draft = language
+    ? await generateBrief({ embedding, language }, request, signal)
+    : await assembleBrief(embedding, request, signal);
+  const { sections, questions } =
+    refinement && hasOperation(parseInstruction(refinement.instruction), 'shorten')
+      ? enforceShorterBrief(draft, refinement.previousVersion)
+      : draft;
+  return {
+    sections: sections.filter(({ points }) => points.length > 0),
+    questions: questions.filter(({ text }) => text !== '').map(restrictToOneConversation),
+    engine: language
+      ? { kind: 'generative', model: language.name }
+      : { kind: 'extractive', model: embedding.name },
+  };
+}

@@ -1,0 +1,55 @@
+import {
+  type CoachRequest,
+  type CoachResponse,
+  MAX_SCORE,
+  MIN_ANSWER_DURATION_MS,
+  MIN_SCORE,
+  RUBRIC_CRITERIA,
+  RUBRIC_WEIGHTS,
+} from '@saidso/contracts/coach';
+
+import type { LanguageModel } from '../../engines/language-model';
+import { RelayError } from '../../relay-error';
+import { generateReview } from './generate-review';
+import { measureDelivery } from './measure-delivery';
+import { measureReview } from './measure-review';
+
+/** Fluent delivery cannot make up for an answer that covers nothing. */
+const MAX_SCORE_WITHOUT_COVERAGE = 2;
+
+function computeScore(ratings: CoachResponse['ratings']): number {
+  const total = RUBRIC_CRITERIA.reduce(
+    (sum, name) => sum + RUBRIC_WEIGHTS[name] * ratings[name],
+    0,
+  );
+  const score = Math.round(MIN_SCORE + (MAX_SCORE - MIN_SCORE) * total);
+  return ratings.coverage === 0 ? Math.min(score, MAX_SCORE_WITHOUT_COVERAGE) : score;
+}
+
+/** The engines differ only in how they review the content. Delivery and the score are computed. */
+export async function coachAnswer(
+  languageModel: LanguageModel | undefined,
+  request: CoachRequest,
+  signal: AbortSignal,
+): Promise<CoachResponse> {
+  if (request.durationMs < MIN_ANSWER_DURATION_MS) {
+    const message = `durationMs is ${request.durationMs}; the minimum is ${MIN_ANSWER_DURATION_MS}`;
+    throw new RelayError('answer_not_heard', message);
+  }
+  const delivery = measureDelivery(request);
+  if (delivery.wordCount === 0) throw new RelayError('answer_not_heard', 'transcript has no words');
+
+  const review = languageModel
+    ? await generateReview(languageModel, request, delivery, signal)
+    : measureReview(request, delivery);
+  const ratings = { ...review.ratings, ...delivery.ratings };
+  const { fillerCount, fillerWords, wordsPerMinute } = delivery;
+  return {
+    ...review,
+    ratings,
+    score: computeScore(ratings),
+    fillerCount,
+    fillerWords,
+    wordsPerMinute,
+  };
+}

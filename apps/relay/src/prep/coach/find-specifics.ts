@@ -1,0 +1,44 @@
+import { splitSentences } from '../../text/split-sentences';
+import { parseNumbers } from '../parse-numbers';
+
+const DATE_PATTERN =
+  /\b(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|january|february|march|april|june|july|august|september|october|november|december|tomorrow|tonight|this afternoon)\b/gi;
+
+/** A capitalised word that does not start its sentence. */
+const NAME_PATTERN = /(?<=[\p{L},] )\p{Lu}\p{L}+/gu;
+
+export interface Specific {
+  kind: 'percentage' | 'number' | 'date' | 'name';
+  text: string;
+  /** Equal for two spellings of the same figure, date or name. */
+  key: string;
+}
+
+/** Returns the distinct figures, dates and names in `text`, in that order. */
+export function findSpecifics(text: string, language: string): Specific[] {
+  const figures = parseNumbers(text).map((figure): Specific => ({
+    kind: /%|percent/i.test(figure.text) ? 'percentage' : 'number',
+    text: figure.text,
+    key: String(figure.value),
+  }));
+  const dates = text.match(DATE_PATTERN) ?? [];
+  // German capitalises every noun.
+  const sentences = language === 'de' ? [] : splitSentences(text);
+  const names = sentences.flatMap((sentence) => sentence.match(NAME_PATTERN) ?? []);
+
+  const specificByKey = new Map(figures.map((figure) => [figure.key, figure]));
+  for (const [kind, words] of [
+    ['date', dates],
+    ['name', names],
+  ] as const) {
+    for (const word of words) {
+      const key = word.toLowerCase();
+      if (!specificByKey.has(key)) specificByKey.set(key, { kind, text: word, key });
+    }
+  }
+  return [...specificByKey.values()];
+}
+
+export function excludeSpecifics(specifics: Specific[], excluded: Specific[]): Specific[] {
+  return specifics.filter(({ key }) => !excluded.some((other) => other.key === key));
+}
