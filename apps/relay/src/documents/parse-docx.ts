@@ -14,6 +14,7 @@ function convertHtmlToText(html: string): string {
     .replace(/(?:<\/p>)?<\/t[dh]>(?!<\/tr>)/g, ' | ')
     .replace(/<\/(?:p|h\d|li|tr)>|<[ou]l>/g, '\n\n')
     .replaceAll('<br />', '\n')
+    .replaceAll('<li>', '- ')
     .replace(/<[^>]*>/g, '')
     .replace(/\n{3,}/g, '\n\n')
     .replaceAll('&lt;', '<')

@@ -10,7 +10,7 @@ const MAX_LINE_SPACING = 2.4;
 
 function getSeparator(previous: StructuredTextItem, next: StructuredTextItem): string {
   const spacing = Math.abs(previous.y - next.y) / Math.max(previous.fontSize, next.fontSize);
-  if (spacing < MIN_LINE_SPACING) return previous.hasEOL ? '\n' : '';
+  if (spacing < MIN_LINE_SPACING) return previous.hasEOL ? ' ' : '';
   const isSameSize = Math.round(previous.fontSize) === Math.round(next.fontSize);
   const isNextColumn = next.y > previous.y;
   return isSameSize && (spacing <= MAX_LINE_SPACING || isNextColumn) ? '\n' : '\n\n';
@@ -19,11 +19,7 @@ function getSeparator(previous: StructuredTextItem, next: StructuredTextItem): s
 function formatPage(items: StructuredTextItem[]): string {
   let text = '';
   let previous: StructuredTextItem | undefined;
-  for (const item of items) {
-    if (item.str === '') {
-      previous &&= { ...previous, hasEOL: previous.hasEOL || item.hasEOL };
-      continue;
-    }
+  for (const item of items.filter(({ str }) => str !== '')) {
     text += (previous ? getSeparator(previous, item) : '') + item.str;
     previous = item;
   }

@@ -1,6 +1,7 @@
 import type { BriefContent, BriefRequest } from '@saidso/contracts/brief';
 
 import type { EmbeddingModel } from '../../engines/embedding-model';
+import { countWords } from '../../text/split-words';
 import { listFormEvidence, type RankedEvidence, toBriefPoint } from './evidence';
 import { listLikelyQuestions } from './likely-questions';
 import { rankEvidence } from './rank-evidence';
@@ -10,6 +11,7 @@ import { selectEvidence } from './select-evidence';
 
 /** About two minutes of reading. */
 const DEFAULT_POINT_COUNT = 14;
+const DEFAULT_WORD_COUNT = 350;
 
 /** A brief stays short instead of filling up with passages below this score. */
 const MIN_PASSAGE_SCORE = 0.3;
@@ -21,10 +23,12 @@ async function selectInitialEvidence(
   signal: AbortSignal,
 ): Promise<RankedEvidence[]> {
   const candidates = await rankEvidence(embedding, request, '', signal);
-  const selection = selectEvidence(candidates, DEFAULT_POINT_COUNT).filter(
-    ({ kind, score }, rank) =>
-      kind !== 'passage' || score >= MIN_PASSAGE_SCORE || rank < MIN_POINT_COUNT,
-  );
+  let wordCount = 0;
+  const selection = selectEvidence(candidates, DEFAULT_POINT_COUNT).filter((evidence, rank) => {
+    wordCount += countWords(evidence.text);
+    if (evidence.kind !== 'passage' || rank < MIN_POINT_COUNT) return true;
+    return evidence.score >= MIN_PASSAGE_SCORE && wordCount <= DEFAULT_WORD_COUNT;
+  });
   return [...listFormEvidence(request), ...selection];
 }
 

@@ -8,6 +8,9 @@ import { extractTerms } from '../terms';
 
 export const MAX_EVIDENCE_LENGTH = 400;
 
+/** Low, so that a shortened brief gives up the user's own notes before its open items. */
+const FORM_EVIDENCE_SCORE = 0.3;
+
 export type EvidenceKind = 'goal' | 'attendees' | 'passage' | ConversationItem['kind'];
 
 /** A statement from the request that a brief can draw on. */
@@ -15,14 +18,16 @@ export interface Evidence extends BriefPoint {
   kind: EvidenceKind;
   /** Of the section that contains a passage. */
   heading?: string;
+  /** A passage that is neither a whole sentence nor a list item. */
+  isFragment?: boolean;
+  /** The user chose nearly every line of a one-page file for this meeting. */
+  isFromShortDocument?: boolean;
   item?: ConversationItem & { recordingDate: string };
 }
 
 export interface RankedEvidence extends Evidence {
   terms: Set<string>;
-  /** From 0 to 1: similarity to the meeting's title, goal and instructions. */
-  relevance: number;
-  /** `relevance`, raised for open items and for figures. */
+  /** Relevance to the meeting, from 0 to 1, plus bonuses for open items and figures. */
   score: number;
 }
 
@@ -45,20 +50,16 @@ function describeItem(item: ConversationItem, currentDate: string): string {
   return details.length === 0 ? text : `${text.replace(/\.$/, '')} (${details.join(', ')})`;
 }
 
+function createFormEvidence(kind: 'goal' | 'attendees', text: string): RankedEvidence {
+  return { kind, text, source: { kind }, terms: extractTerms(text), score: FORM_EVIDENCE_SCORE };
+}
+
 /** The goal, then one entry for each line of the attendee notes. */
 export function listFormEvidence({ goal, attendeesNote }: BriefRequest): RankedEvidence[] {
-  const createEvidence = (kind: 'goal' | 'attendees', text: string): RankedEvidence => ({
-    kind,
-    text,
-    source: { kind },
-    terms: extractTerms(text),
-    relevance: 1,
-    score: 1,
-  });
   const attendeeLines = (attendeesNote ?? '').split('\n').map(collapseWhitespace).filter(Boolean);
   return [
-    createEvidence('goal', collapseWhitespace(goal)),
-    ...attendeeLines.map((line) => createEvidence('attendees', line)),
+    createFormEvidence('goal', collapseWhitespace(goal)),
+    ...attendeeLines.map((line) => createFormEvidence('attendees', line)),
   ];
 }
 

@@ -4,7 +4,10 @@ import { isNounToken, tagTokens, type Token } from '../../text/tag-tokens';
 import { extractTerms } from '../terms';
 
 const MAX_PHRASE_TOKEN_COUNT = 4;
-const DETERMINERS = new Set(['the', 'a', 'an', 'our', 'your', 'their', 'its']);
+const DETERMINERS = new Set(['the', 'a', 'an', 'any', 'my', 'our', 'your', 'their', 'its']);
+
+/** "An 8% discount" keeps its determiner across the figure. */
+const MODIFIER_TAGS = new Set(['NUM', 'SYM', 'ADJ', 'NOUN']);
 
 /** The tagger takes any unknown word for a noun, so a sentence must show that it is English. */
 const ENGLISH_PATTERN = /\b(?:the|and|of|to|for|with|is|are|be|from|by|at)\b/i;
@@ -22,13 +25,8 @@ function listNounPhrases(tokens: Token[]): NounPhrase[] {
       if (run.tokens.length === 0) phrases.push(run);
       run.tokens.push(token);
     } else {
-      // "A 12% discount" keeps its determiner across the figure.
-      const isModifier =
-        run.tokens.length === 0 && ['NUM', 'SYM', 'ADJ', 'NOUN', 'PUNCT'].includes(token.tag);
-      run = {
-        tokens: [],
-        hasDeterminer: DETERMINERS.has(token.normal) || (isModifier && run.hasDeterminer),
-      };
+      const keepsDeterminer: boolean = run.hasDeterminer && MODIFIER_TAGS.has(token.tag);
+      run = { tokens: [], hasDeterminer: DETERMINERS.has(token.normal) || keepsDeterminer };
     }
   }
   return phrases.filter(({ tokens: phraseTokens }) => {
@@ -63,10 +61,8 @@ export function findTopicPhrase(sentence: string, goalTerms: Set<string>): strin
     });
   const [best] = scoredPhrases.sort((first, second) => second.score - first.score);
   if (!best || best.score === 0) return undefined;
-  const words = best.phrase.tokens.map((token) =>
-    token === tokens[0] && token.tag !== 'PROPN' && /^.\p{Ll}/u.test(token.text)
-      ? token.normal
-      : token.text,
-  );
-  return [...(best.phrase.hasDeterminer ? ['the'] : []), ...words].join(' ');
+  const text = joinTokens(best.phrase);
+  // "Customer data is…" starts with a capital only because it starts the sentence.
+  const isSentenceCase = sentence.startsWith(text) && /^.[^\p{Lu}]+$/u.test(text);
+  return `${best.phrase.hasDeterminer ? 'the ' : ''}${isSentenceCase ? text.toLowerCase() : text}`;
 }

@@ -1,6 +1,7 @@
 import type { BriefQuestion } from '@saidso/contracts/brief';
 
 import { type EvidenceKind, type RankedEvidence, toBriefPoint } from './evidence';
+import { findRelatedEvidence } from './find-related-evidence';
 import { phraseQuestion } from './phrase-question';
 
 const MAX_QUESTION_COUNT = 7;
@@ -16,36 +17,13 @@ const QUESTION_ORDER: EvidenceKind[] = [
   'decision',
 ];
 
-/** Equals one shared term that no third point has, or several more common ones. */
-const MIN_SUPPORT_SCORE = 1;
-
-/** Returns the points of the brief that help to answer a question on `subject`, the best first. */
-function findSupport(subject: RankedEvidence, selection: RankedEvidence[]): RankedEvidence[] {
-  const facts = selection.filter(
-    (other) => other !== subject && ['passage', 'decision'].includes(other.kind),
-  );
-  const getRarity = (term: string): number =>
-    1 / facts.filter(({ terms }) => terms.has(term)).length;
-  return facts
-    .map((fact) => {
-      const sharedTerms = [...fact.terms].filter((term) => subject.terms.has(term));
-      return {
-        fact,
-        sharedCount: sharedTerms.length,
-        score: sharedTerms.reduce((sum, term) => sum + getRarity(term), 0),
-      };
-    })
-    .filter(({ sharedCount, score }) => sharedCount > 1 && score >= MIN_SUPPORT_SCORE)
-    .sort((first, second) => second.score - first.score)
-    .map(({ fact }) => fact);
-}
-
 function listExpectedPoints(
   subject: RankedEvidence,
   selection: RankedEvidence[],
 ): RankedEvidence[] {
-  const support = findSupport(subject, selection);
-  if (subject.kind === 'task') return [subject];
+  if (subject.kind === 'goal' || subject.kind === 'task') return [subject];
+  const facts = selection.filter(({ kind }) => kind === 'passage' || kind === 'decision');
+  const support = findRelatedEvidence(subject, facts);
   // Repeating a question or an objection does not answer it.
   const isChallenge = subject.kind === 'question' || subject.kind === 'insight';
   return isChallenge && support.length > 0
@@ -59,7 +37,7 @@ export function listLikelyQuestions(
   currentDate: string,
 ): BriefQuestion[] {
   const goalTerms = selection[0]?.terms ?? new Set();
-  const maxCount = Math.min(MAX_QUESTION_COUNT, 2 + Math.floor(selection.length / 3));
+  const maxCount = Math.min(MAX_QUESTION_COUNT, 2 + Math.floor(selection.length / 2));
   const kindCount = new Set(
     selection.map(({ kind }) => kind).filter((kind) => QUESTION_ORDER.includes(kind)),
   ).size;

@@ -28,7 +28,7 @@ export function phraseQuestion(
   goalTerms: Set<string>,
   currentDate: string,
 ): string | undefined {
-  if (kind === 'goal') return 'What do you want from this meeting, and why should we agree?';
+  if (kind === 'goal') return 'What do you want to come out of this meeting, and why?';
   if (!item) {
     const topic = findTopicPhrase(text, goalTerms);
     return topic && phrasePassageQuestion(text, topic);

@@ -1,7 +1,6 @@
 import type { BriefRequest } from '@saidso/contracts/brief';
 
 import type { EmbeddingModel } from '../../engines/embedding-model';
-import { countWords } from '../../text/split-words';
 import { parseNumbers } from '../parse-numbers';
 import { extractTerms } from '../terms';
 import {
@@ -18,7 +17,7 @@ const KEYWORD_SHARE = 0.65;
 const FIGURE_BONUS = 0.15;
 const OVERDUE_BONUS = 0.15;
 const FRAGMENT_PENALTY = 0.2;
-const MIN_SENTENCE_WORD_COUNT = 5;
+const SHORT_DOCUMENT_BONUS = 0.2;
 
 /** The user linked each conversation on purpose, so its open items matter whatever their words. */
 const BONUS_BY_KIND: Partial<Record<EvidenceKind, number>> = {
@@ -31,13 +30,17 @@ const BONUS_BY_KIND: Partial<Record<EvidenceKind, number>> = {
 /** They describe any meeting, so they would match arbitrary passages. */
 const MEETING_TERMS = extractTerms('meeting call discuss prepare want need make sure talk go');
 
-/** Later entries override earlier ones, so each term gets its highest weight. */
+/** A name of several words, such as the client's, would outvote the goal's subject. */
+const LONG_NAME_PATTERN = /(?<=\p{Ll} )\p{Lu}\p{Ll}+(?: \p{Lu}\p{Ll}+)+/gu;
+
+/** A term takes the weight of its last entry. */
 function buildQuery(request: BriefRequest, items: Evidence[], focusText: string): WeightByTerm {
   const weightedTexts = [
     [items.map((item) => item.text).join('\n'), 0.45],
     [request.attendeesNote ?? '', 0.6],
     [request.meetingTitle, 0.7],
     [request.goal, 1],
+    [request.goal.match(LONG_NAME_PATTERN)?.join(' ') ?? '', 0.25],
     [focusText, 2],
   ] as const;
   return new Map(
@@ -49,16 +52,13 @@ function buildQuery(request: BriefRequest, items: Evidence[], focusText: string)
   );
 }
 
-function getBonus({ kind, text, item }: Evidence, currentDate: string): number {
-  const hasFigure = parseNumbers(text).length > 0;
-  const isFragment =
-    kind === 'passage' &&
-    (countWords(text) < MIN_SENTENCE_WORD_COUNT || /^\p{Ll}|[^.!?。”")]$/u.test(text));
+function getBonus(evidence: Evidence, currentDate: string): number {
   return (
-    (BONUS_BY_KIND[kind] ?? 0) +
-    (hasFigure ? FIGURE_BONUS : 0) +
-    (item && isOverdue(item, currentDate) ? OVERDUE_BONUS : 0) -
-    (isFragment ? FRAGMENT_PENALTY : 0)
+    (BONUS_BY_KIND[evidence.kind] ?? 0) +
+    (parseNumbers(evidence.text).length > 0 ? FIGURE_BONUS : 0) +
+    (evidence.item && isOverdue(evidence.item, currentDate) ? OVERDUE_BONUS : 0) +
+    (evidence.isFromShortDocument ? SHORT_DOCUMENT_BONUS : 0) -
+    (evidence.isFragment ? FRAGMENT_PENALTY : 0)
   );
 }
 
@@ -74,7 +74,7 @@ export async function rankEvidence(
   const shortlist = await shortlistEvidence(request.documents, items, query, signal);
   const similarities = await measureSimilarities(
     embedding,
-    [focusText, request.meetingTitle, request.goal].join('\n'),
+    `${focusText}\n${request.goal.replace(LONG_NAME_PATTERN, '')}`,
     shortlist.map(({ evidence }) => evidence.text),
     signal,
   );
@@ -86,7 +86,7 @@ export async function rankEvidence(
         (KEYWORD_SHARE * keywordScore) / maxKeywordScore +
         ((1 - KEYWORD_SHARE) * (similarities[index] ?? 0)) / maxSimilarity;
       const score = relevance + getBonus(evidence, request.currentDate);
-      return { ...evidence, terms: extractTerms(evidence.text), relevance, score };
+      return { ...evidence, terms: extractTerms(evidence.text), score };
     })
     .sort((first, second) => second.score - first.score);
 }

@@ -3,75 +3,36 @@ import type { BriefRequest, Refinement } from '@saidso/contracts/brief';
 import type { EmbeddingModel } from '../../engines/embedding-model';
 import { RelayError } from '../../relay-error';
 import { listFormEvidence, type RankedEvidence } from './evidence';
-import { filterByTopic } from './match-topic';
-import { hasOperation, listTopics, parseInstruction } from './parse-instruction';
+import { filterByTopic } from './filter-by-topic';
+import { findRelatedEvidence } from './find-related-evidence';
+import { hasOperation, listTopics, type Operation, parseInstruction } from './parse-instruction';
 import { rankEvidence } from './rank-evidence';
 import { selectEvidence } from './select-evidence';
 
-const SHORTEN_FACTOR = 0.55;
+const SHORTEN_FACTOR = 0.5;
 const ADDED_POINT_COUNT = 6;
 const MAX_FOCUSED_POINT_COUNT = 10;
 
-/** Applies an instruction to the previous version's points. The goal always stays. */
-export async function refineSelection(
-  embedding: EmbeddingModel,
-  request: BriefRequest,
-  { instruction, earlierInstructions, previousVersion }: Refinement,
-  signal: AbortSignal,
-): Promise<RankedEvidence[]> {
+function requireOperations(instruction: string): Operation[] {
   const operations = parseInstruction(instruction);
-  if (!operations) {
-    const message =
-      'The built-in engine can shorten, lengthen, focus or exclude; set LANGUAGE_MODEL for other instructions';
-    throw new RelayError('unsupported_instruction', message);
-  }
-  const focusTopics = listTopics(operations, 'focus');
-  const formEvidence = listFormEvidence(request);
-  const goals = formEvidence.filter(({ kind }) => kind === 'goal');
-  let candidates = [
-    ...formEvidence.filter(({ kind }) => kind !== 'goal'),
-    ...(await rankEvidence(embedding, request, focusTopics.join('\n'), signal)),
-  ];
-
-  const previousTexts = new Set(
-    previousVersion.sections.flatMap(({ points }) => points.map(({ text }) => text)),
+  if (operations) return operations;
+  throw new RelayError(
+    'unsupported_instruction',
+    'The built-in engine can shorten, lengthen, focus or exclude; set LANGUAGE_MODEL for any other refinement.instruction',
   );
-  const isPrevious = ({ text }: RankedEvidence): boolean => previousTexts.has(text);
-
-  const earlierOperations = earlierInstructions.flatMap((text) => parseInstruction(text) ?? []);
-  const newExclusions = listTopics(operations, 'exclude');
-  // Focusing on a topic brings it back.
-  const earlierExclusions = listTopics(earlierOperations, 'exclude').filter(
-    (topic) => !focusTopics.includes(topic),
-  );
-  const excluded = new Set<RankedEvidence>();
-  for (const topic of [...newExclusions, ...earlierExclusions]) {
-    const matches = await filterByTopic(embedding, topic, candidates, signal);
-    if (newExclusions.includes(topic)) assertTopicFound(matches.filter(isPrevious));
-    for (const match of matches) excluded.add(match);
-  }
-  candidates = candidates.filter((candidate) => !excluded.has(candidate));
-
-  let selection = selectEvidence(candidates.filter(isPrevious), Infinity);
-  const previousCount = selection.length;
-  if (focusTopics.length > 0) {
-    const matchLists = await Promise.all(
-      focusTopics.map((topic) => filterByTopic(embedding, topic, candidates, signal)),
-    );
-    matchLists.forEach(assertTopicFound);
-    selection = selectEvidence([...new Set(matchLists.flat())], MAX_FOCUSED_POINT_COUNT);
-  }
-  if (hasOperation(operations, 'shorten')) {
-    selection = selection.slice(0, Math.max(1, Math.round(previousCount * SHORTEN_FACTOR)));
-  } else if (hasOperation(operations, 'lengthen')) {
-    selection = lengthenSelection(selection, candidates);
-  }
-  return [...goals, ...selection];
 }
 
 function assertTopicFound(matches: RankedEvidence[]): void {
   if (matches.length > 0) return;
   throw new RelayError('topic_not_found', 'No point matches a topic of refinement.instruction');
+}
+
+/** Also takes the items that concern a match without naming its topic. */
+function focusSelection(matches: RankedEvidence[], candidates: RankedEvidence[]): RankedEvidence[] {
+  const items = candidates.filter(({ item }) => item);
+  const bestMatches = selectEvidence([...new Set(matches)], MAX_FOCUSED_POINT_COUNT);
+  const relatedItems = bestMatches.flatMap((match) => findRelatedEvidence(match, items));
+  return selectEvidence([...new Set([...bestMatches, ...relatedItems])], MAX_FOCUSED_POINT_COUNT);
 }
 
 function lengthenSelection(
@@ -85,4 +46,58 @@ function lengthenSelection(
     throw new RelayError('brief_at_maximum_length', 'The brief already has every candidate point');
   }
   return [...selection, ...additions];
+}
+
+/** Applies an instruction to the previous version's points. The goal always stays. */
+export async function refineSelection(
+  embedding: EmbeddingModel,
+  request: BriefRequest,
+  { instruction, earlierInstructions, previousVersion }: Refinement,
+  signal: AbortSignal,
+): Promise<RankedEvidence[]> {
+  const operations = requireOperations(instruction);
+  const earlierOperations = earlierInstructions.flatMap((text) => parseInstruction(text) ?? []);
+  const allOperations = [...earlierOperations, ...operations];
+  const focusTopics = listTopics(operations, 'focus');
+
+  const formEvidence = listFormEvidence(request);
+  const focusText = listTopics(allOperations, 'focus').join('\n');
+  const evidence = [
+    ...formEvidence.filter(({ kind }) => kind !== 'goal'),
+    ...(await rankEvidence(embedding, request, focusText, signal)),
+  ];
+  const matchTopics = (topics: string[]): Promise<RankedEvidence[][]> =>
+    Promise.all(topics.map((topic) => filterByTopic(embedding, topic, evidence, signal)));
+
+  const previousPoints = previousVersion.sections.flatMap(({ points }) => points);
+  const previousTexts = new Set(previousPoints.map(({ text }) => text));
+  const isPrevious = ({ text }: RankedEvidence): boolean => previousTexts.has(text);
+
+  const newExclusions = await matchTopics(listTopics(operations, 'exclude'));
+  for (const matches of newExclusions) assertTopicFound(matches.filter(isPrevious));
+  const focusMatches = await matchTopics(focusTopics);
+  focusMatches.forEach(assertTopicFound);
+
+  // Focusing on a topic undoes its earlier exclusion.
+  const focused = new Set(focusMatches.flat());
+  const earlierExclusions = (await matchTopics(listTopics(earlierOperations, 'exclude'))).flat();
+  const excluded = new Set([
+    ...newExclusions.flat(),
+    ...earlierExclusions.filter((match) => !focused.has(match)),
+  ]);
+  const candidates = evidence.filter((candidate) => !excluded.has(candidate));
+
+  let selection =
+    focused.size > 0
+      ? focusSelection(
+          candidates.filter((candidate) => focused.has(candidate)),
+          candidates,
+        )
+      : selectEvidence(candidates.filter(isPrevious), Infinity);
+  if (hasOperation(operations, 'shorten')) {
+    selection = selection.slice(0, Math.floor(previousPoints.length * SHORTEN_FACTOR));
+  } else if (hasOperation(operations, 'lengthen')) {
+    selection = lengthenSelection(selection, candidates);
+  }
+  return [...formEvidence.filter(({ kind }) => kind === 'goal'), ...selection];
 }

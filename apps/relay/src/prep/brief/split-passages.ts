@@ -9,13 +9,15 @@ import { type Evidence, MAX_EVIDENCE_LENGTH } from './evidence';
 
 const MAX_HEADING_LENGTH = 60;
 const MAX_HEADING_WORD_COUNT = 5;
+const MIN_SENTENCE_WORD_COUNT = 4;
+const MAX_SHORT_DOCUMENT_LENGTH = 3000;
 
 const BULLET_PATTERN = /^[-*•◦▪●–] /;
 const NUMBERING_PATTERN = /^(?:#+|\d+(?:\.\d+)*[.)]|\d+(?:\.\d+)+(?= \p{Lu})|\(?[a-z]\)) /u;
 
 /** Such a sentence is unclear without the one before it. */
 const ANAPHORA_PATTERN =
-  /^(?:It|They|He|She|Otherwise|(?:This|That|These|Those) (?:is|was|are|were|would|will|means))\b/;
+  /^(?:It|They|He|She|Otherwise|But|As a result|Since then|We have since|(?:This|That|These|Those) (?:is|was|are|were|would|will|means))\b/;
 
 /** Bounds the work between two yields. A block ends at a line break where there is one. */
 const BLOCK_PATTERN = /[^]{1,50000}(?:\n\n|$)|[^]{1,50000}[\n.]|[^]{1,50000}/g;
@@ -46,30 +48,34 @@ function splitLine(line: string): string[] {
   return passages;
 }
 
+function isFragment(passage: string, isListItem: boolean): boolean {
+  if (countWords(passage) < MIN_SENTENCE_WORD_COUNT) return true;
+  return !isListItem && /^\p{Ll}|[^.!?。”")]$/u.test(passage);
+}
+
 /** Yields each sentence, list item and table row, with its page and the heading above it. */
-export function* splitPassages({
-  name,
-  text,
-}: BriefRequest['documents'][number]): Generator<Evidence> {
-  const pages = text.split(PAGE_TERMINATOR);
+export function* splitPassages(document: BriefRequest['documents'][number]): Generator<Evidence> {
+  const pages = document.text.split(PAGE_TERMINATOR);
+  const isFromShortDocument = document.text.length <= MAX_SHORT_DOCUMENT_LENGTH;
   let heading: string | undefined;
   for (const [pageIndex, page] of pages.entries()) {
     const pageNumber = pages.length > 1 ? pageIndex + 1 : null;
-    const source = { kind: 'document', name, pageNumber } as const;
+    const source = { kind: 'document', name: document.name, pageNumber } as const;
     for (const [block] of page.matchAll(BLOCK_PATTERN)) {
       const lines = unwrapLines(block).split('\n').map(collapseWhitespace).filter(Boolean);
       // A block of short lines alone is a list, and has no headings.
-      const hasBody = !lines.every(isHeading);
+      const isList = lines.every(isHeading);
       for (const line of lines) {
         const content = line.replace(BULLET_PATTERN, '').replace(NUMBERING_PATTERN, '');
-        if (hasBody && !BULLET_PATTERN.test(line) && isHeading(content)) heading = content;
-        else
-          yield* splitLine(content).map((passage): Evidence => ({
-            kind: 'passage',
-            text: passage,
-            heading,
-            source,
-          }));
+        const isListItem = isList || BULLET_PATTERN.test(line) || line.includes(' | ');
+        if (!isListItem && isHeading(content)) {
+          heading = content;
+          continue;
+        }
+        for (const text of splitLine(content)) {
+          const traits = { isFragment: isFragment(text, isListItem), isFromShortDocument };
+          yield { kind: 'passage', text, heading, source, ...traits };
+        }
       }
     }
   }

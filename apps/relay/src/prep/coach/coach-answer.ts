@@ -23,7 +23,8 @@ function computeScore(ratings: CoachResponse['ratings']): number {
     0,
   );
   const score = Math.round(MIN_SCORE + (MAX_SCORE - MIN_SCORE) * total);
-  return ratings.coverage === 0 ? Math.min(score, MAX_SCORE_WITHOUT_COVERAGE) : score;
+  if (ratings.coverage === 0) return Math.min(score, MAX_SCORE_WITHOUT_COVERAGE);
+  return Object.values(ratings).includes(0) ? Math.min(score, MAX_SCORE - 1) : score;
 }
 
 /** The engines differ only in how they review the content. Delivery and the score are computed. */

@@ -83,7 +83,16 @@ export function compareAnswer(request: CoachRequest): AnswerComparison {
     const termRating = rateTermOverlap(newTerms.size > 0 ? newTerms : terms, answerTerms);
     const requiredFigureCount = Math.min(MAX_REQUIRED_FIGURE_COUNT, figures.length);
     const conflictingFigure = findConflictingFigure(missingFigures, unsupported);
-    const statedFigureCount = conflictingFigure ? 0 : figures.length - missingFigures.length;
+    if (conflictingFigure) {
+      return {
+        text,
+        isQuoted: false,
+        missingFigures,
+        conflictingFigure,
+        coverage: MIN_COVERAGE * termRating,
+      };
+    }
+    const statedFigureCount = figures.length - missingFigures.length;
     const figureRating = Math.min(1, statedFigureCount / requiredFigureCount);
     const coverage = figures.length === 0 ? termRating : (termRating + figureRating) / 2;
     return {

@@ -4,8 +4,9 @@ import { parseNumbers } from '../parse-numbers';
 const DATE_PATTERN =
   /\b(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|january|february|march|april|june|july|august|september|october|november|december|tomorrow|tonight|this afternoon)\b/gi;
 
-/** A capitalised word that does not start its sentence. */
-const NAME_PATTERN = /(?<=[\p{L},] )\p{Lu}\p{L}+/gu;
+/** A capitalised word inside a sentence, or the "Helen" of "Helen will…". */
+const NAME_PATTERN =
+  /(?<=[\p{L},] )\p{Lu}\p{L}+|^(?!(?:We|It|He|She|You|They|That|This|There|Who|Someone|Things) )\p{Lu}\p{L}+(?= will )/gu;
 
 export interface Specific {
   kind: 'percentage' | 'number' | 'date' | 'name';

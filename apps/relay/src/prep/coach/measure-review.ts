@@ -22,7 +22,7 @@ export function measureReview(request: CoachRequest, delivery: Delivery): Conten
     coveredPointIndexes: points
       .slice(0, request.expectedPoints.length)
       .flatMap((point, index) => (isCovered(point) ? [index] : [])),
-    strengths: describeStrengths(comparison, delivery),
+    strengths: describeStrengths(request.transcript, comparison, delivery),
     suggestion: suggestImprovement(request, comparison, delivery),
     engine: { kind: 'extractive', model: 'rubric-v1' },
   };

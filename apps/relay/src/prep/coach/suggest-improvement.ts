@@ -88,5 +88,5 @@ export function suggestImprovement(
   if (transcript.indexOf(keySentence) > transcript.length / 2) {
     return `Your brief’s point came late. Open with it: ${keyQuote}`;
   }
-  return `Keep ${keyQuote} Then ask for a next step towards your goal: ${quoteSentence(goal)}`;
+  return `Your best line was ${keyQuote} Follow it by asking for a next step towards your goal: ${quoteSentence(goal)}`;
 }
