@@ -11,8 +11,11 @@ import { requireRelayKey } from './http/require-relay-key';
 import { RelayError } from './relay-error';
 import { createAnalyseHandler } from './routes/analyse';
 import { createAskHandler } from './routes/ask';
+import { createBriefHandler } from './routes/brief';
+import { createCoachHandler } from './routes/coach';
 import { handleConvert } from './routes/convert';
 import { createEmbedHandler } from './routes/embed';
+import { handleExtract } from './routes/extract';
 import { createHealthHandler } from './routes/health';
 import { createNotesHandler } from './routes/notes';
 import { createTranscribeHandler } from './routes/transcribe';
@@ -47,6 +50,9 @@ export function createApp({
   app.post('/ask', queues.interactive, createAskHandler(engines.language));
   app.post('/analyse', queues.batch, createAnalyseHandler(engines.analysis));
   app.post('/notes', queues.batch, createNotesHandler(engines.analysis));
+  app.post('/extract', queues.interactive, handleExtract);
+  app.post('/brief', queues.interactive, createBriefHandler(engines));
+  app.post('/coach', queues.interactive, createCoachHandler(engines.language));
 
   app.all('*', (context) => {
     throw new RelayError('not_found', `No ${context.req.method} route matches the request path`);
