@@ -27,4 +27,5 @@ export const previewFilePicker: FilePicker = {
       document.body.append(input);
       input.click();
     }),
+  takeSharedFiles: async () => [],
 };

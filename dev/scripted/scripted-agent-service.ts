@@ -4,6 +4,7 @@ import type { AgentService } from '@saidso/core/agent/agent-service';
 
 import { analyseScripted } from './scripted-analysis';
 import { answerScripted } from './scripted-answers';
+import { convertScripted } from './scripted-conversion';
 import { embedScripted } from './scripted-embedding';
 import { writeScriptedNotes } from './scripted-notes';
 import { transcribeScripted } from './scripted-transcription';
@@ -19,6 +20,7 @@ export function createScriptedAgentService(): AgentService {
       limits: { maxChunkBytes: MAX_CHUNK_BYTES, maxChunkSeconds: MAX_CHUNK_SECONDS },
     }),
     transcribeAudio: transcribeScripted,
+    convertAudio: convertScripted,
     analyseTranscript: analyseScripted,
     writeNotes: writeScriptedNotes,
     answerQuestion: answerScripted,

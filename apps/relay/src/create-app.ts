@@ -13,7 +13,7 @@ import { createAnalyseHandler } from './routes/analyse';
 import { createAskHandler } from './routes/ask';
 import { createBriefHandler } from './routes/brief';
 import { createCoachHandler } from './routes/coach';
-import { handleConvert } from './routes/convert';
+import { createConvertHandlers } from './routes/convert';
 import { createEmbedHandler } from './routes/embed';
 import { handleExtract } from './routes/extract';
 import { createHealthHandler } from './routes/health';
@@ -45,7 +45,9 @@ export function createApp({
   // Every route below requires the key.
   app.use(requireRelayKey(config.RELAY_KEY));
   app.post('/transcribe', queues.transcription, createTranscribeHandler(engines));
+  const { handleConvert, handleUploadPart } = createConvertHandlers();
   app.post('/convert', queues.conversion, handleConvert);
+  app.post('/convert/parts', queues.conversion, handleUploadPart);
   app.post('/embed', queues.interactive, createEmbedHandler(engines.embedding));
   app.post('/ask', queues.interactive, createAskHandler(engines.language));
   app.post('/analyse', queues.batch, createAnalyseHandler(engines.analysis));

@@ -1,4 +1,5 @@
 import type { AgentService } from '@saidso/core/agent/agent-service';
+import { ImportQueue } from '@saidso/core/import/import-queue';
 import type { Device } from '@saidso/core/ports/device';
 import { ProcessingQueue } from '@saidso/core/queue/processing-queue';
 import { ReminderScheduler } from '@saidso/core/reminders/reminder-scheduler';
@@ -51,7 +52,10 @@ export async function createServices({
   const queue = new ProcessingQueue(processingServices);
   const recorder = new Recorder(processingServices, queue);
   await recorder.startRecovery();
+  const imports = new ImportQueue({ ...processingServices, queue });
+  void imports.importSharedFiles();
   const subscriptions = [
+    device.lifecycle.subscribeToForeground(() => void imports.importSharedFiles()),
     device.network.subscribe(() => queue.resumeProcessing()),
     device.lifecycle.subscribeToForeground(() => queue.resumeProcessing()),
   ];
@@ -63,11 +67,13 @@ export async function createServices({
   return {
     ...processingServices,
     docxEncoder,
+    imports,
     queue,
     recorder,
     reminders,
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();
+      await imports.cancelImports();
       await queue.stopProcessing();
       await recorder.close();
       await reminders.stopScheduling();

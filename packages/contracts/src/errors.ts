@@ -6,6 +6,7 @@ export const STATUS_BY_ERROR_CODE = {
   invalid_platform_token: 401,
   invalid_relay_key: 403,
   not_found: 404,
+  upload_expired: 410,
   payload_too_large: 413,
   audio_too_long: 413,
   document_too_complex: 413,

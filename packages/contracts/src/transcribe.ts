@@ -10,6 +10,8 @@ export const transcribeQuerySchema = z.object({
   live: z.stringbool().default(false),
   /** More audio follows this chunk: speech that touches its end is left out of `finalizedMs`. */
   continues: z.stringbool().default(false),
+  /** The audio before this offset was in the previous chunk, and is treated as silence. */
+  skipMs: z.coerce.number().int().nonnegative().optional(),
 });
 
 /** Opaque speaker state from the previous chunk's response. It keeps the relay stateless. */

@@ -3,6 +3,7 @@ import type { AudioSplitter } from './audio/audio-splitter';
 import type { ChangeFeed } from './change-feed';
 import type { DocxEncoder } from './export/document';
 import type { FileStore } from './files/file-store';
+import type { ImportQueue } from './import/import-queue';
 import type { Device } from './ports/device';
 import type { ProcessingQueue } from './queue/processing-queue';
 import type { ReminderScheduler } from './reminders/reminder-scheduler';
@@ -22,6 +23,7 @@ export interface ProcessingServices {
 /** The dependencies of use cases and screens. */
 export interface Services extends ProcessingServices {
   docxEncoder: DocxEncoder;
+  imports: ImportQueue;
   queue: ProcessingQueue;
   recorder: Recorder;
   reminders: ReminderScheduler;

@@ -1,22 +1,34 @@
-import type { AudioPlayback, AudioPlayer, PlaybackStatus } from '@saidso/core/ports/audio-playback';
+import type { AudioFormat } from '@saidso/core/audio/audio-format';
+import type {
+  AudioClip,
+  AudioPlayback,
+  AudioPlayer,
+  PlaybackStatus,
+  PlayerListener,
+} from '@saidso/core/ports/audio-playback';
 
+/** Its fields describe the player that was started last. */
 export class FakeAudioPlayback implements AudioPlayback {
-  uri: string | undefined;
+  unplayableFormats: AudioFormat[] = [];
   status: PlaybackStatus = { isPlaying: false, positionMs: 0 };
+  rate = 1;
+  clip: AudioClip | undefined;
+  listener: PlayerListener | undefined;
 
-  async createPlayer(
-    uri: string,
-    onStatusChange: (status: PlaybackStatus) => void,
-  ): Promise<AudioPlayer> {
-    this.uri = uri;
-    const updateStatus = (changes: Partial<PlaybackStatus>) => {
-      this.status = { ...this.status, ...changes };
-      onStatusChange(this.status);
-    };
+  canPlayFormat(format: AudioFormat) {
+    return !this.unplayableFormats.includes(format);
+  }
+
+  async createPlayer(clip: AudioClip, listener: PlayerListener): Promise<AudioPlayer> {
     return {
-      playFrom: async (positionMs) => updateStatus({ isPlaying: true, positionMs }),
-      pause: () => updateStatus({ isPlaying: false }),
-      release: () => updateStatus({ isPlaying: false }),
+      playFrom: async (positionMs) => {
+        Object.assign(this, { clip, listener, status: { isPlaying: true, positionMs } });
+        listener.onStatusChange(this.status);
+      },
+      setRate: (rate) => void (this.rate = rate),
+      release: () => {
+        if (this.clip === clip) this.status = { ...this.status, isPlaying: false };
+      },
     };
   }
 }

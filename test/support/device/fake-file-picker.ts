@@ -20,8 +20,13 @@ export function createFakePickedFile(
 
 export class FakeFilePicker implements FilePicker {
   selectedFiles: PickedFile[] = [];
+  sharedFiles: PickedFile[] = [];
 
   async pickFiles() {
     return this.selectedFiles;
+  }
+
+  async takeSharedFiles() {
+    return this.sharedFiles.splice(0);
   }
 }

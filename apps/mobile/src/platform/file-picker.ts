@@ -2,6 +2,7 @@ import type { FilePicker } from '@saidso/core/ports/file-picker';
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { createPickedFile } from './file-source';
+import { takeSharedFiles } from './shared-files';
 
 export const filePicker: FilePicker = {
   async pickFiles({ mimeTypes, multiple }) {
@@ -13,4 +14,5 @@ export const filePicker: FilePicker = {
     });
     return (assets ?? []).map(createPickedFile);
   },
+  takeSharedFiles,
 };

@@ -63,6 +63,7 @@ export async function transcribeAudio(
   const language = resolveLanguage(speech, request.language);
   const knownSpeakers = decodeSpeakerState(request.speakerState);
   const samples = await decodeAudio(request.file, signal);
+  samples.fill(0, 0, ((request.skipMs ?? 0) * SAMPLE_RATE) / 1000);
 
   const { windows, openWindow, finalizedFrame, speakers } = await segmentAudio(voice, samples, {
     priority,

@@ -1,10 +1,11 @@
 import { type AudioFormat, MIME_TYPES_BY_AUDIO_FORMAT } from '@saidso/core/audio/audio-format';
 import type { AudioChunk, ChunkLimits } from '@saidso/core/audio/audio-splitter';
+import { AppError } from '@saidso/core/errors/app-error';
 import {
   type AudioCodec,
   BufferTarget,
   EncodedAudioPacketSource,
-  type EncodedPacketSink,
+  type EncodedPacket,
   FlacOutputFormat,
   Mp3OutputFormat,
   Mp4OutputFormat,
@@ -12,6 +13,10 @@ import {
   Output,
   WavOutputFormat,
 } from 'mediabunny';
+
+import type { DemuxedAudio } from './demux-audio';
+
+type ChunkFormat = Exclude<AudioFormat, 'aac'>;
 
 /** The remainder is reserved for container headers and packet tables. */
 const MAX_PAYLOAD_FRACTION = 0.9;
@@ -27,51 +32,73 @@ const OUTPUT_FORMAT_CLASSES = {
   flac: FlacOutputFormat,
 };
 
-export interface DemuxedTrack {
-  format: AudioFormat;
-  codec: AudioCodec;
-  decoderConfig: AudioDecoderConfig;
-  packets: EncodedPacketSink;
+const CHUNK_FORMAT_BY_CODEC: Partial<Record<AudioCodec, ChunkFormat>> = {
+  aac: 'm4a',
+  mp3: 'mp3',
+  opus: 'ogg',
+  vorbis: 'ogg',
+  flac: 'flac',
+  alaw: 'wav',
+  ulaw: 'wav',
+  'pcm-u8': 'wav',
+  'pcm-s16': 'wav',
+  'pcm-s24': 'wav',
+  'pcm-s32': 'wav',
+  'pcm-f32': 'wav',
+};
+
+/** Rejects the codecs that mediabunny reads but a phone's player may not, such as AC-3. */
+export function getChunkFormat(codec: AudioCodec): ChunkFormat {
+  const format = CHUNK_FORMAT_BY_CODEC[codec];
+  if (!format) throw new AppError('unsupported_codec', `codec ${codec} has no chunk format`);
+  return format;
 }
 
-/** Copies the packets from `startMs` up to `limits` into a new file. Raw AAC becomes M4A. */
+/** Copies the packets from `startMs` up to `limits` or `endMs` into a new file. */
 export async function remuxChunk(
-  { format, codec, decoderConfig, packets }: DemuxedTrack,
+  { codec, decoderConfig, packets, firstPacket }: DemuxedAudio,
   startMs: number,
   limits: ChunkLimits,
+  endMs = Infinity,
 ): Promise<AudioChunk> {
-  const outputFormat = format === 'aac' ? 'm4a' : format;
+  const format = getChunkFormat(codec);
   const output = new Output({
-    format: new OUTPUT_FORMAT_CLASSES[outputFormat](),
+    format: new OUTPUT_FORMAT_CLASSES[format](),
     target: new BufferTarget(),
   });
   const outputTrack = new EncodedAudioPacketSource(codec);
   output.addAudioTrack(outputTrack);
   await output.start();
 
-  let packet =
-    startMs > 0 ? await packets.getPacket(startMs / 1000) : await packets.getFirstPacket();
-  const startSeconds = packet?.timestamp ?? 0;
+  const startPacket = (startMs > 0 && (await packets.getPacket(startMs / 1000))) || firstPacket;
+  const maxDurationSeconds = Math.min(
+    limits.maxChunkSeconds - DURATION_MARGIN_SECONDS,
+    endMs / 1000 - startPacket.timestamp,
+  );
+  let packet: EncodedPacket | null = startPacket;
   let durationSeconds = 0;
   let payloadBytes = 0;
-  while (
-    packet &&
-    durationSeconds + packet.duration <= limits.maxChunkSeconds - DURATION_MARGIN_SECONDS &&
-    payloadBytes + packet.byteLength <= limits.maxChunkBytes * MAX_PAYLOAD_FRACTION
-  ) {
-    const timestamp = packet.timestamp - startSeconds;
+  do {
+    const timestamp = packet.timestamp - startPacket.timestamp;
     await outputTrack.add(packet.clone({ timestamp }), { decoderConfig });
     durationSeconds = timestamp + packet.duration;
     payloadBytes += packet.byteLength;
     packet = await packets.getNextPacket(packet);
-  }
+  } while (
+    packet &&
+    durationSeconds + packet.duration <= maxDurationSeconds &&
+    payloadBytes + packet.byteLength <= limits.maxChunkBytes * MAX_PAYLOAD_FRACTION
+  );
   await output.finalize();
 
+  // An encoder's priming samples give the first packet a negative timestamp.
+  const startSeconds = Math.max(0, startPacket.timestamp);
   return {
     bytes: new Uint8Array(output.target.buffer ?? new ArrayBuffer(0)),
-    mimeType: MIME_TYPES_BY_AUDIO_FORMAT[outputFormat][0],
-    startMs: Math.max(0, startSeconds * 1000),
-    durationMs: durationSeconds * 1000,
+    mimeType: MIME_TYPES_BY_AUDIO_FORMAT[format][0],
+    format,
+    startMs: startSeconds * 1000,
+    durationMs: (startPacket.timestamp + durationSeconds - startSeconds) * 1000,
     isLast: packet === null,
   };
 }

@@ -40,6 +40,13 @@ function createDecryptingSource(
     }
   }
 
+  // A demuxer reads each block in several smaller ranges.
+  let lastBlock: { index: number; plaintext: Uint8Array } | undefined;
+  async function getBlock(index: number): Promise<Uint8Array> {
+    if (lastBlock?.index !== index) lastBlock = { index, plaintext: await decryptBlock(index) };
+    return lastBlock.plaintext;
+  }
+
   return {
     sizeBytes: file.sizeBytes,
     async readRange(start, end) {
@@ -48,7 +55,7 @@ function createDecryptingSource(
       for (let index = firstIndex; index * PLAINTEXT_BLOCK_BYTES < end; index += 1) {
         const blockStart = index * PLAINTEXT_BLOCK_BYTES;
         const copyStart = Math.max(start, blockStart);
-        const block = await decryptBlock(index);
+        const block = await getBlock(index);
         plaintext.set(block.subarray(copyStart - blockStart, end - blockStart), copyStart - start);
       }
       return plaintext;

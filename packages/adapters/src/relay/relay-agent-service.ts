@@ -10,6 +10,7 @@ import {
 import type { AgentService, CallOptions } from '@saidso/core/agent/agent-service';
 import type { z } from 'zod';
 
+import { convertAudio } from './convert-audio';
 import { encodeJsonBody, type RelayClient } from './relay-client';
 
 export function createRelayAgentService(client: RelayClient): AgentService {
@@ -37,6 +38,7 @@ export function createRelayAgentService(client: RelayClient): AgentService {
             language: request.language,
             live: request.live ? '1' : undefined,
             continues: request.continues ? '1' : undefined,
+            skipMs: request.skipMs?.toString(),
           },
           headers: {
             [SPEAKER_STATE_HEADER]: request.speakerState,
@@ -48,6 +50,7 @@ export function createRelayAgentService(client: RelayClient): AgentService {
         options,
       ),
 
+    convertAudio: (request, options) => convertAudio(client, request, options),
     analyseTranscript: createJsonCall('/analyse', analyseResponseSchema),
     writeNotes: createJsonCall('/notes', notesResponseSchema),
     answerQuestion: createJsonCall('/ask', askResponseSchema),

@@ -10,6 +10,8 @@ import type { HealthResponse } from '@saidso/contracts/health';
 import type { TranscribeQuery, TranscribeResponse } from '@saidso/contracts/transcribe';
 
 import type { AudioPayload } from '../audio/audio-splitter';
+import type { ByteSource, ByteStream } from '../files/byte-source';
+import type { EncryptedFile } from '../files/file-store';
 
 export interface CallOptions {
   signal?: AbortSignal;
@@ -23,10 +25,17 @@ export interface TranscribeRequest extends Partial<TranscribeQuery> {
   vocabulary?: string[];
 }
 
+export interface ConvertRequest {
+  audio: ByteSource;
+  /** Consumes the converted audio as it arrives. */
+  saveAudio: (convertedAudio: ByteStream) => Promise<EncryptedFile>;
+}
+
 /** The processing that cannot run on the device. Results are validated; failures are `AppError`s. */
 export interface AgentService {
   getHealth(options?: CallOptions): Promise<HealthResponse>;
   transcribeAudio(request: TranscribeRequest, options?: CallOptions): Promise<TranscribeResponse>;
+  convertAudio(request: ConvertRequest, options?: CallOptions): Promise<EncryptedFile>;
   analyseTranscript(request: AnalyseRequest, options?: CallOptions): Promise<AnalyseResponse>;
   writeNotes(request: NotesRequest, options?: CallOptions): Promise<NotesResponse>;
   answerQuestion(request: AskRequest, options?: CallOptions): Promise<AskResponse>;

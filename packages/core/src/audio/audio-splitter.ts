@@ -12,21 +12,41 @@ export interface AudioPayload {
 }
 
 export interface AudioChunk extends AudioPayload {
+  format: AudioFormat;
   /** A packet boundary at or before the requested offset. */
   startMs: number;
   durationMs: number;
   isLast: boolean;
 }
 
+/** The start of a packet in a format that has no index of its own. */
+export interface SeekPoint {
+  timeMs: number;
+  byteOffset: number;
+}
+
+export interface AudioInspection {
+  /** The format of the file's chunks, or null if the device cannot split all of it. */
+  chunkFormat: AudioFormat | null;
+  /** The duration that the device can read. */
+  durationMs: number;
+  /** The duration that the file's header or size implies, or 0 if unknown. */
+  expectedDurationMs: number;
+  seekPoints: SeekPoint[];
+}
+
 export interface AudioReader {
-  /** Detected from the content. */
-  format: AudioFormat;
   getDurationMs(): Promise<number>;
-  readChunk(startMs: number, limits: ChunkLimits): Promise<AudioChunk>;
+  /** Reads from `startMs` until `limits`, `endMs` or the end of the audio. */
+  readChunk(startMs: number, limits: ChunkLimits, endMs?: number): Promise<AudioChunk>;
   close(): void;
 }
 
 export interface AudioSplitter {
-  /** Rejects with `unsupported_audio` if `source` is not audio that the device can split. */
-  openAudio(source: ByteSource): Promise<AudioReader>;
+  /** Reads only the header. Rejects with `unsupported_audio` if it is of no accepted format. */
+  detectFormat(source: ByteSource): Promise<AudioFormat>;
+  /** Checks the whole file, in constant memory. */
+  inspectAudio(source: ByteSource): Promise<AudioInspection>;
+  /** Without `seekPoints`, reading an MP3, AAC or FLAC chunk parses all the audio before it. */
+  openAudio(source: ByteSource, seekPoints?: SeekPoint[]): Promise<AudioReader>;
 }

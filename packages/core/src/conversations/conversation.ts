@@ -3,6 +3,7 @@ import type { EngineInfo } from '@saidso/contracts/engine-info';
 import { z } from 'zod';
 
 import type { AudioFormat } from '../audio/audio-format';
+import type { SeekPoint } from '../audio/audio-splitter';
 import type { EncryptedFile } from '../files/file-store';
 
 export type ConversationSource = 'live' | 'import' | 'bot';
@@ -41,18 +42,28 @@ export interface Conversation {
   source: ConversationSource;
   /** Null while recording. */
   audioFile: EncryptedFile | null;
+  /** Of the original audio. A converted `audioFile` is M4A. */
   format: AudioFormat;
+  seekPoints: SeekPoint[];
+  /** Null if the device can split and play the original audio. */
+  conversion: 'required' | 'done' | null;
+  /** The duration that a damaged file should have had. Unverified while conversion is required. */
+  expectedDurationMs: number | null;
   status: ConversationStatus;
   errorCode: string | null;
   errorMsg: string | null;
   /** The offset at which transcription resumes. */
   transcribedMs: number;
   isTranscribed: boolean;
+  /** The transcription in progress is to replace an existing transcript. */
+  isRetranscribing: boolean;
   /** The language that the user chose, which disables detection. */
   requestedLanguage: string | null;
   /** The language of the transcript. */
   language: string | null;
   speakerState: string | null;
+  /** The user's names, by the relay's speaker labels. */
+  speakerNames: Record<string, string>;
   speechModel: string | null;
   summary: string | null;
   keyPoints: KeyPoint[];

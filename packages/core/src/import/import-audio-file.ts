@@ -1,61 +1,101 @@
-import { BYTES_PER_MEGABYTE, MAX_AUDIO_FILE_BYTES } from '@saidso/contracts/limits';
-
-import { AUDIO_FORMATS } from '../audio/audio-format';
-import { AppError } from '../errors/app-error';
-import { streamBytes } from '../files/byte-source';
+import { AUDIO_EXTENSION_PATTERN } from '../audio/audio-format';
+import type { AudioInspection } from '../audio/audio-splitter';
+import { isAudioMissing, roundDurationToSeconds } from '../audio/stored-audio';
+import {
+  type ConversationChanges,
+  MAX_CONVERSATION_TITLE_LENGTH,
+} from '../conversations/conversation';
+import { assertNotAborted } from '../errors/app-error';
+import { type ByteSource, streamBytes } from '../files/byte-source';
+import type { AudioPlayback } from '../ports/audio-playback';
 import type { PickedFile } from '../ports/file-picker';
-import type { Services } from '../services';
+import type { JobOptions } from '../queue/process-conversation';
+import type { ProcessingServices, Services } from '../services';
 import { readPreferences } from '../settings/preferences';
+import { validateAudioFile } from './validate-audio-file';
 
-const AUDIO_EXTENSION_PATTERN = new RegExp(`\\.(${AUDIO_FORMATS.join('|')})$`, 'i');
+export type ImportServices = ProcessingServices & Pick<Services, 'queue'>;
 
-function validateFileMetadata({ name, source }: PickedFile): void {
-  if (!AUDIO_EXTENSION_PATTERN.test(name)) {
-    throw new AppError(
-      'unsupported_extension',
-      `name must end in one of ${AUDIO_FORMATS.join(', ')}`,
-    );
-  }
-  if (source.sizeBytes === 0) throw new AppError('empty_file', 'sizeBytes is 0');
-  if (source.sizeBytes > MAX_AUDIO_FILE_BYTES) {
-    throw new AppError(
-      'file_too_large',
-      `sizeBytes is ${source.sizeBytes}; the limit is ${MAX_AUDIO_FILE_BYTES}`,
-      {
-        details: { maxMegabytes: MAX_AUDIO_FILE_BYTES / BYTES_PER_MEGABYTE },
-      },
-    );
-  }
+/** An import reads the file twice: to encrypt it, then to inspect it. */
+const PASS_COUNT = 2;
+
+function trackReads(
+  source: ByteSource,
+  passIndex: number,
+  { signal, onProgress }: Partial<JobOptions>,
+): ByteSource {
+  let readByteCount = 0;
+  return {
+    sizeBytes: source.sizeBytes,
+    async readRange(start, end) {
+      assertNotAborted(signal);
+      // Neither a repeated read nor a jump to the end of the file counts in full.
+      readByteCount = Math.max(readByteCount, Math.min(end, readByteCount + end - start));
+      onProgress?.((passIndex + readByteCount / source.sizeBytes) / PASS_COUNT);
+      return source.readRange(start, end);
+    },
+  };
+}
+
+function createTitle(fileName: string): string {
+  const title = fileName.replace(AUDIO_EXTENSION_PATTERN, '').normalize().trim() || fileName;
+  return Array.from(title).slice(0, MAX_CONVERSATION_TITLE_LENGTH).join('');
+}
+
+function createAudioFields(
+  { chunkFormat, durationMs, expectedDurationMs, seekPoints }: AudioInspection,
+  audioPlayback: AudioPlayback,
+): ConversationChanges {
+  const needsConversion = chunkFormat === null || !audioPlayback.canPlayFormat(chunkFormat);
+  const isComplete = !needsConversion && !isAudioMissing(durationMs, expectedDurationMs);
+  return {
+    seekPoints,
+    conversion: needsConversion ? 'required' : null,
+    durationSec: roundDurationToSeconds(needsConversion ? expectedDurationMs : durationMs),
+    expectedDurationMs: isComplete ? null : Math.round(expectedDurationMs),
+  };
 }
 
 async function saveAudioFile(
-  { audioSplitter, device, files, stores }: Services,
+  services: ImportServices,
   file: PickedFile,
+  options: Partial<JobOptions>,
 ): Promise<string> {
-  const reader = await audioSplitter.openAudio(file.source);
-  const durationMs = await reader.getDurationMs().finally(() => reader.close());
-  const { defaultNoteStyle } = await readPreferences(device.preferences);
-  const id = device.cryptography.generateUuid();
-  await stores.conversations.insertConversation({
-    id,
-    title: file.name.replace(AUDIO_EXTENSION_PATTERN, '').normalize() || file.name,
-    hasCustomTitle: true,
-    createdAt: device.clock.getCurrentTime(),
-    durationSec: Math.max(1, Math.round(durationMs / 1000)),
-    source: 'import',
-    audioFile: await files.writeFile(streamBytes(file.source)),
-    format: reader.format,
-    status: 'pending',
-    noteStyle: defaultNoteStyle,
-  });
-  return id;
+  const { audioSplitter, device, files, stores } = services;
+  const format = await validateAudioFile(services, file);
+  const audioFile = await files.writeFile(streamBytes(trackReads(file.source, 0, options)));
+  try {
+    // Reads of the picked file are synchronous. Decryption is not, so it lets the UI render.
+    const storedAudio = trackReads(await files.openFile(audioFile), 1, options);
+    const inspection = await audioSplitter.inspectAudio(storedAudio);
+    const id = device.cryptography.generateUuid();
+    await stores.conversations.insertConversation({
+      ...createAudioFields(inspection, device.audioPlayback),
+      id,
+      title: createTitle(file.name),
+      hasCustomTitle: true,
+      createdAt: device.clock.getCurrentTime(),
+      source: 'import',
+      audioFile,
+      format,
+      status: 'pending',
+      noteStyle: (await readPreferences(device.preferences)).defaultNoteStyle,
+    });
+    return id;
+  } catch (error) {
+    await files.deleteFile(audioFile);
+    throw error;
+  }
 }
 
 /** Validates the file, stores it encrypted and queues it. Returns the conversation's id. */
-export async function importAudioFile(services: Services, file: PickedFile): Promise<string> {
+export async function importAudioFile(
+  services: ImportServices,
+  file: PickedFile,
+  options: Partial<JobOptions> = {},
+): Promise<string> {
   try {
-    validateFileMetadata(file);
-    const id = await saveAudioFile(services, file);
+    const id = await saveAudioFile(services, file, options);
     services.queue.resumeProcessing();
     return id;
   } finally {

@@ -11,4 +11,6 @@ export interface PickedFile {
 export interface FilePicker {
   /** Resolves with no files if the user cancels. */
   pickFiles(options: { mimeTypes: string[]; multiple: boolean }): Promise<PickedFile[]>;
+  /** Returns each file that another app shared with this one, once. */
+  takeSharedFiles(): Promise<PickedFile[]>;
 }

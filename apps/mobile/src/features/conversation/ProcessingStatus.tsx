@@ -1,36 +1,31 @@
+import { formatTimestamp } from '@saidso/adapters/presenters/format-time';
 import type { Conversation } from '@saidso/core/conversations/conversation';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
 import { describeErrorCode } from '../../providers/describe-error';
 import { useServices } from '../../providers/services-context';
-import { useRetryMutation } from './conversation-queries';
+import { KeepTranscriptButton } from '../transcript/KeepTranscriptButton';
+import { FailureBanner } from './FailureBanner';
 
-export function ProcessingStatus({ conversation }: { conversation: Conversation }): ReactNode {
-  const { t } = useTranslation(['conversation', 'common']);
-  const { id, status, errorCode } = conversation;
+interface StatusProps {
+  conversation: Conversation;
+}
+
+function QueueStatus({ conversation }: StatusProps): ReactNode {
+  const { t } = useTranslation(['conversation', 'transcript']);
+  const { id, status } = conversation;
   const { queue } = useServices();
   const waitReason = useStore(queue.state, (state) => state.waitReason);
   const progress = useStore(queue.state, (state) => state.progressByConversationId[id] ?? 0);
-  const retryMutation = useRetryMutation(id);
 
-  if (status === 'failed') {
-    return (
-      <Banner tone="danger" message={describeErrorCode(errorCode ?? 'unexpected')}>
-        <Button
-          size="compact"
-          label={t('common:retry')}
-          isLoading={retryMutation.isPending}
-          onPress={retryMutation.mutate}
-        />
-      </Banner>
-    );
-  }
+  if (status === 'failed') return <FailureBanner conversation={conversation} />;
   if (status === 'pending' && waitReason) {
     return (
       <Banner
@@ -38,11 +33,38 @@ export function ProcessingStatus({ conversation }: { conversation: Conversation 
         icon={CloudOff}
         title={describeErrorCode(waitReason)}
         message={t(waitReason === 'offline' ? 'waitingOffline' : 'waitingHint')}
-      />
+      >
+        {conversation.isRetranscribing && <KeepTranscriptButton conversationId={id} />}
+      </Banner>
     );
   }
-  if (status === 'transcribing' || status === 'analysing') {
-    return <ProgressBar fraction={progress} label={t(`status.${status}`)} />;
-  }
-  return null;
+  if (status !== 'transcribing' && status !== 'analysing') return null;
+  const step = conversation.conversion === 'required' ? 'converting' : status;
+  return (
+    <View className="gap-1.5">
+      <AppText aria-hidden variant="caption" color="secondary" className="tabular-nums">
+        {t(`transcript:progress.${step}`, { percent: Math.round(progress * 100) })}
+      </AppText>
+      <ProgressBar fraction={progress} label={t(`status.${status}`)} />
+    </View>
+  );
+}
+
+export function ProcessingStatus({ conversation }: StatusProps): ReactNode {
+  const { t } = useTranslation('imports');
+  const { conversion, durationSec, expectedDurationMs } = conversation;
+  return (
+    <>
+      <QueueStatus conversation={conversation} />
+      {expectedDurationMs !== null && conversion !== 'required' && (
+        <Banner
+          tone="warning"
+          message={t('damaged', {
+            duration: formatTimestamp(durationSec * 1000),
+            expectedDuration: formatTimestamp(Math.ceil(expectedDurationMs / 1000) * 1000),
+          })}
+        />
+      )}
+    </>
+  );
 }

@@ -1,23 +1,44 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { describeError } from '../../providers/describe-error';
-import { clearImportFailures, useImportStore } from './import-store';
+import { useServices } from '../../providers/services-context';
+import { ImportProgress } from './ImportProgress';
 
+/** Shows failures one at a time, so that many cannot push the Hub off the screen. */
 export function ImportStatus(): ReactNode {
   const { t } = useTranslation('imports');
-  const failures = useImportStore((state) => state.failures);
-  return failures.map(({ fileName, error }) => (
-    <Banner
-      key={fileName}
-      tone="danger"
-      title={t('failed', { name: fileName })}
-      message={describeError(error)}
-      className="mx-4 mb-2"
-    >
-      <Button size="compact" variant="neutral" label={t('dismiss')} onPress={clearImportFailures} />
-    </Banner>
-  ));
+  const { imports } = useServices();
+  const [failure, ...laterFailures] = useStore(imports.state, (state) => state.failures);
+  return (
+    <>
+      <ImportProgress />
+      {failure && (
+        <Banner
+          tone="danger"
+          title={t('failed', { name: failure.fileName ?? t('sharedAudio') })}
+          message={describeError(failure.error)}
+          className="mx-4 mb-2"
+        >
+          <Button
+            size="compact"
+            variant="neutral"
+            label={t('dismiss')}
+            onPress={() => imports.clearFailures()}
+          />
+          {laterFailures.length > 0 && (
+            <Button
+              size="compact"
+              variant="neutral"
+              label={t('nextFailure', { count: laterFailures.length })}
+              onPress={() => imports.removeFirstFailure()}
+            />
+          )}
+        </Banner>
+      )}
+    </>
+  );
 }

@@ -1,24 +1,19 @@
 import { MIME_TYPES_BY_AUDIO_FORMAT } from '@saidso/core/audio/audio-format';
-import { importAudioFile } from '@saidso/core/import/import-audio-file';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useServices } from '../../providers/services-context';
-import { addImportFailure, clearImportFailures } from './import-store';
 
+/** Pending only while the picker is open. `ImportStatus` shows the rest. */
 export function useImportMutation(): UseMutationResult<void, Error, void> {
-  const services = useServices();
+  const { device, imports } = useServices();
   return useMutation({
     async mutationFn() {
-      clearImportFailures();
-      const files = await services.device.filePicker.pickFiles({
+      imports.clearFailures();
+      const files = await device.filePicker.pickFiles({
         mimeTypes: Object.values(MIME_TYPES_BY_AUDIO_FORMAT).flat(),
         multiple: true,
       });
-      for (const file of files) {
-        await importAudioFile(services, file).catch((error: unknown) =>
-          addImportFailure({ fileName: file.name, error }),
-        );
-      }
+      void imports.importFiles(files);
     },
   });
 }

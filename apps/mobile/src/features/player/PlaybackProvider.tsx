@@ -1,11 +1,12 @@
 import type { Conversation } from '@saidso/core/conversations/conversation';
 import { PlaybackSession } from '@saidso/core/playback/playback-session';
+import { useFocusEffect } from 'expo-router';
 import {
   createContext,
   type PropsWithChildren,
   type ReactNode,
   use,
-  useEffect,
+  useCallback,
   useMemo,
 } from 'react';
 
@@ -27,23 +28,18 @@ export function usePlayback(): Playback {
   return playback;
 }
 
-/** Lets its descendants play the conversation's audio. Playback ends when it unmounts. */
+/** Lets its descendants play the conversation's audio. Playback pauses when the screen is left. */
 export function PlaybackProvider({
   conversation,
   children,
 }: PropsWithChildren<{ conversation: Pick<Conversation, 'id'> }>): ReactNode {
   const services = useServices();
   const playback = useMemo<Playback>(() => {
-    const session = new PlaybackSession(services, conversation.id);
-    return {
-      session,
-      playFrom(positionMs) {
-        session
-          .playFrom(positionMs)
-          .catch((error: unknown) => showToast({ message: describeError(error) }));
-      },
-    };
+    const session = new PlaybackSession(services, conversation.id, (error) =>
+      showToast({ message: describeError(error) }),
+    );
+    return { session, playFrom: (positionMs) => void session.playFrom(positionMs) };
   }, [services, conversation.id]);
-  useEffect(() => () => void playback.session.close(), [playback]);
+  useFocusEffect(useCallback(() => () => void playback.session.releaseAudio(), [playback]));
   return <PlaybackContext value={playback}>{children}</PlaybackContext>;
 }

@@ -1,32 +1,65 @@
-import { formatTimestamp } from '@saidso/adapters/presenters/format-time';
 import type { Conversation } from '@saidso/core/conversations/conversation';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { usePlayback } from './PlaybackProvider';
+import { Scrubber } from './Scrubber';
+import { SpeedButton } from './SpeedButton';
+
+const SKIP_SECONDS = 10;
 
 export function PlayerBar({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation('transcript');
   const { session, playFrom } = usePlayback();
-  const { isPlaying, positionMs } = useStore(session.state);
-  if (!conversation.audioFile) return null;
+  const isPlaying = useStore(session.state, (state) => state.isPlaying);
+  if (!conversation.audioFile || conversation.conversion === 'required') return null;
+  const durationMs = conversation.durationSec * 1000;
+
+  function skipAudio(direction: 1 | -1): void {
+    const positionMs = session.state.getState().positionMs + direction * SKIP_SECONDS * 1000;
+    void session.seekTo(Math.min(Math.max(positionMs, 0), durationMs));
+  }
+
+  function togglePlayback(): void {
+    const { positionMs } = session.state.getState();
+    if (isPlaying) void session.pause();
+    else playFrom(positionMs < durationMs ? positionMs : 0);
+  }
+
   return (
-    <View className="mx-4 my-2 flex-row items-center gap-3 rounded-2xl border border-border bg-surface p-1.5">
-      <IconButton
-        variant="primary"
-        icon={isPlaying ? Pause : Play}
-        label={t(isPlaying ? 'pause' : 'play')}
-        onPress={() => (isPlaying ? void session.pause() : playFrom(positionMs))}
-      />
-      <AppText variant="label" color="secondary">
-        {formatTimestamp(positionMs)} / {formatTimestamp(conversation.durationSec * 1000)}
-      </AppText>
+    <View className="mx-4 my-2 rounded-2xl border border-border bg-surface px-2 pb-2">
+      <Scrubber durationMs={durationMs} onSkip={skipAudio} />
+      <View className="flex-row items-center gap-1">
+        <View className="flex-1" />
+        <IconButton
+          variant="plain"
+          icon={RotateCcw}
+          label={t('player.skipBack', { seconds: SKIP_SECONDS })}
+          onPress={() => skipAudio(-1)}
+        />
+        <IconButton
+          variant="primary"
+          icon={isPlaying ? Pause : Play}
+          label={t(isPlaying ? 'pause' : 'play')}
+          onPress={togglePlayback}
+        />
+        <IconButton
+          variant="plain"
+          icon={RotateCw}
+          label={t('player.skipForward', { seconds: SKIP_SECONDS })}
+          onPress={() => skipAudio(1)}
+        />
+        <View className="flex-1 items-end">
+          <SpeedButton />
+        </View>
+      </View>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { Conversation } from '@saidso/core/conversations/conversation';
-import { FlashList } from '@shopify/flash-list';
+import type { Segment } from '@saidso/core/transcripts/segment';
 import Captions from 'lucide-react-native/icons/captions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,28 +7,46 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../providers/QueryContent';
 import { NoSpeechState } from '../conversation/NoSpeechState';
-import { SegmentRow } from './SegmentRow';
+import { FindBar } from './FindBar';
+import { SegmentList } from './SegmentList';
 import { useSegmentsQuery } from './transcript-queries';
+import { TranscriptToolbar } from './TranscriptToolbar';
+import { useTranscriptSearch } from './useTranscriptSearch';
+
+function Transcript({
+  conversation,
+  segments,
+}: {
+  conversation: Conversation;
+  segments: Segment[];
+}): ReactNode {
+  const { t } = useTranslation('transcript');
+  const search = useTranscriptSearch(segments);
+  const emptyState = conversation.isTranscribed ? (
+    <NoSpeechState />
+  ) : (
+    <EmptyState icon={Captions} title={t('empty.title')} hint={t('empty.hint')} />
+  );
+  return (
+    <>
+      {search.text === null ? (
+        <TranscriptToolbar
+          conversation={conversation}
+          segments={segments}
+          onFind={() => search.setText('')}
+        />
+      ) : (
+        <FindBar search={search} />
+      )}
+      {segments.length > 0 ? <SegmentList segments={segments} search={search} /> : emptyState}
+    </>
+  );
+}
 
 export function TranscriptTab({ conversation }: { conversation: Conversation }): ReactNode {
-  const { t } = useTranslation('transcript');
-  const query = useSegmentsQuery(conversation.id);
-  if (query.data?.length === 0) {
-    return conversation.isTranscribed ? (
-      <NoSpeechState />
-    ) : (
-      <EmptyState icon={Captions} title={t('empty.title')} hint={t('empty.hint')} />
-    );
-  }
   return (
-    <QueryContent query={query}>
-      {(segments) => (
-        <FlashList
-          data={segments}
-          keyExtractor={(segment) => segment.id}
-          renderItem={({ item }) => <SegmentRow segment={item} />}
-        />
-      )}
+    <QueryContent query={useSegmentsQuery(conversation.id)}>
+      {(segments) => <Transcript conversation={conversation} segments={segments} />}
     </QueryContent>
   );
 }

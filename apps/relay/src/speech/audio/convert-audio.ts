@@ -1,8 +1,9 @@
 import type { FileHandle } from 'node:fs/promises';
 
 import { RelayError } from '../../relay-error';
+import type { Upload } from './partial-uploads';
 import { OUTPUT_FILE_PATH, runFfmpeg } from './run-ffmpeg';
-import { openUnlinkedFile, withUnlinkedFile } from './unlinked-file';
+import { openUnlinkedFile } from './unlinked-file';
 
 /** 2 kbit/s is below every speech codec, so only a decompression bomb has a lower bit rate. */
 const MIN_INPUT_BYTES_PER_SECOND = 250;
@@ -12,7 +13,8 @@ const MAX_DURATION_LIMIT_SECONDS = 24 * 60 * 60;
 const ENCODE_ARGUMENTS = [
   [
     '-filter:a',
-    'aformat=sample_rates=16000|22050|24000|32000|44100|48000:channel_layouts=mono|stereo',
+    // `asetpts` closes the gaps that damaged packets leave, so that times equal sample counts.
+    'aformat=sample_rates=16000|22050|24000|32000|44100|48000:channel_layouts=mono|stereo,asetpts=N/SR/TB',
   ],
   ['-codec:a', 'aac'],
   ['-aac_coder', 'fast'],
@@ -37,25 +39,23 @@ function parseOutputSeconds(progressReport: string): number {
 }
 
 export async function convertAudio(
-  content: AsyncIterable<Uint8Array>,
+  { file: inputFile, byteCount }: Upload,
   signal: AbortSignal,
 ): Promise<ConvertedAudio> {
   const outputFile = await openUnlinkedFile();
   try {
-    await withUnlinkedFile(content, async (inputFile, byteCount) => {
-      if (byteCount === 0) throw new RelayError('empty_audio', 'body has 0 bytes');
-      const limitSeconds = getDurationLimitSeconds(byteCount);
-      const outputArguments = [...ENCODE_ARGUMENTS, '-t', `${limitSeconds + 1}`, OUTPUT_FILE_PATH];
-      const report = await runFfmpeg({ inputFile, outputFile, outputArguments, signal });
+    if (byteCount === 0) throw new RelayError('empty_audio', 'body has 0 bytes');
+    const limitSeconds = getDurationLimitSeconds(byteCount);
+    const outputArguments = [...ENCODE_ARGUMENTS, '-t', `${limitSeconds + 1}`, OUTPUT_FILE_PATH];
+    const report = await runFfmpeg({ inputFile, outputFile, outputArguments, signal });
 
-      const seconds = parseOutputSeconds(report.toString());
-      if (seconds > limitSeconds) {
-        throw new RelayError(
-          'audio_too_long',
-          `body of ${byteCount} bytes decodes to more than its limit of ${limitSeconds} s`,
-        );
-      }
-    });
+    const seconds = parseOutputSeconds(report.toString());
+    if (seconds > limitSeconds) {
+      throw new RelayError(
+        'audio_too_long',
+        `body of ${byteCount} bytes decodes to more than its limit of ${limitSeconds} s`,
+      );
+    }
     return { file: outputFile, byteCount: (await outputFile.stat()).size };
   } catch (error) {
     await outputFile.close();

@@ -13,21 +13,31 @@ export async function openUnlinkedFile(): Promise<FileHandle> {
   return file;
 }
 
+/** Writes `content` at `startOffset`, and returns the offset of its end. */
+export async function writeContent(
+  file: FileHandle,
+  content: Content,
+  startOffset = 0,
+): Promise<number> {
+  let offset = startOffset;
+  for await (const chunk of content) {
+    // A positional write leaves the file's offset at 0, which a child process inherits on macOS.
+    const { bytesWritten } = await file.write(chunk, 0, chunk.length, offset);
+    if (bytesWritten < chunk.length) throw new Error(`${tmpdir()} has no free space`);
+    offset += chunk.length;
+  }
+  return offset;
+}
+
 /** Gives `readContent` a seekable copy of `content`, which many M4A files need to be decoded. */
 export async function withUnlinkedFile<Result>(
   content: Content,
-  readContent: (file: FileHandle, byteCount: number) => Promise<Result>,
+  readContent: (file: FileHandle) => Promise<Result>,
 ): Promise<Result> {
   const file = await openUnlinkedFile();
   try {
-    let byteCount = 0;
-    for await (const chunk of content) {
-      // A positional write leaves the offset at 0, which a child process inherits on macOS.
-      const { bytesWritten } = await file.write(chunk, 0, chunk.length, byteCount);
-      if (bytesWritten < chunk.length) throw new Error(`${tmpdir()} has no free space`);
-      byteCount += chunk.length;
-    }
-    return await readContent(file, byteCount);
+    await writeContent(file, content);
+    return await readContent(file);
   } finally {
     await file.close();
   }

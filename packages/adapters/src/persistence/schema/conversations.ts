@@ -21,14 +21,22 @@ export const conversations = sqliteTable(
     source: text().$type<ConversationSource>().notNull(),
     audioFile: text({ mode: 'json' }).$type<EncryptedFile>(),
     format: text().$type<AudioFormat>().notNull(),
+    seekPoints: text({ mode: 'json' }).$type<Conversation['seekPoints']>().notNull().default([]),
+    conversion: text().$type<Conversation['conversion']>(),
+    expectedDurationMs: integer(),
     status: text().$type<ConversationStatus>().notNull(),
     errorCode: text(),
     errorMsg: text(),
     transcribedMs: integer().notNull().default(0),
     isTranscribed: integer({ mode: 'boolean' }).notNull().default(false),
+    isRetranscribing: integer({ mode: 'boolean' }).notNull().default(false),
     requestedLanguage: text(),
     language: text(),
     speakerState: text(),
+    speakerNames: text({ mode: 'json' })
+      .$type<Conversation['speakerNames']>()
+      .notNull()
+      .default({}),
     speechModel: text(),
     summary: text(),
     keyPoints: text({ mode: 'json' }).$type<KeyPoint[]>().notNull().default([]),

@@ -9,7 +9,10 @@ import { conversations } from '../schema/conversations';
 import { insights } from '../schema/insights';
 import { segments } from '../schema/segments';
 
-async function selectInsights(reader: Reader, conversationId: string): Promise<InsightListItem[]> {
+export async function selectInsights(
+  reader: Reader,
+  conversationId: string,
+): Promise<InsightListItem[]> {
   return reader
     .select({
       ...getTableColumns(insights),

@@ -1,0 +1,37 @@
+import type { Conversation } from '@saidso/core/conversations/conversation';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { describeErrorCode } from '../../providers/describe-error';
+import { KeepTranscriptButton } from '../transcript/KeepTranscriptButton';
+import { useRetranscribeMutation } from '../transcript/transcript-queries';
+import { useRetryMutation } from './conversation-queries';
+
+export function FailureBanner({ conversation }: { conversation: Conversation }): ReactNode {
+  const { t } = useTranslation(['transcript', 'common']);
+  const { id, errorCode, isTranscribed } = conversation;
+  const retryMutation = useRetryMutation(id);
+  const retranscribeMutation = useRetranscribeMutation(id);
+  return (
+    <Banner tone="danger" message={describeErrorCode(errorCode ?? 'unexpected')}>
+      <Button
+        size="compact"
+        label={t('common:retry')}
+        isLoading={retryMutation.isPending}
+        onPress={retryMutation.mutate}
+      />
+      {errorCode === 'unsupported_language' && !isTranscribed && (
+        <Button
+          size="compact"
+          variant="neutral"
+          label={t('transcribeAsEnglish')}
+          isLoading={retranscribeMutation.isPending}
+          onPress={() => retranscribeMutation.mutate('en')}
+        />
+      )}
+      {conversation.isRetranscribing && <KeepTranscriptButton conversationId={id} />}
+    </Banner>
+  );
+}

@@ -1,0 +1,79 @@
+import { formatTimestamp } from '@saidso/adapters/presenters/format-time';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+
+import { AppText } from '../../components/AppText';
+import { usePlayback } from './PlaybackProvider';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface ScrubberProps {
+  durationMs: number;
+  onSkip: (direction: 1 | -1) => void;
+}
+
+export function Scrubber({ durationMs, onSkip }: ScrubberProps): ReactNode {
+  const { t } = useTranslation('transcript');
+  const { session } = usePlayback();
+  const playedMs = useStore(session.state, (state) => state.positionMs);
+  const [trackWidth, setTrackWidth] = useState(1);
+  const [draggedMs, setDraggedMs] = useState<number | null>(null);
+  const positionMs = Math.min(draggedMs ?? playedMs, durationMs);
+  const percent = (100 * positionMs) / durationMs;
+  const times = { position: formatTimestamp(positionMs), duration: formatTimestamp(durationMs) };
+
+  const getPositionMs = (x: number): number =>
+    durationMs * Math.min(Math.max(x / trackWidth, 0), 1);
+  // `onFinalize` also follows a tap, which never activates the gesture.
+  // oxlint-disable-next-line react/capitalized-calls -- `Pan` is a gesture factory, not a component.
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .onBegin(({ x }) => setDraggedMs(getPositionMs(x)))
+    .onUpdate(({ x }) => setDraggedMs(getPositionMs(x)))
+    .onFinalize(({ x }) => {
+      void session.seekTo(getPositionMs(x));
+      setDraggedMs(null);
+    });
+
+  return (
+    <View className="flex-row items-center gap-3 px-2">
+      <AppText aria-hidden variant="badge" color="secondary" className="tabular-nums">
+        {/* Figure spaces keep the track from moving under the finger. */}
+        {times.position.padStart(times.duration.length, '\u2007')}
+      </AppText>
+      <GestureDetector gesture={dragGesture}>
+        <View
+          accessible
+          collapsable={false}
+          role="slider"
+          aria-label={t('player.position')}
+          aria-valuemin={0}
+          aria-valuemax={Math.round(durationMs / 1000)}
+          aria-valuenow={Math.floor(positionMs / 1000)}
+          aria-valuetext={t('player.positionValue', times)}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            onSkip(nativeEvent.actionName === 'increment' ? 1 : -1)
+          }
+          onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
+          className="h-11 flex-1 justify-center"
+        >
+          <View className="h-1 overflow-hidden rounded-full bg-border">
+            <View className="h-full bg-primary" style={{ width: `${percent}%` }} />
+          </View>
+          <View
+            className="absolute -ml-2 h-4 w-4 rounded-full bg-primary"
+            style={{ left: `${percent}%` }}
+          />
+        </View>
+      </GestureDetector>
+      <AppText aria-hidden variant="badge" color="secondary" className="tabular-nums">
+        {times.duration}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Conversation, ConversationChanges } from '@saidso/core/conversations/conversation';
+import type { Segment } from '@saidso/core/transcripts/segment';
+import { eq } from 'drizzle-orm';
+
+import type { Reader, Transaction } from '../../database';
+import { conversations } from '../../schema/conversations';
+import type { draftSegments, segments } from '../../schema/segments';
+
+export async function selectSegments(
+  reader: Reader,
+  table: typeof segments | typeof draftSegments,
+  conversationId: string,
+): Promise<Segment[]> {
+  return reader
+    .select()
+    .from(table)
+    .where(eq(table.conversationId, conversationId))
+    .orderBy(table.startMs);
+}
+
+export async function selectConversation(
+  reader: Reader,
+  id: string,
+): Promise<Conversation | undefined> {
+  const [conversation] = await reader.select().from(conversations).where(eq(conversations.id, id));
+  return conversation;
+}
+
+export async function updateConversation(
+  transaction: Transaction,
+  id: string,
+  changes: ConversationChanges,
+): Promise<void> {
+  await transaction.update(conversations).set(changes).where(eq(conversations.id, id));
+}

@@ -1,0 +1,29 @@
+import type { Conversation } from '../conversations/conversation';
+import { AppError } from '../errors/app-error';
+import type { EncryptedFile } from '../files/file-store';
+import type { ProcessingServices } from '../services';
+import type { AudioReader } from './audio-splitter';
+
+/** Encoder padding and headers account for differences up to this size. */
+const DURATION_TOLERANCE_MS = 500;
+
+export function isAudioMissing(durationMs: number, expectedDurationMs: number): boolean {
+  return expectedDurationMs - durationMs > DURATION_TOLERANCE_MS;
+}
+
+export function roundDurationToSeconds(durationMs: number): number {
+  return Math.max(1, Math.round(durationMs / 1000));
+}
+
+export function getAudioFile({ id, audioFile }: Conversation): EncryptedFile {
+  if (!audioFile) throw new AppError('empty_audio', `Conversation ${id} has no audioFile`);
+  return audioFile;
+}
+
+export async function openStoredAudio(
+  { audioSplitter, files }: ProcessingServices,
+  conversation: Conversation,
+): Promise<AudioReader> {
+  const source = await files.openFile(getAudioFile(conversation));
+  return audioSplitter.openAudio(source, conversation.seekPoints);
+}

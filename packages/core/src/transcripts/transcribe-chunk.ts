@@ -1,0 +1,72 @@
+import type { HealthResponse } from '@saidso/contracts/health';
+import type { TranscribeResponse } from '@saidso/contracts/transcribe';
+
+import type { CallOptions } from '../agent/agent-service';
+import type { AudioChunk } from '../audio/audio-splitter';
+import type { Conversation, ConversationChanges } from '../conversations/conversation';
+import { assertNotAborted } from '../errors/app-error';
+import type { ProcessingServices } from '../services';
+import type { Segment } from './segment';
+
+interface ChunkRequest {
+  conversation: Conversation;
+  chunk: Omit<AudioChunk, 'format'>;
+  health: HealthResponse;
+}
+
+export interface ChunkTranscript {
+  /** With times in the conversation. */
+  segments: Segment[];
+  /** What the next chunk's request needs. */
+  progress: ConversationChanges;
+  decodedDurationMs: TranscribeResponse['durationMs'];
+}
+
+/** Naming a language disables detection, which a monolingual model needs for every chunk. */
+function getHeldLanguage({ conversation, health }: ChunkRequest): string | null {
+  const languages = health.engines.speech?.languages ?? [];
+  const isMultilingual = languages.length > 1 || languages.includes('*');
+  return isMultilingual && conversation.transcribedMs > 0 ? conversation.language : null;
+}
+
+/** Transcribes the part of `chunk` that follows the conversation's `transcribedMs`. */
+export async function transcribeChunk(
+  { agent, device, stores }: ProcessingServices,
+  request: ChunkRequest,
+  options: CallOptions,
+): Promise<ChunkTranscript> {
+  const { conversation, chunk } = request;
+  const { speechLanguage, vocabulary } = await stores.settings.getSettings();
+  const language = conversation.requestedLanguage ?? speechLanguage ?? getHeldLanguage(request);
+  const response = await agent.transcribeAudio(
+    {
+      audio: chunk,
+      continues: !chunk.isLast,
+      skipMs: Math.max(0, Math.round(conversation.transcribedMs - chunk.startMs)),
+      language: language ?? undefined,
+      speakerState: conversation.speakerState ?? undefined,
+      vocabulary,
+    },
+    options,
+  );
+  assertNotAborted(options.signal);
+
+  const finalizedMs = Math.round(chunk.startMs + (response.finalizedMs ?? 0));
+  const endMs = Math.ceil(chunk.startMs + chunk.durationMs);
+  return {
+    segments: response.segments.map((segment) => ({
+      ...segment,
+      id: device.cryptography.generateUuid(),
+      conversationId: conversation.id,
+      startMs: Math.round(chunk.startMs + segment.startMs),
+      endMs: Math.round(chunk.startMs + segment.endMs),
+    })),
+    progress: {
+      transcribedMs: finalizedMs > conversation.transcribedMs ? finalizedMs : endMs,
+      speakerState: response.speakerState ?? conversation.speakerState,
+      language: response.language,
+      speechModel: response.model ?? null,
+    },
+    decodedDurationMs: response.durationMs,
+  };
+}
