@@ -1,7 +1,7 @@
 import { InferenceSession, type Tensor } from 'onnxruntime-node';
 
 /** The pool provides the parallelism: one single-threaded process for each core. */
-export const SESSION_OPTIONS: InferenceSession.SessionOptions = {
+const SESSION_OPTIONS: InferenceSession.SessionOptions = {
   intraOpNumThreads: 1,
   interOpNumThreads: 1,
   // Input shapes differ on every run, so an arena only retains the peak allocation.
@@ -9,8 +9,8 @@ export const SESSION_OPTIONS: InferenceSession.SessionOptions = {
   enableMemPattern: false,
 };
 
-export function loadSession(path: string): Promise<InferenceSession> {
-  return InferenceSession.create(path, SESSION_OPTIONS);
+export function createSession(model: Uint8Array): Promise<InferenceSession> {
+  return InferenceSession.create(model, SESSION_OPTIONS);
 }
 
 export function getOutput(outputs: InferenceSession.ReturnType, name: string): Tensor {

@@ -1,10 +1,12 @@
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { MODEL_PATHS } from '../model-files/built-in-models';
 import { serveTasks } from '../workers/serve-tasks';
 import { loadMoonshineTasks, type MoonshineTasks } from './moonshine/moonshine-tasks';
-import { loadSession } from './onnx-session';
-import { computeVoiceEmbeddings, loadResemblyzer } from './resemblyzer/resemblyzer';
+import { createSession } from './onnx-session';
+import { convertCheckpoint } from './resemblyzer/convert-checkpoint';
+import { computeVoiceEmbeddings } from './resemblyzer/resemblyzer';
 import { computeSpeechProbabilities } from './silero';
 
 type VoiceTasks = {
@@ -15,8 +17,9 @@ type VoiceTasks = {
 export type SpeechTasks = VoiceTasks & MoonshineTasks;
 
 async function loadVoiceTasks(directory: string): Promise<VoiceTasks> {
-  const silero = await loadSession(join(directory, MODEL_PATHS.silero));
-  const resemblyzer = await loadResemblyzer(join(directory, MODEL_PATHS.resemblyzer));
+  const silero = await createSession(await readFile(join(directory, MODEL_PATHS.silero)));
+  const checkpoint = await readFile(join(directory, MODEL_PATHS.resemblyzer));
+  const resemblyzer = await createSession(convertCheckpoint(checkpoint));
   return {
     detectVoiceActivity: (samples) => computeSpeechProbabilities(silero, samples),
     embedVoices: (phrases) => computeVoiceEmbeddings(resemblyzer, phrases),

@@ -6,8 +6,12 @@ export const MAX_SPEAKER_COUNT = 20;
 
 /** A shorter phrase gets a label, but is too noisy to shape a speaker's profile. */
 const MIN_CLUSTERED_PHRASE_SECONDS = 0.8;
+
+// A new speaker needs this share of a chunk's speech, within the two bounds. Smaller clusters are
+// mostly laughter or a known speaker's unusual tone.
+const NEW_SPEAKER_SHARE = 0.08;
 const MIN_NEW_SPEAKER_SECONDS = 2;
-const MIN_NEW_SPEAKER_SHARE = 0.01;
+const MAX_NEW_SPEAKER_SECONDS = 7;
 
 const ADJACENT_GAP_FRAMES = convertSecondsToFrames(0.5);
 const ADJACENT_PHRASE_WEIGHT = 0.2;
@@ -31,7 +35,10 @@ function findSpeakers(phrases: EmbeddedPhrase[], knownSpeakers: VoiceProfile[]):
     .map((phrase) => ({ centroid: phrase.embedding, seconds: getSeconds(phrase) }))
     .filter(({ seconds }) => seconds >= MIN_CLUSTERED_PHRASE_SECONDS);
   const speechSeconds = profiles.reduce((sum, { seconds }) => sum + seconds, 0);
-  const minSeconds = Math.max(MIN_NEW_SPEAKER_SECONDS, MIN_NEW_SPEAKER_SHARE * speechSeconds);
+  const minSeconds = Math.min(
+    Math.max(NEW_SPEAKER_SHARE * speechSeconds, MIN_NEW_SPEAKER_SECONDS),
+    MAX_NEW_SPEAKER_SECONDS,
+  );
   return clusterVoices(knownSpeakers, profiles)
     .filter(({ seconds }, index) => index < knownSpeakers.length || seconds >= minSeconds)
     .slice(0, MAX_SPEAKER_COUNT);

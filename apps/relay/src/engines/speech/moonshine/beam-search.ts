@@ -1,5 +1,4 @@
 import { END_TOKEN, START_TOKEN } from './tokenizer';
-import { findLikelyTokens } from './token-probabilities';
 import { type BiasState, INITIAL_BIAS_STATE, type VocabularyBias } from './vocabulary-bias';
 
 const BEAM_WIDTH = 3;
@@ -7,7 +6,6 @@ const BEAM_WIDTH = 3;
 const BIASED_BEAM_WIDTH = 2;
 /** In nats. Where the model is confident, this leaves one hypothesis and the cost of greedy search. */
 const PRUNING_MARGIN = 2.5;
-const BIASED_TOKEN_MARGIN = 8;
 
 interface DecoderInput {
   token: number;
@@ -15,8 +13,13 @@ interface DecoderInput {
   parentRow: number;
 }
 
-/** Runs one decoder step, and returns the next token's logits for each input. */
-export type ComputeLogits = (inputs: DecoderInput[]) => Promise<Float32Array[]>;
+interface Prediction {
+  token: number;
+  logProbability: number;
+}
+
+/** Runs one decoder step, and returns the most probable next tokens for each input. */
+export type PredictTokens = (inputs: DecoderInput[]) => Promise<Prediction[][]>;
 
 interface Hypothesis extends DecoderInput {
   parent: Hypothesis | undefined;
@@ -28,7 +31,7 @@ interface Hypothesis extends DecoderInput {
 }
 
 interface SearchOptions {
-  computeLogits: ComputeLogits;
+  predictTokens: PredictTokens;
   maxTokenCount: number;
   bias: VocabularyBias;
   /** Each token's text after `foldSpelling`. */
@@ -45,11 +48,10 @@ export interface SearchResult {
 function expandHypothesis(
   parent: Hypothesis,
   parentRow: number,
-  logits: Float32Array,
+  predictions: Prediction[],
   { bias, foldedTokenTexts }: SearchOptions,
 ): Hypothesis[] {
-  const margin = bias.isEmpty ? PRUNING_MARGIN : BIASED_TOKEN_MARGIN;
-  return findLikelyTokens(logits, margin).map(({ token, logProbability }) => {
+  return predictions.map(({ token, logProbability }) => {
     const text = token === END_TOKEN ? ' ' : (foldedTokenTexts[token] ?? '');
     const biasState = bias.appendText(parent.biasState, text);
     const totalLogProbability = parent.logProbability + logProbability;
@@ -105,9 +107,9 @@ export async function searchTokens(options: SearchOptions): Promise<SearchResult
   let finished: Hypothesis | undefined;
 
   for (let step = 0; step < options.maxTokenCount && beam.length > 0; step++) {
-    const logitRows = await options.computeLogits(beam);
+    const predictions = await options.predictTokens(beam);
     const candidates = beam.flatMap((hypothesis, row) =>
-      expandHypothesis(hypothesis, row, logitRows[row] ?? new Float32Array(), options),
+      expandHypothesis(hypothesis, row, predictions[row] ?? [], options),
     );
     beam = [];
     for (const hypothesis of selectBeam(candidates, finished?.score ?? -Infinity)) {

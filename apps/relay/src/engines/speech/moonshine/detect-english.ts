@@ -4,18 +4,19 @@ import type { WindowTranscript } from './moonshine-tasks';
 const MAX_SURPRISAL_PER_TOKEN = 0.5;
 /** Keeps a short upload with one unclear word from being refused. */
 const SURPRISAL_ALLOWANCE = 2;
-/** The model is confident inside a loop, although it has recognized nothing. */
-const LOOP_SURPRISAL_PER_TOKEN = 0.7;
+
+/** Counts distinct trigrams, because the model is confident in a loop but recognizes nothing. */
+function countNovelTokens(tokens: number[]): number {
+  const trigrams = tokens.map((_, index) => tokens.slice(index, index + 3).join());
+  const endTokenCount = 1;
+  return new Set(trigrams).size + endTokenCount;
+}
 
 /** Moonshine turns other languages into fluent English, but with far less probable tokens. */
 export function isEnglishSpeech(transcripts: WindowTranscript[]): boolean {
   let excessSurprisal = 0;
-  for (const { tokenCount, logProbability, hasLooped } of transcripts) {
-    const surprisal = Math.max(
-      -logProbability,
-      hasLooped ? tokenCount * LOOP_SURPRISAL_PER_TOKEN : 0,
-    );
-    excessSurprisal += surprisal - tokenCount * MAX_SURPRISAL_PER_TOKEN;
+  for (const { tokens, logProbability } of transcripts) {
+    excessSurprisal += -logProbability - countNovelTokens(tokens) * MAX_SURPRISAL_PER_TOKEN;
   }
   return excessSurprisal <= SURPRISAL_ALLOWANCE;
 }

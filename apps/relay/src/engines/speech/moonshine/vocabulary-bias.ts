@@ -32,10 +32,6 @@ export class VocabularyBias {
     }
   }
 
-  get isEmpty(): boolean {
-    return this.bonusByTerm.size === 0;
-  }
-
   /** Returns the bonus of an incomplete term, which is lost if the text departs from it. */
   getPendingBonus({ match }: BiasState): number {
     return this.bonusByPrefix.get(match) ?? 0;

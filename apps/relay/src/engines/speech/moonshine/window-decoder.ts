@@ -1,69 +1,90 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
 import { type InferenceSession, Tensor } from 'onnxruntime-node';
 
-import { getFloats, getOutput } from '../onnx-session';
-import type { ComputeLogits } from './beam-search';
+import { MODEL_PATHS } from '../../model-files/built-in-models';
+import { createSession, getOutput } from '../onnx-session';
+import type { PredictTokens } from './beam-search';
+import {
+  buildAudioCacheModel,
+  buildStepModel,
+  HEAD_COUNT,
+  HEAD_SIZE,
+  TOP_TOKEN_COUNT,
+} from './decoder-graphs';
+import { readOrtWeights } from './read-ort-weights';
 
-const CACHE_INPUT_PREFIX = 'past_key_values';
-const EMPTY_CACHE = new Tensor(new Float32Array(0), [1, 8, 0, 36]);
+const ROTARY_SIZE = 32;
+const ROTARY_BASE = 10_000;
 
-export interface MoonshineSessions {
-  encoder: InferenceSession;
-  decoder: InferenceSession;
+const EMPTY_KEYS = new Tensor(new Float32Array(0), [1, HEAD_COUNT, HEAD_SIZE, 0]);
+const EMPTY_VALUES = new Tensor(new Float32Array(0), [1, HEAD_COUNT, 0, HEAD_SIZE]);
+
+type MoonshineSessions = Record<'encoder' | 'audioCache' | 'step', InferenceSession>;
+
+export async function loadMoonshineSessions(modelsDirectory: string): Promise<MoonshineSessions> {
+  const weights = readOrtWeights(
+    await readFile(join(modelsDirectory, MODEL_PATHS.moonshineDecoder)),
+  );
+  return {
+    step: await createSession(buildStepModel(weights)),
+    audioCache: await createSession(buildAudioCacheModel(weights)),
+    encoder: await createSession(
+      await readFile(join(modelsDirectory, MODEL_PATHS.moonshineEncoder)),
+    ),
+  };
 }
 
-function getRow(tensor: Tensor, row: number): Float32Array {
-  const rowSize = tensor.size / (tensor.dims[0] ?? 1);
-  return getFloats(tensor).subarray(row * rowSize, (row + 1) * rowSize);
+/** The rotary position embedding as a matrix, which turns each pair of a head's first values. */
+function createRotation(position: number): Tensor {
+  const matrix = new Float32Array(HEAD_SIZE * HEAD_SIZE);
+  for (let row = 0; row < HEAD_SIZE; row += 2) {
+    const angle = row < ROTARY_SIZE ? position / ROTARY_BASE ** (row / ROTARY_SIZE) : 0;
+    matrix.set([Math.cos(angle), Math.sin(angle)], row * HEAD_SIZE + row);
+    matrix.set([-Math.sin(angle), Math.cos(angle)], (row + 1) * HEAD_SIZE + row);
+  }
+  return new Tensor(matrix, [HEAD_SIZE, HEAD_SIZE]);
 }
 
-function selectRows(tensor: Tensor, rows: number[]): Tensor {
-  const isUnchanged = rows.length === tensor.dims[0] && rows.every((row, index) => row === index);
-  if (isUnchanged) return tensor;
-  const rowSize = getRow(tensor, 0).length;
-  const values = new Float32Array(rows.length * rowSize);
-  for (const [index, row] of rows.entries()) values.set(getRow(tensor, row), index * rowSize);
-  return new Tensor(values, tensor.dims.with(0, rows.length));
-}
-
-/**
- * Encodes `samples`, and returns a function that runs one decoder step with a batch row for each
- * hypothesis. The audio's tensors keep one row, which the model broadcasts across the batch.
- */
+/** Encodes `samples`, and returns a function whose calls are the decoder's consecutive steps. */
 export async function createWindowDecoder(
-  { encoder, decoder }: MoonshineSessions,
+  { encoder, audioCache, step }: MoonshineSessions,
   samples: Float32Array,
-): Promise<ComputeLogits> {
-  const mask = new Tensor(new BigInt64Array(samples.length).fill(1n), [1, samples.length]);
+): Promise<PredictTokens> {
   const encoderOutputs = await encoder.run({
     input_values: new Tensor(samples, [1, samples.length]),
-    attention_mask: mask,
+    attention_mask: new Tensor(new BigInt64Array(samples.length).fill(1n), [1, samples.length]),
   });
-
-  const cacheNames = decoder.inputNames.filter((name) => name.startsWith(CACHE_INPUT_PREFIX));
-  const selfAttentionNames = cacheNames.filter((name) => name.includes('.decoder.'));
-  const cache: Record<string, Tensor> = Object.fromEntries(
-    cacheNames.map((name) => [name, EMPTY_CACHE]),
-  );
-  let isFirstStep = true;
+  const feeds = {
+    ...(await audioCache.run({ encoderStates: getOutput(encoderOutputs, 'last_hidden_state') })),
+  };
+  const pastNames = step.inputNames.filter((name) => name.startsWith('past'));
+  for (const name of pastNames) feeds[name] = name.endsWith('keys') ? EMPTY_KEYS : EMPTY_VALUES;
+  let position = 0;
 
   return async (inputs) => {
-    const parentRows = inputs.map(({ parentRow }) => parentRow);
-    for (const name of selfAttentionNames) {
-      cache[name] = selectRows(getOutput(cache, name), parentRows);
-    }
-    const tokens = inputs.map(({ token }) => token);
-    const outputs = await decoder.run({
-      ...cache,
-      input_ids: new Tensor('int64', tokens, [tokens.length, 1]),
-      encoder_hidden_states: getOutput(encoderOutputs, 'last_hidden_state'),
-      encoder_attention_mask: mask,
-      use_cache_branch: new Tensor('bool', [!isFirstStep]),
+    const outputs = await step.run({
+      ...feeds,
+      tokens: new Tensor(
+        'int64',
+        inputs.map(({ token }) => token),
+      ),
+      parentRows: new Tensor(
+        'int64',
+        inputs.map(({ parentRow }) => parentRow),
+      ),
+      rotation: createRotation(position++),
     });
-    // Only the first step computes the keys and values of the cross-attention.
-    for (const name of isFirstStep ? cacheNames : selfAttentionNames) {
-      cache[name] = getOutput(outputs, name.replace(CACHE_INPUT_PREFIX, 'present'));
-    }
-    isFirstStep = false;
-    return tokens.map((_, row) => getRow(getOutput(outputs, 'logits'), row));
+    for (const name of pastNames) feeds[name] = getOutput(outputs, name.replace('past', 'present'));
+
+    const nextTokens = getOutput(outputs, 'nextTokens').data;
+    const logProbabilities = getOutput(outputs, 'logProbabilities').data;
+    return inputs.map((_input, row) =>
+      Array.from({ length: TOP_TOKEN_COUNT }, (_, rank) => ({
+        token: Number(nextTokens[row * TOP_TOKEN_COUNT + rank]),
+        logProbability: Number(logProbabilities[row * TOP_TOKEN_COUNT + rank]),
+      })),
+    );
   };
 }

@@ -5,7 +5,7 @@ import {
   FFT_SIZE,
   MEL_BAND_COUNT,
 } from './mel-filters';
-import { OnnxGraph } from './onnx-graph';
+import { OnnxGraph } from '../onnx-graph';
 
 const HOP_SAMPLE_COUNT = 160;
 const HIDDEN_SIZE = 256;
@@ -75,7 +75,7 @@ export function convertCheckpoint(checkpoint: Buffer): Uint8Array {
   }
 
   const directionAxis = graph.addConstant(BigInt64Array.of(1n), [1]);
-  let sequence = addMelSpectrogram(graph, 'samples');
+  let sequence = addMelSpectrogram(graph, graph.addInput('samples'));
   for (const { inputSize, inputOffset, hiddenOffset, biasOffset } of LSTM_LAYERS) {
     const biases = readGates(checkpoint, biasOffset, 1, BIAS_ORDER);
     const inputs = [
@@ -103,6 +103,9 @@ export function convertCheckpoint(checkpoint: Buffer): Uint8Array {
     ],
     { transB: 1 },
   );
-  graph.addNode('LpNormalization', [graph.addNode('Relu', [projection])]);
-  return graph.serializeModel('samples', 'embeddings');
+  graph.addOutput(
+    'embeddings',
+    graph.addNode('LpNormalization', [graph.addNode('Relu', [projection])]),
+  );
+  return graph.serializeModel();
 }

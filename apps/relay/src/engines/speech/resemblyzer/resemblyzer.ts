@@ -1,22 +1,14 @@
-import { readFile } from 'node:fs/promises';
-
-import { InferenceSession, Tensor } from 'onnxruntime-node';
+import { type InferenceSession, Tensor } from 'onnxruntime-node';
 
 import { computeRootMeanSquare, SAMPLE_RATE } from '../../../speech/audio/sample-format';
-import { getFloats, getOutput, SESSION_OPTIONS } from '../onnx-session';
+import { getFloats, getOutput } from '../onnx-session';
 import { VOICE_EMBEDDING_SIZE } from '../speech-engine';
-import { convertCheckpoint } from './convert-checkpoint';
 
 /** The duration on which the model was trained. */
 const MIN_INPUT_SAMPLE_COUNT = 1.6 * SAMPLE_RATE;
 /** -25 dBFS. The features are linear power, so the level changes the embedding. */
 const TARGET_LEVEL = 10 ** (-25 / 20);
 const MIN_LEVEL = 1e-6;
-
-export async function loadResemblyzer(checkpointPath: string): Promise<InferenceSession> {
-  const model = convertCheckpoint(await readFile(checkpointPath));
-  return InferenceSession.create(model, SESSION_OPTIONS);
-}
 
 /** Embeds one batch. Each phrase is repeated to fill the length of the longest. */
 export async function computeVoiceEmbeddings(
