@@ -80,6 +80,7 @@ export async function transcribeAudio(
     signal,
     language,
     vocabulary,
+    precedingSpeechSeconds: knownSpeakers.reduce((sum, { seconds }) => sum + seconds, 0),
     reportProgress: (fraction) => emitEvent({ event: 'progress', fraction }),
   });
 

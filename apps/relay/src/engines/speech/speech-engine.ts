@@ -8,6 +8,8 @@ export interface RecognitionOptions extends TaskOptions {
   language: string | undefined;
   /** Names and jargon to prefer. An engine that cannot be biased ignores them. */
   vocabulary: string[];
+  /** The speech in the conversation's earlier chunks, which supports the same language. */
+  precedingSpeechSeconds?: number;
   reportProgress: (fraction: number) => void;
 }
 

@@ -3,7 +3,10 @@ import type { WindowTranscript } from './moonshine-tasks';
 // Surprisal is the negative log-probability, in nats.
 const MAX_SURPRISAL_PER_TOKEN = 0.5;
 /** Keeps a short upload with one unclear word from being refused. */
-const SURPRISAL_ALLOWANCE = 2;
+const BASE_ALLOWANCE = 2;
+/** Accepted speech excuses a noisy minute later on, but not a minute of another language. */
+const ALLOWANCE_PER_PRECEDING_SECOND = 0.5;
+const MAX_ALLOWANCE = 30;
 
 /** Counts distinct trigrams, because the model is confident in a loop but recognizes nothing. */
 function countNovelTokens(tokens: number[]): number {
@@ -13,10 +16,14 @@ function countNovelTokens(tokens: number[]): number {
 }
 
 /** Moonshine turns other languages into fluent English, but with far less probable tokens. */
-export function isEnglishSpeech(transcripts: WindowTranscript[]): boolean {
+export function isEnglishSpeech(
+  transcripts: WindowTranscript[],
+  precedingSpeechSeconds = 0,
+): boolean {
   let excessSurprisal = 0;
   for (const { tokens, logProbability } of transcripts) {
     excessSurprisal += -logProbability - countNovelTokens(tokens) * MAX_SURPRISAL_PER_TOKEN;
   }
-  return excessSurprisal <= SURPRISAL_ALLOWANCE;
+  const allowance = BASE_ALLOWANCE + ALLOWANCE_PER_PRECEDING_SECOND * precedingSpeechSeconds;
+  return excessSurprisal <= Math.min(allowance, MAX_ALLOWANCE);
 }

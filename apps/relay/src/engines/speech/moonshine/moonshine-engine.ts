@@ -25,7 +25,8 @@ export function createMoonshineEngine(loader: PoolLoader<SpeechTasks>): SpeechEn
       );
 
       // A live chunk is too short to judge.
-      if (language === undefined && priority === 'file' && !isEnglishSpeech(transcripts)) {
+      const shouldDetect = language === undefined && priority === 'file';
+      if (shouldDetect && !isEnglishSpeech(transcripts, options.precedingSpeechSeconds)) {
         throw new RelayError(
           'unsupported_language',
           `the speech does not appear to be English, the only language of ${MODEL_NAME}; ` +
