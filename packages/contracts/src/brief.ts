@@ -89,7 +89,8 @@ export type Refinement = z.infer<typeof refinementSchema>;
 export type BriefRequest = z.infer<typeof briefRequestSchema>;
 export type BriefResponse = z.infer<typeof briefResponseSchema>;
 
-export function getCitedConversationId(question: BriefQuestion): string | null {
-  const sources = [question, ...question.expectedPoints].map(({ source }) => source);
+/** Returns the first conversation that any of `points` cites. */
+export function getCitedConversationId(points: BriefPoint[]): string | null {
+  const sources = points.map(({ source }) => source);
   return sources.find((source) => source.kind === 'conversation')?.conversationId ?? null;
 }

@@ -19,7 +19,7 @@ export interface BriefEngines {
 
 /** The app deletes a question with the conversation that it cites, so it must cite only one. */
 function restrictToOneConversation(question: BriefQuestion): BriefQuestion {
-  const conversationId = getCitedConversationId(question);
+  const conversationId = getCitedConversationId([question, ...question.expectedPoints]);
   const expectedPoints = question.expectedPoints.filter(
     ({ source }) => source.kind !== 'conversation' || source.conversationId === conversationId,
   );

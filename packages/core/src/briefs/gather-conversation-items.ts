@@ -1,0 +1,75 @@
+import type { InsightKind } from '@saidso/contracts/analyse';
+import type { BriefRequest, ConversationItem } from '@saidso/contracts/brief';
+
+import type { Conversation } from '../conversations/conversation';
+import type { Stores } from '../stores';
+import { isTaskOpen } from '../tasks/task';
+import { getCalendarDate } from '../time/calendar-date';
+
+const ITEM_KIND_BY_INSIGHT_KIND: Record<InsightKind, ConversationItem['kind']> = {
+  decision: 'decision',
+  followup: 'task',
+  question: 'question',
+  insight: 'insight',
+  quote: 'insight',
+};
+
+async function listItems(stores: Stores, conversation: Conversation): Promise<ConversationItem[]> {
+  const tasks = await stores.tasks.listConversationTasks(conversation.id);
+  const insights = await stores.insights.listInsights(conversation.id);
+
+  // Once a follow-up or question has a task, the task says whether it is still open.
+  const trackedInsightIds = new Set(tasks.map((task) => task.insightId));
+  const currentInsights = insights.filter(({ id, kind, dismissed, suggested }) => {
+    const isTracked = (kind === 'followup' || kind === 'question') && trackedInsightIds.has(id);
+    return !dismissed && !suggested && !isTracked;
+  });
+  // A key point would repeat the insight on its segment, even a dismissed or completed one.
+  const citedSegmentIds = new Set(
+    [...tasks, ...insights.filter(({ suggested, dismissed }) => dismissed || !suggested)].map(
+      ({ segmentId }) => segmentId,
+    ),
+  );
+  const keyPoints = conversation.keyPoints.filter(
+    ({ segmentId }) => !citedSegmentIds.has(segmentId),
+  );
+
+  return [
+    ...tasks.filter(isTaskOpen).map(({ title, segmentId, owner, deadline }): ConversationItem => ({
+      kind: 'task',
+      text: title,
+      segmentId,
+      owner,
+      deadline,
+    })),
+    ...currentInsights.map(({ kind, text, segmentId, owner, deadline }) => ({
+      kind: ITEM_KIND_BY_INSIGHT_KIND[kind],
+      text,
+      segmentId,
+      owner,
+      deadline,
+    })),
+    ...keyPoints.map(({ text, segmentId }): ConversationItem => ({
+      kind: 'insight',
+      text,
+      segmentId,
+      owner: null,
+      deadline: null,
+    })),
+  ];
+}
+
+/** Collects the decisions, open questions, open tasks and key remarks of each conversation. */
+export async function gatherConversationItems(
+  stores: Stores,
+  conversationIds: string[],
+): Promise<BriefRequest['conversations']> {
+  const conversations: BriefRequest['conversations'] = [];
+  for (const id of conversationIds) {
+    const conversation = await stores.conversations.getConversation(id);
+    if (!conversation) continue;
+    const recordingDate = getCalendarDate(conversation.createdAt);
+    conversations.push({ id, recordingDate, items: await listItems(stores, conversation) });
+  }
+  return conversations;
+}
