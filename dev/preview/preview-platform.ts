@@ -7,6 +7,7 @@ import { systemClock } from '@saidso/mobile/src/platform/clock';
 import { cryptography } from '@saidso/mobile/src/platform/cryptography';
 import { lifecycle } from '@saidso/mobile/src/platform/lifecycle';
 import { network } from '@saidso/mobile/src/platform/network';
+import { speechSynthesizer } from '@saidso/mobile/src/platform/speech-synthesizer';
 
 import { previewDialogs } from './preview-dialogs';
 import { previewFilePicker } from './preview-file-picker';
@@ -44,6 +45,7 @@ export function createPreviewPlatform(storageName: string, printUrl: string): Ap
       printer: createPreviewPrinter(printUrl),
       secureStore: createPreviewSecureStore(storageName),
       shareSheet: previewShareSheet,
+      speechSynthesizer,
     },
     DateTimeInput: PreviewDateTimeInput,
     applyAppearance(appearance) {

@@ -7,6 +7,7 @@ import { answerScripted } from './scripted-answers';
 import { convertScripted } from './scripted-conversion';
 import { embedScripted } from './scripted-embedding';
 import { writeScriptedNotes } from './scripted-notes';
+import { coachScripted, extractScriptedText, writeScriptedBrief } from './scripted-prep';
 import { transcribeScripted } from './scripted-transcription';
 
 const ENGINE_STATUS: EngineStatus = { model: 'scripted', languages: ['en'], state: 'ready' };
@@ -25,5 +26,8 @@ export function createScriptedAgentService(): AgentService {
     writeNotes: writeScriptedNotes,
     answerQuestion: answerScripted,
     embedTexts: embedScripted,
+    extractText: extractScriptedText,
+    writeBrief: writeScriptedBrief,
+    coachAnswer: coachScripted,
   };
 }

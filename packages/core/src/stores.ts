@@ -1,4 +1,5 @@
 import type { AttachmentStore } from './attachments/attachment-store';
+import type { BriefStore, BriefVersionStore } from './briefs/brief-store';
 import type { TaskStore } from './tasks/task-store';
 import type { ChatStore } from './chat/chat-store';
 import type { RetrievalStore } from './search/retrieval-store';
@@ -8,16 +9,20 @@ import type { TextSearchStore } from './search/text-search-store';
 import type { VectorStore } from './search/vector-store';
 import type { MarkStore } from './recording/mark';
 import type { RecordingStore } from './recording/recording-store';
+import type { RehearsalStore } from './rehearsal/rehearsal-store';
 import type { SettingsStore } from './settings/settings-store';
 import type { SegmentStore } from './transcripts/segment-store';
 
 export interface Stores {
   attachments: AttachmentStore;
+  briefs: BriefStore;
+  briefVersions: BriefVersionStore;
   chat: ChatStore;
   conversations: ConversationStore;
   insights: InsightStore;
   marks: MarkStore;
   recordings: RecordingStore;
+  rehearsals: RehearsalStore;
   retrieval: RetrievalStore;
   segments: SegmentStore;
   settings: SettingsStore;

@@ -21,6 +21,7 @@ import { FakePhotoPicker } from './fake-photo-picker';
 import { FakeMailComposer } from './fake-mail-composer';
 import { fakePrinter } from './fake-printer';
 import { FakeShareSheet } from './fake-share-sheet';
+import { FakeSpeechSynthesizer } from './fake-speech-synthesizer';
 import { createNodeFileSystem, createNodeSqlDriver, nodeCryptography } from './node-storage';
 
 /** A device with real files, encryption and SQLite in a temporary directory, and fakes for the rest. */
@@ -45,6 +46,7 @@ export function createTestDevice(rootDirectory = mkdtempSync(join(tmpdir(), 'sai
     printer: fakePrinter,
     secureStore: new MemoryKeyValueStore(),
     shareSheet: new FakeShareSheet(),
+    speechSynthesizer: new FakeSpeechSynthesizer(),
     sqlDriver: createNodeSqlDriver(rootDirectory),
   } satisfies Device;
 

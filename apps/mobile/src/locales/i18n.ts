@@ -12,6 +12,7 @@ import notes from './en/notes.json';
 import prep from './en/prep.json';
 import share from './en/share.json';
 import recorder from './en/recorder.json';
+import rehearsal from './en/rehearsal.json';
 import tasks from './en/tasks.json';
 import transcript from './en/transcript.json';
 
@@ -27,6 +28,7 @@ const ENGLISH = {
   notes,
   prep,
   recorder,
+  rehearsal,
   share,
   tasks,
   transcript,

@@ -18,6 +18,7 @@ import { notifications } from './notifications';
 import { photoPicker } from './photo-picker';
 import { secureStore } from './secure-store';
 import { shareSheet } from './share-sheet';
+import { speechSynthesizer } from './speech-synthesizer';
 import { sqlDriver } from './sql-driver';
 import { fetchWithStreaming } from './streaming-fetch';
 
@@ -41,5 +42,6 @@ export const phoneDevice: Device = {
   printer,
   secureStore,
   shareSheet,
+  speechSynthesizer,
   sqlDriver,
 };

@@ -10,6 +10,9 @@ import { createRecordingStore } from './stores/recording-store';
 import { createSegmentStore } from './stores/segment-store';
 import { createSettingsStore } from './stores/settings-store';
 import { createAttachmentStore } from './stores/attachment-store';
+import { createBriefStore } from './stores/brief-store';
+import { createBriefVersionStore } from './stores/brief-version-store';
+import { createRehearsalStore } from './stores/rehearsal-store';
 import { createTaskStore } from './stores/task-store';
 import { createTextSearchStore } from './stores/text-search-store';
 import { createVectorStore } from './stores/vector-store';
@@ -17,11 +20,14 @@ import { createVectorStore } from './stores/vector-store';
 export function createStores(database: Database): Stores {
   return {
     attachments: createAttachmentStore(database),
+    briefs: createBriefStore(database),
+    briefVersions: createBriefVersionStore(database),
     chat: createChatStore(database),
     conversations: createConversationStore(database),
     insights: createInsightStore(database),
     marks: createMarkStore(database),
     recordings: createRecordingStore(database),
+    rehearsals: createRehearsalStore(database),
     retrieval: createRetrievalStore(database),
     segments: createSegmentStore(database),
     settings: createSettingsStore(database),

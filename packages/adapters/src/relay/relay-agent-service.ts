@@ -1,6 +1,9 @@
 import { analyseResponseSchema, notesResponseSchema } from '@saidso/contracts/analyse';
 import { askResponseSchema } from '@saidso/contracts/ask';
+import { briefResponseSchema } from '@saidso/contracts/brief';
+import { coachResponseSchema } from '@saidso/contracts/coach';
 import { embedResponseSchema } from '@saidso/contracts/embed';
+import { extractResponseSchema } from '@saidso/contracts/extract';
 import { healthResponseSchema } from '@saidso/contracts/health';
 import {
   SPEAKER_STATE_HEADER,
@@ -55,5 +58,13 @@ export function createRelayAgentService(client: RelayClient): AgentService {
     writeNotes: createJsonCall('/notes', notesResponseSchema),
     answerQuestion: createJsonCall('/ask', askResponseSchema),
     embedTexts: createJsonCall('/embed', embedResponseSchema),
+    writeBrief: createJsonCall('/brief', briefResponseSchema),
+    coachAnswer: createJsonCall('/coach', coachResponseSchema),
+
+    extractText: (body, options) =>
+      client.sendRequest(
+        { method: 'POST', path: '/extract', body, responseSchema: extractResponseSchema },
+        options,
+      ),
   };
 }

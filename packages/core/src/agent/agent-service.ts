@@ -5,7 +5,10 @@ import type {
   NotesResponse,
 } from '@saidso/contracts/analyse';
 import type { AskRequest, AskResponse } from '@saidso/contracts/ask';
+import type { BriefRequest, BriefResponse } from '@saidso/contracts/brief';
+import type { CoachRequest, CoachResponse } from '@saidso/contracts/coach';
 import type { EmbedRequest, EmbedResponse } from '@saidso/contracts/embed';
+import type { ExtractResponse } from '@saidso/contracts/extract';
 import type { HealthResponse } from '@saidso/contracts/health';
 import type { TranscribeQuery, TranscribeResponse } from '@saidso/contracts/transcribe';
 
@@ -31,6 +34,11 @@ export interface ConvertRequest {
   saveAudio: (convertedAudio: ByteStream) => Promise<EncryptedFile>;
 }
 
+export interface DocumentPayload {
+  bytes: Uint8Array;
+  mimeType: string;
+}
+
 /** The processing that cannot run on the device. Results are validated; failures are `AppError`s. */
 export interface AgentService {
   getHealth(options?: CallOptions): Promise<HealthResponse>;
@@ -40,4 +48,7 @@ export interface AgentService {
   writeNotes(request: NotesRequest, options?: CallOptions): Promise<NotesResponse>;
   answerQuestion(request: AskRequest, options?: CallOptions): Promise<AskResponse>;
   embedTexts(request: EmbedRequest, options?: CallOptions): Promise<EmbedResponse>;
+  extractText(file: DocumentPayload, options?: CallOptions): Promise<ExtractResponse>;
+  writeBrief(request: BriefRequest, options?: CallOptions): Promise<BriefResponse>;
+  coachAnswer(request: CoachRequest, options?: CallOptions): Promise<CoachResponse>;
 }

@@ -15,6 +15,7 @@ import type { FileViewer } from './file-viewer';
 import type { Notifications } from './notifications';
 import type { PhotoPicker } from './photo-picker';
 import type { ShareSheet } from './share-sheet';
+import type { SpeechSynthesizer } from './speech-synthesizer';
 import type { SqlDriver } from './sql-driver';
 
 /** Every capability of the device that the app uses. An entry point supplies the adapters. */
@@ -40,5 +41,6 @@ export interface Device {
   printer: Printer;
   secureStore: KeyValueStore;
   shareSheet: ShareSheet;
+  speechSynthesizer: SpeechSynthesizer;
   sqlDriver: SqlDriver;
 }

@@ -10,6 +10,7 @@ const preferencesSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
   defaultNoteStyle: noteStyleSchema.catch('general'),
   hasSeenConsentReminder: z.boolean().catch(false),
+  speaksQuestions: z.boolean().catch(false),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

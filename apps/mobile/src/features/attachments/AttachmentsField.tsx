@@ -1,8 +1,5 @@
 import type { Attachment, AttachmentLimits } from '@saidso/core/attachments/attachment';
-import { importAttachments } from '@saidso/core/attachments/import-attachments';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
-import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,20 +8,17 @@ import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
 import { ListGroup } from '../../components/ListGroup';
 import { describeError } from '../../providers/describe-error';
-import { useServices } from '../../providers/services-context';
 import { AttachmentRow } from './AttachmentRow';
+import { type AttachmentPicker, useDefaultPickers } from './useDefaultPickers';
 
 const IMPORT_MUTATION_KEY = ['import-attachments'];
-
-const PICKER_BUTTONS = [
-  { picker: 'file', icon: Paperclip, labelKey: 'addFile' },
-  { picker: 'photo', icon: ImagePlus, labelKey: 'addPhoto' },
-] as const;
 
 interface AttachmentsFieldProps {
   value: Attachment[];
   onChange: (attachments: Attachment[]) => void;
   limits: AttachmentLimits;
+  /** Replaces the pickers for any file and for photos. */
+  pickers?: AttachmentPicker[];
 }
 
 /** A form must not be saved while this is true, or it would omit the files being encrypted. */
@@ -32,19 +26,17 @@ export function useIsImportingAttachments(): boolean {
   return useIsMutating({ mutationKey: IMPORT_MUTATION_KEY }) > 0;
 }
 
-export function AttachmentsField({ value, onChange, limits }: AttachmentsFieldProps): ReactNode {
+export function AttachmentsField({
+  value,
+  onChange,
+  limits,
+  pickers,
+}: AttachmentsFieldProps): ReactNode {
   const { t } = useTranslation('attachments');
-  const services = useServices();
-  const { filePicker, photoPicker } = services.device;
+  const defaultPickers = useDefaultPickers(limits);
   const importMutation = useMutation({
     mutationKey: IMPORT_MUTATION_KEY,
-    async mutationFn(picker: 'file' | 'photo') {
-      const pickedFiles =
-        picker === 'photo'
-          ? await photoPicker.pickPhotos()
-          : await filePicker.pickFiles({ mimeTypes: ['*/*'], multiple: true });
-      return importAttachments(services, pickedFiles, value.length, limits);
-    },
+    mutationFn: (picker: AttachmentPicker) => picker.pickAttachments(value.length),
     onSuccess: ({ attachments }) => onChange([...value, ...attachments]),
   });
   const rejectionMessages = importMutation.data?.rejections.map(({ fileName, error }) =>
@@ -69,15 +61,15 @@ export function AttachmentsField({ value, onChange, limits }: AttachmentsFieldPr
         </ListGroup>
       )}
       <View className="flex-row gap-2">
-        {PICKER_BUTTONS.map(({ picker, icon, labelKey }) => (
+        {(pickers ?? defaultPickers).map((picker) => (
           <Button
-            key={picker}
+            key={picker.label}
             variant="neutral"
             size="compact"
-            icon={icon}
-            label={t(labelKey)}
+            icon={picker.icon}
+            label={picker.label}
             disabled={importMutation.isPending}
-            isLoading={importMutation.isPending && importMutation.variables === picker}
+            isLoading={importMutation.isPending && importMutation.variables.label === picker.label}
             onPress={() => importMutation.mutate(picker)}
             className="flex-1"
           />

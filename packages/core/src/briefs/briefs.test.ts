@@ -1,0 +1,226 @@
+import { describe, expect, test, vi } from 'vitest';
+
+import { loadSampleConversation } from '../../../../dev/samples/load-sample-library';
+import {
+  LAUNCH_PLANNING,
+  SAMPLE_CONVERSATIONS,
+} from '../../../../dev/samples/sample-conversations';
+import { extractScriptedText } from '../../../../dev/scripted/scripted-prep';
+import {
+  createBrief,
+  createGeneratedBrief,
+  createPickedDocument,
+} from '../../../../test/support/prep/brief-fixtures';
+import { startTestServices } from '../../../../test/support/test-services';
+import { deleteConversation } from '../conversations/delete-conversation';
+import { AppError } from '../errors/app-error';
+import { isGenerationDue } from './brief';
+import { pickDocuments } from './brief-documents';
+import { deleteBrief } from './delete-brief';
+import { gatherConversationItems } from './gather-conversation-items';
+import { generateVersion } from './generate-version';
+import { saveBrief } from './save-brief';
+import { suggestConversations } from './suggest-conversations';
+
+type TestServices = Awaited<ReturnType<typeof startTestServices>>;
+
+const rejectWithCode = (code: string) => () => Promise.reject(new AppError(code, 'Test failure'));
+
+function pickFile(services: TestServices, name: string, existingCount = 0) {
+  services.device.filePicker.selectedFiles = [createPickedDocument(name)];
+  return pickDocuments(services, existingCount);
+}
+
+describe('picking files', () => {
+  test.each([
+    ['scan.pdf', 0, 'scanned_document'],
+    ['slides.pptx', 0, 'unsupported_document'],
+    ['eleventh.pdf', 10, 'too_many_attachments'],
+  ])('names %s and the cause of its rejection', async (fileName, existingCount, code) => {
+    const services = await startTestServices({
+      agent: { extractText: rejectWithCode('scanned_document') },
+    });
+
+    expect(await pickFile(services, fileName, existingCount)).toMatchObject({
+      attachments: [],
+      rejections: [{ fileName, error: { code } }],
+    });
+  });
+
+  test('keeps a file that was picked offline, and names it if it proves unreadable', async () => {
+    const services = await startTestServices({ agent: { extractText: rejectWithCode('offline') } });
+    const brief = await createBrief(services, {
+      documents: (await pickFile(services, 'locked.pdf')).attachments,
+    });
+    services.agent.extractText = rejectWithCode('encrypted_document');
+
+    await expect(generateVersion(services, brief)).rejects.toMatchObject({
+      code: 'encrypted_document',
+      details: { fileName: 'locked.pdf' },
+    });
+  });
+
+  test('uploads a file once, however many versions follow', async () => {
+    const extractText = vi.fn(extractScriptedText);
+    const services = await startTestServices({ agent: { extractText } });
+    const { brief, version } = await createGeneratedBrief(services, {
+      documents: (await pickFile(services, 'A.PDF')).attachments,
+    });
+
+    await generateVersion(services, brief, { baseVersion: version, instruction: 'shorter' });
+
+    expect(extractText).toHaveBeenCalledOnce();
+  });
+});
+
+describe('versions', () => {
+  test('a refinement adds a version and keeps the earlier one', async () => {
+    const services = await startTestServices();
+    const { brief, version } = await createGeneratedBrief(services);
+
+    await generateVersion(services, brief, { baseVersion: version, instruction: 'shorter' });
+
+    expect(await services.stores.briefVersions.listVersions(brief.id)).toMatchObject([
+      version,
+      { versionNumber: 2, instructions: ['shorter'] },
+    ]);
+  });
+
+  test('a failed refinement leaves the versions as they were', async () => {
+    const services = await startTestServices();
+    const { brief, version } = await createGeneratedBrief(services);
+    services.agent.writeBrief = rejectWithCode('timeout');
+
+    await expect(
+      generateVersion(services, brief, { baseVersion: version, instruction: 'shorter' }),
+    ).rejects.toThrow('Test failure');
+
+    expect(await services.stores.briefVersions.listVersions(brief.id)).toEqual([version]);
+  });
+
+  test.each([
+    [{ goal: 'Delay the launch' }, true],
+    [{ meetingAt: new Date(0) }, false],
+  ])('after the edit %o, a new version is due: %s', async (changes, isDue) => {
+    const services = await startTestServices();
+    const { brief, version } = await createGeneratedBrief(services);
+
+    await saveBrief(services, { ...brief, ...changes }, brief);
+
+    expect(isGenerationDue((await services.stores.briefs.getBrief(brief.id))!, [version])).toBe(
+      isDue,
+    );
+  });
+});
+
+describe('linked conversations', () => {
+  test.each([
+    ['todo', ['Send the sheet']],
+    ['done', []],
+  ] as const)(
+    'a %s task replaces the follow-up that it was made from',
+    async (status, expectedTexts) => {
+      const services = await startTestServices();
+      const conversationId = await loadSampleConversation(services, LAUNCH_PLANNING);
+      const insights = await services.stores.insights.listInsights(conversationId);
+      const { id: insightId, segmentId } = insights.find(({ kind }) => kind === 'followup')!;
+      await services.stores.tasks.saveTask({
+        id: 'task-1',
+        conversationId,
+        insightId,
+        segmentId,
+        status,
+        title: 'Send the sheet',
+        owner: null,
+        deadline: null,
+        priority: 'medium',
+        createdAt: new Date(0),
+        completedAt: null,
+      });
+
+      const [conversation] = await gatherConversationItems(services.stores, [conversationId]);
+
+      expect(
+        conversation?.items.map(({ text }) => text).filter((text) => text.includes('sheet')),
+      ).toEqual(expectedTexts);
+    },
+  );
+
+  test('suggests only the conversations that are about the meeting', async () => {
+    const services = await startTestServices();
+    for (const sample of SAMPLE_CONVERSATIONS) await loadSampleConversation(services, sample);
+
+    const suggestions = await suggestConversations(services, 'Frankfurt seats');
+
+    expect(suggestions.map(({ title }) => title)).toEqual(['Northwind renewal call']);
+  });
+
+  test('deleting one removes its link, and every point and question that cites it', async () => {
+    const services = await startTestServices();
+    const conversationId = await loadSampleConversation(services, LAUNCH_PLANNING);
+    const { brief } = await createGeneratedBrief(services, {
+      linkedConversationIds: [conversationId],
+    });
+
+    await deleteConversation(services, conversationId);
+
+    expect(await services.stores.briefs.getBrief(brief.id)).toMatchObject({
+      linkedConversationIds: [],
+    });
+    expect(await services.stores.briefVersions.listVersions(brief.id)).toMatchObject([
+      { sections: [{ heading: 'Your goal' }], questions: [{ source: { kind: 'goal' } }] },
+    ]);
+  });
+
+  test('one that is deleted during generation is left out of the version', async () => {
+    const services = await startTestServices();
+    const conversationId = await loadSampleConversation(services, LAUNCH_PLANNING);
+    const { writeBrief } = services.agent;
+    services.agent.writeBrief = async (request) => {
+      await deleteConversation(services, conversationId);
+      return writeBrief(request);
+    };
+
+    const { version } = await createGeneratedBrief(services, {
+      linkedConversationIds: [conversationId],
+    });
+
+    expect(version.sections).toMatchObject([{ heading: 'Your goal' }]);
+  });
+});
+
+test('deleting a brief removes its files, their text and its rehearsals', async () => {
+  const services = await startTestServices();
+  const { stores, files } = services;
+  const [document] = (await pickFile(services, 'proposal.pdf')).attachments;
+  const { brief, version } = await createGeneratedBrief(services, { documents: [document!] });
+  await stores.rehearsals.saveAnswer(brief.id, {
+    runId: 'run-1',
+    questionId: version.questions[0]!.id,
+    transcript: '',
+    score: 3,
+    strengths: '',
+    suggestion: '',
+    fillerCount: 0,
+    createdAt: new Date(0),
+  });
+
+  await deleteBrief(services, brief.id);
+
+  await expect(
+    files.openFile(document!.file).then((source) => source.readRange(0, 1)),
+  ).rejects.toThrow('ENOENT');
+  expect(await stores.briefs.getDocumentText(document!.id)).toBeNull();
+  expect(await stores.rehearsals.listRuns(brief.id)).toEqual([]);
+});
+
+test('lists upcoming meetings first, the soonest at the top', async () => {
+  const services = await startTestServices();
+  for (const day of ['09', '07', '01']) {
+    await createBrief(services, { meetingTitle: day, meetingAt: new Date(`2030-03-${day}`) });
+  }
+
+  const briefs = await services.stores.briefs.listBriefs(new Date('2030-03-06'));
+
+  expect(briefs.map(({ meetingTitle }) => meetingTitle)).toEqual(['07', '09', '01']);
+});
