@@ -18,12 +18,13 @@ export async function transcribeEncodedWords({
   audio,
   live,
   continues,
+  skipMs = 0,
 }: TranscribeRequest): Promise<TranscribeResponse> {
   const file = Buffer.from(audio.bytes);
   const pcm = file.subarray(file.indexOf('data') + 8);
   const durationMs = Math.floor(pcm.length / PCM_BYTES_PER_MS);
   const segments: TranscriptSegment[] = [];
-  for (let offsetMs = 0; offsetMs < durationMs; offsetMs += 1) {
+  for (let offsetMs = skipMs; offsetMs < durationMs; offsetMs += 1) {
     const value = pcm[offsetMs * PCM_BYTES_PER_MS];
     if (!value) continue;
     const text = `word${value}`;

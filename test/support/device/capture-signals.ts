@@ -62,7 +62,10 @@ export function createAacSignal(pcm: Uint8Array = new Uint8Array(32_000)): Captu
       const startFrame = Math.floor(startMs / AAC_FRAME_MS);
       const length = Math.floor(endMs / AAC_FRAME_MS) - startFrame;
       return Buffer.concat(
-        Array.from({ length }, (_, index) => frames[(startFrame + index) % frames.length]),
+        Array.from(
+          { length },
+          (_, index) => frames[(startFrame + index) % frames.length] ?? Buffer.alloc(0),
+        ),
       );
     },
   };

@@ -95,6 +95,7 @@ export class LiveTranscriber {
       {
         audio: chunk,
         live: true,
+        skipMs: finalizedMs - chunk.startMs,
         language: speechLanguage ?? undefined,
         vocabulary,
         speakerState: this.speakerState,

@@ -94,7 +94,6 @@ export class Recorder {
       format: device.microphone.format,
       status: 'recording',
       noteStyle: (await readPreferences(device.preferences)).defaultNoteStyle,
-      requestedLanguage: (await stores.settings.getSettings()).speechLanguage,
     });
     try {
       await session.start();

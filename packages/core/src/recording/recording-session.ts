@@ -1,16 +1,21 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { AppError } from '../errors/app-error';
+import { getWaitReason } from '../queue/wait-reason';
 import type { ProcessingServices } from '../services';
 import { AudioCapture } from './capture/audio-capture';
 import { LiveTranscriber } from './live-transcriber';
 import type { MarkKind } from './mark';
 import { startPolling, type StopPolling } from './start-polling';
 import { getStorageLevel, type StorageLevel } from './storage-level';
+import { MIN_BATCH_MS, transcribeBatch } from './transcribe-batch';
 
 export const MAINTENANCE_INTERVAL_MS = 5_000;
 
 export interface SessionState {
   storageLevel: StorageLevel;
+  /** The speech model lacks the language of the last batch, so live text would be invented. */
+  isLanguageUnsupported: boolean;
   /** Whether the conversation still exists, once the session has ended. */
   outcome: 'kept' | 'discarded' | null;
 }
@@ -28,7 +33,11 @@ export class RecordingSession {
   readonly allowsBackground: boolean;
   readonly capture: AudioCapture;
   readonly liveTranscriber: LiveTranscriber;
-  readonly state = createStore<SessionState>(() => ({ storageLevel: 'sufficient', outcome: null }));
+  readonly state = createStore<SessionState>(() => ({
+    storageLevel: 'sufficient',
+    isLanguageUnsupported: false,
+    outcome: null,
+  }));
 
   private readonly services: ProcessingServices;
   private readonly onStopRequired: () => void;
@@ -55,6 +64,10 @@ export class RecordingSession {
         runStep: () => this.checkStorage().then(() => MAINTENANCE_INTERVAL_MS),
         handleError: () => MAINTENANCE_INTERVAL_MS,
       }),
+      startPolling(this.services.device.clock, {
+        runStep: (signal) => this.transcribeNextBatch(signal),
+        handleError: (error) => this.handleBatchError(error),
+      }),
     ];
   }
 
@@ -66,6 +79,27 @@ export class RecordingSession {
 
   addBookmark(): Promise<void> {
     return this.addMark('bookmark', this.capture.state.getState().elapsedMs);
+  }
+
+  /** Resolves with the delay before the next batch. */
+  private async transcribeNextBatch(signal: AbortSignal): Promise<number> {
+    const { services, conversationId } = this;
+    const transcribedMs = await transcribeBatch(
+      services,
+      conversationId,
+      this.capture.audio,
+      signal,
+    );
+    if (transcribedMs === null) return MAINTENANCE_INTERVAL_MS;
+    const segments = await services.stores.segments.listSegments(conversationId);
+    this.liveTranscriber.adoptTranscript(segments, transcribedMs);
+    this.state.setState({ isLanguageUnsupported: false });
+    return 0;
+  }
+
+  private handleBatchError({ code, retryAfterMs }: AppError): number {
+    if (code === 'unsupported_language') this.state.setState({ isLanguageUnsupported: true });
+    return retryAfterMs ?? (getWaitReason(code) ? MAINTENANCE_INTERVAL_MS : MIN_BATCH_MS);
   }
 
   private async checkStorage(): Promise<void> {

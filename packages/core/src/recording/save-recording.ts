@@ -1,3 +1,4 @@
+import { roundDurationToSeconds } from '../audio/stored-audio';
 import { AppError } from '../errors/app-error';
 import type { ProcessingServices } from '../services';
 import { CapturedAudio } from './capture/captured-audio';
@@ -30,7 +31,8 @@ async function encryptAudio(
   try {
     isSaved = await stores.recordings.completeRecording(conversationId, {
       audioFile,
-      durationSec: Math.max(1, Math.round(durationMs / 1000)),
+      durationSec: roundDurationToSeconds(durationMs),
+      seekPoints: audio.listSeekPoints(),
       status: 'pending',
     });
     return isSaved;

@@ -5,8 +5,7 @@ import {
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  createAnimatedComponent,
+import Animated, {
   Easing,
   useAnimatedProps,
   useSharedValue,
@@ -23,7 +22,8 @@ const BAR_PITCH = 6;
 const HEIGHT = 32;
 const SILENT_LEVELS = Array.from({ length: BAR_COUNT }, () => 0);
 
-const AnimatedPath = createAnimatedComponent(Path);
+// oxlint-disable-next-line import/no-named-as-default-member -- Reanimated's Jest mock lacks the named export.
+const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 function createBarsPath(levels: number[], scrollOffset: number): string {
   'worklet';

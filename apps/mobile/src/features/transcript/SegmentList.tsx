@@ -1,3 +1,4 @@
+import { listSegmentMarks } from '@saidso/core/recording/mark';
 import type { Segment } from '@saidso/core/transcripts/segment';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -8,7 +9,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { Button } from '../../components/Button';
+import { useConversationParams } from '../conversation/conversation-route';
 import { usePlayback } from '../player/PlaybackProvider';
+import { useMarksQuery } from '../recorder/mark-queries';
+import { MarkChips } from '../recorder/MarkChips';
 import { SegmentMenu } from './SegmentMenu';
 import { SegmentRow } from './SegmentRow';
 import { useCurrentSegmentIndex } from './useCurrentSegmentIndex';
@@ -27,6 +31,7 @@ export function SegmentList({ segments, search }: SegmentListProps): ReactNode {
   const { t } = useTranslation('transcript');
   const { session, playFrom } = usePlayback();
   const isPlaying = useStore(session.state, (state) => state.isPlaying);
+  const { data: marks = [] } = useMarksQuery(useConversationParams().id);
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<Segment>>(null);
   const playbackIndex = useCurrentSegmentIndex(segments);
@@ -66,13 +71,16 @@ export function SegmentList({ segments, search }: SegmentListProps): ReactNode {
         onLoad={() => setIsLoaded(true)}
         onScrollBeginDrag={() => setHasScrolledAway(isPlaying)}
         renderItem={({ item, index }) => (
-          <SegmentRow
-            segment={item}
-            isCurrent={index === currentIndex}
-            searchText={search.text ?? ''}
-            onPress={playSegment}
-            onLongPress={openMenu}
-          />
+          <>
+            <SegmentRow
+              segment={item}
+              isCurrent={index === currentIndex}
+              searchText={search.text ?? ''}
+              onPress={playSegment}
+              onLongPress={openMenu}
+            />
+            <MarkChips marks={listSegmentMarks(marks, segments, index)} />
+          </>
         )}
       />
       {!isFollowing && (

@@ -56,6 +56,8 @@ class AdtsFrameIndex implements FrameIndex {
 
 export const adtsContainer: CaptureContainer = {
   frameMs: (FRAME_SAMPLE_COUNT * 1000) / CAPTURE_SAMPLE_RATE,
+  prerollFrameCount: 1,
+  needsSeekPoints: true,
   createFrameIndex: () => new AdtsFrameIndex(),
   createHeader: () => new Uint8Array(),
 };

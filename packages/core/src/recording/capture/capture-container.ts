@@ -12,6 +12,10 @@ export interface FrameIndex {
 /** A file format in which any run of frames, after a header, is a valid file. */
 export interface CaptureContainer {
   frameMs: number;
+  /** The earlier frames that a decoder needs to decode a frame correctly. */
+  prerollFrameCount: number;
+  /** Frames vary in size, so a byte offset cannot be computed from a time. */
+  needsSeekPoints: boolean;
   createFrameIndex(): FrameIndex;
   createHeader(payloadBytes: number): Uint8Array;
 }

@@ -1,8 +1,10 @@
+import { audioSplitter } from '@saidso/adapters/audio/audio-splitter';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { createCaptureSignal } from '../../../../../test/support/device/capture-signals';
 import { createScopedTestDevice } from '../../../../../test/support/test-services';
+import { createByteSource } from '../../files/byte-source';
 import { CapturedAudio } from './captured-audio';
 
 const PCM = Uint8Array.from({ length: 200_000 }, (_, index) => (index * index) % 251);
@@ -33,10 +35,11 @@ describe.each([
           [signal.header, signal.readBytes(boundaryMs, 6_000)],
         ]);
 
-        const { bytes } = await audio.readChunk(startMs, startMs + lengthMs);
+        const chunk = await audio.readChunk(startMs, startMs + lengthMs);
 
-        const expectedBytes = signal.readBytes(startMs, Math.min(startMs + lengthMs, 6_000));
-        expect(Buffer.compare(bytes.subarray(headerBytes), expectedBytes)).toBe(0);
+        const expectedBytes = signal.readBytes(chunk.startMs, Math.min(startMs + lengthMs, 6_000));
+        expect(chunk.startMs).toBeLessThanOrEqual(startMs);
+        expect(Buffer.compare(chunk.bytes.subarray(headerBytes), expectedBytes)).toBe(0);
       }),
       { seed: 1, numRuns: 40 },
     );
@@ -57,6 +60,20 @@ describe.each([
         expect((await audio.scanParts()).durationMs).toBe(1_280);
       }),
       { seed: 1, numRuns: 40 },
+    );
+  });
+
+  test('the seek points equal those that an import would find', async () => {
+    const { audio } = await openParts([
+      [signal.header, signal.readBytes(0, 70_000)],
+      [signal.header, signal.readBytes(70_000, 130_000)],
+    ]);
+    const { bytes } = await audio.readChunk(0, Infinity);
+
+    const { seekPoints } = await audioSplitter.inspectAudio(createByteSource(bytes));
+
+    expect(audio.listSeekPoints()).toEqual(
+      seekPoints.map((point) => ({ ...point, timeMs: Math.round(point.timeMs) })),
     );
   });
 

@@ -1,14 +1,15 @@
 import { Mutex } from 'async-mutex';
 
 import { MIME_TYPES_BY_AUDIO_FORMAT } from '../../audio/audio-format';
-import type { AudioPayload } from '../../audio/audio-splitter';
+import type { AudioPayload, SeekPoint } from '../../audio/audio-splitter';
 import { streamBytes } from '../../files/byte-source';
 import type { Device } from '../../ports/device';
 import { adtsContainer } from './adts-container';
 import type { CaptureContainer, FrameIndex } from './capture-container';
 import { wavContainer } from './wav-container';
 
-export const CONTAINER_BY_CAPTURE_FORMAT = { wav: wavContainer, aac: adtsContainer };
+const SEEK_INTERVAL_MS = 60_000;
+const CONTAINER_BY_CAPTURE_FORMAT = { wav: wavContainer, aac: adtsContainer };
 
 type CaptureDevice = Pick<Device, 'fileSystem' | 'microphone'>;
 
@@ -66,9 +67,9 @@ export class CapturedAudio {
 
   /** Returns a self-contained audio file. `endMs` is clamped to the duration. */
   async readChunk(startMs: number, endMs: number): Promise<CapturedChunk> {
-    const { frameMs } = this.container;
+    const { frameMs, prerollFrameCount } = this.container;
     const endFrame = Math.min(Math.floor(endMs / frameMs), this.countFrames());
-    const startFrame = Math.min(Math.floor(startMs / frameMs), endFrame);
+    const startFrame = Math.max(Math.floor(startMs / frameMs) - prerollFrameCount, 0);
     const ranges = this.listByteRanges(startFrame, endFrame);
     const header = this.container.createHeader(sumBytes(ranges));
     const bytes = new Uint8Array(header.length + sumBytes(ranges));
@@ -91,6 +92,17 @@ export class CapturedAudio {
     const ranges = this.listByteRanges(0, Infinity);
     yield this.container.createHeader(sumBytes(ranges));
     yield* this.streamRanges(ranges);
+  }
+
+  /** Returns positions in the file of `streamFile`. */
+  listSeekPoints(): SeekPoint[] {
+    const { frameMs, needsSeekPoints } = this.container;
+    if (!needsSeekPoints) return [];
+    const intervalFrames = Math.ceil(SEEK_INTERVAL_MS / frameMs);
+    return Array.from({ length: Math.ceil(this.countFrames() / intervalFrames) }, (_, index) => ({
+      timeMs: index * intervalFrames * frameMs,
+      byteOffset: sumBytes(this.listByteRanges(0, index * intervalFrames)),
+    }));
   }
 
   async deleteParts(): Promise<void> {

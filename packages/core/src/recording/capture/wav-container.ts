@@ -4,7 +4,7 @@ import { CAPTURE_SAMPLE_RATE } from '../../ports/microphone';
 import type { CaptureContainer, FrameIndex } from './capture-container';
 
 const SAMPLE_BYTES = 2;
-const BYTES_PER_MS = (CAPTURE_SAMPLE_RATE * SAMPLE_BYTES) / 1000;
+export const WAV_BYTES_PER_MS = (CAPTURE_SAMPLE_RATE * SAMPLE_BYTES) / 1000;
 const RIFF_HEADER_BYTES = 12;
 const CHUNK_HEADER_BYTES = 8;
 const FORMAT_CHUNK_BYTES = 16;
@@ -39,14 +39,14 @@ class WavFrameIndex implements FrameIndex {
       await file.readRange(0, Math.min(file.sizeBytes, MAX_HEADER_BYTES)),
     );
     if (this.dataOffset !== undefined) {
-      this.frameCount = Math.floor((file.sizeBytes - this.dataOffset) / BYTES_PER_MS);
+      this.frameCount = Math.floor((file.sizeBytes - this.dataOffset) / WAV_BYTES_PER_MS);
     } else if (file.sizeBytes > MAX_HEADER_BYTES) {
       throw new AppError('corrupt_file', `No data chunk in the first ${MAX_HEADER_BYTES} bytes`);
     }
   }
 
   getByteOffset(frameIndex: number): number {
-    return (this.dataOffset ?? 0) + frameIndex * BYTES_PER_MS;
+    return (this.dataOffset ?? 0) + frameIndex * WAV_BYTES_PER_MS;
   }
 }
 
@@ -71,6 +71,8 @@ function createWavHeader(payloadBytes: number): Uint8Array {
 
 export const wavContainer: CaptureContainer = {
   frameMs: 1,
+  prerollFrameCount: 0,
+  needsSeekPoints: false,
   createFrameIndex: () => new WavFrameIndex(),
   createHeader: createWavHeader,
 };
