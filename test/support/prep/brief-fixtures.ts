@@ -26,5 +26,5 @@ export async function createGeneratedBrief(services: Services, overrides?: Parti
   const brief = await createBrief(services, overrides);
   await generateVersion(services, brief);
   const [version] = await services.stores.briefVersions.listVersions(brief.id);
-  return { brief, version: version! };
+  return { brief, version };
 }

@@ -193,10 +193,10 @@ test('deleting a brief removes its files, their text and its rehearsals', async 
   const services = await startTestServices();
   const { stores, files } = services;
   const [document] = (await pickFile(services, 'proposal.pdf')).attachments;
-  const { brief, version } = await createGeneratedBrief(services, { documents: [document!] });
+  const { brief, version } = await createGeneratedBrief(services, { documents: [document] });
   await stores.rehearsals.saveAnswer(brief.id, {
     runId: 'run-1',
-    questionId: version.questions[0]!.id,
+    questionId: version.questions[0].id,
     transcript: '',
     score: 3,
     strengths: '',
@@ -208,9 +208,9 @@ test('deleting a brief removes its files, their text and its rehearsals', async 
   await deleteBrief(services, brief.id);
 
   await expect(
-    files.openFile(document!.file).then((source) => source.readRange(0, 1)),
+    files.openFile(document.file).then((source) => source.readRange(0, 1)),
   ).rejects.toThrow('ENOENT');
-  expect(await stores.briefs.getDocumentText(document!.id)).toBeNull();
+  expect(await stores.briefs.getDocumentText(document.id)).toBeNull();
   expect(await stores.rehearsals.listRuns(brief.id)).toEqual([]);
 });
 

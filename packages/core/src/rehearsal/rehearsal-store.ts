@@ -10,6 +10,10 @@ export interface RehearsalAnswer extends Pick<
   createdAt: Date;
 }
 
+export interface RehearsalAnswerListItem extends RehearsalAnswer {
+  question: string;
+}
+
 export interface RehearsalRun {
   id: string;
   startedAt: Date;
@@ -21,7 +25,7 @@ export interface RehearsalStore {
   /** The runs that have an answer, newest first. */
   listRuns(briefId: string): Promise<RehearsalRun[]>;
   /** In the order of the questions. */
-  listAnswers(runId: string): Promise<(RehearsalAnswer & { question: string })[]>;
+  listAnswers(runId: string): Promise<RehearsalAnswerListItem[]>;
   /** Replaces the run's earlier answer to the question. Does nothing if the question was deleted. */
   saveAnswer(briefId: string, answer: RehearsalAnswer): Promise<void>;
 }

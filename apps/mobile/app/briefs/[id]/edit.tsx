@@ -1,0 +1,1 @@
+export { EditBriefScreen as default } from '../../../src/features/prep/EditBriefScreen';

@@ -1,0 +1,1 @@
+export { RehearsalScreen as default } from '../../../src/features/rehearsal/RehearsalScreen';

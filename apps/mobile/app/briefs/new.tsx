@@ -1,0 +1,1 @@
+export { NewBriefScreen as default } from '../../src/features/prep/NewBriefScreen';

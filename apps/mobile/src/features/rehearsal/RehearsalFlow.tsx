@@ -1,0 +1,96 @@
+import type { Brief, BriefVersion } from '@saidso/core/briefs/brief';
+import { RehearsalSession } from '@saidso/core/rehearsal/rehearsal-session';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ProgressBar } from '../../components/ProgressBar';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { useServices } from '../../providers/services-context';
+import { MicrophoneDenied } from '../recorder/MicrophoneDenied';
+import { AnswerStatus } from './AnswerStatus';
+import { Coaching } from './Coaching';
+import { HearMomentChip } from './HearMomentChip';
+import { RehearsalControls } from './RehearsalControls';
+import { RehearsalResults } from './RehearsalResults';
+import { useSpokenText } from './useSpokenText';
+
+interface RehearsalFlowProps {
+  brief: Brief;
+  version: BriefVersion;
+  speaksQuestions: boolean;
+}
+
+export function RehearsalFlow({ brief, version, speaksQuestions }: RehearsalFlowProps): ReactNode {
+  const { t } = useTranslation('rehearsal');
+  const services = useServices();
+  const createSession = (): RehearsalSession =>
+    new RehearsalSession(services, brief, version.questions);
+  const [session, setSession] = useState(createSession);
+  useEffect(() => () => void session.resetQuestion(), [session]);
+
+  const { questionIndex, step } = useStore(session.state);
+  const question = session.questions[questionIndex];
+  const total = session.questions.length;
+  const isSpeaking = useSpokenText(
+    speaksQuestions && step.phase === 'asking' && !step.error ? question?.text : undefined,
+    // The built-in engine words its questions in English.
+    version.engine.kind === 'extractive' ? 'en' : undefined,
+  );
+
+  if (!question) {
+    return (
+      <RehearsalResults
+        briefId={brief.id}
+        session={session}
+        onRestart={() => setSession(createSession())}
+      />
+    );
+  }
+  if (step.phase === 'permission_denied') {
+    return <MicrophoneDenied onGranted={() => void session.resetQuestion()} />;
+  }
+  const progressLabel = t('progress', { number: questionIndex + 1, total });
+  return (
+    <>
+      <View className="flex-row items-center gap-3 pr-1 pl-4">
+        <View className="flex-1 gap-1.5">
+          <AppText aria-hidden variant="label" color="muted">
+            {progressLabel}
+          </AppText>
+          <ProgressBar fraction={(questionIndex + 1) / total} label={progressLabel} />
+        </View>
+        <Button
+          variant="text"
+          size="compact"
+          label={t('end')}
+          onPress={() => void session.endRun()}
+        />
+      </View>
+      <ScreenScrollView key={`${question.id}:${step.phase}`}>
+        <AppText
+          role="heading"
+          aria-live="polite"
+          variant={step.phase === 'coached' ? 'rowTitle' : 'title'}
+          className="font-semibold"
+        >
+          {question.text}
+        </AppText>
+        {step.phase === 'asking' && <HearMomentChip source={question.source} />}
+        {step.phase === 'coached' ? (
+          <Coaching question={question} answer={step.answer} />
+        ) : (
+          <AnswerStatus step={step} isSpeaking={isSpeaking} />
+        )}
+      </ScreenScrollView>
+      <RehearsalControls
+        session={session}
+        phase={step.phase}
+        isLastQuestion={questionIndex === total - 1}
+      />
+    </>
+  );
+}
