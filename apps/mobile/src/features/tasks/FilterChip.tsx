@@ -27,6 +27,7 @@ export function FilterChip<Value extends string>({
       <Chip
         label={valueLabel ?? label}
         aria-label={t('filters.label', { field: label, value: valueLabel ?? t('filters.any') })}
+        className="max-w-60"
         trailingIcon={ChevronDown}
         isSelected={value !== undefined}
         onPress={() => setIsOpen(true)}

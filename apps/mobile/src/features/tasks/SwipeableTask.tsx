@@ -3,7 +3,7 @@ import {
   TONE_BY_TASK_STATUS,
 } from '@saidso/adapters/presenters/task-list';
 import type { TaskStatus } from '@saidso/core/tasks/task';
-import { type PropsWithChildren, type ReactNode, useRef, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -35,16 +35,18 @@ function SwipeTarget({ status }: { status: TaskStatus }): ReactNode {
 interface SwipeableTaskProps {
   status: TaskStatus;
   onChangeStatus: (status: TaskStatus) => void;
+  /** True from the start of a drag until the row is at rest again. */
+  onSwipingChange: (isSwiping: boolean) => void;
 }
 
 /** A swipe past the threshold changes the status on release, and the row springs back. */
 export function SwipeableTask({
   status,
   onChangeStatus,
+  onSwipingChange,
   children,
 }: PropsWithChildren<SwipeableTaskProps>): ReactNode {
   const swipeable = useRef<SwipeableMethods>(null);
-  const [isSwiping, setIsSwiping] = useState(false);
   const targets = SWIPE_TARGETS_BY_STATUS[status];
   return (
     <Swipeable
@@ -55,14 +57,14 @@ export function SwipeableTask({
       overshootRight={false}
       renderLeftActions={() => <SwipeTarget status={targets.right} />}
       renderRightActions={() => <SwipeTarget status={targets.left} />}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableWillClose={() => setIsSwiping(false)}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+      onSwipeableClose={() => onSwipingChange(false)}
       onSwipeableWillOpen={(direction) => {
         swipeable.current?.close();
         onChangeStatus(targets[direction]);
       }}
     >
-      <View pointerEvents={isSwiping ? 'none' : 'auto'}>{children}</View>
+      {children}
     </Swipeable>
   );
 }

@@ -1,7 +1,7 @@
 import type { TaskFilter } from '@saidso/core/tasks/task-store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { FilterChip } from './FilterChip';
 import { useOwnersQuery } from './task-queries';
@@ -17,25 +17,27 @@ export function TaskFilterBar({ filter, onChange }: TaskFilterBarProps): ReactNo
   const { statusOptions, priorityOptions } = useTaskOptions();
   const { data: owners = [] } = useOwnersQuery();
   return (
-    <View className="flex-row flex-wrap gap-x-1.5 px-4">
-      <FilterChip
-        label={t('fields.status')}
-        options={statusOptions}
-        value={filter.status}
-        onChange={(status) => onChange({ ...filter, status })}
-      />
-      <FilterChip
-        label={t('fields.priority')}
-        options={priorityOptions}
-        value={filter.priority}
-        onChange={(priority) => onChange({ ...filter, priority })}
-      />
-      <FilterChip
-        label={t('fields.owner')}
-        options={owners.map((owner) => ({ value: owner, label: owner }))}
-        value={filter.owner}
-        onChange={(owner) => onChange({ ...filter, owner })}
-      />
-    </View>
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0">
+      <View className="flex-row gap-2 px-4">
+        <FilterChip
+          label={t('fields.status')}
+          options={statusOptions}
+          value={filter.status}
+          onChange={(status) => onChange({ ...filter, status })}
+        />
+        <FilterChip
+          label={t('fields.priority')}
+          options={priorityOptions}
+          value={filter.priority}
+          onChange={(priority) => onChange({ ...filter, priority })}
+        />
+        <FilterChip
+          label={t('fields.owner')}
+          options={owners.map((owner) => ({ value: owner, label: owner }))}
+          value={filter.owner}
+          onChange={(owner) => onChange({ ...filter, owner })}
+        />
+      </View>
+    </ScrollView>
   );
 }

@@ -3,7 +3,7 @@ import { isTaskOpen, isTaskOverdue } from '@saidso/core/tasks/task';
 import type { TaskListItem } from '@saidso/core/tasks/task-store';
 import type { CalendarDate } from '@saidso/core/time/calendar-date';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -31,12 +31,15 @@ export function TaskRow({
   onOpenStatusSheet,
 }: TaskRowProps): ReactNode {
   const { t } = useTranslation('tasks');
+  // Releasing a swipe must not also press the control on which it started.
+  const [isSwiping, setIsSwiping] = useState(false);
   const { id, title } = task;
   const isDone = task.status === 'done';
   const isOverdue = isTaskOverdue(task, today);
   return (
     <SwipeableTask
       status={task.status}
+      onSwipingChange={setIsSwiping}
       onChangeStatus={(status) => onChangeStatus({ task, status })}
     >
       <View
@@ -48,6 +51,7 @@ export function TaskRow({
         <Pressable
           role="checkbox"
           aria-checked={isDone}
+          disabled={isSwiping}
           aria-label={t('row.checkbox', { title })}
           onPress={() => onChangeStatus({ task, status: isDone ? 'todo' : 'done' })}
           className="h-11.5 w-11 items-center justify-center active:opacity-70"
@@ -60,6 +64,7 @@ export function TaskRow({
         </Pressable>
         <Pressable
           role="button"
+          disabled={isSwiping}
           onPress={() => openTask(id)}
           className="flex-1 gap-1 py-3 pl-1 active:opacity-70"
         >
@@ -76,6 +81,7 @@ export function TaskRow({
         <IconButton
           variant="plain"
           icon={Ellipsis}
+          disabled={isSwiping}
           label={t('row.changeStatus', { title })}
           onPress={() => onOpenStatusSheet(task)}
         />

@@ -37,7 +37,7 @@ export function useOwnersQuery(): UseQueryResult<string[]> {
   const { stores } = useServices();
   return useQuery({
     queryKey: ['task-owners'],
-    queryFn: () => stores.tasks.listOwners(),
+    queryFn: async () => (await stores.tasks.listOwners()).sort(new Intl.Collator().compare),
     meta: { topics: ['tasks'] },
   });
 }
