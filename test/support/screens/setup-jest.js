@@ -13,6 +13,13 @@ jest.mock(
 
 jest.mock('expo-glass-effect', () => ({ isLiquidGlassAvailable: () => false }));
 
+// On Android, importing the picker requires its native modules.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: require('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 // FlashList renders no row until native layout has measured it.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 
