@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
@@ -51,4 +51,34 @@ export async function synthesizeSpeech(
   } finally {
     await rm(directory, { recursive: true });
   }
+}
+
+/** Returns the output of an ffmpeg filter graph. The extension of `fileName` selects the format. */
+export async function generateAudio(
+  filterGraph: string,
+  fileName = 'audio.wav',
+  outputArguments: string[] = [],
+) {
+  const directory = await mkdtemp(join(tmpdir(), 'saidso-fixture-'));
+  try {
+    await executeFfmpeg(
+      ['-f', 'lavfi', '-i', filterGraph, ...outputArguments, fileName],
+      directory,
+    );
+    return await readFile(join(directory, fileName));
+  } finally {
+    await rm(directory, { recursive: true });
+  }
+}
+
+/** Returns a filter chain that speaks `text`, which must contain no apostrophe or colon. */
+export function createSpeechFilter(text: string, voice: SpeechOptions['voice'] = 'slt') {
+  return `flite=text='${text}':voice=${voice}`;
+}
+
+/** Returns a filter graph that plays `filterChains` one after another. */
+export function concatenateFilters(filterChains: string[]) {
+  const sources = filterChains.map((chain, index) => `${chain}[part${index}];`).join('');
+  const labels = filterChains.map((_, index) => `[part${index}]`).join('');
+  return `${sources}${labels}concat=n=${filterChains.length}:v=0:a=1`;
 }

@@ -1,12 +1,11 @@
+import { UNDETERMINED_LANGUAGE } from '@saidso/contracts/transcribe';
+
 import type { RelayConfig } from '../../config';
 import { ModelServerEngine } from '../model-server/model-server-engine';
 import type { Recognition, RecognitionOptions, SpeechEngine } from '../speech/speech-engine';
 import { encodeWav } from './encode-wav';
 import { OpenAiCompatibleClient } from './openai-compatible-client';
 import { parseLanguageCode } from './parse-language-code';
-
-/** The ISO 639 code for an undetermined language. */
-const UNDETERMINED_LANGUAGE = 'und';
 
 /** Approximately the 224 tokens that Whisper's prompt holds. */
 const MAX_PROMPT_BYTES = 400;

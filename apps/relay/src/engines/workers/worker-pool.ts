@@ -10,7 +10,7 @@ interface WorkerSlot {
   activePriorities: Set<TaskPriority>;
 }
 
-/** Runs tasks in child processes, and restarts a process that has exited. */
+/** Runs tasks in child processes, restarting one that exits and retrying its task once. */
 export class WorkerPool<Handlers extends TaskHandlers> {
   private readonly options: WorkerOptions;
   private readonly queues: Record<TaskPriority, PQueue>;
@@ -43,8 +43,13 @@ export class WorkerPool<Handlers extends TaskHandlers> {
     return this.queues[options.priority].add(async (): Promise<Output> => {
       options.signal.throwIfAborted();
       const slot = this.acquireSlot(options.priority);
+      const attemptTask = (): Promise<Output> =>
+        this.getRunningWorker(slot).runTask(method, input, options);
       try {
-        return await this.getRunningWorker(slot).runTask<Output>(method, input, options);
+        return await attemptTask();
+      } catch (error) {
+        if (!slot.worker.hasExited) throw error;
+        return await attemptTask();
       } finally {
         slot.activePriorities.delete(options.priority);
       }

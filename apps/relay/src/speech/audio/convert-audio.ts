@@ -2,7 +2,7 @@ import type { FileHandle } from 'node:fs/promises';
 
 import { RelayError } from '../../relay-error';
 import type { Upload } from './partial-uploads';
-import { OUTPUT_FILE_PATH, runFfmpeg } from './run-ffmpeg';
+import { createDownmixFilter, OUTPUT_FILE_PATH, runFfmpeg } from './run-ffmpeg';
 import { openUnlinkedFile } from './unlinked-file';
 
 /** 2 kbit/s is below every speech codec, so only a decompression bomb has a lower bit rate. */
@@ -11,13 +11,10 @@ const MIN_DURATION_LIMIT_SECONDS = 20 * 60;
 const MAX_DURATION_LIMIT_SECONDS = 24 * 60 * 60;
 
 const ENCODE_ARGUMENTS = [
-  [
-    '-filter:a',
-    // `asetpts` closes the gaps that damaged packets leave, so that times equal sample counts.
-    'aformat=sample_rates=16000|22050|24000|32000|44100|48000:channel_layouts=mono|stereo,asetpts=N/SR/TB',
-  ],
+  ['-filter:a', createDownmixFilter([16_000, 22_050, 24_000, 32_000, 44_100, 48_000])],
   ['-codec:a', 'aac'],
   ['-aac_coder', 'fast'],
+  ['-abort_on', 'empty_output'],
   ['-progress', 'pipe:1'],
   ['-f', 'ipod'],
 ].flat();

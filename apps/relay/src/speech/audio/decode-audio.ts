@@ -3,7 +3,7 @@ import { MAX_CHUNK_SECONDS } from '@saidso/contracts/limits';
 import { RelayError } from '../../relay-error';
 import { mixToMono } from './mix-to-mono';
 import { parseWav, type PcmAudio } from './parse-wav';
-import { runFfmpeg } from './run-ffmpeg';
+import { createDownmixFilter, runFfmpeg } from './run-ffmpeg';
 import { SAMPLE_RATE } from './sample-format';
 import { withUnlinkedFile } from './unlinked-file';
 
@@ -11,7 +11,7 @@ import { withUnlinkedFile } from './unlinked-file';
 const MAX_DECODED_SECONDS = MAX_CHUNK_SECONDS + 1;
 
 const DECODE_ARGUMENTS = [
-  ['-filter:a', `aformat=sample_rates=${SAMPLE_RATE}:channel_layouts=mono|stereo`],
+  ['-filter:a', createDownmixFilter([SAMPLE_RATE])],
   // Bounds the output of a small file that decodes to hours.
   ['-t', String(MAX_DECODED_SECONDS + 1)],
   ['-codec:a', 'pcm_s16le'],

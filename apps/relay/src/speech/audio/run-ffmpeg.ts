@@ -21,6 +21,17 @@ const INPUT_ARGUMENTS = [
 /** The path at which ffmpeg sees `outputFile`. */
 export const OUTPUT_FILE_PATH = '/dev/fd/4';
 
+/** Returns a filter that limits audio to stereo at the nearest of `sampleRates`. */
+export function createDownmixFilter(sampleRates: number[]): string {
+  return [
+    // By default ffmpeg drops the low-frequency channel, which it takes a third microphone to be.
+    'aresample=lfe_mix_level=1:rematrix_maxval=1',
+    `aformat=sample_rates=${sampleRates.join('|')}:channel_layouts=mono|stereo`,
+    // Closes the gaps that damaged packets leave, so that times equal sample counts.
+    'asetpts=N/SR/TB',
+  ].join(',');
+}
+
 interface FfmpegOptions {
   inputFile: FileHandle;
   outputFile?: FileHandle;

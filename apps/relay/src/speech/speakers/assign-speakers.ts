@@ -1,6 +1,6 @@
 import { convertSecondsToFrames, FRAME_MS, type FrameRange } from '../audio/sample-format';
 import { clusterVoices } from './cluster-voices';
-import { computeDotProduct, type VoiceProfile } from './voice-profile';
+import { computeDotProduct, createProfile, type VoiceProfile } from './voice-profile';
 
 export const MAX_SPEAKER_COUNT = 20;
 
@@ -32,7 +32,7 @@ function getSeconds({ start, end }: FrameRange): number {
 
 function findSpeakers(phrases: EmbeddedPhrase[], knownSpeakers: VoiceProfile[]): VoiceProfile[] {
   const profiles = phrases
-    .map((phrase) => ({ centroid: phrase.embedding, seconds: getSeconds(phrase) }))
+    .map((phrase) => createProfile(phrase.embedding, getSeconds(phrase)))
     .filter(({ seconds }) => seconds >= MIN_CLUSTERED_PHRASE_SECONDS);
   const speechSeconds = profiles.reduce((sum, { seconds }) => sum + seconds, 0);
   const minSeconds = Math.min(
@@ -57,7 +57,7 @@ function scoreSpeaker(
     const weight = other === phrase ? 1 : ADJACENT_PHRASE_WEIGHT;
     score += weight * getSeconds(other) * computeDotProduct(other.embedding, speaker.centroid);
   }
-  return score;
+  return score / speaker.norm;
 }
 
 /** `knownSpeakers` keep their indexes. New speakers follow in the order in which they speak. */

@@ -9,16 +9,16 @@ import { createProfile, type VoiceProfile } from './voice-profile';
 // `MAX_SPEAKER_COUNT` records fit the 8 KiB that reverse proxies allow a header by default.
 const DURATION_BYTES = 4;
 const RECORD_BYTES = DURATION_BYTES + VOICE_EMBEDDING_SIZE;
+const BYTE_SCALE = 255;
 
 /** Bounds the weight of the past, so that a profile follows a voice that moves around a room. */
 const MAX_STORED_SECONDS = 300;
 
 function encodeRecord({ centroid, seconds }: VoiceProfile): Buffer {
   const record = Buffer.alloc(RECORD_BYTES);
-  const scale = 255 / Math.max(...centroid);
   record.writeUInt32BE(Math.round(Math.min(seconds, MAX_STORED_SECONDS) * 1000));
   record.set(
-    centroid.map((value) => Math.round(value * scale)),
+    centroid.map((value) => Math.round(value * BYTE_SCALE)),
     DURATION_BYTES,
   );
   return record;
@@ -40,7 +40,7 @@ export function decodeSpeakerState(state = ''): VoiceProfile[] {
   return Array.from({ length: speakerCount }, (_, index) => {
     const record = bytes.subarray(index * RECORD_BYTES, (index + 1) * RECORD_BYTES);
     return createProfile(
-      Float32Array.from(record.subarray(DURATION_BYTES)),
+      Float32Array.from(record.subarray(DURATION_BYTES), (byte) => byte / BYTE_SCALE),
       record.readUInt32BE() / 1000,
     );
   });

@@ -1,10 +1,13 @@
-/** The duration at which half of a centroid's energy is noise from what was said. */
+/** The duration at which half of an embedding's energy is noise from what was said. */
 const NOISE_SECONDS = 0.8;
+/** A longer mean comes from repeated words, whose noise does not average out. */
+const MAX_VOICE_NORM = 0.84;
 
 /** The speech of one phrase or one speaker, summarized. */
 export interface VoiceProfile {
-  /** The duration-weighted mean of the embeddings, scaled to unit length. */
+  /** The duration-weighted mean of the embeddings. */
   centroid: Float32Array;
+  norm: number;
   seconds: number;
 }
 
@@ -16,28 +19,26 @@ export function computeDotProduct(first: Float32Array, second: Float32Array): nu
   return sum;
 }
 
-export function createProfile(vector: Float32Array, seconds: number): VoiceProfile {
-  const norm = Math.sqrt(computeDotProduct(vector, vector)) || 1;
-  return { centroid: vector.map((value) => value / norm), seconds };
-}
-
-/** Returns the expected cosine between a profile's centroid and its speaker's true centroid. */
-function getReliability({ seconds }: VoiceProfile): number {
-  return Math.sqrt(seconds / (seconds + NOISE_SECONDS));
+export function createProfile(centroid: Float32Array, seconds: number): VoiceProfile {
+  return { centroid, seconds, norm: Math.sqrt(computeDotProduct(centroid, centroid)) || 1 };
 }
 
 export function mergeProfiles(first: VoiceProfile, second: VoiceProfile): VoiceProfile {
-  const sum = first.centroid.map(
-    (value, index) => value * first.seconds + (second.centroid[index] ?? 0) * second.seconds,
+  const seconds = first.seconds + second.seconds;
+  const centroid = first.centroid.map(
+    (value, index) =>
+      (value * first.seconds + (second.centroid[index] ?? 0) * second.seconds) / seconds,
   );
-  return createProfile(sum, first.seconds + second.seconds);
+  return createProfile(centroid, seconds);
 }
 
-/**
- * Returns the cosine corrected for the noise of short speech, so that one threshold serves a single
- * phrase and an hour alike.
- */
+/** Estimates the length that the centroid would have without noise. */
+function estimateVoiceNorm({ norm, seconds }: VoiceProfile): number {
+  return Math.min(MAX_VOICE_NORM, norm * Math.sqrt(seconds / (seconds + NOISE_SECONDS)));
+}
+
+/** Returns the cosine corrected for noise, so that one threshold serves a phrase and an hour alike. */
 export function compareProfiles(first: VoiceProfile, second: VoiceProfile): number {
-  const cosine = computeDotProduct(first.centroid, second.centroid);
-  return cosine / (getReliability(first) * getReliability(second));
+  const dotProduct = computeDotProduct(first.centroid, second.centroid);
+  return dotProduct / (estimateVoiceNorm(first) * estimateVoiceNorm(second));
 }

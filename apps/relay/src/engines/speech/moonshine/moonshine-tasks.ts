@@ -7,7 +7,7 @@ import { MODEL_PATHS } from '../../model-files/built-in-models';
 import type { YieldControl } from '../../workers/worker-protocol';
 import { searchTokens } from './beam-search';
 import { removeLoop } from './remove-loop';
-import { createTokenDecoder, TEXT_TOKEN_LIMIT } from './tokenizer';
+import { decodeTokens, parseTokenPieces } from './tokenizer';
 import { VocabularyBias } from './vocabulary-bias';
 import { createWindowDecoder, loadMoonshineSessions } from './window-decoder';
 
@@ -30,10 +30,8 @@ export type MoonshineTasks = {
 export async function loadMoonshineTasks(modelsDirectory: string): Promise<MoonshineTasks> {
   const sessions = await loadMoonshineSessions(modelsDirectory);
   const tokenizerFile = await readFile(join(modelsDirectory, MODEL_PATHS.moonshineTokenizer));
-  const decodeTokens = createTokenDecoder(tokenizerFile);
-  const foldedTokenTexts = Array.from({ length: TEXT_TOKEN_LIMIT }, (_, token) =>
-    foldSpelling(decodeTokens([token])),
-  );
+  const pieces = parseTokenPieces(tokenizerFile);
+  const foldedTokenTexts = pieces.map((_, token) => foldSpelling(decodeTokens(pieces, [token])));
 
   return {
     async recognizeWindow({ samples, vocabulary }, yieldControl) {
@@ -46,7 +44,7 @@ export async function loadMoonshineTasks(modelsDirectory: string): Promise<Moons
         foldedTokenTexts,
       });
       return {
-        text: decodeTokens(isTruncated ? removeLoop(tokens) : tokens).trim(),
+        text: decodeTokens(pieces, isTruncated ? removeLoop(tokens) : tokens).trim(),
         tokens,
         logProbability,
       };

@@ -2,14 +2,12 @@ export const START_TOKEN = 1;
 export const END_TOKEN = 2;
 
 /** Tokens from this index on are unused placeholders. */
-export const TEXT_TOKEN_LIMIT = 32_000;
+const TEXT_TOKEN_LIMIT = 32_000;
 
 const WORD_BOUNDARY = '▁';
 
-export type DecodeTokens = (tokens: number[]) => string;
-
 /** `file` is `tokenizer.bin`: each token's UTF-8 bytes, after a length of one or two bytes. */
-export function createTokenDecoder(file: Buffer): DecodeTokens {
+export function parseTokenPieces(file: Buffer): Buffer[] {
   const pieces: Buffer[] = [];
   let offset = 0;
   while (offset < file.length) {
@@ -18,9 +16,11 @@ export function createTokenDecoder(file: Buffer): DecodeTokens {
     pieces.push(file.subarray(offset, offset + length));
     offset += length;
   }
+  return pieces;
+}
 
-  return (tokens) => {
-    const bytes = Buffer.concat(tokens.flatMap((token) => pieces[token] ?? []));
-    return bytes.toString().replaceAll(WORD_BOUNDARY, ' ');
-  };
+export function decodeTokens(pieces: Buffer[], tokens: number[]): string {
+  const textTokens = tokens.filter((token) => token > END_TOKEN && token < TEXT_TOKEN_LIMIT);
+  const bytes = Buffer.concat(textTokens.flatMap((token) => pieces[token] ?? []));
+  return bytes.toString().replaceAll(WORD_BOUNDARY, ' ');
 }

@@ -1,0 +1,48 @@
+import { afterAll, expect, test } from 'vitest';
+
+import { WorkerPool } from './worker-pool';
+
+const moduleUrl = new URL('../../../../../test/support/fake-worker.ts', import.meta.url);
+const pool = new WorkerPool(1, { moduleUrl, moduleArguments: [], environment: {} });
+const FILE_TASK = { priority: 'file', signal: new AbortController().signal };
+const LIVE_TASK = { ...FILE_TASK, priority: 'live' };
+
+afterAll(() => pool.close());
+
+/** Occupies the worker with an endless file task, and returns a function that cancels it. */
+function startEndlessTask() {
+  const controller = new AbortController();
+  const task = pool.runTask('countSteps', null, { ...FILE_TASK, signal: controller.signal });
+  return async () => {
+    controller.abort();
+    await expect(task).rejects.toThrow('aborted');
+  };
+}
+
+test('suspends the file task while a live task runs', async () => {
+  const cancelTask = startEndlessTask();
+
+  const concurrentStepCount = await pool.runTask('countConcurrentSteps', null, LIVE_TASK);
+  await cancelTask();
+
+  expect(concurrentStepCount).toBe(0);
+});
+
+test('frees the worker when a running task is cancelled', async () => {
+  const cancelTask = startEndlessTask();
+  const pid = await pool.runTask('getPid', null, LIVE_TASK);
+
+  await cancelTask();
+
+  expect(await pool.runTask('getPid', null, FILE_TASK)).toBe(pid);
+});
+
+test('restarts a worker that exits during a task', async () => {
+  const pid = await pool.runTask('getPid', null, FILE_TASK);
+
+  await expect(pool.runTask('exitProcess', null, FILE_TASK)).rejects.toMatchObject({
+    code: 'engine_failed',
+  });
+
+  expect(await pool.runTask('getPid', null, FILE_TASK)).not.toBe(pid);
+});
