@@ -1,0 +1,50 @@
+import { File, Paths } from 'expo-file-system';
+import { requireNativeModule } from 'expo';
+import { Platform } from 'react-native';
+
+import { mailComposer } from './mail-composer';
+import { printer } from './printer';
+
+function mockPrintedFile() {
+  const file = new File(Paths.cache, 'printed.pdf');
+  file.write(new Uint8Array([1, 2, 3]));
+  jest
+    .spyOn(requireNativeModule('ExpoPrint'), 'printToFileAsync')
+    .mockResolvedValue({ uri: file.uri });
+  return file;
+}
+
+test('printToPdf returns the bytes of the printed file', async () => {
+  mockPrintedFile();
+
+  expect([...(await printer.printToPdf('<p>Notes</p>'))]).toEqual([1, 2, 3]);
+});
+
+test("printToPdf deletes the printer's plaintext file", async () => {
+  const file = mockPrintedFile();
+
+  await printer.printToPdf('<p>Notes</p>');
+
+  expect(file.exists).toBe(false);
+});
+
+test('composeMail sends HTML on iOS and text on Android', async () => {
+  const composeAsync = jest.spyOn(requireNativeModule('ExpoMailComposer'), 'composeAsync');
+  const expectedBody = Platform.select({
+    ios: { body: '<p>Notes</p>', isHtml: true },
+    android: { body: 'Notes', isHtml: false },
+  });
+
+  await mailComposer.composeMail({
+    recipient: 'me@example.com',
+    subject: 'Launch',
+    html: '<p>Notes</p>',
+    text: 'Notes',
+  });
+
+  expect(composeAsync).toHaveBeenCalledWith({
+    recipients: ['me@example.com'],
+    subject: 'Launch',
+    ...expectedBody,
+  });
+});

@@ -1,0 +1,46 @@
+import { expect, test } from 'vitest';
+
+import { arrangeSummarySections } from './summary-sections';
+
+const OVERVIEW = {
+  summary: 'Precio: 5 * 3.',
+  keyPoints: [{ text: 'Sube el precio.', segmentId: null }],
+};
+const SUMMARY = '## Resumen\n\nPrecio: 5 \\* 3.\n\n';
+const KEY_POINTS = '## Puntos clave\n\n- Sube el precio.\n\n';
+const DECISIONS = '## Decisiones\n\n- Sube el precio.';
+
+test('generated notes omit the sections that repeat the summary and key points', () => {
+  const notes = { markdown: SUMMARY + KEY_POINTS + DECISIONS, isEdited: false };
+
+  expect(arrangeSummarySections(OVERVIEW, notes, 'general').trailingMarkdown).toBe(DECISIONS);
+});
+
+test('an edited summary replaces the original, above the playable key points', () => {
+  const editedSummary = '## Resumen\n\nMi resumen.\n\n';
+  const notes = { markdown: editedSummary + KEY_POINTS + DECISIONS, isEdited: true };
+
+  expect(arrangeSummarySections(OVERVIEW, notes, 'general')).toEqual({
+    hasSummary: false,
+    leadingMarkdown: editedSummary,
+    hasKeyPoints: true,
+    trailingMarkdown: DECISIONS,
+  });
+});
+
+test('edited key points replace the originals', () => {
+  const notes = { markdown: `${SUMMARY}## Puntos clave\n\n- Mi punto.`, isEdited: true };
+
+  expect(arrangeSummarySections(OVERVIEW, notes, 'general').hasKeyPoints).toBe(false);
+});
+
+test('an edited follow-up message appears below the summary and key points', () => {
+  expect(
+    arrangeSummarySections(OVERVIEW, { markdown: 'Hola', isEdited: true }, 'followup'),
+  ).toEqual({
+    hasSummary: true,
+    leadingMarkdown: '',
+    hasKeyPoints: true,
+    trailingMarkdown: 'Hola',
+  });
+});

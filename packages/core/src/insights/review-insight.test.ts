@@ -1,0 +1,84 @@
+import { describe, expect, test } from 'vitest';
+
+import { startWithAnalysedConversation } from '../../../../test/support/analysed-conversation';
+import { quoteSegment } from './quote-segment';
+import { dismissInsight, editInsight } from './review-insight';
+
+const EDIT = { text: 'Launch is on March 15.', owner: 'Dana', deadline: '2030-03-15' };
+
+test('editInsight rejects blank text', async () => {
+  const { services, decision } = await startWithAnalysedConversation();
+
+  await expect(editInsight(services, decision.id, { ...EDIT, text: ' ' })).rejects.toThrow(/text/);
+});
+
+test('editInsight leaves the evidence unchanged', async () => {
+  const { services, decision, listInsights } = await startWithAnalysedConversation();
+
+  await editInsight(services, decision.id, EDIT);
+
+  expect(await listInsights('decision')).toMatchObject([{ evidence: decision.evidence }]);
+});
+
+test('quoting a segment twice saves one quote', async () => {
+  const { services, decision, listInsights } = await startWithAnalysedConversation();
+
+  await quoteSegment(services, decision.segmentId!);
+  await quoteSegment(services, decision.segmentId!);
+
+  expect(await listInsights('quote')).toMatchObject([{ text: decision.evidence }]);
+});
+
+describe('analysing again', () => {
+  test('keeps an edit without repeating its insight', async () => {
+    const { services, decision, listInsights, analyseAgain } =
+      await startWithAnalysedConversation();
+    await editInsight(services, decision.id, EDIT);
+
+    await analyseAgain();
+
+    expect(await listInsights('decision')).toMatchObject([EDIT]);
+  });
+
+  test('keeps a dismissal', async () => {
+    const { services, decision, listInsights, analyseAgain } =
+      await startWithAnalysedConversation();
+    await dismissInsight(services, decision.id);
+
+    await analyseAgain();
+
+    expect(await listInsights('decision')).toMatchObject([{ dismissed: true }]);
+  });
+
+  test('keeps a quote', async () => {
+    const { services, decision, listInsights, analyseAgain } =
+      await startWithAnalysedConversation();
+    await quoteSegment(services, decision.segmentId!);
+
+    await analyseAgain();
+
+    expect(await listInsights('quote')).toHaveLength(1);
+  });
+
+  test('keeps a task link', async () => {
+    const { services, id, decision, listInsights, analyseAgain } =
+      await startWithAnalysedConversation();
+    await services.stores.tasks.saveTask({
+      id: 'task-1',
+      conversationId: id,
+      insightId: decision.id,
+      segmentId: decision.segmentId,
+      title: 'Announce the date',
+      owner: null,
+      deadline: null,
+      priority: 'medium',
+      status: 'todo',
+      createdAt: new Date(),
+      completedAt: null,
+    });
+
+    await analyseAgain();
+
+    expect(await listInsights('decision')).toMatchObject([{ taskId: 'task-1' }]);
+  });
+});

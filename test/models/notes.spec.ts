@@ -1,0 +1,45 @@
+import { expect, test } from '@playwright/test';
+
+import { getButton, pickFiles, selectTab } from '../support/browser/app-actions';
+import { exportPdf, selectNoteStyle, shareAs } from '../support/browser/notes-actions';
+import { synthesizeSpeech } from '../support/speech-audio';
+
+const SPEECH = `Today we will talk about memory and how people learn.
+  Working memory is the system that holds information for a short time.
+  The most important point is that sleep improves memory more than extra study does.
+  We decided to move the exam to March fourteenth.
+  I will send the reading list by Friday.`;
+
+test.beforeEach(async ({ page }, testInfo) => {
+  const audioPath = testInfo.outputPath('Lecture.wav');
+  await synthesizeSpeech(SPEECH, audioPath, { voice: 'rms' });
+  await page.goto('/');
+  await pickFiles(page, 'Import', audioPath);
+  await getButton(page, /Lecture.*Ready/).click();
+});
+
+test('check 11: the PDF of study notes has their title, headings and review questions', async ({
+  page,
+}) => {
+  await selectNoteStyle(page, 'Study notes');
+
+  const { text } = await exportPdf(page);
+
+  expect(text).toMatch(/^Lecture .* Summary .* Review questions 1\. .*\?.* Answers 1\. /);
+});
+
+test('no style repeats a dismissed decision', async ({ page }) => {
+  await selectTab(page, 'Insights');
+  await page
+    .getByRole('group')
+    .filter({ hasText: 'March' })
+    .getByRole('button', { name: 'Dismiss' })
+    .click();
+
+  for (const style of ['General', 'Study notes', 'Show notes', 'Sales follow-up']) {
+    await selectNoteStyle(page, style);
+    const { bytes } = await shareAs(page, /^Markdown/);
+    expect(bytes.toString()).toContain('## ');
+    expect(bytes.toString()).not.toMatch(/move the exam/i);
+  }
+});
