@@ -98,3 +98,14 @@ test('the insights, the summary and the notes editor have no accessibility viola
   await expect(getButton(page, 'Save')).toBeVisible();
   expect(await listAccessibilityViolations(page)).toEqual([]);
 });
+
+test('an insight that became a task says so', async ({ page }) => {
+  await getButton(page, /Launch planning/).click();
+  await selectTab(page, 'Insights');
+  const followUp = page.getByRole('group').filter({ hasText: 'pricing sheet' });
+
+  await followUp.getByRole('button', { name: 'Make task' }).click();
+  await getButton(page, /^Save/).click();
+
+  await expect(followUp).toContainText('Task made');
+});

@@ -22,5 +22,5 @@ export async function startWithAnalysedConversation(agent?: Partial<AgentService
   }
 
   const [decision] = await listInsights('decision');
-  return { services, id, decision: decision!, listInsights, analyseAgain };
+  return { services, id, decision: decision, listInsights, analyseAgain };
 }

@@ -21,6 +21,10 @@ class OfflineRenderer extends Renderer {
     return this.text(children, style);
   }
 
+  override listItem(children: ReactNode[]): ReactNode {
+    return super.listItem(children, { paddingBottom: 6 });
+  }
+
   override heading(children: string | ReactNode[], style?: TextStyle): ReactNode {
     return (
       <Text key={this.getKey()} selectable role="heading" style={style}>

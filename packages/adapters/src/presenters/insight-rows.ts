@@ -3,6 +3,8 @@ import type { Insight, InsightListItem } from '@saidso/core/insights/insight';
 
 const INSIGHT_GROUPS = [...INSIGHT_KINDS, 'suggested', 'dismissed'] as const;
 
+const MIN_VERBATIM_FRACTION = 0.8;
+
 export type InsightGroup = InsightKind | 'suggested' | 'dismissed';
 
 export type InsightRow =
@@ -33,7 +35,17 @@ function normalizeText(text: string): string {
   return text.toLowerCase().replace(/[\p{P}\s]+/gu, '');
 }
 
-/** True if the text and its evidence differ only in case and punctuation. */
-export function isVerbatim({ text, evidence }: Insight): boolean {
-  return evidence !== null && normalizeText(text) === normalizeText(evidence);
+/** Shows only the evidence if the text merely repeats it, give or take a filler word. */
+export function formatInsightText({ text, evidence, originalText }: Insight): {
+  headline: string;
+  quotation: string | null;
+} {
+  if (evidence === null) return { headline: text, quotation: null };
+  const quotation = `“${evidence}”`;
+  const isReworded = (originalText ?? text) !== text;
+  const isVerbatim =
+    !isReworded &&
+    text.length >= MIN_VERBATIM_FRACTION * evidence.length &&
+    normalizeText(evidence).includes(normalizeText(text));
+  return isVerbatim ? { headline: quotation, quotation: null } : { headline: text, quotation };
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { arrangeSummarySections } from './summary-sections';
+import { arrangeSummarySections, partitionKeyPoints } from './summary-sections';
 
 const OVERVIEW = {
   summary: 'Precio: 5 * 3.',
@@ -43,4 +43,18 @@ test('an edited follow-up message appears below the summary and key points', () 
     hasKeyPoints: true,
     trailingMarkdown: 'Hola',
   });
+});
+
+test('key points that make up the whole summary are not listed again', () => {
+  const keyPoints = ['One.', 'Two.', 'Three.'].map((text) => ({ text, segmentId: null }));
+
+  expect(partitionKeyPoints({ summary: 'One. Three.', keyPoints }).otherPoints).toEqual([
+    keyPoints[1],
+  ]);
+});
+
+test('a summary with words of its own is not replaced by key points', () => {
+  const overview = { ...OVERVIEW, summary: 'Sube el precio. Nadie se opone.' };
+
+  expect(partitionKeyPoints(overview).summaryPoints).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import type { NoteStyle } from '@saidso/contracts/analyse';
+import type { KeyPoint } from '@saidso/core/conversations/conversation';
 import { parseMarkdown } from '@saidso/core/export/create-document';
 import { type Block, joinSpanTexts } from '@saidso/core/export/document';
 import type { Notes } from '@saidso/core/notes/notes';
@@ -79,4 +80,21 @@ export function arrangeSummarySections(
     hasKeyPoints: keyPoints.length > 0 && (keyPointsIndex !== -1 || !styleHasKeyPoints),
     trailingMarkdown: otherSections.slice(splitIndex).join(''),
   };
+}
+
+/**
+ * An extractive summary consists of key points. They are then shown once, in the summary's place.
+ * `summaryPoints` is empty for any other summary.
+ */
+export function partitionKeyPoints({ summary, keyPoints }: Overview): {
+  summaryPoints: KeyPoint[];
+  otherPoints: KeyPoint[];
+} {
+  const summaryPoints = keyPoints.filter(({ text }) => summary.includes(text));
+  const isWholeSummary =
+    joinWithoutWhitespace(summaryPoints.map(({ text }) => text)) ===
+    joinWithoutWhitespace([summary]);
+  return isWholeSummary
+    ? { summaryPoints, otherPoints: keyPoints.filter((point) => !summaryPoints.includes(point)) }
+    : { summaryPoints: [], otherPoints: keyPoints };
 }

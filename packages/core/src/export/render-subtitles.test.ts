@@ -15,7 +15,7 @@ function decodeCueTexts(subtitles: string, format: string) {
     { input: subtitles, encoding: 'utf8' },
   );
   return [...output.matchAll(/^Dialogue: .*?,0,0,0,,(.*)/gm)].map((match) =>
-    match[1]!.replaceAll('\u2060', ''),
+    match[1].replaceAll('\u2060', ''),
   );
 }
 

@@ -17,7 +17,7 @@ async function shareNotes(
 
 async function readSharedDocx(source: { title?: string; markdown?: string }) {
   const { shareSheet } = await shareNotes('docx', source);
-  return (await mammoth.convertToHtml({ buffer: shareSheet.files[0]!.bytes })).value;
+  return (await mammoth.convertToHtml({ buffer: shareSheet.files[0].bytes })).value;
 }
 
 test('a DOCX file has real headings and lists', async () => {

@@ -73,7 +73,7 @@ describe('refreshNotes', () => {
     const expectedNotes = await refreshNotes(services, id);
     await quoteSegment(services, decision.segmentId!);
 
-    await dismissInsight(services, (await listInsights('quote'))[0]!.id);
+    await dismissInsight(services, (await listInsights('quote'))[0].id);
 
     expect(await refreshNotes(services, id)).toEqual(expectedNotes);
   });

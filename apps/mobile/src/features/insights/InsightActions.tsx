@@ -1,9 +1,9 @@
 import type { InsightListItem } from '@saidso/core/insights/insight';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '../../components/Button';
+import { openNewTask, openTask } from '../tasks/task-route';
 import {
   useAcceptSuggestionMutation,
   useDismissInsightMutation,
@@ -36,13 +36,10 @@ export function InsightActions({ insight, onEdit }: InsightActionsProps): ReactN
       {taskId === null ? (
         <ActionButton
           label={t('actions.makeTask')}
-          onPress={() => router.navigate({ pathname: '/tasks/new', params: { insightId: id } })}
+          onPress={() => openNewTask({ insightId: id })}
         />
       ) : (
-        <ActionButton
-          label={t('actions.openTask')}
-          onPress={() => router.navigate({ pathname: '/tasks/[id]', params: { id: taskId } })}
-        />
+        <ActionButton label={t('actions.openTask')} onPress={() => openTask(taskId)} />
       )}
       <ActionButton label={t('actions.edit')} onPress={onEdit} className="ml-auto" />
       <ActionButton label={t('actions.dismiss')} onPress={() => dismissMutation.mutate(id)} />

@@ -1,5 +1,5 @@
 import { formatDate } from '@saidso/adapters/presenters/format-time';
-import { isVerbatim } from '@saidso/adapters/presenters/insight-rows';
+import { formatInsightText } from '@saidso/adapters/presenters/insight-rows';
 import type { InsightListItem } from '@saidso/core/insights/insight';
 import { parseISO } from 'date-fns/parseISO';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -42,9 +42,8 @@ function InsightBadges({ insight }: { insight: InsightListItem }): ReactNode {
 }
 
 export function InsightCard({ insight, onEdit }: InsightActionsProps): ReactNode {
-  const { text, evidence, startMs, speaker, suggested, dismissed } = insight;
-  const isOwnEvidence = isVerbatim(insight);
-  const quotation = evidence && !isOwnEvidence ? `“${evidence}”` : null;
+  const { startMs, speaker, suggested, dismissed } = insight;
+  const { headline, quotation } = formatInsightText(insight);
   return (
     <Card
       role="group"
@@ -54,10 +53,10 @@ export function InsightCard({ insight, onEdit }: InsightActionsProps): ReactNode
       <PlayMomentButton
         startMs={startMs}
         speaker={speaker}
-        text={quotation ? `${text} ${quotation}` : text}
+        text={quotation ? `${headline} ${quotation}` : headline}
       >
         <AppText color={dismissed ? 'muted' : 'foreground'} className="font-medium">
-          {isOwnEvidence ? `“${text}”` : text}
+          {headline}
         </AppText>
         {quotation !== null && (
           <View className="border-l-2 border-primary pl-3">

@@ -2,7 +2,10 @@ import type { Conversation } from '@saidso/core/conversations/conversation';
 import type { Insight } from '@saidso/core/insights/insight';
 import { getNotes } from '@saidso/core/notes/notes';
 import { getNotesInputKey, getOverview } from '@saidso/core/notes/notes-input';
-import { arrangeSummarySections } from '@saidso/adapters/presenters/summary-sections';
+import {
+  arrangeSummarySections,
+  partitionKeyPoints,
+} from '@saidso/adapters/presenters/summary-sections';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -39,6 +42,8 @@ export function SummaryContent({ conversation, insights }: SummaryContentProps):
   const notes = getNotes(conversation, insights);
   const isRefreshing = notes.isStale && !notes.isEdited;
   const sections = arrangeSummarySections(overview, notes, noteStyle);
+  const { summaryPoints, otherPoints } = partitionKeyPoints(overview);
+  const hasOnlySummaryPoints = summaryPoints.length > 0 && otherPoints.length === 0;
 
   return (
     <ScreenScrollView className="gap-0 pt-1">
@@ -59,14 +64,18 @@ export function SummaryContent({ conversation, insights }: SummaryContentProps):
         )}
       </View>
       {sections.hasSummary && (
-        <NotesSection title={t('summary')}>
-          <AppText selectable>{overview.summary}</AppText>
+        <NotesSection title={t(hasOnlySummaryPoints ? 'summaryAndKeyPoints' : 'summary')}>
+          {summaryPoints.length > 0 ? (
+            <KeyPointList keyPoints={summaryPoints} />
+          ) : (
+            <AppText selectable>{overview.summary}</AppText>
+          )}
         </NotesSection>
       )}
       <MarkdownText markdown={sections.leadingMarkdown} />
-      {sections.hasKeyPoints && (
+      {sections.hasKeyPoints && otherPoints.length > 0 && (
         <NotesSection title={t('keyPoints')}>
-          <KeyPointList keyPoints={overview.keyPoints} />
+          <KeyPointList keyPoints={otherPoints} />
         </NotesSection>
       )}
       <MarkdownText markdown={sections.trailingMarkdown} />

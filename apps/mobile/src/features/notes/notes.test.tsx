@@ -18,7 +18,7 @@ async function renderConversation(tab: string, agent?: Partial<AgentService>) {
 }
 
 async function pressFirstButton(name: string) {
-  fireEvent.press((await screen.findAllByRole('button', { name }))[0]!);
+  fireEvent.press((await screen.findAllByRole('button', { name }))[0]);
 }
 
 async function selectMenuItem(name: string) {
@@ -70,7 +70,7 @@ describe('insights', () => {
     await renderConversation('insights', {
       async analyseTranscript(request) {
         const analysis = await analyseScripted(request);
-        return { ...analysis, insights: [{ ...analysis.insights[0]!, suggested: true }] };
+        return { ...analysis, insights: [{ ...analysis.insights[0], suggested: true }] };
       },
     });
 
