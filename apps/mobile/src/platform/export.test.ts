@@ -12,9 +12,7 @@ jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 function mockPrintedFile() {
   const file = new File(Paths.cache, 'printed.pdf');
   file.write(new Uint8Array([1, 2, 3]));
-  jest
-    .mocked(printToFileAsync)
-    .mockResolvedValue({ uri: file.uri, numberOfPages: 1 });
+  jest.mocked(printToFileAsync).mockResolvedValue({ uri: file.uri, numberOfPages: 1 });
   return file;
 }
 

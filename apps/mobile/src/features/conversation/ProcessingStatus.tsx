@@ -32,7 +32,11 @@ function QueueStatus({ conversation }: StatusProps): ReactNode {
         tone="warning"
         icon={CloudOff}
         title={describeErrorCode(waitReason)}
-        message={t(waitReason === 'offline' ? 'waitingOffline' : 'waitingHint')}
+        message={t(
+          waitReason === 'offline' && !conversation.isTranscribed
+            ? 'waitingOffline'
+            : 'waitingHint',
+        )}
       >
         {conversation.isRetranscribing && <KeepTranscriptButton conversationId={id} />}
       </Banner>
