@@ -10,7 +10,7 @@ test('returns the model name and one vector for each text', async () => {
   const response = await relay.postJson('/embed', { texts: ['The budget', '', '🚀'] });
 
   expect(await response.json()).toEqual({
-    model: 'glove-100d-v1',
+    model: 'glove-100d-v2',
     vectors: Array(3).fill(Array(100).fill(expect.any(Number))),
   });
 });

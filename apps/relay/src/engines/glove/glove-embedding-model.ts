@@ -12,7 +12,7 @@ const CHARACTERS_PER_YIELD = 50_000;
 
 export class GloveEmbeddingModel implements EmbeddingModel {
   /** Increment the version with any change to the vectors that a text gets. */
-  readonly name = 'glove-100d-v1';
+  readonly name = 'glove-100d-v2';
   private status: EngineStatus = { model: this.name, languages: ['en'], state: 'loading' };
   private readonly embedderPromise = this.loadEmbedder();
 

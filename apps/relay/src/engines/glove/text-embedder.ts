@@ -4,10 +4,13 @@ import { addScaledVector, normalizeVector } from './vector-math';
 import { WORD_VECTOR_DIMENSIONS, type WordVectors } from './word-vectors';
 
 /** The frequency rank at which a word gets half of the maximum weight. */
-const HALF_WEIGHT_RANK = 10_000;
+const HALF_WEIGHT_RANK = 500;
+
+/** Centring on these words removes the direction that all everyday speech shares. */
+const COMMON_WORD_COUNT = 6_000;
 
 /** Approximates the weighted norm of a rare word's vector. */
-const HASHED_WORD_WEIGHT = 3;
+const HASHED_WORD_WEIGHT = 5;
 
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+(?:'\p{L}+)?|\p{Extended_Pictographic}/gu;
 const CLITIC_PATTERN = /'(?:d|ll|m|re|s|ve)\b/g;
@@ -22,7 +25,7 @@ export class TextEmbedder {
   private readonly meanVector: Float32Array;
 
   constructor(private readonly wordVectors: WordVectors) {
-    this.meanVector = wordVectors.computeMeanVector();
+    this.meanVector = wordVectors.computeMeanVector(COMMON_WORD_COUNT);
   }
 
   /** Returns a unit vector, or a zero vector if `text` has no words. */

@@ -24,18 +24,6 @@ export class WordVectors {
     return this.matrix.subarray(rank * WORD_VECTOR_DIMENSIONS, (rank + 1) * WORD_VECTOR_DIMENSIONS);
   }
 
-  /** Returns the cosine similarity of two words, or 0 if either is outside the vocabulary. */
-  computeSimilarity(word: string, otherWord: string): number {
-    const vector = this.getVector(word);
-    const otherVector = this.getVector(otherWord);
-    if (!vector || !otherVector) return 0;
-    const dotProduct = vector.reduce(
-      (sum, value, index) => sum + value * (otherVector[index] ?? 0),
-      0,
-    );
-    return dotProduct / (Math.hypot(...vector) * Math.hypot(...otherVector));
-  }
-
   /** Returns the mean vector of the `wordCount` most frequent words. */
   computeMeanVector(wordCount: number = this.rankByWord.size): Float32Array {
     const mean = new Float32Array(WORD_VECTOR_DIMENSIONS);
