@@ -13,17 +13,14 @@ import type {
   IndexedConversation,
   IndexedSpeaker,
   RetrievedSegment,
+  RetrievedTask,
 } from '../search/retrieval-store';
 import { retrieveSegments } from '../search/retrieve-segments';
-import type { Task } from '../tasks/task';
 import type { CalendarDate } from '../time/calendar-date';
 import { isUserName } from './match-person';
 import type { ParsedQuestion } from './parse-question';
 import { selectOverviewSegments } from './select-overview';
 import { selectTasks } from './select-tasks';
-
-/** The store lists open tasks first, so only old closed tasks fall outside this. */
-const MAX_SEARCHED_TASK_COUNT = 2_000;
 
 export interface EvidenceQuery {
   question: ParsedQuestion;
@@ -37,7 +34,7 @@ export interface EvidenceQuery {
 export interface Evidence {
   resolvedQuestion: string;
   segments: RetrievedSegment[];
-  tasks: Task[];
+  tasks: RetrievedTask[];
 }
 
 /** Returns null if nothing limits the question to certain conversations. */
@@ -84,7 +81,7 @@ export async function gatherEvidence(
   const topicWords = extractTopicWords(topicText);
 
   const scopeIds = new Set<string | null>(scope?.map(({ id }) => id));
-  const allTasks = await stores.tasks.listTasks({}, MAX_SEARCHED_TASK_COUNT);
+  const allTasks = await stores.retrieval.listTasks();
   const scopedTasks = allTasks.filter((task) => !scope || scopeIds.has(task.conversationId));
   const tasks = selectTasks(scopedTasks, question, topicWords, query.currentDate);
 

@@ -13,10 +13,10 @@ const TASK_PATTERN =
 const TASK_STATE_PATTERN =
   /\b(?:open|still|pending|late|urgent|done|finished|completed?|in progress)\b/gi;
 
-/** The date or title after these words is the subject of the question, and limits nothing. */
-const SUBJECT_PREFIX_PATTERN = /\b(?:about|for|by|until|to|the)\s+$/i;
+/** A date after these words is the subject of the question, and limits nothing. */
+const SUBJECT_PREFIX_PATTERN = /\b(?:about|for|by|until|to|the|(?:is|are|be) (?:on|in))\s+$/i;
 const TITLE_PREFIX_PATTERN =
-  /(?:\b(?:in|from|during|at|of|summari[sz]e|recap)\s+(?:the\s+|our\s+|my\s+)?["“]?)$/;
+  /(?:\b(?:in|from|during|at|(?:points|summary|takeaways|highlights) of|summari[sz]e|recap)\s+(?:the\s+|our\s+|my\s+)?["“]?)$/;
 
 const ELLIPSIS_PATTERN = /^(?:and|what about|how about)\b/i;
 const REFERENCE_PATTERN =

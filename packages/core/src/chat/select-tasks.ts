@@ -1,6 +1,7 @@
 import { detectInsightKind, foldText, removeInflection } from '@saidso/contracts/question-terms';
 
-import { isTaskOpen, isTaskOverdue, type Task } from '../tasks/task';
+import type { RetrievedTask } from '../search/retrieval-store';
+import { isTaskOpen, isTaskOverdue } from '../tasks/task';
 import { type CalendarDate, getCalendarDate } from '../time/calendar-date';
 import { includesPerson, isAboutUser, isUserName } from './match-person';
 import { isInPeriod } from './parse-period';
@@ -10,7 +11,7 @@ function asksForDoneTasks({ taskWords }: ParsedQuestion): boolean {
   return taskWords.some((word) => /^(?:done|finished|complete)/.test(word));
 }
 
-function matchesState(task: Task, question: ParsedQuestion, today: CalendarDate): boolean {
+function matchesState(task: RetrievedTask, question: ParsedQuestion, today: CalendarDate): boolean {
   const { taskWords } = question;
   if (asksForDoneTasks(question)) return task.status === 'done';
   if (taskWords.includes('urgent') && task.priority !== 'urgent') return false;
@@ -21,7 +22,7 @@ function matchesState(task: Task, question: ParsedQuestion, today: CalendarDate)
 }
 
 /** Without task words the period is that of the conversations, which the caller has applied. */
-function matchesPeriod(task: Task, question: ParsedQuestion): boolean {
+function matchesPeriod(task: RetrievedTask, question: ParsedQuestion): boolean {
   if (!question.period || question.taskWords.length === 0) return true;
   const date = asksForDoneTasks(question)
     ? task.completedAt && getCalendarDate(task.completedAt)
@@ -32,14 +33,14 @@ function matchesPeriod(task: Task, question: ParsedQuestion): boolean {
   return isUpperBound ? date <= question.period.lastDate : isInPeriod(date, question.period);
 }
 
-function matchesOwner({ owner }: Task, question: ParsedQuestion): boolean {
+function matchesOwner({ owner }: RetrievedTask, question: ParsedQuestion): boolean {
   return isAboutUser(question)
     ? owner === null || isUserName(owner)
     : includesPerson(question, owner);
 }
 
 /** Returns the tasks whose titles contain any of `topicWords`, those with the most first. */
-function rankByTopic(tasks: Task[], topicWords: string[]): Task[] {
+function rankByTopic(tasks: RetrievedTask[], topicWords: string[]): RetrievedTask[] {
   const stems = topicWords.map(removeInflection);
   return tasks
     .map((task) => {
@@ -53,11 +54,11 @@ function rankByTopic(tasks: Task[], topicWords: string[]): Task[] {
 
 /** Returns the tasks that bear on `question`: by its topic if it has one, or else by its filters. */
 export function selectTasks(
-  tasks: Task[],
+  tasks: RetrievedTask[],
   question: ParsedQuestion,
   topicWords: string[],
   today: CalendarDate,
-): Task[] {
+): RetrievedTask[] {
   if (topicWords.length > 0) return rankByTopic(tasks, topicWords);
   if (question.taskWords.length === 0 && detectInsightKind(question.text) !== 'followup') return [];
   return tasks.filter(

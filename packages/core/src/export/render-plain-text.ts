@@ -17,10 +17,14 @@ function renderBlock(block: Block): string {
   }
 }
 
-/** For team chat. It has no markup, because each chat service reads another dialect. */
-export function renderPlainText({ title, subtitle, blocks }: ExportDocument): string {
-  const body = blocks.map(
+export function renderPlainTextBlocks(blocks: Block[]): string {
+  const texts = blocks.map(
     (block) => renderBlock(block) + (block.type === 'heading' ? '\n' : '\n\n'),
   );
-  return `${title}\n${subtitle}\n\n${body.join('')}`.trimEnd();
+  return texts.join('').trimEnd();
+}
+
+/** For team chat. It has no markup, because each chat service reads another dialect. */
+export function renderPlainText({ title, subtitle, blocks }: ExportDocument): string {
+  return `${title}\n${subtitle}\n\n${renderPlainTextBlocks(blocks)}`.trimEnd();
 }

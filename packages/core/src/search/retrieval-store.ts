@@ -1,8 +1,9 @@
 import type { InsightKind } from '@saidso/contracts/analyse';
 
 import type { Conversation } from '../conversations/conversation';
+import type { Task } from '../tasks/task';
 import type { Segment } from '../transcripts/segment';
-import type { ScoredKey, SearchScope } from './search-key';
+import type { SearchScope } from './search-key';
 
 export interface IndexedConversation extends Pick<Conversation, 'id' | 'title' | 'createdAt'> {
   key: number;
@@ -21,13 +22,19 @@ export interface RetrievedSegment extends Omit<Segment, 'endMs'> {
   insightKinds: InsightKind[];
 }
 
+export type RetrievedTask = Omit<Task, 'id' | 'insightId' | 'createdAt'>;
+
 /** Reads the search index, which the database's triggers keep current. */
 export interface RetrievalStore {
   /** Newest first. */
   listConversations(): Promise<IndexedConversation[]>;
   listSpeakers(): Promise<IndexedSpeaker[]>;
-  /** Ranks by BM25 the segments that contain an inflection of any of `words`. */
-  searchKeywords(words: string[], scope: SearchScope, limit: number): Promise<ScoredKey[]>;
+  /** By deadline, with undated tasks last. */
+  listTasks(): Promise<RetrievedTask[]>;
+  /** Returns the newest segments that contain an inflection of `word`. */
+  listKeysWithWord(word: string, scope: SearchScope, limit: number): Promise<number[]>;
+  /** Returns those of `keys` that a decision cites, the latest first. */
+  listDecisionKeys(keys: number[], limit: number): Promise<number[]>;
   /** In order of start time. */
   listSegmentKeys(conversationKey: number): Promise<number[]>;
   /** In the order of `keys`. */

@@ -2,22 +2,36 @@ import { MAX_ASK_SEGMENT_COUNT } from '@saidso/contracts/ask';
 import { extractTopicWords } from '@saidso/contracts/question-terms';
 
 import type { SearchServices } from './index-conversation';
-import { blendScores, scoreConversations, spreadScores } from './rank-segments';
+import {
+  scoreConversations,
+  scorePassages,
+  scoreSegments,
+  type TermMatches,
+} from './rank-segments';
 import type { IndexedSpeaker, RetrievalStore, RetrievedSegment } from './retrieval-store';
-import { type ScoredKey, type SearchScope, selectTopScores } from './search-key';
-import { searchVectors } from './search-vectors';
+import {
+  getConversationKey,
+  type ScoredKey,
+  type SearchScope,
+  selectTopScores,
+} from './search-key';
+import { matchMeaning, matchWords } from './match-terms';
 
-const MAX_TOPIC_WORD_COUNT = 24;
-const MATCH_COUNT = 100;
-const VECTOR_WEIGHT = 0.5;
+const MAX_TOPIC_WORD_COUNT = 16;
 const SPEAKER_BOOST = 2;
-const CONVERSATION_COUNT = 6;
+const PASSAGE_CONVERSATION_COUNT = 6;
 
-/** Results kept for each list's best matches, so that an isolated remark is not outranked. */
-const RESERVED_COUNT = 3;
+// These results go to single segments, so that long discussions do not outrank a brief remark.
+const DECISION_RESULT_COUNT = 3;
+const KEYWORD_RESULT_COUNT = 3;
+const MEANING_RESULT_COUNT = 6;
 
-/** More than the result needs, because segments without a topic word are dropped. */
-const CANDIDATE_COUNT = 50;
+const MIN_DECISION_SCORE_FRACTION = 0.7;
+const KEYWORD_CANDIDATE_COUNT = 300;
+const CANDIDATE_COUNT = 40;
+
+/** A segment with fewer topic words than this is too easily similar to a question. */
+const FULL_SEGMENT_WORD_COUNT = 6;
 
 export interface RetrievalQuery {
   text: string;
@@ -26,37 +40,65 @@ export interface RetrievalQuery {
   speakers?: IndexedSpeaker[];
 }
 
-async function searchByMeaning(
-  { agent, stores }: SearchServices,
-  text: string,
-  scope: SearchScope,
-  signal: AbortSignal | undefined,
-): Promise<ScoredKey[]> {
-  const { model, vectors } = await agent.embedTexts({ texts: [text] }, { signal });
-  await stores.vectors.invalidateOtherModels(model);
-  const vector = vectors[0] ?? [];
-  return searchVectors(stores.vectors, { model, vector, scope, limit: MATCH_COUNT });
+type GetBoost = (conversationKey: number) => number;
+
+function listKeys(items: { key: number }[]): number[] {
+  return items.map(({ key }) => key);
 }
 
-/** Ranks the segments in and around clusters of matches. */
-async function rankPassages(
+function selectBoosted(matches: ScoredKey[], getBoost: GetBoost, count: number): ScoredKey[] {
+  return selectTopScores(
+    matches.map(({ key, score }) => ({ key, score: score * getBoost(getConversationKey(key)) })),
+    count,
+  );
+}
+
+/** Returns the latest decisions among the best matches, then the best matches themselves. */
+async function selectByKeywords(
   store: RetrievalStore,
-  matches: ScoredKey[],
-  speakers: IndexedSpeaker[],
-): Promise<ScoredKey[]> {
-  const boostedKeys = new Set(speakers.flatMap((speaker) => speaker.conversationKeys));
-  const conversations = scoreConversations(matches).map(({ key, score }) => ({
+  terms: TermMatches[],
+  getBoost: GetBoost,
+): Promise<number[]> {
+  const matches = selectBoosted(scoreSegments(terms), getBoost, KEYWORD_CANDIDATE_COUNT);
+  const minScore = (matches[0]?.score ?? 0) * MIN_DECISION_SCORE_FRACTION;
+  const closeMatches = matches.filter(({ score }) => score >= minScore);
+  const decisionKeys = await store.listDecisionKeys(listKeys(closeMatches), DECISION_RESULT_COUNT);
+  return [...decisionKeys, ...listKeys(matches.slice(0, KEYWORD_RESULT_COUNT))];
+}
+
+async function selectByMeaning(
+  store: RetrievalStore,
+  { matches }: TermMatches,
+  getBoost: GetBoost,
+): Promise<number[]> {
+  const candidates = selectBoosted(matches, getBoost, CANDIDATE_COUNT);
+  const segments = await store.listSegmentsByKey(listKeys(candidates));
+  const rescored = candidates.map(({ key, score }) => {
+    const wordCount = extractTopicWords(
+      segments.find((segment) => segment.key === key)?.text ?? '',
+    ).length;
+    return { key, score: score * Math.cbrt(Math.min(wordCount, FULL_SEGMENT_WORD_COUNT)) };
+  });
+  return listKeys(selectTopScores(rescored, MEANING_RESULT_COUNT));
+}
+
+async function selectPassages(
+  store: RetrievalStore,
+  terms: TermMatches[],
+  getBoost: GetBoost,
+): Promise<number[]> {
+  const conversations = scoreConversations(terms).map(({ key, score }) => ({
     key,
-    score: boostedKeys.has(key) ? score * SPEAKER_BOOST : score,
+    score: score * getBoost(key),
   }));
   const segments: ScoredKey[] = [];
-  for (const conversation of selectTopScores(conversations, CONVERSATION_COUNT)) {
+  for (const conversation of selectTopScores(conversations, PASSAGE_CONVERSATION_COUNT)) {
     const orderedKeys = await store.listSegmentKeys(conversation.key);
-    for (const { key, score } of spreadScores(orderedKeys, matches)) {
+    for (const { key, score } of scorePassages(terms, orderedKeys)) {
       segments.push({ key, score: score * conversation.score });
     }
   }
-  return selectTopScores(segments, CANDIDATE_COUNT);
+  return listKeys(selectTopScores(segments, CANDIDATE_COUNT));
 }
 
 /** Returns up to 20 segments about `query.text`, the best matches first. */
@@ -66,23 +108,21 @@ export async function retrieveSegments(
   signal?: AbortSignal,
 ): Promise<RetrievedSegment[]> {
   const store = services.stores.retrieval;
-  const words = extractTopicWords(text).slice(0, MAX_TOPIC_WORD_COUNT);
+  const words = extractTopicWords(text);
   if (words.length === 0) return [];
-  const [vectorMatches, keywordMatches] = await Promise.all([
-    searchByMeaning(services, words.join(' '), scope, signal),
-    store.searchKeywords(words, scope, MATCH_COUNT),
+  const [meaningTerm, wordTerms] = await Promise.all([
+    matchMeaning(services, words.join(' '), scope, signal),
+    matchWords(store, words.slice(0, MAX_TOPIC_WORD_COUNT), scope),
   ]);
-  const matches = blendScores([
-    { matches: vectorMatches, weight: VECTOR_WEIGHT },
-    { matches: keywordMatches, weight: 1 - VECTOR_WEIGHT },
+  const terms = [...wordTerms, meaningTerm];
+  const boostedKeys = new Set(speakers.flatMap((speaker) => speaker.conversationKeys));
+  const getBoost: GetBoost = (key) => (boostedKeys.has(key) ? SPEAKER_BOOST : 1);
+  const keys = new Set([
+    ...(await selectByKeywords(store, terms, getBoost)),
+    ...(await selectByMeaning(store, meaningTerm, getBoost)),
+    ...(await selectPassages(store, terms, getBoost)),
   ]);
-  const ranked = [
-    ...keywordMatches.slice(0, RESERVED_COUNT),
-    ...vectorMatches.slice(0, RESERVED_COUNT),
-    ...(await rankPassages(store, matches, speakers)),
-  ];
-  const segments = await store.listSegmentsByKey([...new Set(ranked.map(({ key }) => key))]);
-  return segments
+  return (await store.listSegmentsByKey([...keys]))
     .filter((segment) => extractTopicWords(segment.text).length > 0)
     .slice(0, MAX_ASK_SEGMENT_COUNT);
 }

@@ -1,14 +1,31 @@
 import { countSharedTerms, extractClaimTerms } from '../../analysis/insights/claim-terms';
 import { compareLatestFirst } from '../answerer';
-import { includesDate } from './answer-type';
+import { listTimeWords, listValues } from './answer-type';
 import { type CandidateSentence, isQuestion } from './candidate-sentence';
 
 const REVERSAL_PATTERN =
   /\b(?:instead|after all|no longer|rather than|cancel\w*|scrap\w*|revers\w+|switch\w*)\b/i;
+const CHANGE_PATTERN =
+  /\b(?:mov(?:e|ed|es|ing)|push\w*|postpon\w+|delay\w*|chang\w+|rais\w+|lower\w*|cut|now)\b/i;
 
-/** They assign a value, and say nothing about what it is assigned to. */
-const ASSIGNMENT_PATTERN =
-  /\b(?:mov(?:e|ed|es|ing)|push\w*|postpon\w+|chang\w+|set|schedul\w+|plann\w+|rais\w+|lower\w*|cut|back|date)\b/gi;
+/** The words that assign a value, and any reason after it, say nothing about the subject. */
+const NON_SUBJECT_PATTERN =
+  /\b(?:set|schedul\w+|planned|back|date|may)\b|\b(?:because|since|so that)\b.*/gi;
+
+function extractSubject({ text }: CandidateSentence): Set<string> {
+  return extractClaimTerms(text.replace(CHANGE_PATTERN, '').replace(NON_SUBJECT_PATTERN, ''))
+    .subjectTerms;
+}
+
+function hasNewValue(laterText: string, earlierText: string): boolean {
+  const earlierValues = listValues(earlierText);
+  const isSameType = listTimeWords(laterText).length > 0 === listTimeWords(earlierText).length > 0;
+  return (
+    isSameType &&
+    earlierValues.length > 0 &&
+    listValues(laterText).some((value) => !earlierValues.includes(value))
+  );
+}
 
 /** Whether the decision `later` changes what `earlier` said in a previous conversation. */
 export function replacesStatement(later: CandidateSentence, earlier: CandidateSentence): boolean {
@@ -17,20 +34,18 @@ export function replacesStatement(later: CandidateSentence, earlier: CandidateSe
     compareLatestFirst(later.segment, earlier.segment) < 0;
   if (!isFromLaterConversation || !later.isDecision || isQuestion(earlier.text)) return false;
 
-  const current = extractClaimTerms(later.text.replace(ASSIGNMENT_PATTERN, ''));
-  const previous = extractClaimTerms(earlier.text.replace(ASSIGNMENT_PATTERN, ''));
-  const sharedCount = countSharedTerms(current.subjectTerms, previous.subjectTerms);
-  const minTermCount = Math.min(current.subjectTerms.size, previous.subjectTerms.size);
+  const laterSubject = extractSubject(later);
+  const earlierSubject = extractSubject(earlier);
+  const sharedCount = countSharedTerms(laterSubject, earlierSubject);
   if (sharedCount === 0) return false;
-  if (REVERSAL_PATTERN.test(later.text))
-    return earlier.isDecision && sharedCount * 2 >= minTermCount;
-
-  const hasNewValue =
-    countSharedTerms(current.valueTerms, previous.valueTerms) < current.valueTerms.size;
-  return (
-    sharedCount === minTermCount &&
-    hasNewValue &&
-    previous.valueTerms.size > 0 &&
-    includesDate(current.valueTerms) === includesDate(previous.valueTerms)
-  );
+  if (REVERSAL_PATTERN.test(later.text)) {
+    return (
+      earlier.isDecision && sharedCount * 2 >= Math.max(laterSubject.size, earlierSubject.size)
+    );
+  }
+  // "The launch party" is another subject than "the launch", so the later one may add no term.
+  const isSameSubject =
+    sharedCount === laterSubject.size &&
+    (sharedCount === earlierSubject.size || CHANGE_PATTERN.test(later.text));
+  return isSameSubject && hasNewValue(later.text, earlier.text);
 }

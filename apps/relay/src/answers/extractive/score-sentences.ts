@@ -1,16 +1,27 @@
+import type { AskSegment } from '@saidso/contracts/ask';
 import {
   detectInsightKind,
   extractTopicWords,
   mentionsName,
 } from '@saidso/contracts/question-terms';
 
-import { asksForReason, asksForValue, statesReason, statesValue } from './answer-type';
+import { compareLatestFirst } from '../answerer';
+import {
+  asksForReason,
+  asksForValue,
+  listImpliedWords,
+  listValues,
+  statesReason,
+} from './answer-type';
 import { type CandidateSentence, isQuestion } from './candidate-sentence';
 import type { TopicMatcher } from './topic-matcher';
 
 /** The credit for a term that only the title or a nearby sentence contains. */
 const CONTEXT_WEIGHT = 0.6;
 const CONTEXT_DURATION_MS = 20_000;
+
+/** The credit for a term in the question that a sentence replies to. */
+const REPLY_WEIGHT = 0.8;
 
 const OTHER_SPEAKER_FACTOR = 0.7;
 const MISSING_VALUE_FACTOR = 0.75;
@@ -33,10 +44,7 @@ export interface ScoredSentence extends CandidateSentence {
   score: number;
 }
 
-function areAdjacent(
-  { segment: a }: CandidateSentence,
-  { segment: b }: CandidateSentence,
-): boolean {
+function areAdjacent(a: AskSegment, b: AskSegment): boolean {
   if (a.conversationId !== b.conversationId) return false;
   if (!a.spokenAt || !b.spokenAt) return a === b;
   return Math.abs(Date.parse(a.spokenAt) - Date.parse(b.spokenAt)) <= CONTEXT_DURATION_MS;
@@ -46,7 +54,7 @@ function computeMismatchFactor({ segment, text }: CandidateSentence, query: Sent
   const isOtherSpeaker =
     query.speakers.length > 0 &&
     !query.speakers.some((name) => name === segment.speaker || mentionsName(text, name));
-  const lacksValue = asksForValue(query.question) && !statesValue(text);
+  const lacksValue = asksForValue(query.question) && listValues(text).length === 0;
   return (isOtherSpeaker ? OTHER_SPEAKER_FACTOR : 1) * (lacksValue ? MISSING_VALUE_FACTOR : 1);
 }
 
@@ -61,26 +69,49 @@ function computeUsefulness(
   return words.length < 3 ? FRAGMENT_FACTOR : 1;
 }
 
+/** Maps each sentence that directly follows a question to the words of that question. */
+function mapRepliesToQuestions(sentences: CandidateSentence[]): Map<CandidateSentence, string[]> {
+  const spoken = sentences.toSorted((a, b) => compareLatestFirst(b.segment, a.segment));
+  const wordsByReply = new Map<CandidateSentence, string[]>();
+  for (const [index, sentence] of spoken.entries()) {
+    const next = spoken[index + 1];
+    if (next && isQuestion(sentence.text) && areAdjacent(sentence.segment, next.segment)) {
+      wordsByReply.set(next, sentence.words);
+    }
+  }
+  return wordsByReply;
+}
+
+function listContextWords(segment: AskSegment, sentences: CandidateSentence[]): string[] {
+  const nearby = sentences.filter((sentence) => areAdjacent(segment, sentence.segment));
+  return [...extractTopicWords(segment.title), ...new Set(nearby.flatMap(({ words }) => words))];
+}
+
 export function scoreSentences(
   sentences: CandidateSentence[],
   query: SentenceQuery,
 ): ScoredSentence[] {
   const { matcher } = query;
-  const contextMatchesBySegment = new Map<string, number[]>();
+  const questionWordsByReply = mapRepliesToQuestions(sentences);
+  const segments = new Set(sentences.map(({ segment }) => segment));
+  const contextMatchesBySegment = new Map(
+    Array.from(segments, (segment) => [
+      segment,
+      matcher.matchTerms(listContextWords(segment, sentences)),
+    ]),
+  );
   return sentences.map((sentence) => {
-    const { segment } = sentence;
-    const contextMatches =
-      contextMatchesBySegment.get(segment.id) ??
-      matcher.matchTerms([
-        ...extractTopicWords(segment.title),
-        ...new Set(
-          sentences.filter((other) => areAdjacent(sentence, other)).flatMap(({ words }) => words),
-        ),
-      ]);
-    contextMatchesBySegment.set(segment.id, contextMatches);
+    const contextMatches = contextMatchesBySegment.get(sentence.segment) ?? [];
+    const questionMatches = matcher.matchTerms(questionWordsByReply.get(sentence) ?? []);
     const termMatches = matcher
-      .matchTerms(sentence.words)
-      .map((match, index) => Math.max(match, CONTEXT_WEIGHT * (contextMatches[index] ?? 0)));
+      .matchTerms([...sentence.words, ...listImpliedWords(sentence.text)])
+      .map((match, index) =>
+        Math.max(
+          match,
+          REPLY_WEIGHT * (questionMatches[index] ?? 0),
+          CONTEXT_WEIGHT * (contextMatches[index] ?? 0),
+        ),
+      );
     const relevance = matcher.computeCoverage(termMatches) * computeMismatchFactor(sentence, query);
     return {
       ...sentence,

@@ -1,30 +1,31 @@
-import { extractTopicWords, foldText, removeInflection } from '@saidso/contracts/question-terms';
+import { extractTopicWords, foldText } from '@saidso/contracts/question-terms';
+import { stemmer } from 'stemmer';
 
 import type { WordVectors } from '../../engines/glove/word-vectors';
+import { normalizeVector } from '../../engines/glove/vector-math';
+import { computeDotProduct } from '../../speech/speakers/voice-profile';
 import { tagTokens } from '../../text/tag-tokens';
 
 /** The frequency rank at which a word gets half of the maximum weight. */
-const HALF_WEIGHT_RANK = 1_000;
+const HALF_WEIGHT_RANK = 500;
 
 /** A question often uses another verb than its answer, and seldom another noun. */
-const VERB_WEIGHT = 0.5;
+const VERB_WEIGHT = 0.4;
 
 /** Words are unrelated up to this cosine similarity, and synonyms from the next. */
-const UNRELATED_SIMILARITY = 0.55;
-const SYNONYM_SIMILARITY = 0.85;
+const UNRELATED_SIMILARITY = 0.6;
+const SYNONYM_SIMILARITY = 0.8;
 
-/** A shared prefix of this length makes "renew" and "renewal" one word. */
-const MIN_DERIVATION_LENGTH = 5;
+/** Below 1, because opposites and siblings are as similar as synonyms. */
+const SYNONYM_MATCH = 0.8;
 
-export interface TopicTerm {
-  word: string;
+const NAME_OR_NUMBER_PATTERN = /(?<= )[\p{Lu}\d][\p{L}\d]*/gu;
+
+interface TopicTerm {
   stem: string;
   weight: number;
-}
-
-function haveSameRoot(stem: string, otherStem: string): boolean {
-  if (Math.min(stem.length, otherStem.length) < MIN_DERIVATION_LENGTH) return stem === otherStem;
-  return stem.startsWith(otherStem) || otherStem.startsWith(stem);
+  /** Absent for a name or a number, which has no synonyms: "Spain" is similar to "Portugal". */
+  vector: Float32Array | undefined;
 }
 
 /** Measures how much of a question's topic a text contains, counting synonyms in part. */
@@ -38,13 +39,14 @@ export class TopicMatcher {
   ) {
     const verbs = tagTokens(question).filter(({ tag }) => tag === 'VERB' || tag === 'ADV');
     const verbWords = new Set(verbs.map(({ text }) => foldText(text)));
+    const exactWords = new Set(question.match(NAME_OR_NUMBER_PATTERN)?.map(foldText));
     this.terms = extractTopicWords(question).map((word) => {
       const rank = wordVectors.getRank(word);
       const rarity = rank === undefined ? 1 : rank / (rank + HALF_WEIGHT_RANK);
       return {
-        word,
-        stem: removeInflection(word),
+        stem: stemmer(word),
         weight: rarity * (verbWords.has(word) ? VERB_WEIGHT : 1),
+        vector: exactWords.has(word) ? undefined : this.getUnitVector(word),
       };
     });
   }
@@ -53,7 +55,7 @@ export class TopicMatcher {
   matchTerms(words: string[]): number[] {
     const wordMatches = words.map((word) => this.matchWord(word));
     return this.terms.map((_, index) =>
-      Math.max(0, ...wordMatches.map((matches) => matches[index] ?? 0)),
+      wordMatches.reduce((best, matches) => Math.max(best, matches[index] ?? 0), 0),
     );
   }
 
@@ -68,21 +70,24 @@ export class TopicMatcher {
     return matchedWeight / totalWeight;
   }
 
-  private matchWord(word: string): number[] {
-    let matches = this.matchesByWord.get(word);
-    if (!matches) {
-      const stem = removeInflection(word);
-      matches = this.terms.map((term) =>
-        haveSameRoot(term.stem, stem) ? 1 : this.matchMeaning(term.word, word),
-      );
-      this.matchesByWord.set(word, matches);
-    }
-    return matches;
+  private getUnitVector(word: string): Float32Array | undefined {
+    const vector = this.wordVectors.getVector(word);
+    return vector && normalizeVector(vector.slice());
   }
 
-  private matchMeaning(word: string, otherWord: string): number {
-    const similarity = this.wordVectors.computeSimilarity(word, otherWord);
-    const lo = UNRELATED_SIMILARITY;
-    return Math.min(1, (similarity - lo) / (SYNONYM_SIMILARITY - lo));
+  private matchWord(word: string): number[] {
+    const cachedMatches = this.matchesByWord.get(word);
+    if (cachedMatches) return cachedMatches;
+    const stem = stemmer(word);
+    const vector = this.getUnitVector(word);
+    const matches = this.terms.map((term) => {
+      if (term.stem === stem) return 1;
+      const similarity = term.vector && vector ? computeDotProduct(term.vector, vector) : 0;
+      const fraction =
+        (similarity - UNRELATED_SIMILARITY) / (SYNONYM_SIMILARITY - UNRELATED_SIMILARITY);
+      return SYNONYM_MATCH * Math.min(1, fraction);
+    });
+    this.matchesByWord.set(word, matches);
+    return matches;
   }
 }

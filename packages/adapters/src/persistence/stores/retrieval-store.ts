@@ -7,6 +7,7 @@ import type { Database, Reader } from '../database';
 import { conversations } from '../schema/conversations';
 import { indexedSegments, indexedSpeakers } from '../schema/search-index';
 import { segments } from '../schema/segments';
+import { tasks } from '../schema/tasks';
 import { isInConversation, isInList, isInScope, KEY_STRIDE, quoteSearchTerm } from './search-sql';
 
 /** A shorter stem is the prefix of too many unrelated words. */
@@ -69,14 +70,45 @@ export function createRetrievalStore({ reader }: Database): RetrievalStore {
         .groupBy(indexedSpeakers.name);
     },
 
-    async searchKeywords(words, scope, limit) {
-      const expression = [...new Set(words.flatMap(listInflectionTerms))].join(' OR ');
-      const rows = await reader.values<[number, number]>(sql`
-        SELECT rowid, -bm25(search_text) AS score FROM search_text
-        WHERE search_text MATCH ${expression}
-          AND rowid % ${KEY_STRIDE} > 0 AND ${isInScope(sql`rowid / ${KEY_STRIDE}`, scope)}
-        ORDER BY score DESC, rowid DESC LIMIT ${limit}`);
-      return rows.map(([key, score]) => ({ key, score }));
+    async listTasks() {
+      const { conversationId, segmentId, title, owner, deadline, priority, status, completedAt } =
+        tasks;
+      return reader
+        .select({
+          conversationId,
+          segmentId,
+          title,
+          owner,
+          deadline,
+          priority,
+          status,
+          completedAt,
+        })
+        .from(tasks)
+        .orderBy(sql`${deadline} NULLS LAST`, tasks.createdAt);
+    },
+
+    async listKeysWithWord(word, scope, limit) {
+      // One JSON array crosses the native boundary faster than thousands of rows.
+      const [row] = await reader.values<[string]>(sql`
+        SELECT json_group_array(key) FROM (
+          SELECT rowid AS key FROM search_text
+          WHERE search_text MATCH ${listInflectionTerms(word).join(' OR ')}
+            AND rowid % ${KEY_STRIDE} > 0 AND ${isInScope(sql`rowid / ${KEY_STRIDE}`, scope)}
+          ORDER BY rowid DESC LIMIT ${limit}
+        )`);
+      return JSON.parse(row?.[0] ?? '[]');
+    },
+
+    async listDecisionKeys(keys, limit) {
+      const rows = await reader.values<[number]>(sql`
+        SELECT DISTINCT key FROM indexed_segments
+        CROSS JOIN insights USING (segment_id)
+        CROSS JOIN conversations ON conversations.id = conversation_id
+        WHERE ${isInList(indexedSegments.key, keys)}
+          AND kind = 'decision' AND NOT dismissed AND NOT suggested
+        ORDER BY created_at DESC, start_ms DESC LIMIT ${limit}`);
+      return rows.flat();
     },
 
     async listSegmentKeys(conversationKey) {

@@ -1,0 +1,113 @@
+import { askRequestSchema, NOT_FOUND_ANSWER } from '@saidso/contracts/ask';
+import { answerQuestion } from '@saidso/relay/answers/answerer';
+import { extractiveAnswerer } from '@saidso/relay/answers/extractive/extractive-answerer';
+import { expect, test } from 'vitest';
+
+import { loadSampleLibrary } from '../../../../dev/samples/load-sample-library';
+import { askQuestion } from '../../../../test/support/ask-library';
+import { startTestServices } from '../../../../test/support/test-services';
+import { suggestQuestions } from './suggest-questions';
+
+const JOB = { signal: new AbortController().signal, emitEvent() {} };
+
+/** The test clock's date is Wednesday 2030-03-06. */
+const TASKS = [
+  { title: 'Book the venue', owner: 'Dana', deadline: '2030-03-05', status: 'todo' },
+  { title: 'Renew the domain', owner: null, deadline: '2030-03-12', status: 'in_progress' },
+  { title: 'Print badges', owner: 'Dana', deadline: '2030-03-01', status: 'done' },
+];
+
+async function startWithSampleLibrary() {
+  const services = await startTestServices({
+    agent: {
+      answerQuestion: (request) =>
+        answerQuestion(extractiveAnswerer, askRequestSchema.parse(request), JOB),
+    },
+  });
+  await loadSampleLibrary(services);
+  for (const task of TASKS) {
+    const source = { conversationId: null, insightId: null, segmentId: null };
+    const createdAt = services.device.clock.getCurrentTime();
+    await services.stores.tasks.saveTask({
+      ...task,
+      ...source,
+      id: crypto.randomUUID(),
+      priority: 'medium',
+      createdAt,
+      completedAt: null,
+    });
+  }
+  return services;
+}
+
+function listQuotesAndTasks({ answer }) {
+  return answer.text.match(/(?<=^[>-] ).*/gm);
+}
+
+test('check 8: a changed decision is given with the one that it replaced', async () => {
+  const services = await startWithSampleLibrary();
+
+  const { answer } = await askQuestion(services, 'what did we decide about the launch?');
+
+  expect(answer.text).toMatch(/^### Current decision.*March 14.*What it replaced.*February 28/s);
+  expect(answer.citations.map(({ title }) => title)).toEqual(['Launch planning', 'Roadmap review']);
+});
+
+test.each([
+  ['What did we decide yesterday?', ['120 seats']],
+  ['What did we decide last week?', ['February 28']],
+  ['What did Dana say about the beta?', ['goes smoothly']],
+  ['What did Dana say?', ['goes smoothly']],
+  ['What will Dana send?', ['pricing sheet']],
+  ['What did Priya promise?', ['security questionnaire']],
+  ['What did I promise?', ['Renew the domain', 'security questionnaire', 'two hundred customers']],
+  ['What was left open in “Launch planning”?', ['covering support']],
+  ['How many seats did Northwind take?', ['120 seats']],
+  ['What is the launch date?', ['March 14', 'February 28']],
+  ['What is overdue?', ['Book the venue (Dana, due yesterday, **overdue**)']],
+  ['What is due next week?', ['Renew the domain']],
+  ["What are Dana's tasks?", ['Book the venue']],
+  ['Which tasks are done?', ['Print badges']],
+  ['Who is booking the venue?', ['Book the venue (Dana']],
+])('"%s" is answered with %j', async (question, expectedTexts) => {
+  const turn = await askQuestion(await startWithSampleLibrary(), question);
+
+  expect(listQuotesAndTasks(turn)).toEqual(
+    expectedTexts.map((text) => expect.stringContaining(text)),
+  );
+});
+
+test.each([
+  ['What did we decide about the launch?', 'Why?', 'time to test the fix'],
+  ['What did Priya promise?', 'What about Tomas?', 'two hundred customers'],
+  ['What did we decide today?', 'And yesterday?', '120 seats'],
+  ['Is there a pricing sheet?', 'Who will send it?', 'Dana will send'],
+])('after "%s", "%s" is answered with "%s"', async (firstQuestion, question, expectedText) => {
+  const services = await startWithSampleLibrary();
+  await askQuestion(services, firstQuestion);
+
+  expect((await askQuestion(services, question)).answer.text).toContain(expectedText);
+});
+
+test.each([
+  'Who won the chess final?',
+  'What is the catering budget for the launch?',
+  'What did we decide in January?',
+  'Why?',
+  '🚀',
+])('"%s" gets the not-found answer', async (question) => {
+  const { answer } = await askQuestion(await startWithSampleLibrary(), question);
+
+  expect(answer).toMatchObject({ text: NOT_FOUND_ANSWER, citations: [] });
+});
+
+test('suggestions come from the tasks and the latest conversations', async () => {
+  const { stores } = await startWithSampleLibrary();
+
+  expect(await suggestQuestions(stores, null, '2030-03-06')).toEqual([
+    { kind: 'overdueTasks' },
+    { kind: 'decisions', subject: 'Launch planning' },
+    { kind: 'openQuestions', subject: 'Northwind renewal call' },
+    { kind: 'keyPoints', subject: 'Memory and learning, lecture 4' },
+  ]);
+});
