@@ -1,4 +1,4 @@
-import type { ConversationListItem } from '@saidso/core/conversations/conversation-store';
+import type { SearchResult } from '@saidso/core/search/search-conversations';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
@@ -8,21 +8,25 @@ import { ConversationRow } from './ConversationRow';
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 88 };
 
 interface ConversationListProps {
-  conversations: ConversationListItem[];
+  results: SearchResult[];
+  /** Highlighted in each row. */
+  searchText?: string;
   onEndReached: () => void;
 }
 
 export function ConversationList({
-  conversations,
+  results,
+  searchText = '',
   onEndReached,
 }: ConversationListProps): ReactNode {
   return (
     <FlashList
-      data={conversations}
-      keyExtractor={(conversation) => conversation.id}
-      renderItem={({ item }) => <ConversationRow conversation={item} />}
+      data={results}
+      keyExtractor={({ conversation }) => conversation.id}
+      renderItem={({ item }) => <ConversationRow {...item} searchText={searchText} />}
       contentContainerStyle={CONTENT_STYLE}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       // A new conversation is inserted at the top and must be visible.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}

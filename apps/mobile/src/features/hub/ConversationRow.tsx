@@ -1,6 +1,6 @@
 import { formatDateTime, formatTimestamp } from '@saidso/adapters/presenters/format-time';
 import { INSIGHT_KINDS } from '@saidso/contracts/analyse';
-import type { ConversationListItem } from '@saidso/core/conversations/conversation-store';
+import type { SearchResult } from '@saidso/core/search/search-conversations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,31 +9,41 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { PressableCard } from '../../components/Card';
 import { useServices } from '../../providers/services-context';
-import { openConversation } from '../conversation/conversation-route';
+import { openConversation, openSegment } from '../conversation/conversation-route';
 import { StatusBadge } from '../conversation/StatusBadge';
 import { ICON_BY_INSIGHT_KIND } from '../insights/insight-icons';
+import { HighlightedText } from './HighlightedText';
+import { MatchSnippet } from './MatchSnippet';
 
 export function ConversationRow({
   conversation,
-}: {
-  conversation: ConversationListItem;
-}): ReactNode {
+  match,
+  searchText,
+}: SearchResult & { searchText: string }): ReactNode {
   const { t } = useTranslation('hub');
   const now = useServices().device.clock.getCurrentTime();
   const { id, title, createdAt, durationSec, status, insightCounts } = conversation;
   const insightKinds = INSIGHT_KINDS.filter((kind) => insightCounts[kind]);
   return (
-    <PressableCard className="mb-2 gap-1" onPress={() => openConversation(id)}>
+    <PressableCard
+      className="mb-2 gap-1"
+      onPress={() => (match?.segment ? openSegment(id, match.segment.id) : openConversation(id))}
+    >
       <View className="flex-row gap-3">
-        <AppText variant="rowTitle" numberOfLines={2} className="flex-1">
-          {title}
-        </AppText>
+        <HighlightedText
+          variant="rowTitle"
+          numberOfLines={2}
+          className="flex-1"
+          text={title}
+          searchText={searchText}
+        />
         <StatusBadge status={status} />
       </View>
       <AppText variant="caption" color="muted">
         {formatDateTime(createdAt, now)} · {formatTimestamp(durationSec * 1000)}
       </AppText>
-      {insightKinds.length > 0 && (
+      {match && <MatchSnippet match={match} searchText={searchText} />}
+      {!match && insightKinds.length > 0 && (
         <View className="mt-2 flex-row flex-wrap gap-1.5">
           {insightKinds.map((kind) => (
             <Badge

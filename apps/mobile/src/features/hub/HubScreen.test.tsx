@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { loadSampleLibrary } from '../../../../../dev/samples/load-sample-library';
 import { pressButton, startTestApp } from '../../../../../test/support/screens/render-app';
@@ -37,4 +37,15 @@ test('opens a conversation from its row', async () => {
   await pressButton(/Roadmap review/);
 
   expect(await screen.findByRole('tab', { name: 'Summary', selected: true })).toBeOnTheScreen();
+});
+
+test('a search result opens the transcript', async () => {
+  const { services, renderRoute } = await startTestApp();
+  await loadSampleLibrary(services);
+  await renderRoute('/');
+  fireEvent.changeText(await screen.findByLabelText('Search conversations'), 'frankf');
+
+  await pressButton(/Frankfurt region/);
+
+  expect(await screen.findByRole('tab', { name: 'Transcript', selected: true })).toBeOnTheScreen();
 });

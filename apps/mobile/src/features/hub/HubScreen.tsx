@@ -8,18 +8,19 @@ import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
 import { TabHeader } from '../../components/TabHeader';
 import { QueryContent } from '../../providers/QueryContent';
 import { ImportStatus } from '../import/ImportStatus';
 import { CaptureButtons } from './CaptureButtons';
 import { ConversationList } from './ConversationList';
-import { useConversationListQuery } from './hub-queries';
-
-const PAGE_SIZE = 30;
+import { PAGE_SIZE, useConversationListQuery } from './hub-queries';
+import { SearchResults } from './SearchResults';
 
 export function HubScreen(): ReactNode {
   const { t } = useTranslation('hub');
   const [limit, setLimit] = useState(PAGE_SIZE);
+  const [searchText, setSearchText] = useState('');
   const query = useConversationListQuery(limit);
   return (
     <Screen hasTabBar>
@@ -39,10 +40,21 @@ export function HubScreen(): ReactNode {
             </EmptyState>
           ) : (
             <>
-              <ConversationList
-                conversations={conversations}
-                onEndReached={() => setLimit(conversations.length + PAGE_SIZE)}
-              />
+              <View className="px-4 pb-3">
+                <SearchField
+                  label={t('search.label')}
+                  value={searchText}
+                  onChangeText={setSearchText}
+                />
+              </View>
+              {searchText.trim() === '' ? (
+                <ConversationList
+                  results={conversations.map((conversation) => ({ conversation }))}
+                  onEndReached={() => setLimit(conversations.length + PAGE_SIZE)}
+                />
+              ) : (
+                <SearchResults searchText={searchText} />
+              )}
               <View
                 pointerEvents="box-none"
                 className="absolute right-4 bottom-4 left-4 flex-row-reverse flex-wrap gap-3"
