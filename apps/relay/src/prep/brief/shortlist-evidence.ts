@@ -7,13 +7,16 @@ import type { Evidence } from './evidence';
 import { splitPassages } from './split-passages';
 
 /** A few milliseconds of work, so that a long file does not delay other requests. */
-const PASSAGES_PER_YIELD = 200;
+const ENTRIES_PER_YIELD = 500;
 
 /** Only these are embedded, because an embedding server is too slow for a whole book. */
 const SHORTLIST_SIZE = 400;
 
 const HEADING_MATCH_WEIGHT = 0.5;
 const TYPICAL_PASSAGE_LENGTH = 120;
+
+/** Orders the passages that match no term, so that those with a figure are shortlisted first. */
+const FIGURE_TIE_BREAK = 1e-6;
 
 export type WeightByTerm = ReadonlyMap<string, number>;
 
@@ -24,49 +27,70 @@ export interface KeywordMatch {
 
 interface TermMatches {
   evidence: Evidence;
-  /** The query terms that occur, with their weights. */
-  matches: [term: string, weight: number][];
+  textTerms: string[];
+  headingTerms: string[];
 }
 
-function matchTerms(evidence: Evidence, query: WeightByTerm): TermMatches {
-  const textTerms = extractTerms(evidence.text);
-  const matches: TermMatches['matches'] = [];
-  for (const term of new Set([...textTerms, ...extractTerms(evidence.heading ?? '')])) {
-    const weight = query.get(term);
-    if (weight) matches.push([term, textTerms.has(term) ? weight : weight * HEADING_MATCH_WEIGHT]);
-  }
-  return { evidence, matches };
+/** Returns a function that lists the query terms in a text. It stems each distinct word once. */
+function createTermFinder(query: WeightByTerm): (text: string) => string[] {
+  const termsByWord = new Map<string, string[]>();
+  return (text) => {
+    const foundTerms: string[] = [];
+    for (const word of text.split(' ')) {
+      let terms = termsByWord.get(word);
+      if (!terms) {
+        terms = [...extractTerms(word)].filter((term) => query.has(term));
+        termsByWord.set(word, terms);
+      }
+      for (const term of terms) if (!foundTerms.includes(term)) foundTerms.push(term);
+    }
+    return foundTerms;
+  };
 }
 
-async function matchDocument(
-  document: BriefRequest['documents'][number],
+/** Counts a running header or a repeated sentence once. */
+async function matchTerms(
+  entries: Iterable<Evidence>,
   query: WeightByTerm,
   signal: AbortSignal,
 ): Promise<TermMatches[]> {
-  // Keyed by text, so that a running header or a repeated sentence counts once.
+  const findTerms = createTermFinder(query);
   const matchesByText = new Map<string, TermMatches>();
-  let passageCount = 0;
-  for (const passage of splitPassages(document)) {
-    if (++passageCount % PASSAGES_PER_YIELD === 0) await setImmediate(undefined, { signal });
-    if (!matchesByText.has(passage.text))
-      matchesByText.set(passage.text, matchTerms(passage, query));
+  let entryCount = 0;
+  for (const evidence of entries) {
+    if (++entryCount % ENTRIES_PER_YIELD === 0) await setImmediate(undefined, { signal });
+    const { text, heading = '' } = evidence;
+    if (matchesByText.has(text)) continue;
+    matchesByText.set(text, {
+      evidence,
+      textTerms: findTerms(text),
+      headingTerms: findTerms(heading),
+    });
   }
   return [...matchesByText.values()];
 }
 
 /** Returns a scorer in the manner of BM25: rare terms and short passages score higher. */
-function createKeywordScorer(corpus: TermMatches[]): (entry: TermMatches) => KeywordMatch {
+function createKeywordScorer(
+  groups: TermMatches[][],
+  query: WeightByTerm,
+): (matches: TermMatches) => number {
+  const entryCount = groups.reduce((sum, group) => sum + group.length, 0);
   const frequencyByTerm = new Map<string, number>();
-  for (const { matches } of corpus) {
-    for (const [term] of matches) frequencyByTerm.set(term, (frequencyByTerm.get(term) ?? 0) + 1);
-  }
-  return ({ evidence, matches }) => {
-    let sum = 0;
-    for (const [term, weight] of matches) {
-      sum += weight * Math.log1p(corpus.length / (frequencyByTerm.get(term) ?? 1));
+  for (const group of groups) {
+    for (const term of group.flatMap(({ textTerms }) => textTerms)) {
+      frequencyByTerm.set(term, (frequencyByTerm.get(term) ?? 0) + 1);
     }
-    const lengthPenalty = 0.75 + (0.25 * evidence.text.length) / TYPICAL_PASSAGE_LENGTH;
-    return { evidence, keywordScore: sum / lengthPenalty };
+  }
+  const scoreTerm = (term: string): number =>
+    (query.get(term) ?? 0) * Math.log1p(entryCount / (frequencyByTerm.get(term) ?? 1));
+
+  return ({ evidence, textTerms, headingTerms }) => {
+    let sum = 0;
+    for (const term of textTerms) sum += scoreTerm(term);
+    for (const term of headingTerms)
+      if (!textTerms.includes(term)) sum += HEADING_MATCH_WEIGHT * scoreTerm(term);
+    return sum / (0.75 + (0.25 * evidence.text.length) / TYPICAL_PASSAGE_LENGTH);
   };
 }
 
@@ -77,14 +101,22 @@ export async function shortlistEvidence(
   query: WeightByTerm,
   signal: AbortSignal,
 ): Promise<KeywordMatch[]> {
-  const groups = [items.map((item) => matchTerms(item, query))];
-  for (const document of documents) groups.push(await matchDocument(document, query, signal));
-  const scoreKeywords = createKeywordScorer(groups.flat());
-  const hasFigure = ({ evidence }: KeywordMatch): number => Number(/\d/.test(evidence.text));
+  const groups = [await matchTerms(items, query, signal)];
+  for (const document of documents)
+    groups.push(await matchTerms(splitPassages(document), query, signal));
+  const scoreKeywords = createKeywordScorer(groups, query);
   return groups.flatMap((group, groupIndex) =>
     group
-      .map(scoreKeywords)
-      .sort((a, b) => b.keywordScore - a.keywordScore || hasFigure(b) - hasFigure(a))
+      .map((matches) => {
+        const { evidence } = matches;
+        const keywordScore = scoreKeywords(matches);
+        return {
+          evidence,
+          keywordScore,
+          priority: keywordScore + (/\d/.test(evidence.text) ? FIGURE_TIE_BREAK : 0),
+        };
+      })
+      .sort((first, second) => second.priority - first.priority)
       .slice(0, groupIndex === 0 ? SHORTLIST_SIZE : SHORTLIST_SIZE / documents.length),
   );
 }
