@@ -3,7 +3,6 @@ import { expect, type Page } from '@playwright/test';
 import { createPdf } from '../prep/create-pdf';
 import { PROPOSAL_TEXT, RENEWAL_GOAL } from '../prep/renewal-scenario';
 import { getButton, pickFiles } from './app-actions';
-import { waitForElapsedSeconds } from './recorder-actions';
 
 export const PROPOSAL_PDF = createPdf([PROPOSAL_TEXT.split(/\n|(?<=\.) /)]);
 
@@ -42,6 +41,7 @@ export async function refineBrief(page: Page, instruction: string) {
 export async function speakAnswer(page: Page, durationSeconds: number) {
   await page.context().grantPermissions(['microphone']);
   await getButton(page, 'Answer').click();
-  await waitForElapsedSeconds(page, durationSeconds);
+  const elapsedPattern = new RegExp(`^0:(0[${durationSeconds}-9]|[1-5])`);
+  await expect(page.getByRole('timer')).toHaveText(elapsedPattern, { timeout: 30_000 });
   await getButton(page, 'Done').click();
 }
