@@ -40,6 +40,17 @@ describe('PDF', () => {
     expect(await parsePdf(file)).toBe('Pricing\nSeats cost $380 each.\fPage two.\f');
   });
 
+  test('reads Japanese in a font that is not embedded', async () => {
+    const font =
+      '/Type0 /BaseFont /HeiseiMin-W3 /Encoding /UniJIS-UCS2-H /DescendantFonts [<< /Subtype /CIDFontType0 /BaseFont /HeiseiMin-W3 /CIDSystemInfo << /Registry (Adobe) /Ordering (Japan1) /Supplement 2 >> /FontDescriptor << /FontName /HeiseiMin-W3 /Flags 6 >> >>]';
+    const source = createPdf([['12345678']])
+      .toString()
+      .replace('(12345678)', '<65E5672C>')
+      .replace(/\/Type1 .*Encoding/, font);
+
+    expect(await parsePdf(Buffer.from(source))).toBe('日本\f');
+  });
+
   test('rejects a file without a text layer', async () => {
     await expect(parsePdf(createPdf([[]]))).rejects.toMatchObject({ code: 'scanned_document' });
   });

@@ -1,38 +1,28 @@
+import { createRequire } from 'node:module';
+import { dirname } from 'node:path';
+
 import { PAGE_TERMINATOR } from '@saidso/contracts/extract';
-import { extractTextItems, type StructuredTextItem } from 'unpdf';
+import { extractTextItems, getDocumentProxy } from 'unpdf';
 
 import { RelayError } from '../relay-error';
-import { unwrapLines } from './unwrap-lines';
+import { formatPdfPage } from './format-pdf-page';
 
-/** As multiples of the font size. */
-const MIN_LINE_SPACING = 0.8;
-const MAX_LINE_SPACING = 2.4;
+/** unpdf omits Adobe's character maps, without which many Chinese and Japanese PDFs have no text. */
+const PDFJS_DIRECTORY = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
+const DOCUMENT_OPTIONS = { cMapUrl: `${PDFJS_DIRECTORY}/cmaps/`, cMapPacked: true };
 
-function getSeparator(previous: StructuredTextItem, next: StructuredTextItem): string {
-  const spacing = Math.abs(previous.y - next.y) / Math.max(previous.fontSize, next.fontSize);
-  if (spacing < MIN_LINE_SPACING) return previous.hasEOL ? ' ' : '';
-  const isSameSize = Math.round(previous.fontSize) === Math.round(next.fontSize);
-  const isNextColumn = next.y > previous.y;
-  return isSameSize && (spacing <= MAX_LINE_SPACING || isNextColumn) ? '\n' : '\n\n';
-}
-
-function formatPage(items: StructuredTextItem[]): string {
-  let text = '';
-  let previous: StructuredTextItem | undefined;
-  for (const item of items.filter(({ str }) => str !== '')) {
-    text += (previous ? getSeparator(previous, item) : '') + item.str;
-    previous = item;
-  }
-  return unwrapLines(text) + PAGE_TERMINATOR;
+function throwOpenError(error: unknown): never {
+  if (!(error instanceof Error) || error.name !== 'PasswordException') throw error;
+  throw new RelayError('encrypted_document', 'The PDF requires a password');
 }
 
 export async function parsePdf(file: Uint8Array): Promise<string> {
   // PDF.js rejects a `Buffer`.
-  const { items: pages } = await extractTextItems(new Uint8Array(file)).catch((error: unknown) => {
-    if (!(error instanceof Error) || error.name !== 'PasswordException') throw error;
-    throw new RelayError('encrypted_document', 'The PDF requires a password');
-  });
-  const text = pages.map(formatPage).join('');
+  const document = await getDocumentProxy(new Uint8Array(file), DOCUMENT_OPTIONS).catch(
+    throwOpenError,
+  );
+  const { items: pages } = await extractTextItems(document);
+  const text = pages.map((items) => formatPdfPage(items) + PAGE_TERMINATOR).join('');
   if (!/\S/.test(text)) {
     throw new RelayError('scanned_document', `None of the ${pages.length} pages has a text layer`);
   }
