@@ -5,6 +5,10 @@ const PLAYBACK_MODE: Partial<AudioMode> = { playsInSilentMode: true, interruptio
 /** The mode is global, and one that omits `allowsRecording` stops every iOS recorder. */
 let isRecordingMode = false;
 
+export function isRecordingModeActive(): boolean {
+  return isRecordingMode;
+}
+
 export async function enterRecordingMode(allowsBackgroundRecording: boolean): Promise<void> {
   isRecordingMode = true;
   await setAudioModeAsync({
@@ -18,7 +22,8 @@ export async function enterRecordingMode(allowsBackgroundRecording: boolean): Pr
 
 export async function exitRecordingMode(): Promise<void> {
   isRecordingMode = false;
-  await enterPlaybackMode();
+  // The session is still active, so an exclusive mode would interrupt other apps' sound.
+  await setAudioModeAsync({ ...PLAYBACK_MODE, interruptionMode: 'mixWithOthers' });
 }
 
 /** Does nothing during a recording, whose mode also allows playback. */

@@ -9,7 +9,7 @@ import { Paths } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
-import { enterRecordingMode, exitRecordingMode } from './audio-mode';
+import { enterRecordingMode, exitRecordingMode, isRecordingModeActive } from './audio-mode';
 import { fileSystem } from './file-system';
 import { RECORDER_CONFIG } from './recorder-config';
 
@@ -44,6 +44,7 @@ export async function startFileRecorder({
   allowsBackground,
   onStateChange,
 }: FileRecorderOptions): Promise<FileRecorder> {
+  if (isRecordingModeActive()) throw new Error('Another recorder is running');
   const recorder = new AudioModule.AudioRecorder(RECORDER_CONFIG.nativeOptions);
   try {
     await enterRecordingMode(allowsBackground);

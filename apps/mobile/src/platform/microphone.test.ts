@@ -2,7 +2,7 @@ import { AudioModule } from 'expo-audio';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
-import { enterPlaybackMode } from './audio-mode';
+import { enterPlaybackMode, exitRecordingMode } from './audio-mode';
 import { microphone } from './microphone';
 
 const mockRecorder = {
@@ -46,7 +46,8 @@ function emitStatus(status: { hasError: boolean }) {
   mockRecorder.addListener.mock.lastCall?.[1]({ isFinished: true, ...status });
 }
 
-beforeEach(() => {
+beforeEach(async () => {
+  await exitRecordingMode();
   jest.clearAllMocks();
   mockRecorder.isRecording = true;
 });
@@ -113,6 +114,13 @@ test("a native stop without an error is the user's on Android only", async () =>
   emitStatus({ hasError: false });
 
   expect(recorder.getStatus().state).toBe(isIos ? 'interrupted' : 'stopped');
+});
+
+test('a second recorder is refused, and leaves the first running', async () => {
+  await startRecorder();
+
+  await expect(startRecorder()).rejects.toThrow('Another recorder');
+  expect(mockRecorder.stop).not.toHaveBeenCalled();
 });
 
 test('a recorder that does not start is released', async () => {

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { ThemedIcon } from '../../components/ThemedIcon';
 import { mergeClasses } from '../../theme/merge-classes';
+import { usePalette } from '../../theme/ThemeProvider';
 
 interface ControlButtonProps {
   icon: LucideIcon;
@@ -15,12 +15,13 @@ interface ControlButtonProps {
 }
 
 export function ControlButton({
-  icon,
+  icon: Glyph,
   label,
   onPress,
   disabled,
   isPrimary = false,
 }: ControlButtonProps): ReactNode {
+  const palette = usePalette();
   return (
     <Pressable
       role="button"
@@ -33,16 +34,17 @@ export function ControlButton({
       )}
     >
       <View
+        aria-hidden
         className={mergeClasses(
           'items-center justify-center rounded-full',
           isPrimary ? 'h-18 w-18 bg-primary' : 'my-2 h-14 w-14 border border-border bg-control',
         )}
       >
-        <ThemedIcon
-          icon={icon}
-          color={isPrimary ? 'onPrimary' : 'foreground'}
-          size={isPrimary ? 28 : 22}
-        />
+        {isPrimary ? (
+          <Glyph color={palette.onPrimary} fill={palette.onPrimary} size={28} />
+        ) : (
+          <Glyph color={palette.foreground} size={22} strokeWidth={1.75} />
+        )}
       </View>
       <AppText variant="label" color="secondary" maxFontSizeMultiplier={1.5}>
         {label}

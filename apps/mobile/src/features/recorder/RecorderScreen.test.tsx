@@ -103,6 +103,31 @@ test('an interruption is shown', async () => {
   expect(await screen.findByText(/A call or another app has the microphone/)).toBeOnTheScreen();
 });
 
+test('a notification is pending for as long as an interruption lasts', async () => {
+  const { device, recordFor } = await startRecording();
+  await device.notifications.requestPermission();
+  device.microphone.startCall();
+  await recordFor(100);
+  expect(await device.notifications.listPendingNotifications()).toHaveLength(1);
+
+  device.microphone.endCall();
+  await recordFor(2_000);
+
+  expect(await device.notifications.listPendingNotifications()).toEqual([]);
+});
+
+test('a mark is shown in the transcript', async () => {
+  const { recordFor } = await startRecording();
+  await recordFor(12_000);
+
+  await pressButton('Mark');
+  await screen.findByText('1 mark');
+  await pressButton('Stop');
+  fireEvent.press(await screen.findByRole('tab', { name: 'Transcript' }));
+
+  expect(await screen.findByRole('button', { name: 'Marked at 0:12' })).toBeOnTheScreen();
+});
+
 test('a missing relay is shown while the recording continues', async () => {
   const error = new AppError('relay_not_configured', 'No relay URL and key are stored');
   const { device, recordFor } = await startRecording({

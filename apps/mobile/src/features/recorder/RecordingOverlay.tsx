@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { showToast } from '../../components/toast-store';
 import { useServices } from '../../providers/services-context';
 import { RECORDING_BAR_HEIGHT_POINTS, RecordingBar } from './RecordingBar';
+import { useInterruptionNotification } from './useInterruptionNotification';
 
 /**
  * Shows the active recording above every other screen. The bar enlarges the top inset instead of
@@ -23,6 +24,7 @@ export function RecordingOverlay({ children }: PropsWithChildren): ReactNode {
     [hasBar, insets],
   );
 
+  useInterruptionNotification(session);
   useEffect(
     () =>
       session?.state.subscribe(({ storageLevel, outcome }) => {
