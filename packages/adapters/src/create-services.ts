@@ -12,9 +12,9 @@ import { audioSplitter } from './audio/audio-splitter';
 import { docxEncoder } from './export/docx-encoder';
 import { createEncryptedFileStore } from './files/encrypted-file-store';
 import { createStores } from './persistence/create-stores';
-import { listReferencedFiles } from './persistence/list-referenced-files';
 import { openDatabase } from './persistence/open-database';
 import { createRelayClient, type RelayClient } from './relay/relay-client';
+import { scheduleStorageCleanup } from './schedule-storage-cleanup';
 
 export interface ServiceOptions {
   device: Device;
@@ -33,7 +33,6 @@ export async function createServices({
   const database = await openDatabase(device);
   const stores = createStores(database);
   const files = createEncryptedFileStore(device);
-  await files.deleteFilesExcept(await listReferencedFiles(database.reader));
 
   const relayClient = createRelayClient(
     device,
@@ -62,6 +61,7 @@ export async function createServices({
   queue.resumeProcessing();
   const reminders = new ReminderScheduler(processingServices);
   reminders.startScheduling();
+  const stopCleanup = scheduleStorageCleanup(processingServices, database.reader);
   const stopIndexer = startBackgroundIndexer(processingServices);
 
   return {
@@ -77,6 +77,7 @@ export async function createServices({
       await queue.stopProcessing();
       await recorder.close();
       await reminders.stopScheduling();
+      await stopCleanup();
       await stopIndexer();
       await database.close();
     },

@@ -85,9 +85,18 @@ test('deleteFilesExcept keeps only the referenced files', async () => {
   const referencedFile = await store.writeFile([PLAINTEXT]);
   await store.writeFile([PLAINTEXT]);
 
-  await store.deleteFilesExcept([referencedFile]);
+  await createEncryptedFileStore(device).deleteFilesExcept([referencedFile]);
 
   expect(await device.fileSystem.listFiles(ENCRYPTED_DIRECTORY)).toMatchObject([
     { path: referencedFile.path },
   ]);
+});
+
+test('deleteFilesExcept keeps a file that was written since launch', async () => {
+  const { device, store } = createStore();
+  await store.writeFile([PLAINTEXT]);
+
+  await store.deleteFilesExcept([]);
+
+  expect(await device.fileSystem.listFiles(ENCRYPTED_DIRECTORY)).toHaveLength(1);
 });

@@ -68,9 +68,11 @@ export function createEncryptedFileStore({
   fileSystem,
   cryptography,
 }: Pick<Device, 'fileSystem' | 'cryptography'>): FileStore {
+  const writtenPaths = new Set<string>();
   return {
     async writeFile(plaintext) {
       const path = `${ENCRYPTED_DIRECTORY}/${cryptography.generateUuid()}`;
+      writtenPaths.add(path);
       const key = cryptography.generateRandomBytes(CIPHER_KEY_BYTES);
       const cipher = await cryptography.createCipher(key);
       let sizeBytes = 0;
@@ -101,7 +103,8 @@ export function createEncryptedFileStore({
     async deleteFilesExcept(referencedFiles) {
       const referencedPaths = new Set(referencedFiles.map((file) => file.path));
       for (const { path } of await fileSystem.listFiles(ENCRYPTED_DIRECTORY)) {
-        if (!referencedPaths.has(path)) await fileSystem.deleteFile(path);
+        if (!referencedPaths.has(path) && !writtenPaths.has(path))
+          await fileSystem.deleteFile(path);
       }
     },
   };

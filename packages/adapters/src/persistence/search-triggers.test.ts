@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { deleteConversation } from '@saidso/core/conversations/delete-conversation';
 import { SECURE_STORE_KEYS } from '@saidso/core/settings/secure-store-keys';
+import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { addTranscript, askQuestion } from '../../../../test/support/ask-library';
@@ -95,4 +96,23 @@ test("a deleted conversation's words leave the decrypted database file", async (
   const content = await readDecryptedDatabase(services);
   expect(content).toContain('The retained plan.');
   expect(content.match(/\w*secret|zq\d{3}/g)).toBeNull();
+});
+
+function createWords(suffix) {
+  return Array.from({ length: 9_000 }, (_, index) => `zq${index + 1_000}${suffix}`).join(' ');
+}
+
+test('a deleted word does not remain as the key of an index page', async () => {
+  const services = await startTestServices();
+  await addTranscript(services, [createWords('a')]);
+  const { id } = await addTranscript(services, [createWords('x'), createWords('y')]);
+  const database = await openDatabase(services.device);
+  await database.runTransaction([], (transaction) =>
+    transaction.run(sql`INSERT INTO search_text (search_text) VALUES ('optimize')`),
+  );
+  await database.close();
+
+  await deleteConversation(services, id);
+
+  expect((await readDecryptedDatabase(services)).match(/zq\d+[xy]/g)).toBeNull();
 });

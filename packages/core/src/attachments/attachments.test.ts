@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { CLEANUP_DELAY_MS } from '@saidso/adapters/schedule-storage-cleanup';
 import { expect, test } from 'vitest';
 
 import { createFakePickedFile } from '../../../../test/support/device/fake-file-picker';
@@ -92,6 +93,8 @@ test('an attachment that was never saved is deleted at the next launch', async (
   await previousServices.close();
 
   const services = await startTestServices({ device: previousServices.device });
+  services.device.clock.advanceTime(CLEANUP_DELAY_MS);
+  await services.close();
 
   expect(await listStoredPaths(services)).toEqual([]);
 });

@@ -9,4 +9,5 @@ export async function deleteConversation(
     const conversation = await stores.conversations.deleteConversation(id);
     if (conversation?.audioFile) await files.deleteFile(conversation.audioFile);
   });
+  await stores.textSearch.purgeDeletedTerms();
 }

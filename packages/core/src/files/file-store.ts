@@ -13,6 +13,6 @@ export interface FileStore {
   writeFile(plaintext: ByteStream): Promise<EncryptedFile>;
   openFile(file: EncryptedFile): Promise<ByteSource>;
   deleteFile(file: EncryptedFile): Promise<void>;
-  /** Deletes the files that a crash left without a row. */
+  /** Also keeps the files written since launch, whose rows may not be saved yet. */
   deleteFilesExcept(referencedFiles: EncryptedFile[]): Promise<void>;
 }

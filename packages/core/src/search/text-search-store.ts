@@ -12,6 +12,8 @@ export interface TextMatch {
 export interface TextSearchStore {
   /** Returns one match for each of the newest `limit` matching conversations. */
   findMatches(terms: SearchTerms, limit: number): Promise<TextMatch[]>;
+  /** Rewrites the index if any part of a deleted word remains in it. */
+  purgeDeletedTerms(): Promise<void>;
   /** Newest first. */
   listTitles(): Promise<Pick<ConversationListItem, 'id' | 'title'>[]>;
   /** In any order. */

@@ -3,6 +3,7 @@ import type { TextSearchStore } from '@saidso/core/search/text-search-store';
 import { type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../database';
+import { purgeDeletedTerms } from '../purge-deleted-terms';
 import { conversations } from '../schema/conversations';
 import { LIST_ITEM_COLUMNS } from './conversation-store';
 import { isInList, KEY_STRIDE, quoteSearchTerm } from './search-sql';
@@ -47,7 +48,8 @@ function selectMatchingKeys({ words, literals }: SearchTerms): SQL {
   return sql`${selectLiteralKeys(literals)} INTERSECT ${selectWordKeys(words)}`;
 }
 
-export function createTextSearchStore({ reader }: Database): TextSearchStore {
+export function createTextSearchStore(database: Database): TextSearchStore {
+  const { reader } = database;
   return {
     async findMatches(terms, limit) {
       if (terms.words.length === 0 && terms.literals.length === 0) return [];
@@ -76,6 +78,8 @@ export function createTextSearchStore({ reader }: Database): TextSearchStore {
         segment: id === null ? null : { id, startMs, speaker },
       }));
     },
+
+    purgeDeletedTerms: () => database.runTransaction([], purgeDeletedTerms),
 
     async listTitles() {
       const rows = await reader.values<[string, string]>(
