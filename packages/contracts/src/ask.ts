@@ -11,12 +11,13 @@ export const MAX_ASK_TASK_COUNT = 20;
 export const MAX_ASK_HISTORY_COUNT = 6;
 export const MAX_ASK_TEXT_LENGTH = 10_000;
 
+const titleSchema = z.string().max(1_000);
 const textSchema = z.string().max(MAX_ASK_TEXT_LENGTH);
 
 export const askSegmentSchema = z.object({
   id: z.uuid(),
   conversationId: z.uuid(),
-  title: textSchema,
+  title: titleSchema,
   recordingDate: z.iso.date(),
   speaker: textSchema.nullable(),
   text: textSchema,
@@ -27,7 +28,7 @@ export const askSegmentSchema = z.object({
 });
 
 export const askTaskSchema = z.object({
-  title: textSchema,
+  title: titleSchema,
   owner: textSchema.nullish(),
   deadline: z.iso.date().nullish(),
   status: z.enum(['todo', 'in_progress', 'done', 'cancelled']),

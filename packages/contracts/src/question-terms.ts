@@ -27,7 +27,7 @@ const IGNORED_WORDS = new Set([
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+(?:'t\b)?/gu;
 
 const CATEGORY_PATTERN =
-  /\b(?:(?:key|main) (?:points?|topics?|takeaways?)|action items?|next steps?|follow[- ]?ups?|(?:open|unanswered) questions?|(?:still|left) open)\b/g;
+  /\b(?:(?:key|main) (?:points?|topics?|takeaways?)|action items?|next steps?|follow[- ]?ups?|(?:open|unanswered) questions?|(?:still|left) open|this (?:call|lecture|episode|interview|recording|about)|call with)\b/g;
 
 const PATTERN_BY_INSIGHT_KIND: [InsightKind, RegExp][] = [
   [

@@ -1,7 +1,7 @@
 import { MAX_ASK_SEGMENT_COUNT, MAX_ASK_TASK_COUNT } from '@saidso/contracts/ask';
 import {
-  detectInsightKind,
   extractTopicWords,
+  foldText,
   refersToSpeech,
   removeNames,
 } from '@saidso/contracts/question-terms';
@@ -17,10 +17,12 @@ import type {
 } from '../search/retrieval-store';
 import { retrieveSegments } from '../search/retrieve-segments';
 import type { CalendarDate } from '../time/calendar-date';
-import { isUserName } from './match-person';
+import { listSpeakerConversations } from './match-person';
 import type { ParsedQuestion } from './parse-question';
 import { selectOverviewSegments } from './select-overview';
 import { selectTasks } from './select-tasks';
+
+const TITLE_SEGMENT_COUNT = 4;
 
 export interface EvidenceQuery {
   question: ParsedQuestion;
@@ -44,15 +46,18 @@ function selectScope({
   conversations,
 }: EvidenceQuery): IndexedConversation[] | null {
   if (conversationId !== null) return conversations.filter(({ id }) => id === conversationId);
-  const period = question.taskWords.length === 0 ? question.period : null;
-  if (!period && question.title === null) return null;
-  const titled = conversations.filter(
-    ({ title }) => question.title === null || title.toLowerCase() === question.title,
+  const { title, isLatestOnly, taskWords } = question;
+  const period = taskWords.length === 0 ? question.period : null;
+  if (!period && title === null && !isLatestOnly) return null;
+  let scope = conversations.filter(
+    (candidate) => title === null || candidate.title.toLowerCase() === title,
   );
-  if (!period) return titled;
-  const start = parseISO(period.firstDate);
-  const end = endOfDay(parseISO(period.lastDate));
-  return titled.filter(({ createdAt }) => createdAt >= start && createdAt <= end);
+  if (period) {
+    const start = parseISO(period.firstDate);
+    const end = endOfDay(parseISO(period.lastDate));
+    scope = scope.filter(({ createdAt }) => createdAt >= start && createdAt <= end);
+  }
+  return isLatestOnly ? scope.slice(0, 1) : scope;
 }
 
 /** A name is a topic in "What will Dana send?", but only a speaker in "What did Dana say?". */
@@ -63,8 +68,20 @@ function removeSubjectNames({ text, names, taskWords }: ParsedQuestion): string 
   return removeNames(subject, names) + topic.join('');
 }
 
-function listConversationKeys(speakers: IndexedSpeaker[]): number[] {
-  return speakers.flatMap((speaker) => speaker.conversationKeys);
+function filterByTitle(
+  conversations: IndexedConversation[],
+  words: string[],
+): IndexedConversation[] {
+  return conversations.filter(({ title }) => {
+    const foldedTitle = ` ${foldText(title)}`;
+    return words.every((word) => foldedTitle.includes(` ${word}`));
+  });
+}
+
+/** Removes duplicates, and keeps as many as a request may hold. */
+function limitSegments(segments: RetrievedSegment[]): RetrievedSegment[] {
+  const segmentById = new Map(segments.map((segment) => [segment.id, segment]));
+  return [...segmentById.values()].slice(0, MAX_ASK_SEGMENT_COUNT);
 }
 
 /** Finds the segments and tasks to send with a question. */
@@ -74,9 +91,9 @@ export async function gatherEvidence(
   signal?: AbortSignal,
 ): Promise<Evidence> {
   const { stores } = services;
-  const { question } = query;
+  const { question, speakers } = query;
   const scope = selectScope(query);
-  const speakers = query.speakers.filter(({ name }) => question.names.includes(name));
+  const conversations = scope ?? query.conversations;
   const topicText = removeSubjectNames(question);
   const topicWords = extractTopicWords(topicText);
 
@@ -84,26 +101,39 @@ export async function gatherEvidence(
   const allTasks = await stores.retrieval.listTasks();
   const scopedTasks = allTasks.filter((task) => !scope || scopeIds.has(task.conversationId));
   const tasks = selectTasks(scopedTasks, question, topicWords, query.currentDate);
+  const sentTasks = tasks.slice(0, MAX_ASK_TASK_COUNT);
 
-  if (topicWords.length > 0) {
-    const retrievalQuery = { text: topicText, scope: scope?.map(({ key }) => key), speakers };
-    const segments = await retrieveSegments(services, retrievalQuery, signal);
-    return { resolvedQuestion: question.text, segments, tasks: tasks.slice(0, MAX_ASK_TASK_COUNT) };
-  }
-
-  const taskSegmentIds = tasks.slice(0, MAX_ASK_TASK_COUNT).flatMap((task) => task.segmentId ?? []);
-  const segments = await stores.retrieval.listSegmentsById(taskSegmentIds);
-  if (question.taskWords.length === 0 && refersToSpeech(question.text)) {
-    // A person can own a follow-up from a conversation in which they did not speak.
-    const isBySpeaker = speakers.length > 0 && detectInsightKind(question.text) !== 'followup';
-    const speakerKeys = new Set(listConversationKeys(speakers));
+  if (topicWords.length === 0) {
+    const taskSegments = await stores.retrieval.listSegmentsById(
+      sentTasks.flatMap((task) => task.segmentId ?? []),
+    );
+    const isAboutSpeech = question.taskWords.length === 0 && refersToSpeech(question.text);
     const overview = await selectOverviewSegments(
       stores,
-      (scope ?? query.conversations).filter(({ key }) => !isBySpeaker || speakerKeys.has(key)),
+      isAboutSpeech ? conversations : [],
       question,
-      listConversationKeys(query.speakers.filter(({ name }) => isUserName(name))),
+      speakers,
     );
-    segments.push(...overview.filter(({ id }) => !taskSegmentIds.includes(id)));
+    return {
+      resolvedQuestion: topicText,
+      segments: limitSegments([...taskSegments, ...overview]),
+      tasks,
+    };
   }
-  return { resolvedQuestion: topicText, segments: segments.slice(0, MAX_ASK_SEGMENT_COUNT), tasks };
+
+  // A client or project is often named in a conversation's title, and never spoken.
+  const titled = filterByTitle(conversations, topicWords);
+  const preferredKeys = [
+    ...titled.map(({ key }) => key),
+    ...listSpeakerConversations(speakers, (name) => question.names.includes(name)),
+  ];
+  const retrievalQuery = { text: topicText, scope: scope?.map(({ key }) => key), preferredKeys };
+  const retrieved = await retrieveSegments(services, retrievalQuery, signal);
+  const overview = await selectOverviewSegments(stores, titled.slice(0, 1), question, speakers);
+  retrieved.splice(
+    MAX_ASK_SEGMENT_COUNT - TITLE_SEGMENT_COUNT,
+    0,
+    ...overview.slice(0, TITLE_SEGMENT_COUNT),
+  );
+  return { resolvedQuestion: question.text, segments: limitSegments(retrieved), tasks: sentTasks };
 }

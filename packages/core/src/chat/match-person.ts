@@ -1,3 +1,4 @@
+import type { IndexedSpeaker } from '../search/retrieval-store';
 import { getOwnerKey } from '../tasks/task-owner';
 import type { ParsedQuestion } from './parse-question';
 
@@ -13,4 +14,14 @@ export function isAboutUser({ text, names }: ParsedQuestion): boolean {
 /** Whether `question` names `person`, or names nobody. */
 export function includesPerson({ names }: ParsedQuestion, person: string | null): boolean {
   return names.length === 0 || names.map(getOwnerKey).includes(getOwnerKey(person ?? ''));
+}
+
+/** Returns the keys of the conversations in which a matching speaker speaks. */
+export function listSpeakerConversations(
+  speakers: IndexedSpeaker[],
+  matchesName: (name: string) => boolean,
+): number[] {
+  return speakers.flatMap(({ name, conversationKeys }) =>
+    matchesName(name) ? conversationKeys : [],
+  );
 }

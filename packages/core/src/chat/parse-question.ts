@@ -18,6 +18,9 @@ const SUBJECT_PREFIX_PATTERN = /\b(?:about|for|by|until|to|the|(?:is|are|be) (?:
 const TITLE_PREFIX_PATTERN =
   /(?:\b(?:in|from|during|at|(?:points|summary|takeaways|highlights) of|summari[sz]e|recap)\s+(?:the\s+|our\s+|my\s+)?["“]?)$/;
 
+const LATEST_PATTERN =
+  /\b(?:last|latest|most recent) (?:meeting|call|conversation|recording)\b(?! (?:with|about \w))/i;
+
 const ELLIPSIS_PATTERN = /^(?:and|what about|how about)\b/i;
 const REFERENCE_PATTERN =
   /\b(?:it|its|they|them|their|he|she|him|his|her|those|else)\b|\b(?:is|was|does|did|will|about|for) that\b|\b(?:that|this|there|then)\W*$|^\W*(?:by )?(?:why|when|who|where|how)(?: \w+)?\W*$/i;
@@ -38,6 +41,8 @@ export interface ParsedQuestion {
   period: Period | null;
   /** The lowercase title of the conversations that the question is limited to. */
   title: string | null;
+  /** Only the newest of the matching conversations is meant. */
+  isLatestOnly: boolean;
   names: string[];
   /** The lowercase words that ask for tasks or name their state. */
   taskWords: string[];
@@ -79,7 +84,7 @@ function findPeriod(text: string, taskWords: string[], currentDate: CalendarDate
 
 function parseStandaloneQuestion(question: string, context: QuestionContext): ParsedQuestion {
   const title = findTitle(question, context.titles);
-  let text = removePhrase(question, title ?? undefined);
+  let text = removePhrase(question, title ?? undefined).replace(LATEST_PATTERN, 'meeting');
   const taskWords: string[] = text.toLowerCase().match(TASK_PATTERN) ?? [];
   const period = findPeriod(text, taskWords, context.currentDate);
   text = removePhrase(text, period?.text);
@@ -88,7 +93,7 @@ function parseStandaloneQuestion(question: string, context: QuestionContext): Pa
     text = text.replace(TASK_PATTERN, '').replace(TASK_STATE_PATTERN, '');
   }
   const names = context.names.filter((name) => mentionsName(text, name));
-  return { text, period, title, names, taskWords };
+  return { text, period, title, isLatestOnly: LATEST_PATTERN.test(question), names, taskWords };
 }
 
 /** Completes a follow-up question with what it leaves out of the `previous` one. */
@@ -105,6 +110,7 @@ function resolveFollowUp(current: ParsedQuestion, previous: ParsedQuestion): Par
     text: hasNewTopic ? current.text : `${current.text} ${previousText}`,
     period: current.period ?? previous.period,
     title: current.title ?? previous.title,
+    isLatestOnly: current.isLatestOnly || (previous.isLatestOnly && !current.period),
     names: hasNewNames ? current.names : previous.names,
     taskWords: current.taskWords.length > 0 || hasNewTopic ? current.taskWords : previous.taskWords,
   };

@@ -2,9 +2,13 @@ import type { InsightKind } from '@saidso/contracts/analyse';
 import { MAX_ASK_SEGMENT_COUNT } from '@saidso/contracts/ask';
 import { detectInsightKind } from '@saidso/contracts/question-terms';
 
-import type { IndexedConversation, RetrievedSegment } from '../search/retrieval-store';
+import type {
+  IndexedConversation,
+  IndexedSpeaker,
+  RetrievedSegment,
+} from '../search/retrieval-store';
 import type { Stores } from '../stores';
-import { includesPerson, isAboutUser, isUserName } from './match-person';
+import { includesPerson, isAboutUser, isUserName, listSpeakerConversations } from './match-person';
 import type { ParsedQuestion } from './parse-question';
 
 const MAX_INSIGHT_CONVERSATION_COUNT = 100;
@@ -59,23 +63,28 @@ function interleaveLists(lists: string[][], count: number): string[] {
 
 /**
  * Selects the segments for a question without a topic, such as "What did we decide yesterday?".
- * `conversations` are newest first; the user speaks in those of `userConversationKeys`.
+ * `conversations` are newest first.
  */
 export async function selectOverviewSegments(
   stores: Stores,
   conversations: IndexedConversation[],
   question: ParsedQuestion,
-  userConversationKeys: number[],
+  speakers: IndexedSpeaker[],
 ): Promise<RetrievedSegment[]> {
   const kind = detectInsightKind(question.text);
   if (!kind) {
+    const speakerKeys = new Set(
+      listSpeakerConversations(speakers, (name) => question.names.includes(name)),
+    );
     const idLists = await Promise.all(
       conversations
+        .filter(({ key }) => speakerKeys.size === 0 || speakerKeys.has(key))
         .slice(0, MAX_SUMMARY_CONVERSATION_COUNT)
         .map(({ id }) => listMainSegmentIds(stores, id, question)),
     );
     return stores.retrieval.listSegmentsById(interleaveLists(idLists, MAX_ASK_SEGMENT_COUNT));
   }
+  const userConversationKeys = listSpeakerConversations(speakers, isUserName);
   const segments: RetrievedSegment[] = [];
   for (const { id, key } of conversations.slice(0, MAX_INSIGHT_CONVERSATION_COUNT)) {
     const hasUserSpeaker = userConversationKeys.includes(key);

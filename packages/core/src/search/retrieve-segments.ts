@@ -8,7 +8,7 @@ import {
   scoreSegments,
   type TermMatches,
 } from './rank-segments';
-import type { IndexedSpeaker, RetrievalStore, RetrievedSegment } from './retrieval-store';
+import type { RetrievalStore, RetrievedSegment } from './retrieval-store';
 import {
   getConversationKey,
   type ScoredKey,
@@ -18,7 +18,7 @@ import {
 import { matchMeaning, matchWords } from './match-terms';
 
 const MAX_TOPIC_WORD_COUNT = 16;
-const SPEAKER_BOOST = 2;
+const PREFERRED_BOOST = 2;
 const PASSAGE_CONVERSATION_COUNT = 6;
 
 // These results go to single segments, so that long discussions do not outrank a brief remark.
@@ -36,8 +36,8 @@ const FULL_SEGMENT_WORD_COUNT = 6;
 export interface RetrievalQuery {
   text: string;
   scope?: SearchScope;
-  /** The conversations of these speakers rank higher. */
-  speakers?: IndexedSpeaker[];
+  /** The keys of conversations that rank higher. */
+  preferredKeys?: number[];
 }
 
 type GetBoost = (conversationKey: number) => number;
@@ -104,7 +104,7 @@ async function selectPassages(
 /** Returns up to 20 segments about `query.text`, the best matches first. */
 export async function retrieveSegments(
   services: SearchServices,
-  { text, scope = null, speakers = [] }: RetrievalQuery,
+  { text, scope = null, preferredKeys = [] }: RetrievalQuery,
   signal?: AbortSignal,
 ): Promise<RetrievedSegment[]> {
   const store = services.stores.retrieval;
@@ -115,8 +115,8 @@ export async function retrieveSegments(
     matchWords(store, words.slice(0, MAX_TOPIC_WORD_COUNT), scope),
   ]);
   const terms = [...wordTerms, meaningTerm];
-  const boostedKeys = new Set(speakers.flatMap((speaker) => speaker.conversationKeys));
-  const getBoost: GetBoost = (key) => (boostedKeys.has(key) ? SPEAKER_BOOST : 1);
+  const boostedKeys = new Set(preferredKeys);
+  const getBoost: GetBoost = (key) => (boostedKeys.has(key) ? PREFERRED_BOOST : 1);
   const keys = new Set([
     ...(await selectByKeywords(store, terms, getBoost)),
     ...(await selectByMeaning(store, meaningTerm, getBoost)),

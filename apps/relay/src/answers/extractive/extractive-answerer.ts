@@ -57,14 +57,25 @@ async function selectSources(request: AskRequest): Promise<Selection> {
     : selectOverview(request, question);
 }
 
+/** Puts the latest conversation first, and keeps each one's sentences in spoken order. */
+function orderForReading(sentences: CandidateSentence[]): CandidateSentence[] {
+  const spoken = sentences.toSorted(
+    (a, b) => compareLatestFirst(b.segment, a.segment) || a.index - b.index,
+  );
+  const conversationIds = [...new Set(spoken.map(({ segment }) => segment.conversationId))];
+  return conversationIds
+    .reverse()
+    .flatMap((id) => spoken.filter(({ segment }) => segment.conversationId === id));
+}
+
 /** Answers by quoting sentences and listing tasks. It writes no claim of its own. */
 export const extractiveAnswerer: Answerer = {
   engine: { kind: 'extractive', model: 'sentence-picker' },
 
   async draftAnswer(request, { emitEvent }) {
     const { currentDate, omittedTaskCount = 0 } = request;
-    const { sentences, tasks } = await selectSources(request);
-    sentences.sort((a, b) => compareLatestFirst(a.segment, b.segment) || a.index - b.index);
+    const { sentences: pickedSentences, tasks } = await selectSources(request);
+    const sentences = orderForReading(pickedSentences);
     const blocks = [
       ...renderTasks(tasks, omittedTaskCount, currentDate),
       ...renderQuotations(sentences, currentDate),

@@ -5,7 +5,7 @@ import { type CandidateSentence, isQuestion } from './candidate-sentence';
 import type { ScoredSentence } from './score-sentences';
 
 /** Below this, a sentence or task only shares some words with the question. */
-export const MIN_RELEVANCE = 0.6;
+export const MIN_RELEVANCE = 0.63;
 
 /** A sentence is quoted only if its score is at least this fraction of the best. */
 const MIN_SCORE_FRACTION = 0.75;
@@ -14,9 +14,8 @@ const MAX_SENTENCE_COUNT = 4;
 const MAX_OVERVIEW_SENTENCE_COUNT = 8;
 
 function removeRepeats<Sentence extends CandidateSentence>(sentences: Sentence[]): Sentence[] {
-  return sentences.filter(
-    (sentence, index) => sentences.findIndex(({ text }) => text === sentence.text) === index,
-  );
+  const seenTexts = new Set<string>();
+  return sentences.filter(({ text }) => !seenTexts.has(text) && seenTexts.add(text));
 }
 
 /** Picks the best sentences about a topic. The latest relevant decision is always among them. */

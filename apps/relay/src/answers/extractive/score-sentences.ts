@@ -16,11 +16,14 @@ import {
 import { type CandidateSentence, isQuestion } from './candidate-sentence';
 import type { TopicMatcher } from './topic-matcher';
 
-/** The credit for a term that only the title or a nearby sentence contains. */
+/** The credit for a term that only the title contains. It is enough on its own. */
+const TITLE_WEIGHT = 0.65;
+
+/** The credit for a term that only a nearby sentence contains. It is not. */
 const CONTEXT_WEIGHT = 0.6;
 const CONTEXT_DURATION_MS = 20_000;
 
-/** The credit for a term in the question that a sentence replies to. */
+/** The credit for a term in what a sentence replies to, or gives the reason for. */
 const REPLY_WEIGHT = 0.8;
 
 const OTHER_SPEAKER_FACTOR = 0.7;
@@ -84,7 +87,7 @@ function mapRepliesToQuestions(sentences: CandidateSentence[]): Map<CandidateSen
 
 function listContextWords(segment: AskSegment, sentences: CandidateSentence[]): string[] {
   const nearby = sentences.filter((sentence) => areAdjacent(segment, sentence.segment));
-  return [...extractTopicWords(segment.title), ...new Set(nearby.flatMap(({ words }) => words))];
+  return [...new Set(nearby.flatMap(({ words }) => words))];
 }
 
 export function scoreSentences(
@@ -103,13 +106,16 @@ export function scoreSentences(
   return sentences.map((sentence) => {
     const contextMatches = contextMatchesBySegment.get(sentence.segment) ?? [];
     const questionMatches = matcher.matchTerms(questionWordsByReply.get(sentence) ?? []);
+    const titleMatches = matcher.matchTerms(extractTopicWords(sentence.segment.title));
+    const isReason = asksForReason(query.question) && statesReason(sentence.text);
     const termMatches = matcher
       .matchTerms([...sentence.words, ...listImpliedWords(sentence.text)])
       .map((match, index) =>
         Math.max(
           match,
           REPLY_WEIGHT * (questionMatches[index] ?? 0),
-          CONTEXT_WEIGHT * (contextMatches[index] ?? 0),
+          TITLE_WEIGHT * (titleMatches[index] ?? 0),
+          (isReason ? REPLY_WEIGHT : CONTEXT_WEIGHT) * (contextMatches[index] ?? 0),
         ),
       );
     const relevance = matcher.computeCoverage(termMatches) * computeMismatchFactor(sentence, query);

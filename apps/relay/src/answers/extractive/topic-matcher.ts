@@ -6,6 +6,8 @@ import { normalizeVector } from '../../engines/glove/vector-math';
 import { computeDotProduct } from '../../speech/speakers/voice-profile';
 import { tagTokens } from '../../text/tag-tokens';
 
+const MAX_TERM_COUNT = 24;
+
 /** The frequency rank at which a word gets half of the maximum weight. */
 const HALF_WEIGHT_RANK = 500;
 
@@ -40,15 +42,17 @@ export class TopicMatcher {
     const verbs = tagTokens(question).filter(({ tag }) => tag === 'VERB' || tag === 'ADV');
     const verbWords = new Set(verbs.map(({ text }) => foldText(text)));
     const exactWords = new Set(question.match(NAME_OR_NUMBER_PATTERN)?.map(foldText));
-    this.terms = extractTopicWords(question).map((word) => {
-      const rank = wordVectors.getRank(word);
-      const rarity = rank === undefined ? 1 : rank / (rank + HALF_WEIGHT_RANK);
-      return {
-        stem: stemmer(word),
-        weight: rarity * (verbWords.has(word) ? VERB_WEIGHT : 1),
-        vector: exactWords.has(word) ? undefined : this.getUnitVector(word),
-      };
-    });
+    this.terms = extractTopicWords(question)
+      .slice(0, MAX_TERM_COUNT)
+      .map((word) => {
+        const rank = wordVectors.getRank(word);
+        const rarity = rank === undefined ? 1 : rank / (rank + HALF_WEIGHT_RANK);
+        return {
+          stem: stemmer(word),
+          weight: rarity * (verbWords.has(word) ? VERB_WEIGHT : 1),
+          vector: exactWords.has(word) ? undefined : this.getUnitVector(word),
+        };
+      });
   }
 
   /** Returns, for each term, its best match among `words`, from 0 to 1. */
