@@ -19,6 +19,9 @@ const NUMBERING_PATTERN = /^(?:#+|\d+(?:\.\d+)*[.)]|\d+(?:\.\d+)+(?= \p{Lu})|\(?
 const ANAPHORA_PATTERN =
   /^(?:It|They|He|She|Otherwise|But|As a result|Since then|We have since|(?:This|That|These|Those) (?:is|was|are|were|would|will|means))\b/;
 
+/** The full stop in the German "bis 31. März" ends no sentence. */
+const ORDINAL_ENDING_PATTERN = /\b\p{Ll}+ \d{1,2}\.$/u;
+
 /** Bounds the work between two yields. A block ends at a line break where there is one. */
 const BLOCK_PATTERN = /[^]{1,50000}(?:\n\n|$)|[^]{1,50000}[\n.]|[^]{1,50000}/g;
 const FRAGMENT_PATTERN = new RegExp(
@@ -40,7 +43,7 @@ function splitLine(line: string): string[] {
     const previous = passages.at(-1);
     const isContinuation =
       previous !== undefined &&
-      ANAPHORA_PATTERN.test(sentence) &&
+      (ANAPHORA_PATTERN.test(sentence) || ORDINAL_ENDING_PATTERN.test(previous)) &&
       previous.length + sentence.length < MAX_EVIDENCE_LENGTH;
     if (isContinuation) passages.splice(-1, 1, `${previous} ${sentence}`);
     else passages.push(...(sentence.match(FRAGMENT_PATTERN) ?? []).map((text) => text.trim()));

@@ -17,10 +17,14 @@ export interface BriefEngines {
   language?: LanguageModel;
 }
 
+function removeRepeats<Entry extends { text: string }>(entries: Entry[]): Entry[] {
+  return [...new Map(entries.map((entry) => [entry.text, entry])).values()];
+}
+
 /** The app deletes a question with the conversation that it cites, so it must cite only one. */
 function restrictToOneConversation(question: BriefQuestion): BriefQuestion {
   const conversationId = getCitedConversationId([question, ...question.expectedPoints]);
-  const expectedPoints = question.expectedPoints.filter(
+  const expectedPoints = removeRepeats(question.expectedPoints).filter(
     ({ source }) => source.kind !== 'conversation' || source.conversationId === conversationId,
   );
   return { ...question, expectedPoints };
@@ -40,8 +44,12 @@ export async function writeBrief(
       ? enforceShorterBrief(draft, refinement.previousVersion)
       : draft;
   return {
-    sections: sections.filter(({ points }) => points.length > 0),
-    questions: questions.filter(({ text }) => text !== '').map(restrictToOneConversation),
+    sections: sections
+      .map(({ heading, points }) => ({ heading, points: removeRepeats(points) }))
+      .filter(({ points }) => points.length > 0),
+    questions: removeRepeats(questions)
+      .filter(({ text }) => text !== '')
+      .map(restrictToOneConversation),
     engine: language
       ? { kind: 'generative', model: language.name }
       : { kind: 'extractive', model: embedding.name },

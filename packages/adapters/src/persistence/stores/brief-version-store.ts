@@ -1,4 +1,4 @@
-import { type BriefSection, getCitedConversationId } from '@saidso/contracts/brief';
+import { getCitedConversationId } from '@saidso/contracts/brief';
 import type { BriefVersion } from '@saidso/core/briefs/brief';
 import type { BriefVersionStore } from '@saidso/core/briefs/brief-store';
 import { eq } from 'drizzle-orm';
@@ -16,11 +16,12 @@ async function selectContent(reader: Reader, versionId: string): Promise<Version
     .from(briefPoints)
     .where(eq(briefPoints.versionId, versionId))
     .orderBy(briefPoints.position);
-  const sections: BriefSection[] = [];
-  for (const { heading, text, source } of points) {
-    if (sections.at(-1)?.heading !== heading) sections.push({ heading, points: [] });
-    sections.at(-1)?.points.push({ text, source });
-  }
+  const sections = [...new Set(points.map((point) => point.heading))].map((heading) => ({
+    heading,
+    points: points
+      .filter((point) => point.heading === heading)
+      .map(({ text, source }) => ({ text, source })),
+  }));
   const { id, text, source, expectedPoints } = briefQuestions;
   const questions = await reader
     .select({ id, text, source, expectedPoints })
