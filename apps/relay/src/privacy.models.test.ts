@@ -7,6 +7,10 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { startRelayProcess } from '../../../bench/support/relay-process';
 import { startFakeOllama } from '../../../test/support/fake-ollama';
+import {
+  createBriefRequest,
+  createCoachRequest,
+} from '../../../test/support/prep/renewal-scenario';
 import { synthesizeSpeech } from '../../../test/support/speech-audio';
 import { parseConfig } from './config';
 
@@ -57,6 +61,9 @@ async function sendBuiltInRequests(postRequest) {
   await postRequest('/convert', recording);
   await postRequest('/analyse', ANALYSE_BODY);
   await postRequest('/embed', JSON.stringify({ texts: [SENTENCE] }));
+  await postRequest('/extract', SENTENCE, { headers: { 'Content-Type': 'application/pdf' } });
+  await postRequest('/brief', JSON.stringify(createBriefRequest({ goal: SENTENCE })));
+  await postRequest('/coach', JSON.stringify(createCoachRequest({ transcript: SENTENCE })));
   for (const path of ['/transcribe', '/convert', '/analyse', '/notes', `/${MARKER}?${MARKER}`]) {
     await postRequest(path, SENTENCE);
   }

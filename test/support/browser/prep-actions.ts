@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { createPdf } from '../prep/create-pdf';
 import { PROPOSAL_TEXT, RENEWAL_GOAL } from '../prep/renewal-scenario';
 import { getButton, pickFiles } from './app-actions';
+import { waitForElapsedSeconds } from './recorder-actions';
 
 export const PROPOSAL_PDF = createPdf([PROPOSAL_TEXT.split(/\n|(?<=\.) /)]);
 
@@ -41,7 +42,6 @@ export async function refineBrief(page: Page, instruction: string) {
 export async function speakAnswer(page: Page, durationSeconds: number) {
   await page.context().grantPermissions(['microphone']);
   await getButton(page, 'Answer').click();
-  const elapsedPattern = new RegExp(`^0:(0[${durationSeconds}-9]|[1-5])`);
-  await expect(page.getByRole('timer')).toHaveText(elapsedPattern, { timeout: 30_000 });
+  await waitForElapsedSeconds(page, durationSeconds);
   await getButton(page, 'Done').click();
 }

@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
 import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
-import { useServices } from '../../providers/services-context';
+import { useDeletionConfirmation } from '../../providers/useDeletionConfirmation';
 import { EmailAddressSheet } from '../export/EmailAddressSheet';
 import { useEmailDocumentMutation, useShareDocumentMutation } from '../export/export-queries';
 import { ExportIndicator } from '../export/ExportIndicator';
@@ -27,7 +27,6 @@ type SheetName = 'menu' | 'rename' | 'style' | 'share' | 'emailAddress';
 
 export function ConversationMenu({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation(['conversation', 'common', 'notes', 'share']);
-  const { dialogs } = useServices().device;
   const { id, summary, isTranscribed, status } = conversation;
   const [activeSheet, setActiveSheet] = useState<SheetName | null>(null);
   const loadDocument = useNotesDocumentLoader(id);
@@ -38,16 +37,7 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
   const deleteMutation = useDeleteMutation(id);
   const closeSheet = (): void => setActiveSheet(null);
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: t('deletion.title'),
-      message: t('deletion.message'),
-      confirmLabel: t('common:delete'),
-      cancelLabel: t('common:cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteMutation.mutate();
-  }
+  const confirmDeletion = useDeletionConfirmation(t('deletion.title'), t('deletion.message'));
 
   const hasNotes = summary !== null;
   // A conversation that is ready without notes had no speech.
@@ -83,7 +73,7 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
       icon: Trash,
       label: t('common:delete'),
       isDestructive: true,
-      onPress: () => void confirmDeletion(),
+      onPress: () => void confirmDeletion(deleteMutation.mutate),
     },
   ];
 

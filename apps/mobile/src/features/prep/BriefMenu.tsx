@@ -17,6 +17,7 @@ import { IconButton } from '../../components/IconButton';
 import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
 import { navigateBack } from '../../components/navigate-back';
 import { useServices } from '../../providers/services-context';
+import { useDeletionConfirmation } from '../../providers/useDeletionConfirmation';
 import { EmailAddressSheet } from '../export/EmailAddressSheet';
 import {
   type DocumentLoader,
@@ -37,7 +38,7 @@ interface BriefMenuProps {
 export function BriefMenu({ brief, version }: BriefMenuProps): ReactNode {
   const { t } = useTranslation(['prep', 'common', 'share']);
   const services = useServices();
-  const { clock, dialogs } = services.device;
+  const { clock } = services.device;
   const [activeSheet, setActiveSheet] = useState<'menu' | 'share' | 'emailAddress' | null>(null);
   const closeSheet = (): void => setActiveSheet(null);
 
@@ -62,16 +63,7 @@ export function BriefMenu({ brief, version }: BriefMenuProps): ReactNode {
     onSuccess: navigateBack,
   });
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: t('deletion.title'),
-      message: t('deletion.message'),
-      confirmLabel: t('common:delete'),
-      cancelLabel: t('common:cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteMutation.mutate();
-  }
+  const confirmDeletion = useDeletionConfirmation(t('deletion.title'), t('deletion.message'));
 
   const exportItems: MenuItem[] = [
     { icon: FileDown, label: t('share:exportPdf'), onPress: () => shareMutation.mutate('pdf') },
@@ -85,7 +77,7 @@ export function BriefMenu({ brief, version }: BriefMenuProps): ReactNode {
       icon: Trash,
       label: t('common:delete'),
       isDestructive: true,
-      onPress: () => void confirmDeletion(),
+      onPress: () => void confirmDeletion(deleteMutation.mutate),
     },
   ];
 

@@ -10,13 +10,12 @@ import { navigateBack } from '../../components/navigate-back';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { QueryContent } from '../../providers/QueryContent';
-import { useServices } from '../../providers/services-context';
+import { useDeletionConfirmation } from '../../providers/useDeletionConfirmation';
 import { useDeleteTaskMutation } from './task-mutations';
 import { TaskForm } from './TaskForm';
 
 export function TaskEditor({ query }: { query: UseQueryResult<TaskDraft | null> }): ReactNode {
-  const { t } = useTranslation(['tasks', 'common']);
-  const { dialogs } = useServices().device;
+  const { t } = useTranslation('tasks');
   const [isClosing, setIsClosing] = useState(false);
   const deleteMutation = useDeleteTaskMutation(() => setIsClosing(true));
   const savedTask = query.data?.isSaved ? query.data.task : undefined;
@@ -26,16 +25,7 @@ export function TaskEditor({ query }: { query: UseQueryResult<TaskDraft | null> 
     if (isClosing) navigateBack();
   }, [isClosing]);
 
-  async function confirmDeletion(id: string): Promise<void> {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: t('delete.title'),
-      message: t('delete.message'),
-      confirmLabel: t('common:delete'),
-      cancelLabel: t('common:cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteMutation.mutate(id);
-  }
+  const confirmDeletion = useDeletionConfirmation(t('delete.title'), t('delete.message'));
 
   function renderDraft(draft: TaskDraft | null): ReactNode {
     if (!draft)
@@ -57,7 +47,7 @@ export function TaskEditor({ query }: { query: UseQueryResult<TaskDraft | null> 
           <IconButton
             icon={Trash}
             label={t('delete.action')}
-            onPress={() => void confirmDeletion(savedTask.id)}
+            onPress={() => void confirmDeletion(() => deleteMutation.mutate(savedTask.id))}
           />
         )}
       </StackHeader>

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from './services-context';
+
+/** Returns a function that asks once, and calls `onConfirm` if the user agrees to the deletion. */
+export function useDeletionConfirmation(
+  title: string,
+  message: string,
+): (onConfirm: () => void) => Promise<void> {
+  const { t } = useTranslation();
+  const { dialogs } = useServices().device;
+  return async (onConfirm) => {
+    const labels = { confirmLabel: t('delete'), cancelLabel: t('cancel') };
+    if (await dialogs.requestConfirmation({ title, message, ...labels, isDestructive: true })) {
+      onConfirm();
+    }
+  };
+}
