@@ -49,3 +49,8 @@ input:not([type^='date']),
 textarea {
   outline: none;
 }
+
+/* A multiline field grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
