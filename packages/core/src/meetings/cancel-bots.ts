@@ -1,0 +1,45 @@
+import { MEETING_PLATFORMS } from '@saidso/contracts/meeting-link';
+
+import type { Services } from '../services';
+import { cancelBotReminder } from './bot-reminder';
+import type { MeetingBot } from './meeting-bot';
+import { ignoreUnknownBot } from './sync-bot';
+
+/** Removes the bot from the device only. Its conversation is kept. */
+export async function removeBot({ device, stores }: Services, bot: MeetingBot): Promise<void> {
+  await cancelBotReminder(device, bot);
+  await stores.meetings.deleteBot(bot.id);
+}
+
+/** Cancels the bot or makes it leave its call. Whatever it recorded is still collected. */
+export function stopBot(services: Services, bot: MeetingBot): Promise<void> {
+  const { agent, bots, stores } = services;
+  return bots.runExclusive(async () => {
+    const status = await agent.stopBot(bot).catch(ignoreUnknownBot);
+    if (status && status.state !== 'failed') return;
+    if (status) await agent.deleteBot(bot);
+    const storedBot = (await stores.meetings.listBots()).find(({ id }) => id === bot.id);
+    if (storedBot?.state !== 'done') await removeBot(services, bot);
+  });
+}
+
+/**
+ * Deletes every bot and recording from the relay, and revokes and removes both platforms' tokens.
+ * Resolves with false if the relay or a platform did not confirm all of it.
+ */
+export async function cancelAllBots(services: Services): Promise<boolean> {
+  const { agent, bots, connections, stores } = services;
+  async function deleteBot(bot: MeetingBot): Promise<boolean> {
+    if (bot.relayCopy !== 'deleted') await agent.deleteBot(bot).catch(ignoreUnknownBot);
+    await removeBot(services, bot);
+    return true;
+  }
+
+  const confirmations = await bots.runExclusive(async () =>
+    Promise.all([
+      ...(await stores.meetings.listBots()).map((bot) => deleteBot(bot).catch(() => false)),
+      ...MEETING_PLATFORMS.map((platform) => connections.disconnectPlatform(platform)),
+    ]),
+  );
+  return confirmations.every(Boolean);
+}

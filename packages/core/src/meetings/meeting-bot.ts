@@ -1,0 +1,30 @@
+import type { BotState, EndReason } from '@saidso/contracts/bots';
+import type { MeetingPlatform } from '@saidso/contracts/meeting-link';
+
+export interface MeetingBot {
+  id: string;
+  platform: MeetingPlatform;
+  meetingUrl: string;
+  joinAt: Date;
+  /** `done` only once the conversation is saved on the device. */
+  state: BotState;
+  endReason: EndReason | null;
+  conversationId: string | null;
+  /** Whether the relay has yet to accept the bot, holds it, or has deleted it. */
+  relayCopy: 'pending' | 'stored' | 'deleted';
+  secret: string;
+  /** X25519, in hexadecimal. It never leaves the device. */
+  privateKey: string;
+}
+
+export type BotChanges = Partial<Pick<MeetingBot, 'state' | 'endReason' | 'relayCopy'>>;
+
+const ENTRY_FAILURE_REASONS = new Set<EndReason | null>([
+  'blocked',
+  'sign_in_required',
+  'not_admitted',
+]);
+
+export function canImportTranscript({ platform, state, endReason }: MeetingBot): boolean {
+  return platform === 'meet' && state === 'failed' && ENTRY_FAILURE_REASONS.has(endReason);
+}
