@@ -1,7 +1,8 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { ADMISSION_TIMEOUT_MS } from '@saidso/contracts/bots';
 import { createMeetingUrl } from '@saidso/contracts/meeting-link';
 
-import { normalizeError } from '../errors/app-error';
+import { AppError, normalizeError } from '../errors/app-error';
 import type { Device } from '../ports/device';
 import type { Services } from '../services';
 import type { BotInput } from './bot-input';
@@ -29,10 +30,20 @@ function createBot({ clock, cryptography }: Device, { link, joinAt }: BotInput):
   };
 }
 
+function isSameOccurrence(existingBot: MeetingBot, newBot: MeetingBot, now: Date): boolean {
+  if (existingBot.meetingUrl !== newBot.meetingUrl || existingBot.endReason) return false;
+  const activeAtMs = Math.max(existingBot.joinAt.getTime(), now.getTime());
+  return Math.abs(activeAtMs - newBot.joinAt.getTime()) < ADMISSION_TIMEOUT_MS;
+}
+
 export async function scheduleBot(services: Services, input: BotInput): Promise<void> {
   const { bots, device, stores } = services;
   const bot = createBot(device, input);
   await bots.runExclusive(async () => {
+    const now = device.clock.getCurrentTime();
+    if ((await stores.meetings.listBots()).some((other) => isSameOccurrence(other, bot, now))) {
+      throw new AppError('duplicate_bot', 'An active bot has the same meetingUrl and joinAt');
+    }
     // The private key is committed before the relay can record anything with its public key.
     await stores.meetings.insertBot(bot);
     const status = await submitBot(services, bot).catch(async (error: unknown) => {
