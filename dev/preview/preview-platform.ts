@@ -9,6 +9,7 @@ import { lifecycle } from '@saidso/mobile/src/platform/lifecycle';
 import { network } from '@saidso/mobile/src/platform/network';
 import { speechSynthesizer } from '@saidso/mobile/src/platform/speech-synthesizer';
 
+import { previewAuthBrowser } from './preview-auth-browser';
 import { previewDialogs } from './preview-dialogs';
 import { previewFilePicker } from './preview-file-picker';
 import { createPreviewPreferences, createPreviewSecureStore } from './preview-key-value-stores';
@@ -28,6 +29,7 @@ export function createPreviewPlatform(storageName: string, printUrl: string): Ap
     device: {
       ...storage,
       audioPlayback,
+      authBrowser: previewAuthBrowser,
       clipboard,
       clock: systemClock,
       cryptography,

@@ -6,6 +6,7 @@ import { analyseScripted } from './scripted-analysis';
 import { answerScripted } from './scripted-answers';
 import { convertScripted } from './scripted-conversion';
 import { embedScripted } from './scripted-embedding';
+import { createScriptedMeetingCalls } from './scripted-meetings';
 import { writeScriptedNotes } from './scripted-notes';
 import { coachScripted, extractScriptedText, writeScriptedBrief } from './scripted-prep';
 import { transcribeScripted } from './scripted-transcription';
@@ -15,6 +16,7 @@ const ENGINE_STATUS: EngineStatus = { model: 'scripted', languages: ['en'], stat
 /** Returns fixed results without a relay, for tests and the demo. */
 export function createScriptedAgentService(): AgentService {
   return {
+    ...createScriptedMeetingCalls(),
     getHealth: async () => ({
       ready: true,
       engines: { speech: ENGINE_STATUS, analysis: ENGINE_STATUS, embedding: ENGINE_STATUS },

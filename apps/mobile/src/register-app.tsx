@@ -24,8 +24,9 @@ export function registerApp({ platform, Wrapper = Fragment, ...options }: AppOpt
   const host = new ServiceHost({ ...options, device: platform.device });
 
   platform.registerBackgroundWork(async () => {
-    const { queue, reminders } = await host.getServices();
+    const { bots, queue, reminders } = await host.getServices();
     await reminders.updateReminders();
+    await bots.syncBots();
     queue.resumeProcessing();
     await queue.waitUntilIdle();
   });

@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { baseUrlSchema } from './base-url';
 import { modelServerConfigShape } from './engines/model-server/model-server-config';
+import { checkPlatformCredentials, meetingConfigShape } from './meetings/meeting-config';
 
 const LOOPBACK_HOSTS = new Set(['127.0.0.1', 'localhost', '::1']);
 const MIN_EXPOSED_KEY_LENGTH = 16;
@@ -25,6 +26,7 @@ const configSchema = z.object({
   SPEECH_MODEL: z.string().optional(),
   SPEECH_WORKER_COUNT: z.coerce.number().int().min(1).default(Math.min(4, availableParallelism())),
   ...modelServerConfigShape,
+  ...meetingConfigShape,
   MAX_CONCURRENT_JOBS: z.coerce.number().int().min(1).default(4),
   MAX_QUEUED_JOBS: z.coerce.number().int().min(0).default(12),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
@@ -54,6 +56,7 @@ export function parseConfig(environment: Record<string, string | undefined>): Re
   const definedEntries = Object.entries(environment).filter(([, value]) => value !== '');
   const result = configSchema
     .superRefine(checkRelatedVariables)
+    .superRefine(checkPlatformCredentials)
     .safeParse(Object.fromEntries(definedEntries));
   if (!result.success) {
     throw new ConfigError(`Invalid relay configuration:\n${z.prettifyError(result.error)}`);

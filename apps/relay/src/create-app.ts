@@ -8,9 +8,11 @@ import { createJobQueues } from './http/job-queue';
 import { logRequests } from './http/log-requests';
 import type { RelayEnv } from './http/relay-env';
 import { requireRelayKey } from './http/require-relay-key';
+import type { MeetingServices } from './meetings/meeting-services';
 import { RelayError } from './relay-error';
 import { createAnalyseHandler } from './routes/analyse';
 import { createAskHandler } from './routes/ask';
+import { createBotRoutes } from './routes/bots';
 import { createBriefHandler } from './routes/brief';
 import { createCoachHandler } from './routes/coach';
 import { createConvertHandlers } from './routes/convert';
@@ -18,12 +20,15 @@ import { createEmbedHandler } from './routes/embed';
 import { handleExtract } from './routes/extract';
 import { createHealthHandler } from './routes/health';
 import { createNotesHandler } from './routes/notes';
+import { createPlatformCallbackRoutes } from './routes/platform-callbacks';
+import { createSignInRoutes } from './routes/sign-in';
 import { createTranscribeHandler } from './routes/transcribe';
 
 export interface AppDependencies {
   config: RelayConfig;
   logger: Logger;
   engines: Engines;
+  meetings: MeetingServices;
   /** Runs before every route, and before the key is checked. */
   middleware?: MiddlewareHandler;
 }
@@ -32,15 +37,22 @@ export function createApp({
   config,
   logger,
   engines,
+  meetings,
   middleware,
 }: AppDependencies): Hono<RelayEnv> {
   const app = new Hono<RelayEnv>();
   const queues = createJobQueues(config);
   app.onError(createErrorResponse);
   app.use(logRequests(logger));
+  // A phone's HTTP cache would write responses, tokens included, to unencrypted storage.
+  app.use((context, next) => {
+    context.header('Cache-Control', 'no-store');
+    return next();
+  });
   if (middleware) app.use(middleware);
 
   app.get('/health', createHealthHandler(engines));
+  app.route('/', createPlatformCallbackRoutes(meetings));
 
   // Every route below requires the key.
   app.use(requireRelayKey(config.RELAY_KEY));
@@ -55,6 +67,8 @@ export function createApp({
   app.post('/extract', queues.interactive, handleExtract);
   app.post('/brief', queues.interactive, createBriefHandler(engines));
   app.post('/coach', queues.interactive, createCoachHandler(engines.language));
+  app.route('/', createSignInRoutes(meetings, config.PUBLIC_URL));
+  app.route('/', createBotRoutes(meetings));
 
   app.all('*', (context) => {
     throw new RelayError('not_found', `No ${context.req.method} route matches the request path`);

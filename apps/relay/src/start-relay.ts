@@ -1,17 +1,34 @@
 import { type AppDependencies, createApp } from './create-app';
 import { closeEngines } from './engines/create-engines';
 import { logEngineStates } from './engines/log-engine-states';
+import { createMeetingServices, type MeetingOptions } from './meetings/meeting-services';
 import { type RunningServer, startServer } from './start-server';
 
-/** Serves the app, and closes `dependencies.engines` when the server closes or fails to start. */
-export async function startRelay(dependencies: AppDependencies): Promise<RunningServer> {
-  const { config, engines, logger } = dependencies;
-  const server = await startServer(createApp(dependencies).fetch, config).catch(
-    async (error: unknown) => {
-      await closeEngines(engines);
-      throw error;
+export interface RelayDependencies extends Omit<AppDependencies, 'meetings'> {
+  meetingOptions?: MeetingOptions;
+}
+
+async function startServerAndBots(dependencies: RelayDependencies): Promise<RunningServer> {
+  const { config, logger, meetingOptions } = dependencies;
+  const meetings = await createMeetingServices(config, logger, meetingOptions);
+  const server = await startServer(createApp({ ...dependencies, meetings }).fetch, config);
+  meetings.scheduler.startScheduling();
+  return {
+    port: server.port,
+    async close(gracePeriodMs) {
+      await server.close(gracePeriodMs);
+      await meetings.scheduler.close();
     },
-  );
+  };
+}
+
+/** Serves the app, and closes `dependencies.engines` when the server closes or fails to start. */
+export async function startRelay(dependencies: RelayDependencies): Promise<RunningServer> {
+  const { config, engines, logger } = dependencies;
+  const server = await startServerAndBots(dependencies).catch(async (error: unknown) => {
+    await closeEngines(engines);
+    throw error;
+  });
   logger.info({ host: config.HOST, port: server.port }, 'listening');
   const stopLogging = logEngineStates(engines, logger);
   return {

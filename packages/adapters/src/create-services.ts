@@ -1,5 +1,7 @@
 import type { AgentService } from '@saidso/core/agent/agent-service';
 import { ImportQueue } from '@saidso/core/import/import-queue';
+import { BotTracker } from '@saidso/core/meetings/bot-tracker';
+import { PlatformConnections } from '@saidso/core/meetings/platform-connections';
 import type { Device } from '@saidso/core/ports/device';
 import { ProcessingQueue } from '@saidso/core/queue/processing-queue';
 import { ReminderScheduler } from '@saidso/core/reminders/reminder-scheduler';
@@ -48,6 +50,8 @@ export async function createServices({
     stores,
   };
 
+  const connections = new PlatformConnections(processingServices);
+  await connections.loadStatuses();
   const queue = new ProcessingQueue(processingServices);
   const recorder = new Recorder(processingServices, queue);
   await recorder.startRecovery();
@@ -63,9 +67,13 @@ export async function createServices({
   reminders.startScheduling();
   const stopCleanup = scheduleStorageCleanup(processingServices, database.reader);
   const stopIndexer = startBackgroundIndexer(processingServices);
+  const bots = new BotTracker({ ...processingServices, connections, queue });
+  bots.startTracking();
 
   return {
     ...processingServices,
+    bots,
+    connections,
     docxEncoder,
     imports,
     queue,
@@ -73,6 +81,7 @@ export async function createServices({
     reminders,
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();
+      await bots.stopTracking();
       await imports.cancelImports();
       await queue.stopProcessing();
       await recorder.close();

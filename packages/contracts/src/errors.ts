@@ -5,7 +5,12 @@ export const STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
   invalid_platform_token: 401,
   invalid_relay_key: 403,
+  invalid_callback: 403,
   not_found: 404,
+  transcript_not_found: 404,
+  meeting_in_progress: 409,
+  platform_not_configured: 409,
+  unknown_bot: 410,
   upload_expired: 410,
   payload_too_large: 413,
   audio_too_long: 413,
@@ -31,6 +36,7 @@ export const STATUS_BY_ERROR_CODE = {
   model_not_found: 502,
   model_output_truncated: 502,
   invalid_model_output: 502,
+  platform_unavailable: 502,
   engine_loading: 503,
 } as const;
 

@@ -4,6 +4,8 @@ import type { ChangeFeed } from './change-feed';
 import type { DocxEncoder } from './export/document';
 import type { FileStore } from './files/file-store';
 import type { ImportQueue } from './import/import-queue';
+import type { BotTracker } from './meetings/bot-tracker';
+import type { PlatformConnections } from './meetings/platform-connections';
 import type { Device } from './ports/device';
 import type { ProcessingQueue } from './queue/processing-queue';
 import type { ReminderScheduler } from './reminders/reminder-scheduler';
@@ -22,6 +24,8 @@ export interface ProcessingServices {
 
 /** The dependencies of use cases and screens. */
 export interface Services extends ProcessingServices {
+  bots: BotTracker;
+  connections: PlatformConnections;
   docxEncoder: DocxEncoder;
   imports: ImportQueue;
   queue: ProcessingQueue;

@@ -7,6 +7,7 @@ import type { ConversationStore } from './conversations/conversation-store';
 import type { InsightStore } from './insights/insight-store';
 import type { TextSearchStore } from './search/text-search-store';
 import type { VectorStore } from './search/vector-store';
+import type { MeetingStore } from './meetings/meeting-store';
 import type { MarkStore } from './recording/mark';
 import type { RecordingStore } from './recording/recording-store';
 import type { RehearsalStore } from './rehearsal/rehearsal-store';
@@ -21,6 +22,7 @@ export interface Stores {
   conversations: ConversationStore;
   insights: InsightStore;
   marks: MarkStore;
+  meetings: MeetingStore;
   recordings: RecordingStore;
   rehearsals: RehearsalStore;
   retrieval: RetrievalStore;

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import type { Device } from '@saidso/core/ports/device';
 
 import { FakeAudioPlayback } from './fake-audio-playback';
+import { FakeAuthBrowser } from './fake-auth-browser';
 import { FakeClock } from './fake-clock';
 import { FakeFilePicker } from './fake-file-picker';
 import { FakeMicrophone } from './fake-microphone';
@@ -28,6 +29,7 @@ import { createNodeFileSystem, createNodeSqlDriver, nodeCryptography } from './n
 export function createTestDevice(rootDirectory = mkdtempSync(join(tmpdir(), 'saidso-device-'))) {
   const ports = {
     audioPlayback: new FakeAudioPlayback(),
+    authBrowser: new FakeAuthBrowser(),
     clipboard: new FakeClipboard(),
     clock: new FakeClock(),
     cryptography: nodeCryptography,

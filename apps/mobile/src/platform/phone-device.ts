@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Device } from '@saidso/core/ports/device';
 
 import { audioPlayback } from './audio-playback';
+import { authBrowser } from './auth-browser';
 import { clipboard } from './clipboard';
 import { systemClock } from './clock';
 import { cryptography } from './cryptography';
@@ -24,6 +25,7 @@ import { fetchWithStreaming } from './streaming-fetch';
 
 export const phoneDevice: Device = {
   audioPlayback,
+  authBrowser,
   clipboard,
   clock: systemClock,
   cryptography,

@@ -44,7 +44,7 @@ export async function readBody(context: Context, maxBytes: number): Promise<Buff
   return Buffer.concat(chunks);
 }
 
-function parseJson(body: Buffer): unknown {
+export function parseJson(body: Buffer): unknown {
   try {
     return JSON.parse(new TextDecoder().decode(body));
   } catch {

@@ -31,7 +31,11 @@ function deriveKey(secret: string | Buffer, salt: string | Buffer, purpose: stri
   return Buffer.from(hkdfSync('sha256', secret, salt, purpose, KEY_BYTES));
 }
 
-function encryptBytes(key: Buffer, plaintext: Uint8Array, additionalData: Uint8Array = new Uint8Array()): Buffer {
+function encryptBytes(
+  key: Buffer,
+  plaintext: Uint8Array,
+  additionalData: Uint8Array = new Uint8Array(),
+): Buffer {
   const nonce = randomBytes(NONCE_BYTES);
   const cipher = createCipheriv(ALGORITHM, key, nonce).setAAD(additionalData);
   return Buffer.concat([nonce, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]);
@@ -41,7 +45,10 @@ function decryptBytes(key: Buffer, ciphertext: Buffer): Buffer {
   const nonce = ciphertext.subarray(0, NONCE_BYTES);
   const decipher = createDecipheriv(ALGORITHM, key, nonce, { authTagLength: TAG_BYTES });
   decipher.setAuthTag(ciphertext.subarray(-TAG_BYTES));
-  return Buffer.concat([decipher.update(ciphertext.subarray(NONCE_BYTES, -TAG_BYTES)), decipher.final()]);
+  return Buffer.concat([
+    decipher.update(ciphertext.subarray(NONCE_BYTES, -TAG_BYTES)),
+    decipher.final(),
+  ]);
 }
 
 export interface JsonCipher<Value> {
@@ -57,10 +64,13 @@ export function createJsonCipher<Value>(
 ): JsonCipher<Value> {
   const key = deriveKey(relayKey, '', purpose);
   return {
-    encryptValue: (value) => encryptBytes(key, Buffer.from(JSON.stringify(value))).toString('base64url'),
+    encryptValue: (value) =>
+      encryptBytes(key, Buffer.from(JSON.stringify(value))).toString('base64url'),
     decryptValue(text) {
       try {
-        return schema.parse(JSON.parse(decryptBytes(key, Buffer.from(text, 'base64url')).toString()));
+        return schema.parse(
+          JSON.parse(decryptBytes(key, Buffer.from(text, 'base64url')).toString()),
+        );
       } catch {
         return undefined;
       }
@@ -71,15 +81,29 @@ export function createJsonCipher<Value>(
 export type ChunkEncryptor = (chunk: RecordingChunk, index: number) => Buffer;
 
 /** Throws if `publicKey` is a low-order point. */
-export function createChunkEncryptor({ id, publicKey }: { id: string; publicKey: string }): ChunkEncryptor {
+export function createChunkEncryptor({
+  id,
+  publicKey,
+}: {
+  id: string;
+  publicKey: string;
+}): ChunkEncryptor {
   const botKey = Buffer.from(publicKey, 'hex');
   const keyPair = generateKeyPairSync('x25519');
   const sharedSecret = diffieHellman({
     privateKey: keyPair.privateKey,
-    publicKey: createPublicKey({ format: 'jwk', key: { kty: 'OKP', crv: 'X25519', x: botKey.toString('base64url') } }),
+    publicKey: createPublicKey({
+      format: 'jwk',
+      key: { kty: 'OKP', crv: 'X25519', x: botKey.toString('base64url') },
+    }),
   });
-  const ephemeralKey = keyPair.publicKey.export({ format: 'der', type: 'spki' }).subarray(-PUBLIC_KEY_BYTES);
+  const ephemeralKey = keyPair.publicKey
+    .export({ format: 'der', type: 'spki' })
+    .subarray(-PUBLIC_KEY_BYTES);
   const key = deriveKey(sharedSecret, Buffer.concat([ephemeralKey, botKey]), CHUNK_KEY_INFO);
   return (chunk, index) =>
-    Buffer.concat([ephemeralKey, encryptBytes(key, serializeChunk(chunk), createChunkAdditionalData(id, index))]);
+    Buffer.concat([
+      ephemeralKey,
+      encryptBytes(key, serializeChunk(chunk), createChunkAdditionalData(id, index)),
+    ]);
 }

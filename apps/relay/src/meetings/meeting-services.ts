@@ -35,21 +35,34 @@ export interface MeetingServices {
   zoomWebhooks: ZoomWebhooks | undefined;
 }
 
-export function requireConfigured<Client>(platform: MeetingPlatform, client: Client | undefined): Client {
+export function requireConfigured<Client>(
+  platform: MeetingPlatform,
+  client: Client | undefined,
+): Client {
   if (client) return client;
-  throw new RelayError('platform_not_configured', `The relay has no client credentials for ${platform}`);
+  throw new RelayError(
+    'platform_not_configured',
+    `The relay has no client credentials for ${platform}`,
+  );
 }
 
 function createPlatforms(config: RelayConfig, endpoints: PlatformEndpoints): Platforms {
   const platforms: Platforms = {};
   if (config.ZOOM_CLIENT_ID && config.ZOOM_CLIENT_SECRET) {
-    const credentials = { clientId: config.ZOOM_CLIENT_ID, clientSecret: config.ZOOM_CLIENT_SECRET };
+    const credentials = {
+      clientId: config.ZOOM_CLIENT_ID,
+      clientSecret: config.ZOOM_CLIENT_SECRET,
+    };
     platforms.zoom = createZoomClient(credentials, endpoints.zoom);
   }
   if (config.GOOGLE_CLIENT_ID && config.GOOGLE_CLIENT_SECRET) {
     const executablePath = findChromium(config.CHROMIUM_PATH);
-    if (!executablePath) throw new ConfigError('GOOGLE_CLIENT_ID needs Chromium on PATH or in CHROMIUM_PATH');
-    const credentials = { clientId: config.GOOGLE_CLIENT_ID, clientSecret: config.GOOGLE_CLIENT_SECRET };
+    if (!executablePath)
+      throw new ConfigError('GOOGLE_CLIENT_ID needs Chromium on PATH or in CHROMIUM_PATH');
+    const credentials = {
+      clientId: config.GOOGLE_CLIENT_ID,
+      clientSecret: config.GOOGLE_CLIENT_SECRET,
+    };
     platforms.meet = createMeetClient(credentials, { executablePath, endpoints: endpoints.meet });
   }
   return platforms;
@@ -68,7 +81,8 @@ export async function createMeetingServices(
     spool,
     platforms,
     maxConcurrentCalls: config.MAX_CONCURRENT_CALLS,
-    logError: (error) => logger.error(error instanceof Error ? redactError(error) : {}, 'bot error'),
+    logError: (error) =>
+      logger.error(error instanceof Error ? redactError(error) : {}, 'bot error'),
   });
   await scheduler.loadBots();
   const webhookSecret = config.ZOOM_WEBHOOK_SECRET;

@@ -12,18 +12,27 @@ export interface PlatformResponse {
 }
 
 export function createTokenError(): RelayError {
-  return new RelayError('invalid_platform_token', 'X-Platform-Token is missing, expired, revoked or lacks a scope');
+  return new RelayError(
+    'invalid_platform_token',
+    'X-Platform-Token is missing, expired, revoked or lacks a scope',
+  );
 }
 
 export function createStatusError({ status }: PlatformResponse): RelayError {
-  return new RelayError('platform_unavailable', `Unexpected platform response with status ${status}`);
+  return new RelayError(
+    'platform_unavailable',
+    `Unexpected platform response with status ${status}`,
+  );
 }
 
 export function createBearerHeaders(accessToken: string): Record<string, string> {
   return { Authorization: `Bearer ${accessToken}` };
 }
 
-export async function sendPlatformRequest(url: string, init: RequestInit): Promise<PlatformResponse> {
+export async function sendPlatformRequest(
+  url: string,
+  init: RequestInit,
+): Promise<PlatformResponse> {
   const response = await fetch(url, {
     ...init,
     redirect: 'error',

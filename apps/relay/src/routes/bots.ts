@@ -1,4 +1,9 @@
-import { BOT_SECRET_HEADER, botRequestSchema, hexKeySchema, meetingOccurrenceSchema } from '@saidso/contracts/bots';
+import {
+  BOT_SECRET_HEADER,
+  botRequestSchema,
+  hexKeySchema,
+  meetingOccurrenceSchema,
+} from '@saidso/contracts/bots';
 import { type Context, Hono } from 'hono';
 import { z } from 'zod';
 
@@ -22,7 +27,8 @@ function readSecretHash(context: Context): string {
 
 export function createBotRoutes({ clock, platforms, scheduler, spool }: MeetingServices): Hono {
   const routes = new Hono();
-  const getBot = (context: Context): Bot => scheduler.getBot(context.req.param('id') ?? '', readSecretHash(context));
+  const getBot = (context: Context): Bot =>
+    scheduler.getBot(context.req.param('id') ?? '', readSecretHash(context));
 
   routes.post('/bots', async (context) => {
     const accessToken = readPlatformToken(context);
@@ -32,7 +38,9 @@ export function createBotRoutes({ clock, platforms, scheduler, spool }: MeetingS
     const platform = requireConfigured(link.platform, platforms[link.platform]);
     const userId = await platform.validateToken(accessToken);
     const nowMs = getTimeMs(clock);
-    const bot = await scheduler.addBot(createBotRecord({ ...request, ...link, userId, secretHash }, nowMs));
+    const bot = await scheduler.addBot(
+      createBotRecord({ ...request, ...link, userId, secretHash }, nowMs),
+    );
     if (bot.canUseToken && bot.record.joinAtMs - nowMs < ACCESS_TOKEN_LIFETIME_MS) {
       bot.accessToken = accessToken;
     }

@@ -13,10 +13,15 @@ import { readPlatformToken } from '../meetings/read-platform-token';
 import type { OAuthClient } from '../meetings/sign-in/oauth-client';
 import { SIGN_IN_CALLBACK_PATH } from './platform-callbacks';
 
-export function createSignInRoutes({ platforms, signIn }: MeetingServices, publicUrl: string | undefined): Hono {
+export function createSignInRoutes(
+  { platforms, signIn }: MeetingServices,
+  publicUrl: string | undefined,
+): Hono {
   const routes = new Hono();
   routes.get('/platforms', (context) =>
-    context.json({ platforms: MEETING_PLATFORMS.filter((name) => platforms[name]) } satisfies PlatformsResponse),
+    context.json({
+      platforms: MEETING_PLATFORMS.filter((name) => platforms[name]),
+    } satisfies PlatformsResponse),
   );
 
   for (const platform of MEETING_PLATFORMS) {
@@ -26,7 +31,11 @@ export function createSignInRoutes({ platforms, signIn }: MeetingServices, publi
       const request = await readJsonBody(context, signInRequestSchema);
       const redirectUri = `${publicUrl ?? new URL(context.req.url).origin}${SIGN_IN_CALLBACK_PATH}`;
       const state = signIn.createState(platform, redirectUri, request);
-      const authorizationUrl = getClient().createAuthorizationUrl({ ...request, redirectUri, state });
+      const authorizationUrl = getClient().createAuthorizationUrl({
+        ...request,
+        redirectUri,
+        state,
+      });
       return context.json({ authorizationUrl } satisfies SignInResponse);
     });
 

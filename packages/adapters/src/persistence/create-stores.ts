@@ -6,6 +6,7 @@ import { createRetrievalStore } from './stores/retrieval-store';
 import { createConversationStore } from './stores/conversation-store';
 import { createInsightStore } from './stores/insight-store';
 import { createMarkStore } from './stores/mark-store';
+import { createMeetingStore } from './stores/meeting-store';
 import { createRecordingStore } from './stores/recording-store';
 import { createSegmentStore } from './stores/segment-store';
 import { createSettingsStore } from './stores/settings-store';
@@ -26,6 +27,7 @@ export function createStores(database: Database): Stores {
     conversations: createConversationStore(database),
     insights: createInsightStore(database),
     marks: createMarkStore(database),
+    meetings: createMeetingStore(database),
     recordings: createRecordingStore(database),
     rehearsals: createRehearsalStore(database),
     retrieval: createRetrievalStore(database),

@@ -15,6 +15,7 @@ import type { z } from 'zod';
 
 import { convertAudio } from './convert-audio';
 import { encodeJsonBody, type RelayClient } from './relay-client';
+import { createRelayMeetingCalls } from './relay-meeting-calls';
 
 export function createRelayAgentService(client: RelayClient): AgentService {
   function createJsonCall<Result>(path: string, responseSchema: z.ZodType<Result>) {
@@ -26,6 +27,8 @@ export function createRelayAgentService(client: RelayClient): AgentService {
   }
 
   return {
+    ...createRelayMeetingCalls(client),
+
     getHealth: (options) =>
       client.sendRequest(
         { method: 'GET', path: '/health', responseSchema: healthResponseSchema },

@@ -46,7 +46,11 @@ export function createRelayMeetingCalls(client: RelayClient): MeetingCalls {
 
   return {
     listPlatforms: () =>
-      client.sendRequest({ method: 'GET', path: '/platforms', responseSchema: platformsResponseSchema }),
+      client.sendRequest({
+        method: 'GET',
+        path: '/platforms',
+        responseSchema: platformsResponseSchema,
+      }),
     startSignIn: (platform, json) =>
       postJson(`/sign-in/${platform}/start`, signInResponseSchema, { json }),
     redeemTicket: (platform, json) =>
@@ -66,13 +70,21 @@ export function createRelayMeetingCalls(client: RelayClient): MeetingCalls {
         { signal },
       ),
     stopBot: (bot) =>
-      client.sendRequest({ method: 'POST', ...getBotResource(bot, '/stop'), responseSchema: botStatusSchema }),
+      client.sendRequest({
+        method: 'POST',
+        ...getBotResource(bot, '/stop'),
+        responseSchema: botStatusSchema,
+      }),
     deleteBot: (bot, signal) =>
       client.sendRequest(
         { method: 'DELETE', ...getBotResource(bot), responseSchema: emptyResponseSchema },
         { signal },
       ),
     downloadChunk: (bot, index, signal) =>
-      client.downloadFile({ method: 'GET', ...getBotResource(bot, `/chunks/${index}`) }, readAllBytes, { signal }),
+      client.downloadFile(
+        { method: 'GET', ...getBotResource(bot, `/chunks/${index}`) },
+        readAllBytes,
+        { signal },
+      ),
   };
 }

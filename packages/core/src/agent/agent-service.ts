@@ -15,6 +15,7 @@ import type { TranscribeQuery, TranscribeResponse } from '@saidso/contracts/tran
 import type { AudioPayload } from '../audio/audio-splitter';
 import type { ByteSource, ByteStream } from '../files/byte-source';
 import type { EncryptedFile } from '../files/file-store';
+import type { MeetingCalls } from '../meetings/meeting-calls';
 
 export interface CallOptions {
   signal?: AbortSignal;
@@ -40,7 +41,7 @@ export interface DocumentPayload {
 }
 
 /** The processing that cannot run on the device. Results are validated; failures are `AppError`s. */
-export interface AgentService {
+export interface AgentService extends MeetingCalls {
   getHealth(options?: CallOptions): Promise<HealthResponse>;
   transcribeAudio(request: TranscribeRequest, options?: CallOptions): Promise<TranscribeResponse>;
   convertAudio(request: ConvertRequest, options?: CallOptions): Promise<EncryptedFile>;

@@ -42,7 +42,7 @@ function createTitle(fileName: string): string {
   return Array.from(title).slice(0, MAX_CONVERSATION_TITLE_LENGTH).join('');
 }
 
-function createAudioFields(
+export function createAudioFields(
   { chunkFormat, durationMs, expectedDurationMs, seekPoints }: AudioInspection,
   audioPlayback: AudioPlayback,
 ): ConversationChanges {

@@ -15,11 +15,14 @@ export interface BotInput extends Pick<BotFormValues, 'joinAt'> {
   link: MeetingLink;
 }
 
-const invitationSchema = z.string().transform((text, context) => {
-  const { link, problem } = parseInvitation(text);
-  if (problem) context.addIssue(problem);
-  return link ?? z.NEVER;
-});
+const invitationSchema = z
+  .string()
+  .transform((text, context) => {
+    const { link, problem } = parseInvitation(text);
+    if (problem) context.addIssue(problem);
+    return link;
+  })
+  .nonoptional();
 
 /** The message of each issue is an error code. */
 export function createBotInputSchema(clock: Clock): z.ZodType<BotInput, BotFormValues> {

@@ -35,11 +35,12 @@ export async function cancelAllBots(services: Services): Promise<boolean> {
     return true;
   }
 
-  const confirmations = await bots.runExclusive(async () =>
-    Promise.all([
-      ...(await stores.meetings.listBots()).map((bot) => deleteBot(bot).catch(() => false)),
+  const confirmations = await bots.runExclusive(async () => {
+    const storedBots = await stores.meetings.listBots();
+    return Promise.all([
+      ...storedBots.map((bot) => deleteBot(bot).catch(() => false)),
       ...MEETING_PLATFORMS.map((platform) => connections.disconnectPlatform(platform)),
-    ]),
-  );
+    ]);
+  });
   return confirmations.every(Boolean);
 }

@@ -46,7 +46,9 @@ export function createChunkDecryptor(
     try {
       const cipher = await getCipher(encryptedChunk.subarray(0, PUBLIC_KEY_BYTES));
       const ciphertext = encryptedChunk.slice(PUBLIC_KEY_BYTES);
-      return parseChunk(await cipher.decryptBytes(ciphertext, createChunkAdditionalData(id, index)));
+      return parseChunk(
+        await cipher.decryptBytes(ciphertext, createChunkAdditionalData(id, index)),
+      );
     } catch (cause) {
       throw new AppError('corrupt_recording', `Chunk ${index} failed authentication`, { cause });
     }

@@ -13,7 +13,12 @@ import { saveStatus, submitBot } from './sync-bot';
 const KEY_BYTES = 32;
 
 /** The relay may have received the request, so the bot is kept and the tracker submits it again. */
-const TRANSPORT_ERROR_CODES = new Set(['offline', 'relay_unreachable', 'timeout', 'unexpected_status']);
+const TRANSPORT_ERROR_CODES = new Set([
+  'offline',
+  'relay_unreachable',
+  'timeout',
+  'unexpected_status',
+]);
 
 function createBot({ clock, cryptography }: Device, { link, joinAt }: BotInput): MeetingBot {
   return {

@@ -22,7 +22,10 @@ export function submitBot(
 ): Promise<BotStatus> {
   return connections.callWithToken(platform, (token) => {
     const publicKey = bytesToHex(derivePublicKey(privateKey));
-    return agent.submitBot({ id, secret, meetingUrl, joinAt: joinAt.toISOString(), publicKey }, token);
+    return agent.submitBot(
+      { id, secret, meetingUrl, joinAt: joinAt.toISOString(), publicKey },
+      token,
+    );
   });
 }
 

@@ -1,5 +1,6 @@
 import type { AppLifecycle } from './app-lifecycle';
 import type { AudioPlayback } from './audio-playback';
+import type { AuthBrowser } from './auth-browser';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { Cryptography } from './cryptography';
@@ -21,6 +22,7 @@ import type { SqlDriver } from './sql-driver';
 /** Every capability of the device that the app uses. An entry point supplies the adapters. */
 export interface Device {
   audioPlayback: AudioPlayback;
+  authBrowser: AuthBrowser;
   clipboard: Clipboard;
   clock: Clock;
   cryptography: Cryptography;

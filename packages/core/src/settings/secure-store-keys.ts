@@ -2,4 +2,6 @@
 export const SECURE_STORE_KEYS = {
   databaseKey: 'database-key',
   relayKey: 'relay-key',
+  zoomConnection: 'zoom-connection',
+  meetConnection: 'meet-connection',
 } as const;

@@ -5,6 +5,7 @@ import type { CallOptions } from '../agent/agent-service';
 import type { AudioChunk } from '../audio/audio-splitter';
 import type { Conversation, ConversationChanges } from '../conversations/conversation';
 import { assertNotAborted } from '../errors/app-error';
+import { applyParticipantNames } from '../meetings/participant-names';
 import type { ProcessingServices } from '../services';
 import type { Segment } from './segment';
 
@@ -53,14 +54,16 @@ export async function transcribeChunk(
 
   const finalizedMs = Math.round(chunk.startMs + (response.finalizedMs ?? 0));
   const endMs = Math.ceil(chunk.startMs + chunk.durationMs);
+  const segments = response.segments.map((segment) => ({
+    ...segment,
+    id: device.cryptography.generateUuid(),
+    conversationId: conversation.id,
+    startMs: Math.round(chunk.startMs + segment.startMs),
+    endMs: Math.round(chunk.startMs + segment.endMs),
+  }));
+  const turns = await stores.meetings.listSpeakerTurns(conversation.id, chunk.startMs, endMs);
   return {
-    segments: response.segments.map((segment) => ({
-      ...segment,
-      id: device.cryptography.generateUuid(),
-      conversationId: conversation.id,
-      startMs: Math.round(chunk.startMs + segment.startMs),
-      endMs: Math.round(chunk.startMs + segment.endMs),
-    })),
+    segments: applyParticipantNames(segments, turns),
     progress: {
       transcribedMs: finalizedMs > conversation.transcribedMs ? finalizedMs : endMs,
       speakerState: response.speakerState ?? conversation.speakerState,

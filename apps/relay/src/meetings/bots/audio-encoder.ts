@@ -54,7 +54,10 @@ export class AudioEncoder {
       ['-flush_packets', '1', '-f', 'adts', 'pipe:1'],
     ].flat();
     // Its own process group keeps Ctrl-C from killing it before the relay has flushed it.
-    this.ffmpeg = spawn('ffmpeg', ffmpegArguments, { stdio: ['pipe', 'pipe', 'ignore'], detached: true });
+    this.ffmpeg = spawn('ffmpeg', ffmpegArguments, {
+      stdio: ['pipe', 'pipe', 'ignore'],
+      detached: true,
+    });
     this.completion = Promise.all([
       this.saveChunks(saveChunk),
       finished(this.ffmpeg.stdin),

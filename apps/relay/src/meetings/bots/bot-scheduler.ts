@@ -28,13 +28,20 @@ export class BotScheduler {
     this.dependencies = dependencies;
   }
 
+  /** A replica without platform credentials must leave another replica's spool alone. */
+  private get isEnabled(): boolean {
+    return Object.keys(this.dependencies.platforms).length > 0;
+  }
+
   async loadBots(): Promise<void> {
+    if (!this.isEnabled) return;
     for (const storedBot of await this.dependencies.spool.loadBots()) {
       this.botsById.set(storedBot.record.id, new Bot(storedBot, this.dependencies));
     }
   }
 
   startScheduling(): void {
+    if (!this.isEnabled) return;
     this.tickTimer = setInterval(() => this.runTick(), TICK_INTERVAL_MS);
     this.runTick();
   }
@@ -65,7 +72,8 @@ export class BotScheduler {
       throw new RelayError('relay_busy', `The relay already holds ${MAX_BOT_COUNT} bots`);
     }
     await this.dependencies.spool.saveRecord(record);
-    const bot = this.botsById.get(record.id) ?? new Bot({ record, chunkCount: 0 }, this.dependencies);
+    const bot =
+      this.botsById.get(record.id) ?? new Bot({ record, chunkCount: 0 }, this.dependencies);
     this.botsById.set(record.id, bot);
     return bot;
   }
@@ -84,7 +92,9 @@ export class BotScheduler {
     }
     if (nowMs < this.nextMaintenanceMs) return;
     this.nextMaintenanceMs = nowMs + MAINTENANCE_INTERVAL_MS;
-    this.maintenance = this.maintenance.then(() => this.runMaintenance(nowMs)).catch(this.dependencies.logError);
+    this.maintenance = this.maintenance
+      .then(() => this.runMaintenance(nowMs))
+      .catch(this.dependencies.logError);
   }
 
   private startBot(bot: Bot, nowMs: number): void {

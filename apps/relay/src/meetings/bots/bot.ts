@@ -95,7 +95,8 @@ export class Bot implements CallOwner {
     this.isStopped = true;
     this.call?.stopCall(reason);
     return this.runOperation(async () => {
-      if (!isTerminalState(this.record.state) || reason === 'revoked') await this.finalizeRecording(reason);
+      if (!isTerminalState(this.record.state) || reason === 'revoked')
+        await this.finalizeRecording(reason);
     });
   }
 

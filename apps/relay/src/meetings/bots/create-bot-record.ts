@@ -1,4 +1,8 @@
-import { ADMISSION_TIMEOUT_MS, type BotRequest, MAX_SCHEDULE_LEAD_MS } from '@saidso/contracts/bots';
+import {
+  ADMISSION_TIMEOUT_MS,
+  type BotRequest,
+  MAX_SCHEDULE_LEAD_MS,
+} from '@saidso/contracts/bots';
 import { type MeetingLink, parseMeetingUrl } from '@saidso/contracts/meeting-link';
 
 import { RelayError } from '../../relay-error';
@@ -25,5 +29,15 @@ export function createBotRecord(fields: BotFields, nowMs: number): BotRecord {
     throw new RelayError('invalid_request', 'publicKey: not a usable X25519 key');
   }
   const admissionDeadlineMs = joinAtMs + ADMISSION_TIMEOUT_MS;
-  return { id, platform, meetingId, userId, publicKey, secretHash, joinAtMs, admissionDeadlineMs, state: 'scheduled' };
+  return {
+    id,
+    platform,
+    meetingId,
+    userId,
+    publicKey,
+    secretHash,
+    joinAtMs,
+    admissionDeadlineMs,
+    state: 'scheduled',
+  };
 }

@@ -85,7 +85,11 @@ export class Spool {
     return join(this.directory, `${DIRECTORY_PREFIX}${id}`, fileName);
   }
 
-  private async writeFileAtomically(id: string, name: string, content: string | Uint8Array): Promise<void> {
+  private async writeFileAtomically(
+    id: string,
+    name: string,
+    content: string | Uint8Array,
+  ): Promise<void> {
     const path = this.getPath(id, name);
     await mkdir(this.getPath(id), { recursive: true, mode: 0o700 });
     await writeFile(`${path}.tmp`, content, { mode: 0o600, flush: true });

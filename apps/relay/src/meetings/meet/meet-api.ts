@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { createBearerHeaders, createTokenError, parseResponseBody, sendPlatformRequest } from '../platform-request';
+import {
+  createBearerHeaders,
+  createTokenError,
+  parseResponseBody,
+  sendPlatformRequest,
+} from '../platform-request';
 
 const MAX_PAGE_SIZE = '100';
 
@@ -14,7 +19,10 @@ const resourceSchema = z.object({ name: z.string().regex(/^[\w/-]+$/) });
 const timeSchema = z.iso.datetime({ offset: true }).transform((text) => Date.parse(text));
 const userSchema = z.object({ displayName: z.string().optional() }).optional();
 
-export const conferenceSchema = resourceSchema.extend({ startTime: timeSchema, endTime: timeSchema.optional() });
+export const conferenceSchema = resourceSchema.extend({
+  startTime: timeSchema,
+  endTime: timeSchema.optional(),
+});
 export const transcriptSchema = resourceSchema;
 export const participantSchema = resourceSchema.extend({
   signedinUser: userSchema,
@@ -50,7 +58,10 @@ export async function listResources<Item>(
       headers: createBearerHeaders(accessToken),
     });
     if (response.status === 401) throw createTokenError();
-    const page = parseResponseBody(response, z.looseObject({ nextPageToken: z.string().optional() }));
+    const page = parseResponseBody(
+      response,
+      z.looseObject({ nextPageToken: z.string().optional() }),
+    );
     items.push(...parseResponseBody({ ...response, body: page[field] ?? [] }, z.array(schema)));
     if (!page.nextPageToken) return items;
     query.set('pageToken', page.nextPageToken);

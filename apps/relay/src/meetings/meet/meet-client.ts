@@ -2,7 +2,12 @@ import type { MeetTranscript } from '@saidso/contracts/bots';
 import { z } from 'zod';
 
 import type { PlatformClient } from '../platform-client';
-import { createBearerHeaders, createTokenError, parseResponseBody, sendPlatformRequest } from '../platform-request';
+import {
+  createBearerHeaders,
+  createTokenError,
+  parseResponseBody,
+  sendPlatformRequest,
+} from '../platform-request';
 import { type ClientCredentials, OAuthClient } from '../sign-in/oauth-client';
 import { attendMeetCall } from './attend-meet-call';
 import { fetchMeetTranscript, type TranscriptQuery } from './meet-transcript';
@@ -16,7 +21,10 @@ export interface MeetClient extends PlatformClient {
   fetchTranscript(accessToken: string, query: TranscriptQuery): Promise<MeetTranscript>;
 }
 
-export function createMeetClient(credentials: ClientCredentials, options: BrowserOptions): MeetClient {
+export function createMeetClient(
+  credentials: ClientCredentials,
+  options: BrowserOptions,
+): MeetClient {
   const { endpoints } = options;
   return {
     oauth: new OAuthClient({
@@ -33,11 +41,13 @@ export function createMeetClient(credentials: ClientCredentials, options: Browse
       });
       if (response.status === 400 || response.status === 401) throw createTokenError();
       const { aud, scope } = parseResponseBody(response, tokenInfoSchema);
-      if (aud !== credentials.clientId || !scope.split(' ').includes(MEET_SCOPE)) throw createTokenError();
+      if (aud !== credentials.clientId || !scope.split(' ').includes(MEET_SCOPE))
+        throw createTokenError();
       return null;
     },
 
     attendCall: (call) => attendMeetCall(call, options),
-    fetchTranscript: (accessToken, query) => fetchMeetTranscript({ apiUrl: endpoints.apiUrl, accessToken }, query),
+    fetchTranscript: (accessToken, query) =>
+      fetchMeetTranscript({ apiUrl: endpoints.apiUrl, accessToken }, query),
   };
 }

@@ -10,7 +10,8 @@ const ACTION_TIMEOUT_MS = 5_000;
 const PROMPT_BUTTON_PATTERN =
   /^(got it|continue without microphone( and camera)?|turn off (microphone|camera).*)$/i;
 const JOIN_BUTTON_PATTERN = /^(ask to join( anyway)?|join now)/i;
-const WAITING_PATTERN = /asking to be let in|please wait until a meeting host|waiting for the host/i;
+const WAITING_PATTERN =
+  /asking to be let in|please wait until a meeting host|waiting for the host/i;
 
 const END_PATTERNS: [RegExp, EndReason][] = [
   [/denied your request/i, 'denied'],
@@ -31,7 +32,10 @@ export interface PageState {
 export async function readPageState(page: Page, wasAdmitted: boolean): Promise<PageState> {
   const participantCount = await page
     .locator(`[${PARTICIPANT_ATTRIBUTE}]`)
-    .evaluateAll((tiles, name) => new Set(tiles.map((tile) => tile.getAttribute(name))).size, PARTICIPANT_ATTRIBUTE);
+    .evaluateAll(
+      (tiles, name) => new Set(tiles.map((tile) => tile.getAttribute(name))).size,
+      PARTICIPANT_ATTRIBUTE,
+    );
   // During a call, the page's text includes names and chat, which must not be able to end it.
   if (wasAdmitted && participantCount > 0) return { participantCount };
 

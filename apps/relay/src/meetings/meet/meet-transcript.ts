@@ -23,7 +23,10 @@ type Conference = z.infer<typeof conferenceSchema>;
 type Entry = z.infer<typeof entrySchema>;
 
 /** Finds the conference that was running at the join time, or else the next one. */
-async function findConference(session: MeetApiSession, { meetingId, joinAtMs }: TranscriptQuery): Promise<Conference> {
+async function findConference(
+  session: MeetApiSession,
+  { meetingId, joinAtMs }: TranscriptQuery,
+): Promise<Conference> {
   const conferences = await listResources(session, {
     path: 'conferenceRecords',
     field: 'conferenceRecords',
@@ -34,9 +37,13 @@ async function findConference(session: MeetApiSession, { meetingId, joinAtMs }: 
     .sort((first, second) => first.startTime - second.startTime)
     .find(({ endTime = Infinity }) => endTime >= joinAtMs);
   if (!conference || conference.startTime > joinAtMs + MAX_START_DELAY_MS) {
-    throw new RelayError('transcript_not_found', 'No conference record matches meetingUrl and joinAt');
+    throw new RelayError(
+      'transcript_not_found',
+      'No conference record matches meetingUrl and joinAt',
+    );
   }
-  if (conference.endTime === undefined) throw new RelayError('meeting_in_progress', 'The conference has not ended');
+  if (conference.endTime === undefined)
+    throw new RelayError('meeting_in_progress', 'The conference has not ended');
   return conference;
 }
 
@@ -48,7 +55,11 @@ async function listEntries(session: MeetApiSession, conference: Conference): Pro
   });
   const entryLists = await Promise.all(
     transcripts.map(({ name }) =>
-      listResources(session, { path: `${name}/entries`, field: 'transcriptEntries', schema: entrySchema }),
+      listResources(session, {
+        path: `${name}/entries`,
+        field: 'transcriptEntries',
+        schema: entrySchema,
+      }),
     ),
   );
   return entryLists
@@ -57,7 +68,10 @@ async function listEntries(session: MeetApiSession, conference: Conference): Pro
     .sort((first, second) => first.startTime - second.startTime);
 }
 
-async function getDisplayNames(session: MeetApiSession, conference: Conference): Promise<Map<string, string | undefined>> {
+async function getDisplayNames(
+  session: MeetApiSession,
+  conference: Conference,
+): Promise<Map<string, string | undefined>> {
   const participants = await listResources(session, {
     path: `${conference.name}/participants`,
     field: 'participants',
@@ -71,10 +85,14 @@ async function getDisplayNames(session: MeetApiSession, conference: Conference):
   );
 }
 
-export async function fetchMeetTranscript(session: MeetApiSession, query: TranscriptQuery): Promise<MeetTranscript> {
+export async function fetchMeetTranscript(
+  session: MeetApiSession,
+  query: TranscriptQuery,
+): Promise<MeetTranscript> {
   const conference = await findConference(session, query);
   const entries = await listEntries(session, conference);
-  if (entries.length === 0) throw new RelayError('transcript_not_found', 'The conference has no transcript entries');
+  if (entries.length === 0)
+    throw new RelayError('transcript_not_found', 'The conference has no transcript entries');
   const namesByParticipant = await getDisplayNames(session, conference);
   return {
     startedAt: new Date(conference.startTime).toISOString(),

@@ -11,7 +11,10 @@ export interface BrowserOptions {
   endpoints: MeetEndpoints;
 }
 
-async function launchBrowser({ executablePath, endpoints }: BrowserOptions, proxyPort: number): Promise<Browser> {
+async function launchBrowser(
+  { executablePath, endpoints }: BrowserOptions,
+  proxyPort: number,
+): Promise<Browser> {
   // Loading Playwright costs time and memory that a relay without Meet calls should not pay.
   const { chromium } = await import('playwright-core');
   const { PATH, HOME, TMPDIR } = process.env;

@@ -14,7 +14,12 @@ async function capturePackets(): Promise<AudioPacket[]> {
     preferCurrentTab: true,
     // The API requires a video track.
     video: { width: 16, height: 16, frameRate: 1 },
-    audio: { autoGainControl: false, echoCancellation: false, noiseSuppression: false, suppressLocalAudioPlayback: true },
+    audio: {
+      autoGainControl: false,
+      echoCancellation: false,
+      noiseSuppression: false,
+      suppressLocalAudioPlayback: true,
+    },
   };
   const [track] = (await navigator.mediaDevices.getDisplayMedia(options)).getAudioTracks();
   const packets: AudioPacket[] = [];

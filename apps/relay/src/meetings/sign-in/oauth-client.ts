@@ -44,7 +44,9 @@ export class OAuthClient {
     this.options = options;
   }
 
-  createAuthorizationUrl(request: Record<'redirectUri' | 'state' | 'codeChallenge', string>): string {
+  createAuthorizationUrl(
+    request: Record<'redirectUri' | 'state' | 'codeChallenge', string>,
+  ): string {
     const query = new URLSearchParams({
       ...this.options.authorizationParameters,
       response_type: 'code',
@@ -57,7 +59,9 @@ export class OAuthClient {
     return `${this.options.endpoints.authorizationUrl}?${query.toString()}`;
   }
 
-  exchangeCode(grant: Record<'code' | 'redirectUri' | 'codeVerifier', string>): Promise<TokenResponse> {
+  exchangeCode(
+    grant: Record<'code' | 'redirectUri' | 'codeVerifier', string>,
+  ): Promise<TokenResponse> {
     return this.requestTokens({
       grant_type: 'authorization_code',
       code: grant.code,
@@ -72,7 +76,9 @@ export class OAuthClient {
 
   /** Both platforms revoke the refresh token along with the access token. */
   async revokeTokens(accessToken: string): Promise<void> {
-    const response = await this.postForm(this.options.endpoints.revocationUrl, { token: accessToken });
+    const response = await this.postForm(this.options.endpoints.revocationUrl, {
+      token: accessToken,
+    });
     if (getErrorCode(response) === 'invalid_token') throw createTokenError();
     if (!response.ok) throw createStatusError(response);
   }
@@ -81,7 +87,10 @@ export class OAuthClient {
     const response = await this.postForm(this.options.endpoints.tokenUrl, form);
     if (getErrorCode(response) === 'invalid_grant') throw createTokenError();
     if (getErrorCode(response) === 'invalid_client') {
-      throw new RelayError('platform_not_configured', 'The platform rejected the client id or secret');
+      throw new RelayError(
+        'platform_not_configured',
+        'The platform rejected the client id or secret',
+      );
     }
     const tokens = parseResponseBody(response, tokensSchema);
     // Google does not rotate refresh tokens.

@@ -44,7 +44,12 @@ export class SignInFlow {
   }
 
   createState(platform: MeetingPlatform, redirectUri: string, request: SignInRequest): string {
-    return this.stateCipher.encryptValue({ ...request, platform, redirectUri, ...this.createNonce(STATE_LIFETIME_MS) });
+    return this.stateCipher.encryptValue({
+      ...request,
+      platform,
+      redirectUri,
+      ...this.createNonce(STATE_LIFETIME_MS),
+    });
   }
 
   /** `code` is undefined if the user declined. */
@@ -69,7 +74,10 @@ export class SignInFlow {
       ticket.codeChallenge !== hashSecret(request.codeVerifier) ||
       !this.replayGuard.consumeNonce(ticket.nonce, ticket.expiresAtMs)
     ) {
-      throw new RelayError('invalid_callback', 'ticket is expired, used or not for this codeVerifier');
+      throw new RelayError(
+        'invalid_callback',
+        'ticket is expired, used or not for this codeVerifier',
+      );
     }
     return ticket;
   }

@@ -73,7 +73,10 @@ export class AudioMixer {
   }
 
   private mixFrame(frameIndex: number, samples: Float32Array, name: string | undefined): void {
-    const frame = this.framesByIndex.get(frameIndex) ?? { ...createSilence(1), speakerLevel: MIN_SPEECH_LEVEL };
+    const frame = this.framesByIndex.get(frameIndex) ?? {
+      ...createSilence(1),
+      speakerLevel: MIN_SPEECH_LEVEL,
+    };
     this.framesByIndex.set(frameIndex, frame);
     for (let index = 0; index < FRAME_SAMPLE_COUNT; index++) {
       const sum = (frame.samples[index] ?? 0) + (samples[index] ?? 0);

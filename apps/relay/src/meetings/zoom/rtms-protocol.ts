@@ -18,7 +18,13 @@ export const MESSAGE_TYPE = {
   closeStream: 21,
 } as const;
 
-export const HANDSHAKE_STATUS = { ok: 0, invalidStreamId: 2, duplicateSignaling: 8, duplicateMedia: 16, internalError: 45 };
+export const HANDSHAKE_STATUS = {
+  ok: 0,
+  invalidStreamId: 2,
+  duplicateSignaling: 8,
+  duplicateMedia: 16,
+  internalError: 45,
+};
 export const MEDIA_INTERRUPTED_EVENT = 7;
 export const TERMINATED_STREAM_STATE = 4;
 
@@ -67,7 +73,9 @@ export const rtmsMessageSchema = z.object({
   /** A handshake response has text here. */
   reason: z.number().optional().catch(undefined),
   event: z.object({ event_type: z.number().optional() }).optional(),
-  media_server: z.object({ server_urls: z.object({ audio: z.string().optional() }).optional() }).optional(),
+  media_server: z
+    .object({ server_urls: z.object({ audio: z.string().optional() }).optional() })
+    .optional(),
   content: audioContentSchema.optional(),
 });
 

@@ -88,7 +88,9 @@ export class RtmsReceiver {
       sequence: 1,
       meeting_uuid: meetingUuid,
       rtms_stream_id: streamId,
-      signature: createHmac('sha256', clientSecret).update(`${clientId},${meetingUuid},${streamId}`).digest('hex'),
+      signature: createHmac('sha256', clientSecret)
+        .update(`${clientId},${meetingUuid},${streamId}`)
+        .digest('hex'),
     };
     const socket = new RtmsSocket(url, handshake, (message) => this.handleMessage(message));
     this.sockets[channel] = socket;
@@ -110,11 +112,13 @@ export class RtmsReceiver {
         if (message.content) this.mixer.addPacket(message.content);
         break;
       case MESSAGE_TYPE.signalingHandshakeResponse:
-        if (message.status_code !== HANDSHAKE_STATUS.ok) return this.handleRejection('signaling', message);
+        if (message.status_code !== HANDSHAKE_STATUS.ok)
+          return this.handleRejection('signaling', message);
         this.mediaUrl = message.media_server?.server_urls?.audio;
         break;
       case MESSAGE_TYPE.mediaHandshakeResponse:
-        if (message.status_code !== HANDSHAKE_STATUS.ok) return this.handleRejection('media', message);
+        if (message.status_code !== HANDSHAKE_STATUS.ok)
+          return this.handleRejection('media', message);
         this.disconnectedAtMs = undefined;
         this.sendCommand(MESSAGE_TYPE.clientReady);
         this.call.reportAdmission();
@@ -123,23 +127,30 @@ export class RtmsReceiver {
         if (message.event?.event_type === MEDIA_INTERRUPTED_EVENT) void this.sockets.media?.close();
         break;
       case MESSAGE_TYPE.streamStateUpdate:
-        if (message.state === TERMINATED_STREAM_STATE) this.endReason = convertStopReason(message.reason);
+        if (message.state === TERMINATED_STREAM_STATE)
+          this.endReason = convertStopReason(message.reason);
         break;
     }
   }
 
   private handleRejection(channel: Channel, { status_code: status }: RtmsMessage): void {
     if (RETRYABLE_STATUSES.has(status)) void this.sockets[channel]?.close();
-    else this.endReason ??= status === HANDSHAKE_STATUS.invalidStreamId ? 'interrupted' : 'platform_refused';
+    else
+      this.endReason ??=
+        status === HANDSHAKE_STATUS.invalidStreamId ? 'interrupted' : 'platform_refused';
   }
 
   private sendCommand(messageType: number): void {
-    this.sockets.signaling?.sendMessage({ msg_type: messageType, rtms_stream_id: this.options.streamId });
+    this.sockets.signaling?.sendMessage({
+      msg_type: messageType,
+      rtms_stream_id: this.options.streamId,
+    });
   }
 
   private async closeSockets(): Promise<void> {
     // A suspended stream stays open, so that the relay can reconnect after its restart.
-    if (!this.endReason && this.call.stopReason !== 'suspended') this.sendCommand(MESSAGE_TYPE.closeStream);
+    if (!this.endReason && this.call.stopReason !== 'suspended')
+      this.sendCommand(MESSAGE_TYPE.closeStream);
     await Promise.all(Object.values(this.sockets).map((socket) => socket.close()));
   }
 }

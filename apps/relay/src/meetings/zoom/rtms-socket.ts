@@ -25,10 +25,15 @@ export class RtmsSocket {
   private readonly socket: WebSocket;
 
   constructor(url: string, handshake: object, handleMessage: (message: RtmsMessage) => void) {
-    const socket = new WebSocket(url, { handshakeTimeout: CONNECT_TIMEOUT_MS, maxPayload: MAX_MESSAGE_BYTES });
+    const socket = new WebSocket(url, {
+      handshakeTimeout: CONNECT_TIMEOUT_MS,
+      maxPayload: MAX_MESSAGE_BYTES,
+    });
     const inactivityTimer = setTimeout(() => socket.terminate(), INACTIVITY_TIMEOUT_MS);
     this.socket = socket;
-    this.closed = new Promise((resolve) => socket.on('close', resolve)).then(() => clearTimeout(inactivityTimer));
+    this.closed = new Promise((resolve) => socket.on('close', resolve)).then(() =>
+      clearTimeout(inactivityTimer),
+    );
     // A `close` event follows every error.
     socket.on('error', () => {});
     socket.on('open', () => this.sendMessage(handshake));
@@ -36,7 +41,10 @@ export class RtmsSocket {
       inactivityTimer.refresh();
       const message = parseMessage(data);
       if (message?.msg_type === MESSAGE_TYPE.keepAlive) {
-        this.sendMessage({ msg_type: MESSAGE_TYPE.keepAliveResponse, timestamp: message.timestamp });
+        this.sendMessage({
+          msg_type: MESSAGE_TYPE.keepAliveResponse,
+          timestamp: message.timestamp,
+        });
       } else if (message) {
         handleMessage(message);
       }

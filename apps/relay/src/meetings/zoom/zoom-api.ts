@@ -25,7 +25,9 @@ function isTokenRejected(response: PlatformResponse): boolean {
 }
 
 export async function getZoomUserId(apiUrl: string, accessToken: string): Promise<string> {
-  const response = await sendPlatformRequest(`${apiUrl}/users/me`, { headers: createBearerHeaders(accessToken) });
+  const response = await sendPlatformRequest(`${apiUrl}/users/me`, {
+    headers: createBearerHeaders(accessToken),
+  });
   if (isTokenRejected(response)) throw createTokenError();
   return parseResponseBody(response, z.object({ id: z.string() })).id;
 }

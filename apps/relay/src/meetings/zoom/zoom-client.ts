@@ -13,7 +13,10 @@ import { getZoomUserId, requestStream } from './zoom-api';
 const WEBHOOK_POLL_INTERVAL_MS = 100;
 const REQUEST_RETRY_INTERVAL_MS = 10_000;
 
-export function createZoomClient(credentials: ClientCredentials, endpoints: ZoomEndpoints): PlatformClient {
+export function createZoomClient(
+  credentials: ClientCredentials,
+  endpoints: ZoomEndpoints,
+): PlatformClient {
   const { apiUrl, streamOriginPattern } = endpoints;
   const { clientId } = credentials;
 

@@ -94,11 +94,17 @@ export class ZoomWebhooks {
       (await timingSafeEqual(signature, expectedSignature)) &&
       Math.abs(getTimeMs(this.clock) - sentAtMs) <= MAX_TIMESTAMP_SKEW_MS &&
       this.replayGuard.consumeNonce(signature, sentAtMs + MAX_TIMESTAMP_SKEW_MS);
-    if (!isValid) throw new RelayError('invalid_callback', 'x-zm-signature is invalid, expired or already used');
+    if (!isValid)
+      throw new RelayError(
+        'invalid_callback',
+        'x-zm-signature is invalid, expired or already used',
+      );
   }
 
   private findBotByStream({ rtms_stream_id: streamId }: WebhookFields): Bot | undefined {
-    return this.scheduler.listBots().find(({ record }) => streamId && record.stream?.streamId === streamId);
+    return this.scheduler
+      .listBots()
+      .find(({ record }) => streamId && record.stream?.streamId === streamId);
   }
 
   /** Returns the operator's bots that have no stream yet, earliest first. */
@@ -112,7 +118,11 @@ export class ZoomWebhooks {
   }
 
   private handleStart(fields: WebhookFields): void {
-    const { rtms_stream_id: streamId, meeting_uuid: meetingUuid, server_urls: signalingUrl } = fields;
+    const {
+      rtms_stream_id: streamId,
+      meeting_uuid: meetingUuid,
+      server_urls: signalingUrl,
+    } = fields;
     if (!fields.meeting_id || !streamId || !meetingUuid || !signalingUrl) return;
     // Zoom repeats a webhook whose response it missed.
     if (this.findBotByStream(fields)) return;
