@@ -15,6 +15,9 @@ import { createTestDevice } from '../device/test-device';
 
 const ROUTES_DIRECTORY = join(__dirname, '../../../apps/mobile/app');
 
+// expo-router's testing library installs Reanimated's mock, which lacks this hook.
+Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: () => false });
+
 const teardownCallbacks: (() => Promise<void>)[] = [];
 
 afterEach(async () => {

@@ -1,6 +1,7 @@
 import { formatDateTime, formatTimestamp } from '@saidso/adapters/presenters/format-time';
 import { INSIGHT_KINDS } from '@saidso/contracts/analyse';
 import type { SearchResult } from '@saidso/core/search/search-conversations';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,14 +22,20 @@ export function ConversationRow({
   searchText,
 }: SearchResult & { searchText: string }): ReactNode {
   const { t } = useTranslation('hub');
-  const now = useServices().device.clock.getCurrentTime();
+  const { device, recorder } = useServices();
+  const now = device.clock.getCurrentTime();
   const { id, title, createdAt, durationSec, status, insightCounts } = conversation;
   const insightKinds = INSIGHT_KINDS.filter((kind) => insightCounts[kind]);
+  const isRecording = status === 'recording';
+
+  function openRow(): void {
+    if (match?.segment) openSegment(id, match.segment.id);
+    else if (recorder.state.getState().session?.conversationId === id) router.navigate('/record');
+    else openConversation(id);
+  }
+
   return (
-    <PressableCard
-      className="mb-2 gap-1"
-      onPress={() => (match?.segment ? openSegment(id, match.segment.id) : openConversation(id))}
-    >
+    <PressableCard className="mb-2 gap-1" onPress={openRow}>
       <View className="flex-row gap-3">
         <HighlightedText
           variant="rowTitle"
@@ -40,7 +47,8 @@ export function ConversationRow({
         <StatusBadge status={status} />
       </View>
       <AppText variant="caption" color="muted">
-        {formatDateTime(createdAt, now)} · {formatTimestamp(durationSec * 1000)}
+        {formatDateTime(createdAt, now)}
+        {!isRecording && ` · ${formatTimestamp(durationSec * 1000)}`}
       </AppText>
       {match && <MatchSnippet match={match} searchText={searchText} />}
       {!match && insightKinds.length > 0 && (
