@@ -43,6 +43,7 @@ export function SummaryContent({ conversation, insights }: SummaryContentProps):
   const isRefreshing = notes.isStale && !notes.isEdited;
   const sections = arrangeSummarySections(overview, notes, noteStyle);
   const { summaryPoints, otherPoints } = partitionKeyPoints(overview);
+  const keyPoints = sections.hasSummary ? otherPoints : overview.keyPoints;
   const hasOnlySummaryPoints = summaryPoints.length > 0 && otherPoints.length === 0;
 
   return (
@@ -73,9 +74,9 @@ export function SummaryContent({ conversation, insights }: SummaryContentProps):
         </NotesSection>
       )}
       <MarkdownText markdown={sections.leadingMarkdown} />
-      {sections.hasKeyPoints && otherPoints.length > 0 && (
+      {sections.hasKeyPoints && keyPoints.length > 0 && (
         <NotesSection title={t('keyPoints')}>
-          <KeyPointList keyPoints={otherPoints} />
+          <KeyPointList keyPoints={keyPoints} />
         </NotesSection>
       )}
       <MarkdownText markdown={sections.trailingMarkdown} />
