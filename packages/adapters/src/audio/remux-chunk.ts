@@ -91,14 +91,12 @@ export async function remuxChunk(
   );
   await output.finalize();
 
-  // An encoder's priming samples give the first packet a negative timestamp.
-  const startSeconds = Math.max(0, startPacket.timestamp);
   return {
     bytes: new Uint8Array(output.target.buffer ?? new ArrayBuffer(0)),
     mimeType: MIME_TYPES_BY_AUDIO_FORMAT[format][0],
     format,
-    startMs: startSeconds * 1000,
-    durationMs: (startPacket.timestamp + durationSeconds - startSeconds) * 1000,
+    startMs: startPacket.timestamp * 1000,
+    durationMs: durationSeconds * 1000,
     isLast: packet === null,
   };
 }

@@ -13,7 +13,7 @@ export interface AudioPayload {
 
 export interface AudioChunk extends AudioPayload {
   format: AudioFormat;
-  /** A packet boundary at or before the requested offset. */
+  /** A packet boundary at or before the requested offset. Priming samples make it negative. */
   startMs: number;
   durationMs: number;
   isLast: boolean;

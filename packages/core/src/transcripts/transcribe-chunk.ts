@@ -52,14 +52,16 @@ export async function transcribeChunk(
   );
   assertNotAborted(options.signal);
 
-  const finalizedMs = Math.round(chunk.startMs + (response.finalizedMs ?? 0));
+  const getConversationMs = (chunkMs: number): number =>
+    Math.max(conversation.transcribedMs, Math.round(chunk.startMs + chunkMs));
+  const finalizedMs = getConversationMs(response.finalizedMs ?? 0);
   const endMs = Math.ceil(chunk.startMs + chunk.durationMs);
   const segments = response.segments.map((segment) => ({
     ...segment,
     id: device.cryptography.generateUuid(),
     conversationId: conversation.id,
-    startMs: Math.round(chunk.startMs + segment.startMs),
-    endMs: Math.round(chunk.startMs + segment.endMs),
+    startMs: getConversationMs(segment.startMs),
+    endMs: getConversationMs(segment.endMs),
   }));
   const turns = await stores.meetings.listSpeakerTurns(conversation.id, chunk.startMs, endMs);
   return {

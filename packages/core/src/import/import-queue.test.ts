@@ -1,0 +1,63 @@
+import { expect, test, vi } from 'vitest';
+
+import { createSilentWav } from '../../../../dev/samples/silent-wav';
+import { createFakePickedFile } from '../../../../test/support/device/fake-file-picker';
+import { createScopedTestDevice, startTestServices } from '../../../../test/support/test-services';
+
+const AUDIO = await createSilentWav(200);
+
+async function listTitles({ stores }) {
+  return (await stores.conversations.listConversations(9)).map(({ title }) => title).sort();
+}
+
+test('a rejected file does not stop the others', async () => {
+  const services = await startTestServices();
+
+  await services.imports.importFiles(
+    ['First.wav', 'Notes.txt', 'Second.wav'].map((name) => createFakePickedFile(name, AUDIO)),
+  );
+
+  expect(await listTitles(services)).toEqual(['First', 'Second']);
+  expect(services.imports.state.getState().failures).toMatchObject([{ fileName: 'Notes.txt' }]);
+});
+
+test('progress rises in steps while a file is imported', async () => {
+  const { imports } = await startTestServices();
+  const percents = [];
+  imports.state.subscribe(({ pendingFiles, percent }) => pendingFiles[0] && percents.push(percent));
+
+  await imports.importFiles([createFakePickedFile('Call.wav', AUDIO)]);
+
+  expect(new Set(percents).size).toBeGreaterThan(3);
+  expect(percents).toEqual(percents.toSorted((first, second) => first - second));
+});
+
+test('cancelling saves nothing and deletes every copy', async () => {
+  const { imports, device } = await startTestServices();
+  const files = ['First.wav', 'Second.wav'].map((name) => createFakePickedFile(name, AUDIO));
+  imports.state.subscribe(({ percent }) => percent > 0 && void imports.cancelImports());
+
+  await imports.importFiles(files);
+
+  expect(await device.fileSystem.listFiles('encrypted')).toEqual([]);
+  expect(files.map((file) => file.isCopyDeleted)).toEqual([true, true]);
+  expect(imports.state.getState()).toMatchObject({ pendingFiles: [], failures: [] });
+});
+
+test('a file shared before launch is imported', async () => {
+  const device = createScopedTestDevice();
+  device.filePicker.sharedFiles = [createFakePickedFile('Voice note.wav', AUDIO)];
+
+  const services = await startTestServices({ device });
+
+  await vi.waitFor(async () => expect(await listTitles(services)).toEqual(['Voice note']), 20_000);
+});
+
+test('a file shared with the running app is imported', async () => {
+  const services = await startTestServices();
+  services.device.filePicker.sharedFiles = [createFakePickedFile('Voice note.wav', AUDIO)];
+
+  services.device.lifecycle.enterForeground();
+
+  await vi.waitFor(async () => expect(await listTitles(services)).toEqual(['Voice note']), 20_000);
+});

@@ -1,0 +1,20 @@
+import { expect, test } from 'vitest';
+
+import {
+  importSilentWav,
+  startTestServices,
+  waitForProcessing,
+} from '../../../../test/support/test-services';
+import { searchConversations } from '../search/search-conversations';
+import { correctSegment } from './correct-segment';
+
+test('search finds the corrected words and not the replaced ones', async () => {
+  const services = await startTestServices();
+  const { id } = await waitForProcessing(services, await importSilentWav(services));
+  const segments = await services.stores.segments.listSegments(id);
+
+  await correctSegment(services, segments[1].id, 'Checkout errors tripled.');
+
+  expect(await searchConversations(services.stores.textSearch, 'tripled', 9)).toHaveLength(1);
+  expect(await searchConversations(services.stores.textSearch, 'doubled', 9)).toEqual([]);
+});

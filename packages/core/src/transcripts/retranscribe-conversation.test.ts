@@ -1,0 +1,104 @@
+import { expect, test, vi } from 'vitest';
+
+import { transcribeScripted } from '../../../../dev/scripted/scripted-transcription';
+import {
+  importSilentWav,
+  startTestServices,
+  waitForProcessing,
+} from '../../../../test/support/test-services';
+import { saveSegmentTask } from '../../../../test/support/transcripts';
+import { AppError } from '../errors/app-error';
+import { quoteSegment } from '../insights/quote-segment';
+import { cancelRetranscription, retranscribeConversation } from './retranscribe-conversation';
+import { renameSpeaker } from './speakers';
+
+/** The first transcript has six segments of one second. These have other borders and labels. */
+const NEW_SEGMENTS = [
+  { startMs: 0, endMs: 4000, speaker: 'Speaker 2', text: 'First part.' },
+  { startMs: 4000, endMs: 5000, speaker: 'Speaker 1', text: 'Second part.' },
+  { startMs: 5000, endMs: 5300, speaker: 'Speaker 2', text: 'Third part.' },
+  { startMs: 5300, endMs: 6000, speaker: 'Speaker 2', text: 'Fourth part.' },
+];
+
+async function createTranscribedConversation() {
+  const transcribeAudio = vi.fn(transcribeScripted);
+  const services = await startTestServices({ agent: { transcribeAudio } });
+  const { id } = await waitForProcessing(services, await importSilentWav(services, 6));
+  transcribeAudio.mockResolvedValue({ language: 'en', durationMs: 6000, segments: NEW_SEGMENTS });
+  const listSegments = () => services.stores.segments.listSegments(id);
+  async function transcribeAgain() {
+    await retranscribeConversation(services, id, null);
+    return waitForProcessing(services, id);
+  }
+  return { services, id, transcribeAudio, listSegments, transcribeAgain };
+}
+
+test('the new transcript replaces the old one', async () => {
+  const { listSegments, transcribeAgain } = await createTranscribedConversation();
+
+  expect((await transcribeAgain()).status).toBe('ready');
+  expect(await listSegments()).toMatchObject(NEW_SEGMENTS);
+});
+
+test('every task keeps its moment', async () => {
+  const { services, listSegments, transcribeAgain } = await createTranscribedConversation();
+  const taskIds = await Promise.all(
+    (await listSegments()).map((segment) => saveSegmentTask(services, segment)),
+  );
+
+  await transcribeAgain();
+
+  const segmentIds = (await listSegments()).map((segment) => segment.id);
+  const tasks = await Promise.all(taskIds.map((id) => services.stores.tasks.getTask(id)));
+  expect(tasks.map((task) => segmentIds.indexOf(task.segmentId))).toEqual([0, 0, 0, 0, 1, 3]);
+});
+
+test('a quote keeps its moment', async () => {
+  const { services, id, listSegments, transcribeAgain } = await createTranscribedConversation();
+  await quoteSegment(services, (await listSegments())[2].id);
+
+  await transcribeAgain();
+
+  expect(await services.stores.insights.listInsights(id)).toMatchObject([
+    { kind: 'quote', startMs: 0 },
+  ]);
+});
+
+test('a name follows its voice to another label', async () => {
+  const { services, id, listSegments, transcribeAgain } = await createTranscribedConversation();
+  await renameSpeaker(services, id, 'Speaker 2', 'Ines');
+
+  await transcribeAgain();
+
+  expect((await listSegments()).map((segment) => segment.speaker)).toEqual([
+    'Speaker 2',
+    'Ines',
+    'Speaker 2',
+    'Speaker 2',
+  ]);
+});
+
+test.each([
+  ['internal_error', () => Promise.reject(new AppError('internal_error', 'test error'))],
+  ['empty_transcript', async () => ({ language: 'und', durationMs: 6000, segments: [] })],
+])('after %s, the old transcript is unchanged', async (errorCode, transcribe) => {
+  const { transcribeAudio, listSegments, transcribeAgain } = await createTranscribedConversation();
+  const oldSegments = await listSegments();
+  transcribeAudio.mockImplementation(transcribe);
+
+  expect(await transcribeAgain()).toMatchObject({ status: 'failed', errorCode });
+  expect(await listSegments()).toEqual(oldSegments);
+});
+
+test('cancelling makes the conversation ready again', async () => {
+  const { services, id, transcribeAgain } = await createTranscribedConversation();
+  services.device.network.setOnline(false);
+  await transcribeAgain();
+
+  await cancelRetranscription(services, id);
+
+  expect(await waitForProcessing(services, id)).toMatchObject({
+    status: 'ready',
+    isTranscribed: true,
+  });
+});
