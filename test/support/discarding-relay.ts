@@ -8,6 +8,7 @@ export async function startDiscardingRelay(convertedPath: string) {
   const health = await createScriptedAgentService().getHealth();
   const responsesByPath: Record<string, unknown> = {
     '/health': health,
+    '/embed': { model: 'scripted', vectors: [] },
     '/convert/parts': { uploadId: crypto.randomUUID() },
     '/transcribe': {
       language: 'en',

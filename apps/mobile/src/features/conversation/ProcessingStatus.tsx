@@ -65,7 +65,9 @@ export function ProcessingStatus({ conversation }: StatusProps): ReactNode {
           tone="warning"
           message={t('damaged', {
             duration: formatTimestamp(durationSec * 1000),
-            expectedDuration: formatTimestamp(Math.ceil(expectedDurationMs / 1000) * 1000),
+            expectedDuration: formatTimestamp(
+              Math.max(Math.round(expectedDurationMs / 1000), durationSec + 1) * 1000,
+            ),
           })}
         />
       )}
