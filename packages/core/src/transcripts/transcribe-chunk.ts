@@ -1,5 +1,5 @@
 import type { HealthResponse } from '@saidso/contracts/health';
-import type { TranscribeResponse } from '@saidso/contracts/transcribe';
+import { UNDETERMINED_LANGUAGE } from '@saidso/contracts/transcribe';
 
 import type { CallOptions } from '../agent/agent-service';
 import type { AudioChunk } from '../audio/audio-splitter';
@@ -8,6 +8,8 @@ import { assertNotAborted } from '../errors/app-error';
 import { applyParticipantNames } from '../meetings/participant-names';
 import type { ProcessingServices } from '../services';
 import type { Segment } from './segment';
+
+const MIN_RECHECKED_CHUNK_MS = 25_000;
 
 interface ChunkRequest {
   conversation: Conversation;
@@ -20,14 +22,23 @@ export interface ChunkTranscript {
   segments: Segment[];
   /** What the next chunk's request needs. */
   progress: ConversationChanges;
-  decodedDurationMs: TranscribeResponse['durationMs'];
+  decodedDurationMs: number;
 }
 
-/** Naming a language disables detection, which a monolingual model needs for every chunk. */
-function getHeldLanguage({ conversation, health }: ChunkRequest): string | null {
+/**
+ * Naming a language disables detection. A monolingual model would turn a later change of language
+ * into invented text, so it keeps checking each chunk that is long enough to judge.
+ */
+function getHeldLanguage({ conversation, chunk, health }: ChunkRequest): string | null {
   const languages = health.engines.speech?.languages ?? [];
   const isMultilingual = languages.length > 1 || languages.includes('*');
-  return isMultilingual && conversation.transcribedMs > 0 ? conversation.language : null;
+  const isHeld = isMultilingual || chunk.durationMs < MIN_RECHECKED_CHUNK_MS;
+  return isHeld ? getDetectedLanguage(conversation) : null;
+}
+
+/** At offset 0, `language` is that of an earlier transcript. */
+function getDetectedLanguage({ transcribedMs, language }: Conversation): string | null {
+  return transcribedMs > 0 ? language : null;
 }
 
 /** Transcribes the part of `chunk` that follows the conversation's `transcribedMs`. */
@@ -69,7 +80,10 @@ export async function transcribeChunk(
     progress: {
       transcribedMs: finalizedMs > conversation.transcribedMs ? finalizedMs : endMs,
       speakerState: response.speakerState ?? conversation.speakerState,
-      language: response.language,
+      language:
+        response.language === UNDETERMINED_LANGUAGE
+          ? getDetectedLanguage(conversation)
+          : response.language,
       speechModel: response.model ?? null,
     },
     decodedDurationMs: response.durationMs,

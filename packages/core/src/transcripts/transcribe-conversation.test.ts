@@ -38,7 +38,7 @@ async function listRequests(languages, settings = {}) {
   const transcribeAudio = vi.fn(scriptedAgent.transcribeAudio);
   const services = await startWithShortChunks(languages, transcribeAudio);
   await services.stores.settings.updateSettings({ vocabulary: [], ...settings });
-  await waitForProcessing(services, await importSilentWav(services, 40));
+  await waitForProcessing(services, await importSilentWav(services, 65));
   return transcribeAudio.mock.calls.map(([request]) => request);
 }
 
@@ -90,20 +90,31 @@ test.each([
 test('a multilingual model detects the language once', async () => {
   const requests = await listRequests(['en', 'de']);
 
-  expect(requests.map((request) => request.language)).toEqual([undefined, 'en']);
+  expect(requests.map((request) => request.language)).toEqual([undefined, 'en', 'en']);
 });
 
-test('a monolingual model checks the language of every chunk', async () => {
+test('a monolingual model checks the language of every chunk but a short one', async () => {
   const requests = await listRequests(['en']);
 
-  expect(requests.map((request) => request.language)).toEqual([undefined, undefined]);
+  expect(requests.map((request) => request.language)).toEqual([undefined, undefined, 'en']);
 });
 
 test('every chunk is sent with the language and vocabulary of the settings', async () => {
   const requests = await listRequests(['*'], { speechLanguage: 'de', vocabulary: ['Saidso'] });
 
   const expectedRequest = { language: 'de', vocabulary: ['Saidso'] };
-  expect(requests).toMatchObject([expectedRequest, expectedRequest]);
+  expect(requests).toMatchObject([expectedRequest, expectedRequest, expectedRequest]);
+});
+
+test('a last chunk without speech keeps the detected language', async () => {
+  const services = await startWithShortChunks(['en'], async (request) => ({
+    ...(await scriptedAgent.transcribeAudio(request)),
+    language: request.continues ? 'en' : 'und',
+  }));
+
+  expect((await waitForProcessing(services, await importSilentWav(services, 57))).language).toBe(
+    'en',
+  );
 });
 
 test('choosing English overrides a wrong detection', async () => {

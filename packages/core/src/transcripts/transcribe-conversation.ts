@@ -13,7 +13,7 @@ import { transcribeChunk } from './transcribe-chunk';
 const PREROLL_MS = 250;
 
 /** A chunk is copied several times on its way to the network, so this bounds the app's memory. */
-const MAX_UPLOAD_BYTES = 12 * BYTES_PER_MEGABYTE;
+const MAX_UPLOAD_BYTES = 8 * BYTES_PER_MEGABYTE;
 
 async function reloadConversation(
   { stores }: ProcessingServices,
