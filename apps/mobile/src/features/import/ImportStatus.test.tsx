@@ -1,6 +1,6 @@
 import { MAX_AUDIO_FILE_BYTES } from '@saidso/contracts/limits';
 import { createByteSource } from '@saidso/core/files/byte-source';
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { encodeNoise, truncateToHalf } from '../../../../../test/support/audio-fixtures';
 import { createDeferred } from '../../../../../test/support/deferred';
@@ -13,7 +13,7 @@ async function importFile(...[name, content]: Parameters<typeof createFakePicked
   const app = await startTestApp();
   app.device.filePicker.selectedFiles = [createFakePickedFile(name, content)];
   await app.renderRoute('/');
-  await pressButton('Import');
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Import' }));
   return app;
 }
 

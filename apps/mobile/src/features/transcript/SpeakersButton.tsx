@@ -6,7 +6,6 @@ import {
 } from '@saidso/core/transcripts/speakers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserRound from 'lucide-react-native/icons/user-round';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -31,7 +30,6 @@ export function SpeakersButton({ conversationId, speakingTimes }: SpeakersButton
   return (
     <>
       <Chip
-        icon={UsersRound}
         label={t('speakers.count', { count: speakingTimes.length })}
         className="shrink"
         onPress={() => setIsListOpen(true)}

@@ -1,7 +1,6 @@
 import { type Conversation, QUEUED_STATUSES } from '@saidso/core/conversations/conversation';
 import type { Segment } from '@saidso/core/transcripts/segment';
 import { computeSpeakingTimes } from '@saidso/core/transcripts/speakers';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,11 +34,7 @@ export function TranscriptToolbar({
           <SpeakersButton conversationId={conversation.id} speakingTimes={speakingTimes} />
         )}
         {canRetranscribe && (
-          <Chip
-            icon={RefreshCw}
-            label={t('retranscription.action')}
-            onPress={() => setIsSheetOpen(true)}
-          />
+          <Chip label={t('retranscription.action')} onPress={() => setIsSheetOpen(true)} />
         )}
       </View>
       {segments.length > 0 && (
