@@ -11,6 +11,7 @@ import {
   Mp4OutputFormat,
   OggOutputFormat,
   Output,
+  type OutputFormat,
   WavOutputFormat,
 } from 'mediabunny';
 
@@ -24,12 +25,13 @@ const MAX_PAYLOAD_FRACTION = 0.9;
 /** Decoders add padding, which must not push a chunk over the relay's limit. */
 const DURATION_MARGIN_SECONDS = 0.5;
 
-const OUTPUT_FORMAT_CLASSES = {
-  mp3: Mp3OutputFormat,
-  wav: WavOutputFormat,
-  m4a: Mp4OutputFormat,
-  ogg: OggOutputFormat,
-  flac: FlacOutputFormat,
+const OUTPUT_FORMAT_FACTORIES: Record<ChunkFormat, () => OutputFormat> = {
+  mp3: () => new Mp3OutputFormat(),
+  wav: () => new WavOutputFormat(),
+  // By default the muxer keeps every packet in memory, to write the index first.
+  m4a: () => new Mp4OutputFormat({ fastStart: false }),
+  ogg: () => new OggOutputFormat(),
+  flac: () => new FlacOutputFormat(),
 };
 
 const CHUNK_FORMAT_BY_CODEC: Partial<Record<AudioCodec, ChunkFormat>> = {
@@ -63,7 +65,7 @@ export async function remuxChunk(
 ): Promise<AudioChunk> {
   const format = getChunkFormat(codec);
   const output = new Output({
-    format: new OUTPUT_FORMAT_CLASSES[format](),
+    format: OUTPUT_FORMAT_FACTORIES[format](),
     target: new BufferTarget(),
   });
   const outputTrack = new EncodedAudioPacketSource(codec);

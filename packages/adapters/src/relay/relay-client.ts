@@ -60,7 +60,9 @@ export function createRelayClient(
 ): RelayClient {
   const http = createAxios({
     adapter: 'fetch',
-    env: { fetch: device.fetch },
+    // A `Request` would hold another copy of each audio chunk.
+    // @ts-expect-error axios documents null for `Request`, but its types omit it.
+    env: { fetch: device.fetch, Request: null },
     responseType: 'stream',
     // A redirect would send the key and the content to another host.
     fetchOptions: { redirect: 'manual' },
