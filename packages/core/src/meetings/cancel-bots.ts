@@ -1,4 +1,4 @@
-import { MEETING_PLATFORMS } from '@saidso/contracts/meeting-link';
+import { MEETING_PLATFORMS, type MeetingPlatform } from '@saidso/contracts/meeting-link';
 
 import type { Services } from '../services';
 import { cancelBotReminder } from './bot-reminder';
@@ -24,6 +24,17 @@ export function stopBot(services: Services, bot: MeetingBot): Promise<void> {
 }
 
 /**
+ * Stops the platform's bots and revokes its tokens. Resolves with false if the
+ * platform did not confirm the revocation.
+ */
+export async function disconnectPlatform(services: Services, platform: MeetingPlatform): Promise<boolean> {
+  for (const bot of await services.stores.meetings.listBots()) {
+    if (bot.platform === platform && bot.endReason === null) await stopBot(services, bot);
+  }
+  return services.connections.revokeTokens(platform);
+}
+
+/**
  * Deletes every bot and recording from the relay, and revokes and removes both platforms' tokens.
  * Resolves with false if the relay or a platform did not confirm all of it.
  */
@@ -39,7 +50,7 @@ export async function cancelAllBots(services: Services): Promise<boolean> {
     const storedBots = await stores.meetings.listBots();
     return Promise.all([
       ...storedBots.map((bot) => deleteBot(bot).catch(() => false)),
-      ...MEETING_PLATFORMS.map((platform) => connections.disconnectPlatform(platform)),
+      ...MEETING_PLATFORMS.map((platform) => connections.revokeTokens(platform)),
     ]);
   });
   return confirmations.every(Boolean);

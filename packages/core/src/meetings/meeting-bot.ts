@@ -19,12 +19,11 @@ export interface MeetingBot {
 
 export type BotChanges = Partial<Pick<MeetingBot, 'state' | 'endReason' | 'relayCopy'>>;
 
-const ENTRY_FAILURE_REASONS = new Set<EndReason | null>([
-  'blocked',
-  'sign_in_required',
-  'not_admitted',
-]);
+/** Excludes a denial, after which the host's decision stands. */
+export function isEntryFailure(reason: EndReason | null): boolean {
+  return reason === 'blocked' || reason === 'sign_in_required' || reason === 'not_admitted';
+}
 
 export function canImportTranscript({ platform, state, endReason }: MeetingBot): boolean {
-  return platform === 'meet' && state === 'failed' && ENTRY_FAILURE_REASONS.has(endReason);
+  return platform === 'meet' && state === 'failed' && isEntryFailure(endReason);
 }

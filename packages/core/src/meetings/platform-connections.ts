@@ -22,7 +22,7 @@ type Connection =
 
 export type ConnectionStatus = Connection['status'];
 
-function isTokenError(error: unknown): boolean {
+export function isTokenError(error: unknown): boolean {
   return normalizeError(error).code === 'invalid_platform_token';
 }
 
@@ -55,7 +55,7 @@ export class PlatformConnections {
   }
 
   /** Always removes the tokens from the device. Resolves with false if they may still be valid. */
-  async disconnectPlatform(platform: MeetingPlatform): Promise<boolean> {
+  async revokeTokens(platform: MeetingPlatform): Promise<boolean> {
     const { agent, device } = this.services;
     const isRevoked = await this.callWithToken(platform, (token) =>
       agent.revokeTokens(platform, token),

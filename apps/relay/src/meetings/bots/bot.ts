@@ -17,6 +17,13 @@ export interface BotDependencies {
   logError: (error: unknown) => void;
 }
 
+function resolveEndReason({ state, admittedAtMs, hasSound }: BotRecord, reason: EndReason): EndReason {
+  if (reason === 'revoked' || reason === 'cancelled') return reason;
+  const hasFailedToRejoin = admittedAtMs !== undefined && (state === 'joining' || reason === 'missed');
+  if (hasFailedToRejoin) return 'interrupted';
+  return reason === 'ended' && !hasSound ? 'silent' : reason;
+}
+
 /** A bot's state machine. Each transition is saved to the spool. */
 export class Bot implements CallOwner {
   record: BotRecord;
@@ -128,7 +135,7 @@ export class Bot implements CallOwner {
   private async finalizeRecording(reason: EndReason): Promise<void> {
     const { clock, spool } = this.dependencies;
     const { id, hasSound, endedAtMs = getTimeMs(clock) } = this.record;
-    const endReason = reason === 'ended' && !hasSound ? 'silent' : reason;
+    const endReason = resolveEndReason(this.record, reason);
     const isKept = hasSound && this.chunkCount > 0 && reason !== 'revoked';
     this.accessToken = undefined;
     await this.updateRecord({ state: 'processing', endReason, endedAtMs });
