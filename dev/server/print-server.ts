@@ -1,10 +1,10 @@
 import { serve } from '@hono/node-server';
+import { findChromium } from '@saidso/relay/meetings/meet/find-chromium';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { csrf } from 'hono/csrf';
 import { chromium } from 'playwright-core';
 
-import { findChromium } from './find-chromium';
 import { PREVIEW_ORIGINS } from './run-expo';
 
 export async function printInChromium(html: string): Promise<Uint8Array<ArrayBuffer>> {

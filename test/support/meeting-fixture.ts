@@ -13,7 +13,10 @@ import { pino } from 'pino';
 import { expect, onTestFinished } from 'vitest';
 
 import { createScriptedAgentService } from '../../dev/scripted/scripted-agent-service';
-import { FAKE_PLATFORM_ENVIRONMENT, startFakePlatforms } from '../../dev/server/platforms/start-fake-platforms';
+import {
+  FAKE_PLATFORM_ENVIRONMENT,
+  startFakePlatforms,
+} from '../../dev/server/platforms/start-fake-platforms';
 import { createRelayClient, TEST_RELAY_KEY } from './start-relay';
 import { createTestDirectory } from './test-directory';
 import { createScopedTestDevice } from './test-services';
@@ -74,7 +77,10 @@ export async function startMeetingFixture(environment: Record<string, string> = 
     createServices({
       device,
       defaultRelay: { url, key: TEST_RELAY_KEY },
-      createAgentService: (client) => ({ ...createScriptedAgentService(), ...createRelayMeetingCalls(client) }),
+      createAgentService: (client) => ({
+        ...createScriptedAgentService(),
+        ...createRelayMeetingCalls(client),
+      }),
     });
 
   const fixture = {
@@ -105,7 +111,10 @@ export async function startMeetingFixture(environment: Record<string, string> = 
 
     async sendBot(link: MeetingLink, delayMs = 0) {
       await fixture.services.connections.connectPlatform(link.platform);
-      await scheduleBot(fixture.services, { link, joinAt: new Date(clock.getCurrentTime().getTime() + delayMs) });
+      await scheduleBot(fixture.services, {
+        link,
+        joinAt: new Date(clock.getCurrentTime().getTime() + delayMs),
+      });
     },
     /** Synchronizes, and returns the bot with the latest join time. */
     async syncBot() {

@@ -10,7 +10,10 @@ function respondWithPage(context: Context, field: string, items: object[]): Resp
   const start = Number(context.req.query('pageToken') ?? 0);
   const end = start + PAGE_SIZE;
   if (items.length === 0) return context.json({});
-  return context.json({ [field]: items.slice(start, end), nextPageToken: end < items.length ? String(end) : undefined });
+  return context.json({
+    [field]: items.slice(start, end),
+    nextPageToken: end < items.length ? String(end) : undefined,
+  });
 }
 
 function getParticipantName(code: string, speakerName: string): string {
@@ -18,14 +21,19 @@ function getParticipantName(code: string, speakerName: string): string {
 }
 
 export function createConferenceRoutes(meetings: Map<string, FakeMeetMeeting>): Hono {
-  const getTranscript = (code: string): FakeMeetMeeting['transcript'] => meetings.get(code)?.transcript ?? [];
+  const getTranscript = (code: string): FakeMeetMeeting['transcript'] =>
+    meetings.get(code)?.transcript ?? [];
   const routes = new Hono();
 
   routes.get('/', (context) => {
     const code = /^space\.meeting_code = "(.+)"$/.exec(context.req.query('filter') ?? '')?.[1];
     if (!code) return context.json({ error: { status: 'INVALID_ARGUMENT' } }, 400);
     const meeting = meetings.get(code);
-    const record = { name: `conferenceRecords/${code}`, startTime: meeting?.startedAt, endTime: meeting?.endedAt };
+    const record = {
+      name: `conferenceRecords/${code}`,
+      startTime: meeting?.startedAt,
+      endTime: meeting?.endedAt,
+    };
     return respondWithPage(context, 'conferenceRecords', meeting ? [record] : []);
   });
 
@@ -42,7 +50,11 @@ export function createConferenceRoutes(meetings: Map<string, FakeMeetMeeting>): 
   routes.get('/:code/transcripts', (context) => {
     const { code } = context.req.param();
     const transcript = { name: `conferenceRecords/${code}/transcripts/1`, state: 'FILE_GENERATED' };
-    return respondWithPage(context, 'transcripts', getTranscript(code).length > 0 ? [transcript] : []);
+    return respondWithPage(
+      context,
+      'transcripts',
+      getTranscript(code).length > 0 ? [transcript] : [],
+    );
   });
 
   routes.get('/:code/transcripts/1/entries', (context) => {

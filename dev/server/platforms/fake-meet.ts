@@ -9,7 +9,10 @@ import { FakeMeetMeeting } from './fake-meet-meeting';
 import { FakeOAuthServer } from './fake-oauth-server';
 import { renderPage } from './render-page';
 
-export const GOOGLE_CREDENTIALS = { clientId: 'fake-google-client', clientSecret: 'fake-google-secret' };
+export const GOOGLE_CREDENTIALS = {
+  clientId: 'fake-google-client',
+  clientSecret: 'fake-google-secret',
+};
 
 /** This meeting turns away a browser that shows signs of automation. */
 export const BOT_CHECK_MEETING_CODE = 'bot-sban-ned';
@@ -42,19 +45,28 @@ export class FakeMeet {
           : context.json({ error: 'invalid_token' }, 400),
       )
       .use('/v2/*', async (context, next) =>
-        this.oauth.isAuthorized(context) ? next() : context.json({ error: { status: 'UNAUTHENTICATED' } }, 401),
+        this.oauth.isAuthorized(context)
+          ? next()
+          : context.json({ error: { status: 'UNAUTHENTICATED' } }, 401),
       )
       .route('/v2/conferenceRecords', createConferenceRoutes(this.meetings));
 
     this.siteRoutes
-      .get('/meet-guest.js', (context) => context.body(GUEST_SCRIPT, 200, { 'Content-Type': 'text/javascript' }))
+      .get('/meet-guest.js', (context) =>
+        context.body(GUEST_SCRIPT, 200, { 'Content-Type': 'text/javascript' }),
+      )
       .get('/:code{[a-z]+-[a-z]+-[a-z]+}', (context) => {
         const { code } = context.req.param();
         const { redirectUrl } = this.getMeeting(code);
         if (redirectUrl) return context.redirect(redirectUrl);
         // Meet's own policy also forbids injected scripts and worklets.
-        context.header('Content-Security-Policy', "script-src 'self'; require-trusted-types-for 'script'");
-        const content = html`<main data-checks-bots="${String(code === BOT_CHECK_MEETING_CODE)}"></main>
+        context.header(
+          'Content-Security-Policy',
+          "script-src 'self'; require-trusted-types-for 'script'",
+        );
+        const content = html`<main
+            data-checks-bots="${String(code === BOT_CHECK_MEETING_CODE)}"
+          ></main>
           <script type="module" src="/meet-guest.js"></script>`;
         return context.html(renderPage('Fake Meet', content));
       });

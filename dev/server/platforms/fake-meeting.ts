@@ -20,7 +20,10 @@ export async function synthesizePcm(text: string): Promise<Buffer> {
   const directory = await mkdtemp(join(tmpdir(), 'saidso-speech-'));
   try {
     const path = join(directory, 'speech.pcm');
-    await synthesizeSpeech(text, path, { trailingSilenceSeconds: 1, outputArguments: ['-f', 's16le'] });
+    await synthesizeSpeech(text, path, {
+      trailingSilenceSeconds: 1,
+      outputArguments: ['-f', 's16le'],
+    });
     return await readFile(path);
   } finally {
     await rm(directory, { recursive: true });

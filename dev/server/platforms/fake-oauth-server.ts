@@ -67,7 +67,9 @@ export class FakeOAuthServer {
 
   private findGrant(accessToken = ''): Grant | undefined {
     const nowMs = getTimeMs(this.options.clock);
-    return [...this.grants].find((grant) => (grant.expiryTimesByAccessToken.get(accessToken) ?? 0) > nowMs);
+    return [...this.grants].find(
+      (grant) => (grant.expiryTimesByAccessToken.get(accessToken) ?? 0) > nowMs,
+    );
   }
 
   private async handleConsent(context: Context): Promise<Response> {
@@ -90,7 +92,9 @@ export class FakeOAuthServer {
 
   private grantTokens(form: Form): object | undefined {
     if (form.grant_type === 'refresh_token') {
-      const grant = [...this.grants].find(({ refreshToken }) => refreshToken === form.refresh_token);
+      const grant = [...this.grants].find(
+        ({ refreshToken }) => refreshToken === form.refresh_token,
+      );
       return grant && this.issueTokens(grant, this.options.rotatesRefreshTokens);
     }
     const { code = '', code_verifier: verifier = '' } = form;

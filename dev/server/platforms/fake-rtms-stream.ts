@@ -11,9 +11,23 @@ const PACKET_MS = 20;
 const PACKET_BYTES = 640;
 const KEEP_ALIVE_INTERVAL_MS = 10_000;
 const MAX_UNANSWERED_KEEP_ALIVES = 3;
-const AUDIO_PARAMETERS = { content_type: 2, sample_rate: 1, channel: 1, codec: 1, data_opt: 2, send_rate: PACKET_MS };
+const AUDIO_PARAMETERS = {
+  content_type: 2,
+  sample_rate: 1,
+  channel: 1,
+  codec: 1,
+  data_opt: 2,
+  send_rate: PACKET_MS,
+};
 
-export const STOP_REASON = { host: 1, userLeft: 3, ended: 6, revoked: 8, receiver: 20, keepAlive: 24 };
+export const STOP_REASON = {
+  host: 1,
+  userLeft: 3,
+  ended: 6,
+  revoked: 8,
+  receiver: 20,
+  keepAlive: 24,
+};
 
 export type Channel = 'signaling' | 'media';
 type Message = Record<string, unknown>;
@@ -21,7 +35,9 @@ type Message = Record<string, unknown>;
 const HANDSHAKE_TYPE_BY_CHANNEL = { signaling: 1, media: 3 };
 
 function sendMessage(socket: WebSocket | undefined, message: Message): Promise<unknown> {
-  return new Promise((resolve) => (socket ? socket.send(JSON.stringify(message), resolve) : resolve(null)));
+  return new Promise((resolve) =>
+    socket ? socket.send(JSON.stringify(message), resolve) : resolve(null),
+  );
 }
 
 /** Enforces signatures, the order of handshakes, one connection a channel and keep-alives. */
@@ -80,7 +96,8 @@ export class FakeRtmsStream {
   }
 
   sendKeepAlive(channel: Channel): void {
-    if (this.unansweredKeepAlives[channel] >= MAX_UNANSWERED_KEEP_ALIVES) this.stopStream(STOP_REASON.keepAlive);
+    if (this.unansweredKeepAlives[channel] >= MAX_UNANSWERED_KEEP_ALIVES)
+      this.stopStream(STOP_REASON.keepAlive);
     this.unansweredKeepAlives[channel] += 1;
     void sendMessage(this.sockets.get(channel), { msg_type: 12, timestamp: Date.now() });
   }
@@ -100,7 +117,9 @@ export class FakeRtmsStream {
   /** Returns an RTMS status code. */
   private checkHandshake(channel: Channel, message: Message): number {
     const { clientId, clientSecret } = this.credentials;
-    const signature = createHmac('sha256', clientSecret).update([clientId, this.meetingUuid, this.id].join(','));
+    const signature = createHmac('sha256', clientSecret).update(
+      [clientId, this.meetingUuid, this.id].join(','),
+    );
     if (message.msg_type !== HANDSHAKE_TYPE_BY_CHANNEL[channel]) return 1;
     if (message.rtms_stream_id !== this.id || this.stopReason) return 2;
     if (message.signature !== signature.digest('hex')) return 3;
@@ -115,7 +134,9 @@ export class FakeRtmsStream {
   private registerSocket(channel: Channel, socket: WebSocket): void {
     const timer = setInterval(() => this.sendKeepAlive(channel), KEEP_ALIVE_INTERVAL_MS);
     this.sockets.set(channel, socket);
-    socket.on('message', (data: Buffer) => this.handleMessage(channel, JSON.parse(data.toString())));
+    socket.on('message', (data: Buffer) =>
+      this.handleMessage(channel, JSON.parse(data.toString())),
+    );
     socket.on('close', () => {
       clearInterval(timer);
       this.sockets.delete(channel);

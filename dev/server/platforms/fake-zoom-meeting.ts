@@ -42,7 +42,10 @@ export class FakeZoomMeeting implements FakeMeeting {
 
   async denyBot(): Promise<void> {
     this.isStreamRequested = false;
-    await this.backend.sendWebhook('rtms.request_status', { operator_id: TEST_ACCOUNT.id, status: 3 });
+    await this.backend.sendWebhook('rtms.request_status', {
+      operator_id: TEST_ACCOUNT.id,
+      status: 3,
+    });
   }
 
   removeBot(): Promise<void> {

@@ -30,7 +30,12 @@ export class FakeZoom {
   constructor(clock: Clock, socketOrigin: string) {
     this.clock = clock;
     this.socketOrigin = socketOrigin;
-    this.oauth = new FakeOAuthServer({ ...ZOOM_CREDENTIALS, name: 'Fake Zoom', clock, rotatesRefreshTokens: true });
+    this.oauth = new FakeOAuthServer({
+      ...ZOOM_CREDENTIALS,
+      name: 'Fake Zoom',
+      clock,
+      rotatesRefreshTokens: true,
+    });
     this.routes
       .route('/oauth', this.oauth.routes)
       .use('/v2/*', async (context, next) =>
@@ -39,7 +44,9 @@ export class FakeZoom {
       .get('/v2/users/me', (context) => context.json(TEST_ACCOUNT))
       .patch('/v2/live_meetings/:id/rtms_app/status', async (context) => {
         const meeting = this.getMeeting(context.req.param('id'));
-        const code = isDeepStrictEqual(await context.req.json(), START_REQUEST) ? meeting.errorCode : 300;
+        const code = isDeepStrictEqual(await context.req.json(), START_REQUEST)
+          ? meeting.errorCode
+          : 300;
         meeting.requestCount += 1;
         if (code) return context.json({ code }, 400);
         meeting.isStreamRequested = true;
@@ -68,7 +75,9 @@ export class FakeZoom {
     const nowMs = getTimeMs(this.clock);
     const timestamp = String(Math.floor(nowMs / 1000));
     const body = JSON.stringify({ event, event_ts: nowMs, payload });
-    const signature = createHmac('sha256', secret).update(['v0', timestamp, body].join(':')).digest('hex');
+    const signature = createHmac('sha256', secret)
+      .update(['v0', timestamp, body].join(':'))
+      .digest('hex');
     const headers = { 'x-zm-request-timestamp': timestamp, 'x-zm-signature': `v0=${signature}` };
     return new Request(this.webhookUrl, { method: 'POST', headers, body });
   }

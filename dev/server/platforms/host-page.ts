@@ -15,18 +15,26 @@ const hostFormSchema = z.object({
   text: z.string(),
 });
 
+function renderButton(command: string, label: string, isEnabled = true): Markup {
+  return html`<button name="command" value="${command}" ${isEnabled ? '' : 'disabled'}>
+    ${label}
+  </button>`;
+}
+
 function renderMeeting([meetingId, { botState }]: [string, FakeMeeting]): Markup {
-  const renderButton = (command: string, label: string, isEnabled = true): Markup =>
-    html`<button name="command" value="${command}" ${isEnabled ? '' : 'disabled'}>${label}</button>`;
   return html`<form method="post" aria-label="${meetingId}">
     <h2>${meetingId}</h2>
     <p>The agent is ${botState}.</p>
     <input type="hidden" name="meetingId" value="${meetingId}" />
     <label>Speaker <input name="speakerName" value="Dana" required /></label>
-    <label>Words <input name="text" value="We decided to move the launch to March fourteenth." required /></label>
-    ${renderButton('speakText', 'Speak')} ${renderButton('admitBot', 'Admit', botState === 'waiting')}
+    <label
+      >Words <input name="text" value="We decided to move the launch to March fourteenth." required
+    /></label>
+    ${renderButton('speakText', 'Speak')}
+    ${renderButton('admitBot', 'Admit', botState === 'waiting')}
     ${renderButton('denyBot', 'Deny', botState === 'waiting')}
-    ${renderButton('removeBot', 'Remove', botState === 'admitted')} ${renderButton('endMeeting', 'End call')}
+    ${renderButton('removeBot', 'Remove', botState === 'admitted')}
+    ${renderButton('endMeeting', 'End call')}
   </form>`;
 }
 
@@ -41,7 +49,9 @@ export function createHostPage(listMeetings: () => Map<string, FakeMeeting>): Ho
     return context.html(renderPage('Meeting host', content));
   });
   routes.post(HOST_PAGE_PATH, csrf(), async (context) => {
-    const { meetingId, command, speakerName, text } = hostFormSchema.parse(await context.req.parseBody());
+    const { meetingId, command, speakerName, text } = hostFormSchema.parse(
+      await context.req.parseBody(),
+    );
     const meeting = listMeetings().get(meetingId);
     await (command === 'speakText' ? meeting?.speakText(speakerName, text) : meeting?.[command]());
     return context.redirect(HOST_PAGE_PATH, 303);

@@ -24,7 +24,8 @@ function waitForEvent(target, type) {
 /** Omits every candidate that is not on the loopback interface. */
 async function createLoopbackDescription(peer) {
   await peer.setLocalDescription();
-  while (!peer.localDescription.sdp.match(/udp \d+ 127\.0\.0\.1 /)) await waitForEvent(peer, 'icecandidate');
+  while (!peer.localDescription.sdp.match(/udp \d+ 127\.0\.0\.1 /))
+    await waitForEvent(peer, 'icecandidate');
   const { type, sdp } = peer.localDescription;
   return { type, sdp: sdp.replaceAll(/^a=candidate:(?!.* 127\.0\.0\.1 ).*\r\n/gm, '') };
 }
@@ -40,14 +41,18 @@ async function connectMedia() {
   serverPeer.addTrack(input.stream.getAudioTracks()[0], input.stream);
   await guestPeer.setRemoteDescription(await createLoopbackDescription(serverPeer));
   await serverPeer.setRemoteDescription(await createLoopbackDescription(guestPeer));
-  while (guestPeer.connectionState !== 'connected') await waitForEvent(guestPeer, 'connectionstatechange');
+  while (guestPeer.connectionState !== 'connected')
+    await waitForEvent(guestPeer, 'connectionstatechange');
   return input;
 }
 
 async function playAudio(input, base64Pcm) {
   const pcm = new Int16Array(Uint8Array.from(atob(base64Pcm), (text) => text.charCodeAt(0)).buffer);
   const buffer = new AudioBuffer({ length: pcm.length, sampleRate: SAMPLE_RATE });
-  buffer.copyToChannel(Float32Array.from(pcm, (sample) => sample / 32_768), 0);
+  buffer.copyToChannel(
+    Float32Array.from(pcm, (sample) => sample / 32_768),
+    0,
+  );
   const source = new AudioBufferSourceNode(input.context, { buffer });
   source.connect(input);
   source.start();
@@ -62,7 +67,9 @@ function createTile(name, index) {
 
 function askToJoin(guestName) {
   const inputPromise = connectMedia();
-  const socket = new WebSocket(`ws://${location.host}/guest${location.pathname}/${encodeURIComponent(guestName)}`);
+  const socket = new WebSocket(
+    `ws://${location.host}/guest${location.pathname}/${encodeURIComponent(guestName)}`,
+  );
   const leaveButton = createButton('Leave call', () => socket.close());
   showNotice('Asking to be let in…', leaveButton);
   socket.addEventListener('message', async ({ data }) => {
@@ -81,7 +88,8 @@ function showLobby() {
     createButton(`Turn off ${device}`, (button) => button.remove()),
   );
   const joinButton = createButton('Ask to join', () => {
-    if (nameInput.value && deviceButtons.every((button) => !button.isConnected)) askToJoin(nameInput.value);
+    if (nameInput.value && deviceButtons.every((button) => !button.isConnected))
+      askToJoin(nameInput.value);
   });
   main.replaceChildren(nameInput, ...deviceButtons, joinButton);
 }

@@ -7,7 +7,9 @@ import { type Markup, renderPage } from './render-page';
 
 /** A phone follows the link. The preview, which opened this page as a popup, receives a message. */
 function renderRedirectPage(appUrl: string): Markup {
-  const content = html`<a href="${appUrl}" data-origins="${PREVIEW_ORIGINS.join(' ')}">Return to Saidso</a>
+  const content = html`<a href="${appUrl}" data-origins="${PREVIEW_ORIGINS.join(' ')}"
+      >Return to Saidso</a
+    >
     <script>
       const { href, dataset } = document.querySelector('a');
       if (!window.opener) location.href = href;

@@ -45,21 +45,30 @@ function createEndpoints(port: number, consentOrigin: string | undefined): Platf
     apiUrl: `${origin}/fake/${name}/v2`,
   });
   return {
-    zoom: { ...createApiEndpoints('zoom'), streamOriginPattern: new RegExp(`^ws://127\\.0\\.0\\.1:${port}$`) },
+    zoom: {
+      ...createApiEndpoints('zoom'),
+      streamOriginPattern: new RegExp(`^ws://127\\.0\\.0\\.1:${port}$`),
+    },
     meet: {
       ...createApiEndpoints('google'),
       tokenInfoUrl: `${origin}/fake/google/tokeninfo`,
       siteOrigin: origin,
       allowedAddresses: [`127.0.0.1:${port}`],
       // Chromium gathers loopback candidates, without mDNS, only with this flag and permission.
-      browserArguments: ['--allow-loopback-in-peer-connection', '--use-fake-device-for-media-stream'],
+      browserArguments: [
+        '--allow-loopback-in-peer-connection',
+        '--use-fake-device-for-media-stream',
+      ],
       browserPermissions: ['microphone'],
     },
   };
 }
 
 /** Serves both fake platforms on one ephemeral loopback port. */
-export async function startFakePlatforms({ clock = systemClock, consentOrigin }: FakePlatformOptions = {}): Promise<FakePlatforms> {
+export async function startFakePlatforms({
+  clock = systemClock,
+  consentOrigin,
+}: FakePlatformOptions = {}): Promise<FakePlatforms> {
   const app = new Hono();
   const server = createServer(getRequestListener(app.fetch)).listen(0, '127.0.0.1');
   await once(server, 'listening');
@@ -67,7 +76,10 @@ export async function startFakePlatforms({ clock = systemClock, consentOrigin }:
 
   const zoom = new FakeZoom(clock, `ws://127.0.0.1:${port}`);
   const meet = new FakeMeet(clock);
-  app.route('/', createHostPage(() => new Map<string, FakeMeeting>([...zoom.meetings, ...meet.meetings])));
+  app.route(
+    '/',
+    createHostPage(() => new Map<string, FakeMeeting>([...zoom.meetings, ...meet.meetings])),
+  );
   app.route('/fake/zoom', zoom.routes);
   app.route('/fake/google', meet.routes);
   app.route('/', meet.siteRoutes);

@@ -1,8 +1,7 @@
 import { join } from 'node:path';
 
 import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
-
-import { findChromium } from '../../../dev/server/find-chromium';
+import { findChromium } from '@saidso/relay/meetings/meet/find-chromium';
 
 const ROOT_DIRECTORY = join(import.meta.dirname, '../../..');
 

@@ -8,6 +8,7 @@ import errors from './en/errors.json';
 import hub from './en/hub.json';
 import imports from './en/imports.json';
 import insights from './en/insights.json';
+import meetings from './en/meetings.json';
 import notes from './en/notes.json';
 import prep from './en/prep.json';
 import share from './en/share.json';
@@ -25,6 +26,7 @@ const ENGLISH = {
   hub,
   imports,
   insights,
+  meetings,
   notes,
   prep,
   recorder,

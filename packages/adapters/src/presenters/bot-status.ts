@@ -19,7 +19,8 @@ export function getBotDisplayState({ relayCopy, state }: MeetingBot): BotDisplay
 
 /** `bots` must be in order of join time. */
 export function groupBots(bots: MeetingBot[], now: Date): BotGroups {
-  const isRecent = (bot: MeetingBot): boolean => now.getTime() - bot.joinAt.getTime() < RECENT_PERIOD_MS;
+  const isRecent = (bot: MeetingBot): boolean =>
+    now.getTime() - bot.joinAt.getTime() < RECENT_PERIOD_MS;
   const activeBots = bots.filter(({ state }) => !isTerminalState(state));
   const finishedBots = bots.filter(({ state }) => isTerminalState(state)).reverse();
   return {

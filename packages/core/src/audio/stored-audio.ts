@@ -16,7 +16,7 @@ export function roundDurationToSeconds(durationMs: number): number {
 }
 
 export function getAudioFile({ id, audioFile }: Conversation): EncryptedFile {
-  if (!audioFile) throw new AppError('empty_audio', `Conversation ${id} has no audioFile`);
+  if (!audioFile) throw new AppError('no_stored_audio', `Conversation ${id} has no audioFile`);
   return audioFile;
 }
 

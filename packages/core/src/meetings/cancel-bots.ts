@@ -27,7 +27,10 @@ export function stopBot(services: Services, bot: MeetingBot): Promise<void> {
  * Stops the platform's bots and revokes its tokens. Resolves with false if the
  * platform did not confirm the revocation.
  */
-export async function disconnectPlatform(services: Services, platform: MeetingPlatform): Promise<boolean> {
+export async function disconnectPlatform(
+  services: Services,
+  platform: MeetingPlatform,
+): Promise<boolean> {
   for (const bot of await services.stores.meetings.listBots()) {
     if (bot.platform === platform && bot.endReason === null) await stopBot(services, bot);
   }

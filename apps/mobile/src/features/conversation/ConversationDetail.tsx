@@ -38,7 +38,7 @@ export function ConversationDetail({ conversation }: { conversation: Conversatio
     formatDateTime(conversation.createdAt, now),
     formatTimestamp(conversation.durationSec * 1000),
     t(`source.${conversation.source}`),
-    conversation.format,
+    ...(conversation.audioFile ? [conversation.format] : []),
   ];
   return (
     <PlaybackProvider conversation={conversation}>

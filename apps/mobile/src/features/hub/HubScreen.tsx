@@ -12,6 +12,7 @@ import { SearchField } from '../../components/SearchField';
 import { TabHeader } from '../../components/TabHeader';
 import { QueryContent } from '../../providers/QueryContent';
 import { ImportStatus } from '../import/ImportStatus';
+import { ActiveBotsCard } from '../meetings/ActiveBotsCard';
 import { CaptureButtons } from './CaptureButtons';
 import { ConversationList } from './ConversationList';
 import { PAGE_SIZE, useConversationListQuery } from './hub-queries';
@@ -32,6 +33,7 @@ export function HubScreen(): ReactNode {
         />
       </TabHeader>
       <ImportStatus />
+      <ActiveBotsCard />
       <QueryContent query={query}>
         {(conversations) =>
           conversations.length === 0 ? (

@@ -1,7 +1,11 @@
+import { SIGN_IN_REDIRECT_URL } from '@saidso/contracts/sign-in';
+
 /** expo-sharing opens the app with this host when another app shares a file. */
 const SHARE_LINK_PATTERN = /^[\w+.-]+:\/\/expo-sharing\/?$/;
 
 /** Opens the Hub for shared files, where their import shows. */
-export function redirectSystemPath({ path }: { path: string }): string {
+export function redirectSystemPath({ path }: { path: string }): string | null {
+  // Android also delivers the sign-in redirect to the router. Null keeps the current screen.
+  if (path.startsWith(SIGN_IN_REDIRECT_URL)) return null;
   return SHARE_LINK_PATTERN.test(path) ? '/' : path;
 }

@@ -16,9 +16,15 @@ interface MutationButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
   mutationFn: () => Promise<unknown>;
 }
 
-function MutationButton({ label, variant = 'neutral', mutationFn }: MutationButtonProps): ReactNode {
+function MutationButton({
+  label,
+  variant = 'neutral',
+  mutationFn,
+}: MutationButtonProps): ReactNode {
   const { isPending, mutate } = useMutation({ mutationFn });
-  return <Button size="compact" variant={variant} label={label} isLoading={isPending} onPress={mutate} />;
+  return (
+    <Button size="compact" variant={variant} label={label} isLoading={isPending} onPress={mutate} />
+  );
 }
 
 interface BotActionsProps {
@@ -48,7 +54,9 @@ export function BotActions({ bot, isCorrupt }: BotActionsProps): ReactNode {
       {(state === 'scheduled' || state === 'joining') && (
         <MutationButton label={t('actions.cancel')} mutationFn={() => stopBot(services, bot)} />
       )}
-      {state === 'in_call' && <MutationButton variant="danger" label={t('actions.leave')} mutationFn={confirmLeaving} />}
+      {state === 'in_call' && (
+        <MutationButton variant="danger" label={t('actions.leave')} mutationFn={confirmLeaving} />
+      )}
       {canImportTranscript(bot) && (
         <MutationButton
           variant="outline"
@@ -57,7 +65,12 @@ export function BotActions({ bot, isCorrupt }: BotActionsProps): ReactNode {
         />
       )}
       {conversationId !== null && (
-        <Button size="compact" variant="outline" label={t('actions.open')} onPress={() => openConversation(conversationId)} />
+        <Button
+          size="compact"
+          variant="outline"
+          label={t('actions.open')}
+          onPress={() => openConversation(conversationId)}
+        />
       )}
       {(isTerminalState(state) || isCorrupt) && (
         <MutationButton label={t('actions.remove')} mutationFn={() => removeBot(services, bot)} />

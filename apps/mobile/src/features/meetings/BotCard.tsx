@@ -12,7 +12,10 @@ import { useServices } from '../../providers/services-context';
 import { BotActions } from './BotActions';
 import { BotSummary } from './BotSummary';
 
-function describeBot({ platform, state, endReason, relayCopy }: MeetingBot, t: TFunction<'meetings'>): string | null {
+function describeBot(
+  { platform, state, endReason, relayCopy }: MeetingBot,
+  t: TFunction<'meetings'>,
+): string | null {
   if (relayCopy === 'pending') return t('hint.unsent');
   if (state === 'joining') return t(`hint.${platform}`);
   if (endReason === null || state === 'processing') return null;
@@ -33,7 +36,9 @@ export function BotCard({ bot }: { bot: MeetingBot }): ReactNode {
         {bot.meetingUrl.replace('https://', '')}
       </AppText>
       {description !== null && <AppText variant="detail">{description}</AppText>}
-      {errorCode !== undefined && bot.state !== 'done' && <Banner tone="warning" message={describeErrorCode(errorCode)} />}
+      {errorCode !== undefined && bot.state !== 'done' && (
+        <Banner tone="warning" message={describeErrorCode(errorCode)} />
+      )}
       <BotActions bot={bot} isCorrupt={errorCode === 'corrupt_recording'} />
     </Card>
   );

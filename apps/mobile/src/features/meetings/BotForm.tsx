@@ -1,6 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_CALL_DURATION_MS, RECORDING_RETENTION_MS } from '@saidso/contracts/bots';
-import { type BotFormValues, type BotInput, createBotInputSchema } from '@saidso/core/meetings/bot-input';
+import {
+  type BotFormValues,
+  type BotInput,
+  createBotInputSchema,
+} from '@saidso/core/meetings/bot-input';
 import { scheduleBot } from '@saidso/core/meetings/schedule-bot';
 import { useMutation } from '@tanstack/react-query';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
@@ -21,7 +25,10 @@ import { useConnectionPrompt } from './useConnectionPrompt';
 
 const EMPTY_VALUES: BotFormValues = { invitation: '', joinAt: null };
 
-const LIMITS = { hours: MAX_CALL_DURATION_MS / millisecondsInHour, days: RECORDING_RETENTION_MS / millisecondsInDay };
+const LIMITS = {
+  hours: MAX_CALL_DURATION_MS / millisecondsInHour,
+  days: RECORDING_RETENTION_MS / millisecondsInDay,
+};
 
 function describeFieldError(error: FieldError | undefined): string | undefined {
   return error?.message && describeErrorCode(error.message);
@@ -38,7 +45,8 @@ export function BotForm(): ReactNode {
   });
   const joinAt = useController({ control, name: 'joinAt' }).field;
   const mutation = useMutation({
-    mutationFn: (input: BotInput) => runWithConnection(input.link.platform, () => scheduleBot(services, input)),
+    mutationFn: (input: BotInput) =>
+      runWithConnection(input.link.platform, () => scheduleBot(services, input)),
     onMutate: () => Keyboard.dismiss(),
     onSuccess(isScheduled) {
       if (isScheduled) reset();
@@ -69,7 +77,9 @@ export function BotForm(): ReactNode {
         addLabel={t('form.chooseTime')}
         value={joinAt.value}
         onChange={joinAt.onChange}
-        getInitialValue={() => roundToNearestMinutes(clock.getCurrentTime(), { nearestTo: 30, roundingMethod: 'ceil' })}
+        getInitialValue={() =>
+          roundToNearestMinutes(clock.getCurrentTime(), { nearestTo: 30, roundingMethod: 'ceil' })
+        }
       />
       <Button
         label={t(joinAt.value ? 'form.schedule' : 'form.send')}

@@ -13,7 +13,12 @@ import { showToast } from '../../components/toast-store';
 import { useServices } from '../../providers/services-context';
 import { useConnectionStatus } from './meeting-queries';
 
-const COLOR_BY_STATUS = { connected: 'success', disconnected: 'muted', expired: 'warning', unavailable: 'muted' } as const;
+const COLOR_BY_STATUS = {
+  connected: 'success',
+  disconnected: 'muted',
+  expired: 'warning',
+  unavailable: 'muted',
+} as const;
 
 interface ConnectionRowProps {
   platform: MeetingPlatform;
@@ -29,7 +34,9 @@ export function ConnectionRow({ platform, isUnavailable }: ConnectionRowProps): 
   const isConnected = status === 'connected';
   const names = { platform: t(`platforms.${platform}`), action: t(`connections.action.${status}`) };
 
-  const connectMutation = useMutation({ mutationFn: () => services.connections.connectPlatform(platform) });
+  const connectMutation = useMutation({
+    mutationFn: () => services.connections.connectPlatform(platform),
+  });
   const disconnectMutation = useMutation({
     mutationFn: () => disconnectPlatform(services, platform),
     onSuccess(isRevoked) {

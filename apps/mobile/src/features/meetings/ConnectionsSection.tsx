@@ -17,12 +17,21 @@ export function ConnectionsSection(): ReactNode {
     <Section title={t('connections.title')}>
       {query.isError && (
         <Banner tone="warning" message={describeError(query.error)}>
-          <Button size="compact" variant="neutral" label={t('common:retry')} onPress={() => void query.refetch()} />
+          <Button
+            size="compact"
+            variant="neutral"
+            label={t('common:retry')}
+            onPress={() => void query.refetch()}
+          />
         </Banner>
       )}
       <ListGroup>
         {MEETING_PLATFORMS.map((platform) => (
-          <ConnectionRow key={platform} platform={platform} isUnavailable={query.isSuccess && !query.data.includes(platform)} />
+          <ConnectionRow
+            key={platform}
+            platform={platform}
+            isUnavailable={query.isSuccess && !query.data.includes(platform)}
+          />
         ))}
       </ListGroup>
     </Section>

@@ -34,12 +34,12 @@ export function MeetingsScreen(): ReactNode {
       <StackHeader title={t('title')} />
       <QueryContent query={query}>
         {({ current, earlier }) => (
-            <ScreenScrollView>
-              <BotSection title={t('current')} bots={current} />
-              <BotForm />
-              <ConnectionsSection />
-              <BotSection title={t('earlier')} bots={earlier.slice(0, MAX_EARLIER_BOT_COUNT)} />
-            </ScreenScrollView>
+          <ScreenScrollView>
+            <BotSection title={t('current')} bots={current} />
+            <BotForm />
+            <ConnectionsSection />
+            <BotSection title={t('earlier')} bots={earlier.slice(0, MAX_EARLIER_BOT_COUNT)} />
+          </ScreenScrollView>
         )}
       </QueryContent>
     </Screen>

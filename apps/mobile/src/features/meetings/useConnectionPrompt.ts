@@ -5,7 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../providers/services-context';
 
 /** Resolves with false if the user does not sign in. */
-type RunWithConnection = (platform: MeetingPlatform, operation: () => Promise<void>) => Promise<boolean>;
+type RunWithConnection = (
+  platform: MeetingPlatform,
+  operation: () => Promise<void>,
+) => Promise<boolean>;
 
 /** If an operation fails for lack of a valid token, prompts the user to sign in and repeats it. */
 export function useConnectionPrompt(): RunWithConnection {
@@ -13,8 +16,12 @@ export function useConnectionPrompt(): RunWithConnection {
   const { connections, device } = useServices();
 
   async function promptSignIn(platform: MeetingPlatform): Promise<boolean> {
-    const status = connections.state.getState()[platform] === 'expired' ? 'expired' : 'disconnected';
-    const names = { platform: t(`platforms.${platform}`), action: t(`connections.action.${status}`) };
+    const status =
+      connections.state.getState()[platform] === 'expired' ? 'expired' : 'disconnected';
+    const names = {
+      platform: t(`platforms.${platform}`),
+      action: t(`connections.action.${status}`),
+    };
     const isConfirmed = await device.dialogs.requestConfirmation({
       title: t('connections.actionLabel', names),
       message: t(`connections.prompt.${status}`, names),

@@ -17,9 +17,13 @@ export interface BotDependencies {
   logError: (error: unknown) => void;
 }
 
-function resolveEndReason({ state, admittedAtMs, hasSound }: BotRecord, reason: EndReason): EndReason {
+function resolveEndReason(
+  { state, admittedAtMs, hasSound }: BotRecord,
+  reason: EndReason,
+): EndReason {
   if (reason === 'revoked' || reason === 'cancelled') return reason;
-  const hasFailedToRejoin = admittedAtMs !== undefined && (state === 'joining' || reason === 'missed');
+  const hasFailedToRejoin =
+    admittedAtMs !== undefined && (state === 'joining' || reason === 'missed');
   if (hasFailedToRejoin) return 'interrupted';
   return reason === 'ended' && !hasSound ? 'silent' : reason;
 }

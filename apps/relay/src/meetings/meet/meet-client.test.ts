@@ -3,7 +3,13 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { BOT_CHECK_MEETING_CODE } from '../../../../../dev/server/platforms/fake-meet';
 import { startLoopbackServer } from '../../../../../test/support/loopback-server';
-import { createTonePcm, MEET_LINK, MINUTE_MS, pollValue, startMeetingFixture } from '../../../../../test/support/meeting-fixture';
+import {
+  createTonePcm,
+  MEET_LINK,
+  MINUTE_MS,
+  pollValue,
+  startMeetingFixture,
+} from '../../../../../test/support/meeting-fixture';
 
 async function startMeetRequest() {
   const fixture = await startMeetingFixture();
@@ -91,7 +97,10 @@ test.each([
   const meeting = meet.getMeeting(MEET_LINK.meetingId);
   if (hasEnded) await meeting.endMeeting();
   await services.connections.connectPlatform('meet');
-  const bot = { meetingUrl: 'https://meet.google.com/abc-defg-hij', joinAt: clock.getCurrentTime() };
+  const bot = {
+    meetingUrl: 'https://meet.google.com/abc-defg-hij',
+    joinAt: clock.getCurrentTime(),
+  };
 
   await expect(importMeetTranscript(services, bot)).rejects.toMatchObject({ code });
 });

@@ -19,7 +19,12 @@ test('a recorded call becomes a ready conversation with source bot', async () =>
   await stream.sendAudio('Dana', createTonePcm(25));
   await meeting.endMeeting();
 
-  expect(await fixture.waitForConversation()).toMatchObject({ source: 'bot', status: 'ready', format: 'aac', durationSec: 25 });
+  expect(await fixture.waitForConversation()).toMatchObject({
+    source: 'bot',
+    status: 'ready',
+    format: 'aac',
+    durationSec: 25,
+  });
 });
 
 test('segments have the names of the participants who spoke them', async () => {
@@ -143,6 +148,9 @@ test('deletes the recording when Zoom revokes the stream', async () => {
 
   await meeting.stopStream(STOP_REASON.revoked);
 
-  await pollValue(() => fixture.services.agent.getBotStatus(bot)).toMatchObject({ state: 'failed', endReason: 'revoked' });
+  await pollValue(() => fixture.services.agent.getBotStatus(bot)).toMatchObject({
+    state: 'failed',
+    endReason: 'revoked',
+  });
   expect(fixture.listSpoolFiles('.chunk')).toEqual([]);
 });

@@ -15,7 +15,9 @@ test('answers the URL validation challenge', async () => {
 
   expect(await response.json()).toEqual({
     plainToken: 'challenge',
-    encryptedToken: createHmac('sha256', ZOOM_CREDENTIALS.webhookSecret).update('challenge').digest('hex'),
+    encryptedToken: createHmac('sha256', ZOOM_CREDENTIALS.webhookSecret)
+      .update('challenge')
+      .digest('hex'),
   });
 });
 
