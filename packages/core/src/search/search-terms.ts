@@ -6,8 +6,8 @@ const MAX_TERM_COUNT = 12;
 const LITERAL_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{S}ー%*#&@_\\]+/gu;
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
 
-/** One letter is the prefix of too many words to be worth matching. */
-export const MIN_PREFIX_LENGTH = 2;
+/** A shorter term is the prefix of too many words, so it must match a whole word. */
+export const MIN_PREFIX_LENGTH = 3;
 
 /** A text matches if it has a word that starts with each of `words`, and contains each literal. */
 export interface SearchTerms {

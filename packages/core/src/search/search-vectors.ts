@@ -4,7 +4,7 @@ import { scanSignatures } from './vector-signatures';
 import type { VectorStore } from './vector-store';
 
 /** The number of vectors that are read and compared exactly. */
-const CANDIDATE_COUNT = 800;
+const CANDIDATE_COUNT = 1_200;
 
 export interface VectorQuery {
   model: string;
