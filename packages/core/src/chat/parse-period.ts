@@ -1,4 +1,4 @@
-import { casual } from 'chrono-node/en';
+import { casual } from 'chrono-node';
 import { add } from 'date-fns/add';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
