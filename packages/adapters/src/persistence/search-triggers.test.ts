@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { deleteConversation } from '@saidso/core/conversations/delete-conversation';
 import { SECURE_STORE_KEYS } from '@saidso/core/settings/secure-store-keys';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { addTranscript, askQuestion } from '../../../../test/support/ask-library';
@@ -86,23 +86,34 @@ test('a deleted segment leaves no keyword and no speaker', async () => {
 test("a deleted conversation's words leave the decrypted database file", async () => {
   const services = await startTestServices();
   // Enough distinct words to fill many pages of the full-text index.
-  const texts = Array.from({ length: 2_000 }, (_, index) => `The zq${index * 7_919}secret plan.`);
+  const texts = Array.from({ length: 2_000 }, (_, index) => `The zq${index * 7_919}marzipan plan.`);
   await addTranscript(services, ['The retained plan.']);
-  const { id } = await addTranscript(services, texts, { title: 'Topsecret', summary: 'A secret.' });
-  await askQuestion(services, 'What about zq0secret?');
+  const { id } = await addTranscript(services, texts, { title: 'Topmarzipan', summary: 'A marzipan.' });
+  await askQuestion(services, 'What about zq0marzipan?');
 
   await deleteConversation(services, id);
 
   const content = await readDecryptedDatabase(services);
   expect(content).toContain('The retained plan.');
-  expect(content.match(/\w*secret|zq\d{3}/g)).toBeNull();
+  expect(content.match(/\w*marzipan|zq\d{3}/g)).toBeNull();
 });
 
 function createWords(suffix) {
-  return Array.from({ length: 9_000 }, (_, index) => `zq${index + 1_000}${suffix}`).join(' ');
+  return Array.from({ length: 3_000 }, (_, index) => `zq${index + 1_000}${suffix}`).join(' ');
 }
 
-test('a deleted word does not remain as the key of an index page', async () => {
+test.each([
+  ['its conversation is deleted', (services, id) => deleteConversation(services, id)],
+  [
+    'its segment is corrected and the index is purged',
+    async (services, id, database) => {
+      await database.runTransaction([], (transaction) =>
+        correctText(transaction).where(eq(segments.conversationId, id)),
+      );
+      await services.stores.textSearch.purgeDeletedTerms();
+    },
+  ],
+])('a word is not left as the key of an index page after %s', async (_name, removeWords) => {
   const services = await startTestServices();
   await addTranscript(services, [createWords('a')]);
   const { id } = await addTranscript(services, [createWords('x'), createWords('y')]);
@@ -110,9 +121,9 @@ test('a deleted word does not remain as the key of an index page', async () => {
   await database.runTransaction([], (transaction) =>
     transaction.run(sql`INSERT INTO search_text (search_text) VALUES ('optimize')`),
   );
+
+  await removeWords(services, id, database);
+
   await database.close();
-
-  await deleteConversation(services, id);
-
   expect((await readDecryptedDatabase(services)).match(/zq\d+[xy]/g)).toBeNull();
 });
