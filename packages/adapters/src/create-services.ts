@@ -8,14 +8,17 @@ import { ReminderScheduler } from '@saidso/core/reminders/reminder-scheduler';
 import { Recorder } from '@saidso/core/recording/recorder';
 import { startBackgroundIndexer } from '@saidso/core/search/background-indexer';
 import type { ProcessingServices, Services } from '@saidso/core/services';
-import { readRelayConnection, type RelayConnection } from '@saidso/core/settings/relay-connection';
+import type { RelayConnection } from '@saidso/core/settings/relay-connection';
+import { RelaySettings } from '@saidso/core/settings/relay-settings';
 
 import { audioSplitter } from './audio/audio-splitter';
+import { createBackupWriter } from './backup/backup-writer';
 import { docxEncoder } from './export/docx-encoder';
 import { createEncryptedFileStore } from './files/encrypted-file-store';
 import { createStores } from './persistence/create-stores';
 import { openDatabase } from './persistence/open-database';
-import { createRelayClient, type RelayClient } from './relay/relay-client';
+import { createLoggingRelayClient } from './relay/logging-relay-client';
+import type { RelayClient } from './relay/relay-client';
 import { scheduleStorageCleanup } from './schedule-storage-cleanup';
 
 export interface ServiceOptions {
@@ -36,13 +39,17 @@ export async function createServices({
   const stores = createStores(database);
   const files = createEncryptedFileStore(device);
 
-  const relayClient = createRelayClient(
-    device,
-    async () =>
-      (await readRelayConnection(stores.settings, device.secureStore)) ?? defaultRelay ?? null,
-  );
+  function createAgent(getConnection: () => RelayConnection | null): AgentService {
+    return createAgentService(createLoggingRelayClient(device, stores.requestLog, getConnection));
+  }
+  const relay = new RelaySettings({
+    secureStore: device.secureStore,
+    createAgent: (connection) => createAgent(() => connection),
+    defaultRelay: defaultRelay ?? null,
+  });
+  await relay.loadConnection();
   const processingServices: ProcessingServices = {
-    agent: createAgentService(relayClient),
+    agent: createAgent(() => relay.state.getState().connection),
     audioSplitter,
     changes: database,
     device,
@@ -59,6 +66,7 @@ export async function createServices({
   void imports.importSharedFiles();
   const subscriptions = [
     device.lifecycle.subscribeToForeground(() => void imports.importSharedFiles()),
+    relay.state.subscribe(() => queue.resumeProcessing()),
     device.network.subscribe(() => queue.resumeProcessing()),
     device.lifecycle.subscribeToForeground(() => queue.resumeProcessing()),
   ];
@@ -72,12 +80,14 @@ export async function createServices({
 
   return {
     ...processingServices,
+    backupWriter: createBackupWriter(processingServices, database),
     bots,
     connections,
     docxEncoder,
     imports,
     queue,
     recorder,
+    relay,
     reminders,
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();

@@ -1,5 +1,6 @@
 import type { AgentService } from './agent/agent-service';
 import type { AudioSplitter } from './audio/audio-splitter';
+import type { BackupWriter } from './backup/backup';
 import type { ChangeFeed } from './change-feed';
 import type { DocxEncoder } from './export/document';
 import type { FileStore } from './files/file-store';
@@ -10,6 +11,7 @@ import type { Device } from './ports/device';
 import type { ProcessingQueue } from './queue/processing-queue';
 import type { ReminderScheduler } from './reminders/reminder-scheduler';
 import type { Recorder } from './recording/recorder';
+import type { RelaySettings } from './settings/relay-settings';
 import type { Stores } from './stores';
 
 /** The dependencies of the queue and of other long-lived services. */
@@ -24,12 +26,14 @@ export interface ProcessingServices {
 
 /** The dependencies of use cases and screens. */
 export interface Services extends ProcessingServices {
+  backupWriter: BackupWriter;
   bots: BotTracker;
   connections: PlatformConnections;
   docxEncoder: DocxEncoder;
   imports: ImportQueue;
   queue: ProcessingQueue;
   recorder: Recorder;
+  relay: RelaySettings;
   reminders: ReminderScheduler;
   /** Stops background work and closes the database. */
   close(): Promise<void>;

@@ -77,7 +77,7 @@ export function createNodeSqlDriver(rootDirectory: string): SqlDriver {
         close: async () => void database.close(),
       };
     },
-    deleteDatabase: async () => rmSync(path),
+    deleteDatabase: async () => rmSync(path, { force: true }),
   };
 }
 

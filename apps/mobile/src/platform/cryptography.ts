@@ -8,6 +8,9 @@ import {
   randomUUID,
 } from 'expo-crypto';
 
+// Hermes has no Web Crypto, from which age-encryption takes its random bytes.
+if (!('crypto' in globalThis)) Object.assign(globalThis, { crypto: { getRandomValues } });
+
 export const cryptography: Cryptography = {
   generateUuid: randomUUID,
   // `getRandomBytes` can fall back to Math.random in development builds; this never does.

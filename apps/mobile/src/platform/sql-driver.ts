@@ -35,5 +35,10 @@ export const sqlDriver: SqlDriver = {
     };
   },
 
-  deleteDatabase: () => deleteDatabaseAsync(DATABASE_NAME),
+  async deleteDatabase() {
+    // `deleteDatabaseAsync` rejects if the file does not exist, and opening it creates it.
+    const database = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
+    await database.closeAsync();
+    await deleteDatabaseAsync(DATABASE_NAME);
+  },
 };

@@ -6,11 +6,8 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { createScopedTestDevice } from '../../../../test/support/test-services';
-import {
-  createEncryptedFileStore,
-  ENCRYPTED_DIRECTORY,
-  PLAINTEXT_BLOCK_BYTES,
-} from './encrypted-file-store';
+import { PLAINTEXT_BLOCK_BYTES } from './block-encryption';
+import { createEncryptedFileStore, ENCRYPTED_DIRECTORY } from './encrypted-file-store';
 
 const PLAINTEXT = randomBytes(PLAINTEXT_BLOCK_BYTES * 2.5);
 const BLOCK_BYTES = PLAINTEXT_BLOCK_BYTES + CIPHER_OVERHEAD_BYTES;

@@ -14,6 +14,8 @@ import { createAttachmentStore } from './stores/attachment-store';
 import { createBriefStore } from './stores/brief-store';
 import { createBriefVersionStore } from './stores/brief-version-store';
 import { createRehearsalStore } from './stores/rehearsal-store';
+import { createRequestLogStore } from './stores/request-log-store';
+import { createStorageStore } from './stores/storage-store';
 import { createTaskStore } from './stores/task-store';
 import { createTextSearchStore } from './stores/text-search-store';
 import { createVectorStore } from './stores/vector-store';
@@ -30,9 +32,11 @@ export function createStores(database: Database): Stores {
     meetings: createMeetingStore(database),
     recordings: createRecordingStore(database),
     rehearsals: createRehearsalStore(database),
+    requestLog: createRequestLogStore(database),
     retrieval: createRetrievalStore(database),
     segments: createSegmentStore(database),
     settings: createSettingsStore(database),
+    storage: createStorageStore(database),
     tasks: createTaskStore(database),
     textSearch: createTextSearchStore(database),
     vectors: createVectorStore(database),

@@ -20,7 +20,7 @@ export interface RequestBody {
   mimeType: string;
 }
 
-interface RelayCall {
+export interface RelayCall {
   method: 'GET' | 'POST' | 'DELETE';
   path: string;
   /** Never user content: URLs reach proxy logs. */
@@ -56,7 +56,7 @@ function getExactBuffer(bytes: Uint8Array): ArrayBufferLike {
 
 export function createRelayClient(
   device: Pick<Device, 'clock' | 'fetch' | 'network'>,
-  getConnection: () => Promise<RelayConnection | null>,
+  getConnection: (call: RelayCall) => Promise<RelayConnection | null>,
 ): RelayClient {
   const http = createAxios({
     adapter: 'fetch',
@@ -74,7 +74,7 @@ export function createRelayClient(
     options: CallOptions,
     readResponse: (response: RelayResponse, content: ByteStream) => Promise<Result>,
   ): Promise<Result> {
-    const connection = await getConnection();
+    const connection = await getConnection(request);
     if (!connection) throw new AppError('relay_not_configured', 'No relay URL and key are stored');
     assertNotAborted(options.signal);
 

@@ -25,8 +25,9 @@ export async function writeTemporaryFile(
   { fileSystem, cryptography }: Pick<Device, 'fileSystem' | 'cryptography'>,
   fileName: string,
   content: ByteStream,
+  parentDirectory = TEMPORARY_DIRECTORY,
 ): Promise<TemporaryFile> {
-  const directory = `${TEMPORARY_DIRECTORY}/${cryptography.generateUuid()}`;
+  const directory = `${parentDirectory}/${cryptography.generateUuid()}`;
   const name = sanitizeFileName(fileName);
   const path = `${directory}/${name}`;
   const deleteFile = (): Promise<void> => fileSystem.deleteDirectory(directory);

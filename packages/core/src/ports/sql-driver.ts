@@ -9,6 +9,6 @@ export interface SqlConnection {
 export interface SqlDriver {
   /** Opens the database with a raw SQLCipher key. Rejects if the cipher is not active. */
   openConnection(hexKey: string): Promise<SqlConnection>;
-  /** Requires that no connection is open. */
+  /** Requires that no connection is open. Succeeds if the database does not exist. */
   deleteDatabase(): Promise<void>;
 }

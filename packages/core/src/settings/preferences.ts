@@ -6,7 +6,7 @@ import type { KeyValueStore } from '../ports/key-value-store';
 export const PREFERENCES_KEY = 'preferences';
 
 /** Stored unencrypted, so no field may reveal anything about the user. */
-const preferencesSchema = z.object({
+export const preferencesSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
   defaultNoteStyle: noteStyleSchema.catch('general'),
   hasSeenConsentReminder: z.boolean().catch(false),

@@ -1,17 +1,44 @@
-import type { KeyValueStore } from '../ports/key-value-store';
-import { SECURE_STORE_KEYS } from './secure-store-keys';
-import type { SettingsStore } from './settings-store';
+import { pairingSchema } from '@saidso/contracts/pairing';
+import { z } from 'zod';
+
+const LOOPBACK_URL_PATTERN = /^http:\/\/(localhost|127(\.\d{1,3}){3}|\[::1\])(:\d+)?(\/|$)/i;
+
+/** ASCII only, because a host in another script can imitate a trusted one. */
+const ASCII_PATTERN = /^[\x21-\x7e]+$/;
 
 export interface RelayConnection {
   url: string;
   key: string;
 }
 
-export async function readRelayConnection(
-  settings: SettingsStore,
-  secureStore: KeyValueStore,
-): Promise<RelayConnection | null> {
-  const { relayUrl: url } = await settings.getSettings();
-  const key = await secureStore.getItem(SECURE_STORE_KEYS.relayKey);
-  return url && key ? { url, key } : null;
+function normalizeUrl(text: string): string {
+  return (text.includes('://') ? text : `https://${text}`).replace(/\/+$/, '');
+}
+
+function isBaseUrl(url: string): boolean {
+  return (
+    pairingSchema.shape.url.safeParse(url).success && ASCII_PATTERN.test(url) && !/[?#]/.test(url)
+  );
+}
+
+function isSecureUrl(url: string): boolean {
+  return /^https:/i.test(url) || LOOPBACK_URL_PATTERN.test(url);
+}
+
+/** Validates a typed or linked connection. Each issue's message is an error code. */
+export const relayConnectionSchema = z.object({
+  url: z
+    .string()
+    .trim()
+    .overwrite(normalizeUrl)
+    .refine(isBaseUrl, { error: 'malformed_relay_url', abort: true })
+    .refine(isSecureUrl, 'insecure_relay_url'),
+  key: z
+    .string()
+    .trim()
+    .refine((key) => pairingSchema.shape.key.safeParse(key).success, 'malformed_relay_key'),
+});
+
+export function getRelayHost({ url }: RelayConnection): string {
+  return new URL(url).host;
 }

@@ -1,7 +1,6 @@
 /** The settings that reveal something about the user. They are in the encrypted database. */
 export interface Settings {
   notesEmail: string | null;
-  relayUrl: string | null;
   /** Null lets the relay detect the language. */
   speechLanguage: string | null;
   vocabulary: string[];

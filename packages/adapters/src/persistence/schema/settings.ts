@@ -4,7 +4,6 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 export const settings = sqliteTable('settings', {
   id: integer().primaryKey(),
   notesEmail: text(),
-  relayUrl: text(),
   speechLanguage: text(),
   vocabulary: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
 });

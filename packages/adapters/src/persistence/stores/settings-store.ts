@@ -7,7 +7,6 @@ const SETTINGS_ROW_ID = 1;
 
 const DEFAULT_SETTINGS: Settings = {
   notesEmail: null,
-  relayUrl: null,
   speechLanguage: null,
   vocabulary: [],
 };

@@ -1,0 +1,191 @@
+import { shareBackup } from '@saidso/core/backup/share-backup';
+import { createByteSource } from '@saidso/core/files/byte-source';
+import { readPreferences, updatePreferences } from '@saidso/core/settings/preferences';
+import { SECURE_STORE_KEYS } from '@saidso/core/settings/secure-store-keys';
+import { beforeAll, expect, test, vi } from 'vitest';
+
+import { LAUNCH_PLANNING } from '../../../../dev/samples/sample-conversations';
+import { createScriptedAgentService } from '../../../../dev/scripted/scripted-agent-service';
+import { createTestDevice, type TestDevice } from '../../../../test/support/device/test-device';
+import { loadConversationWithDerivedData } from '../../../../test/support/full-library';
+import { executeStatements, takeStorageSnapshot } from '../../../../test/support/storage-snapshot';
+import {
+  createScopedTestDevice,
+  importSilentWav,
+  startTestServices,
+} from '../../../../test/support/test-services';
+import { createServices } from '../create-services';
+import migrations from '../persistence/migrations/statements.json';
+import { commitBackup } from './commit-backup';
+import { stageBackup } from './stage-backup';
+
+// Each test runs scrypt.
+vi.setConfig({ testTimeout: 120_000, hookTimeout: 120_000 });
+
+const PASSPHRASE = 'caf\u00e9 horse battery';
+
+let backup: Buffer;
+let expectedSnapshot: Record<string, unknown>;
+
+beforeAll(async () => {
+  const device = createTestDevice();
+  const services = await createServices({ device, createAgentService: createScriptedAgentService });
+  await loadConversationWithDerivedData(services, LAUNCH_PLANNING);
+  await updatePreferences(device.preferences, { defaultNoteStyle: 'study' });
+  await shareBackup(services, { passphrase: PASSPHRASE });
+  await services.close();
+  backup = device.shareSheet.files[0].bytes;
+  expectedSnapshot = await takeStorageSnapshot(device);
+  device.deleteStorage();
+});
+
+async function restoreBackup(device: TestDevice, bytes = backup, passphrase = PASSPHRASE) {
+  await commitBackup(device, await stageBackup(device, createByteSource(bytes), { passphrase }));
+}
+
+async function createDeviceWithLibrary() {
+  const services = await startTestServices();
+  await importSilentWav(services);
+  await services.queue.waitUntilIdle();
+  await services.close();
+  return { device: services.device, snapshot: await takeStorageSnapshot(services.device) };
+}
+
+function flipBit(index: number) {
+  const bytes = Buffer.from(backup);
+  bytes[index] ^= 1;
+  return bytes;
+}
+
+function findManifestStart() {
+  return backup.lastIndexOf('age-encryption.org/v1');
+}
+
+test('a new device gets every table and file', async () => {
+  const device = createScopedTestDevice();
+
+  await restoreBackup(device);
+
+  expect(await takeStorageSnapshot(device)).toEqual(expectedSnapshot);
+});
+
+test('an existing library is replaced', async () => {
+  const { device } = await createDeviceWithLibrary();
+
+  await restoreBackup(device);
+
+  expect(await takeStorageSnapshot(device)).toMatchObject(expectedSnapshot);
+  expect(await readPreferences(device.preferences)).toMatchObject({ defaultNoteStyle: 'study' });
+});
+
+test('a database whose key is lost is replaced', async () => {
+  const { device } = await createDeviceWithLibrary();
+  await device.secureStore.removeItem(SECURE_STORE_KEYS.databaseKey);
+
+  await restoreBackup(device);
+
+  expect(await takeStorageSnapshot(device)).toMatchObject(expectedSnapshot);
+});
+
+test('a backup from an older version is migrated', async ({ onTestFinished }) => {
+  const device = createScopedTestDevice();
+  migrations.push(["ALTER TABLE tasks ADD label text DEFAULT 'new'"]);
+  onTestFinished(() => void migrations.pop());
+
+  await restoreBackup(device);
+  await startTestServices({ device });
+
+  expect(await executeStatements(device, 'SELECT label FROM tasks')).toEqual([['new']]);
+});
+
+test('a backup from a newer version is refused', async ({ onTestFinished }) => {
+  const lastMigration = migrations.pop()!;
+  onTestFinished(() => void migrations.push(lastMigration));
+
+  await expect(restoreBackup(createScopedTestDevice())).rejects.toMatchObject({
+    code: 'backup_too_new',
+  });
+});
+
+test('the passphrase matches with a decomposed accent', async () => {
+  await expect(
+    restoreBackup(createScopedTestDevice(), backup, PASSPHRASE.normalize('NFD')),
+  ).resolves.toBeUndefined();
+});
+
+test('a backup contains no plaintext', () => {
+  expect(backup.toString('latin1').match(/launch|conversations|hexKey/gi)).toBeNull();
+});
+
+test('a wrong passphrase changes nothing', async () => {
+  const { device, snapshot } = await createDeviceWithLibrary();
+
+  await expect(restoreBackup(device, backup, 'another passphrase')).rejects.toMatchObject({
+    code: 'wrong_passphrase',
+  });
+
+  expect(await takeStorageSnapshot(device)).toEqual(snapshot);
+});
+
+test.each([
+  ['an empty file', () => Buffer.alloc(0), 'not_a_backup'],
+  ['the first half of a backup', () => backup.subarray(0, backup.length / 2), 'damaged_backup'],
+  ['a backup without its last byte', () => backup.subarray(0, -1), 'damaged_backup'],
+  ['an altered row', () => flipBit(100), 'damaged_backup'],
+  ['an altered last file', () => flipBit(findManifestStart() - 20), 'damaged_backup'],
+  ['an altered manifest', () => flipBit(backup.length - 40), 'damaged_backup'],
+  [
+    'an altered work factor',
+    () => flipBit(backup.indexOf(' 16\n', findManifestStart()) + 2),
+    'damaged_backup',
+  ],
+  [
+    'a backup with a range removed',
+    () => Buffer.concat([backup.subarray(0, 1_000), backup.subarray(2_000)]),
+    'damaged_backup',
+  ],
+])('%s changes nothing', async (_name, createBytes, expectedCode) => {
+  const { device, snapshot } = await createDeviceWithLibrary();
+
+  await expect(restoreBackup(device, createBytes())).rejects.toMatchObject({ code: expectedCode });
+
+  expect(await takeStorageSnapshot(device)).toEqual(snapshot);
+});
+
+test('a failure while the rows are inserted changes nothing', async () => {
+  const { device, snapshot } = await createDeviceWithLibrary();
+  const stagedBackup = await stageBackup(device, createByteSource(backup), {
+    passphrase: PASSPHRASE,
+  });
+  vi.spyOn(stagedBackup.payload, 'readRange').mockRejectedValue(new Error('EIO'));
+
+  await expect(commitBackup(device, stagedBackup)).rejects.toThrow('EIO');
+
+  expect(await takeStorageSnapshot(device)).toEqual(snapshot);
+});
+
+test('a backup that would not fit is refused', async () => {
+  const services = await startTestServices();
+  vi.spyOn(services.device.fileSystem, 'getFreeBytes').mockResolvedValue(0);
+
+  await expect(shareBackup(services, { passphrase: PASSPHRASE })).rejects.toMatchObject({
+    code: 'no_space_for_backup',
+  });
+});
+
+test('a backup is refused while it would omit a recording', async () => {
+  const services = await startTestServices();
+  await services.recorder.startRecording('New recording');
+
+  await expect(shareBackup(services, { passphrase: PASSPHRASE })).rejects.toMatchObject({
+    code: 'unsaved_recording',
+  });
+});
+
+test('search_text is the only virtual table, which is all that a restore rebuilds', async () => {
+  const { device } = await startTestServices();
+
+  expect(
+    await executeStatements(device, "SELECT name FROM pragma_table_list WHERE type = 'virtual'"),
+  ).toEqual([['search_text']]);
+});

@@ -1,0 +1,58 @@
+import { KEYS_PER_CONVERSATION } from '@saidso/core/search/search-key';
+import { sql } from 'drizzle-orm';
+
+import type { Transaction } from '../persistence/database';
+import migrations from '../persistence/migrations/statements.json';
+import type { OpenBackup } from './backup-container';
+import { insertBatch } from './row-batches';
+
+/** Dropping a table also drops its indexes and triggers, and an FTS5 table its shadow tables. */
+async function recreateSchema(transaction: Transaction, schemaVersion: number): Promise<void> {
+  const tableNames = await transaction.values<[string]>(sql`
+    SELECT name FROM pragma_table_list
+    WHERE schema = 'main' AND type IN ('table', 'virtual') AND name NOT GLOB 'sqlite_*'`);
+  for (const [name] of tableNames) await transaction.run(sql`DROP TABLE ${sql.identifier(name)}`);
+  for (const statement of migrations.slice(0, schemaVersion).flat()) {
+    await transaction.run(sql.raw(statement));
+  }
+  await transaction.run(sql.raw(`PRAGMA user_version = ${schemaVersion}`));
+}
+
+async function insertTables(
+  transaction: Transaction,
+  { manifest, payload }: OpenBackup,
+): Promise<void> {
+  let offset = 0;
+  for (const table of manifest.tables) {
+    // Migrations and AUTOINCREMENT insert rows of their own.
+    await transaction.run(sql`DELETE FROM ${sql.identifier(table.name)}`);
+    for (const batchSize of table.batchSizes) {
+      await insertBatch(transaction, table, await payload.readRange(offset, offset + batchSize));
+      offset += batchSize;
+    }
+  }
+}
+
+/** `search_text` is contentless, so it has no rows that a backup could copy. */
+async function rebuildFullTextIndex(transaction: Transaction): Promise<void> {
+  await transaction.run(sql`
+    INSERT INTO search_text (rowid, text)
+    SELECT key * ${KEYS_PER_CONVERSATION}, summary
+    FROM indexed_conversations JOIN conversations ON conversations.id = conversation_id`);
+  await transaction.run(sql`
+    INSERT INTO search_text (rowid, text)
+    SELECT key, text FROM indexed_segments JOIN segments ON segments.id = segment_id ORDER BY key`);
+}
+
+/** Requires that foreign keys are off. The next `openDatabase` migrates an older backup's schema. */
+export async function replaceTables(transaction: Transaction, backup: OpenBackup): Promise<void> {
+  await recreateSchema(transaction, backup.manifest.schemaVersion);
+  // The backup already has the rows that the triggers would insert.
+  const triggers = await transaction.values<[string, string]>(
+    sql`SELECT name, sql FROM sqlite_schema WHERE type = 'trigger' ORDER BY rowid`,
+  );
+  for (const [name] of triggers) await transaction.run(sql`DROP TRIGGER ${sql.identifier(name)}`);
+  await insertTables(transaction, backup);
+  await rebuildFullTextIndex(transaction);
+  for (const [, definition] of triggers) await transaction.run(sql.raw(definition));
+}

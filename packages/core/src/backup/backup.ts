@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+import type { CallOptions } from '../agent/agent-service';
+import type { ByteStream } from '../files/byte-source';
+
+export const MIN_PASSPHRASE_LENGTH = 12;
+
+export const newPassphraseSchema = z
+  .object({ passphrase: z.string().min(MIN_PASSPHRASE_LENGTH), confirmation: z.string() })
+  .refine(({ passphrase, confirmation }) => passphrase === confirmation, {
+    path: ['confirmation'],
+  });
+
+export interface BackupOptions extends Pick<CallOptions, 'signal' | 'onProgress'> {
+  passphrase: string;
+}
+
+export interface BackupWriter {
+  /** Streams a snapshot to `saveFile`. Every other use of the database waits until it ends. */
+  writeBackup<Result>(
+    saveFile: (content: ByteStream) => Promise<Result>,
+    options: BackupOptions,
+  ): Promise<Result>;
+}
