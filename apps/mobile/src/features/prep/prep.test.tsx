@@ -1,5 +1,5 @@
 import { AppError } from '@saidso/core/errors/app-error';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { writeScriptedBrief } from '../../../../../dev/scripted/scripted-prep';
 import { createBrief, createGeneratedBrief } from '../../../../../test/support/prep/brief-fixtures';
@@ -14,14 +14,19 @@ async function renderBrief(pathSuffix = '') {
   return { ...app, brief };
 }
 
+/** The session changes its state in a microtask, which an asynchronous event includes in `act`. */
+async function pressControl(name: string) {
+  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
 async function speakAnswer(
   { device }: Awaited<ReturnType<typeof renderBrief>>,
   durationMs: number,
 ) {
-  await pressButton('Answer');
+  await pressControl('Answer');
   await screen.findByText('Listening');
   await act(() => recordAudio(device, durationMs));
-  await pressButton('Done');
+  await pressControl('Done');
 }
 
 test('the form asks for a goal', async () => {
@@ -81,11 +86,11 @@ test('coaching gives the filler count as a minimum', async () => {
 test('the average is shown beside the earlier run', async () => {
   const app = await renderBrief('/rehearse');
   await speakAnswer(app, 4000);
-  await pressButton('Finish');
-  await pressButton('Go again');
+  await pressControl('Finish');
+  await pressControl('Go again');
 
   await speakAnswer(app, 4000);
-  await pressButton('Finish');
+  await pressControl('Finish');
 
   expect(await screen.findByLabelText('Average score: 4.0 out of 5')).toBeOnTheScreen();
   expect(screen.getByText('4.0 of 5')).toBeOnTheScreen();
@@ -94,7 +99,7 @@ test('the average is shown beside the earlier run', async () => {
 test('a skipped question gets no score', async () => {
   await renderBrief('/rehearse');
 
-  await pressButton('Skip');
+  await pressControl('Skip');
 
   expect(await screen.findByText('No answers this time')).toBeOnTheScreen();
 });

@@ -44,7 +44,7 @@ export function AnswerStatus({
       {step.phase === 'asking' && step.error && (
         <Banner tone="warning" message={describeError(step.error)} />
       )}
-      <View className="items-center gap-8 pt-10">
+      <View className="items-center gap-6 pt-6">
         <VoiceOrb mode={step.phase === 'recording' ? 'listening' : idleMode} />
         {step.phase === 'recording' ? (
           <RecordingStatus {...step} />

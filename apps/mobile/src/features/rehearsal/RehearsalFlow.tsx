@@ -18,6 +18,9 @@ import { RehearsalControls } from './RehearsalControls';
 import { RehearsalResults } from './RehearsalResults';
 import { useSpokenText } from './useSpokenText';
 
+/** A longer question in large type would push the timer off a small screen. */
+const MAX_LARGE_QUESTION_LENGTH = 140;
+
 interface RehearsalFlowProps {
   brief: Brief;
   version: BriefVersion;
@@ -53,6 +56,7 @@ export function RehearsalFlow({ brief, version, speaksQuestions }: RehearsalFlow
   if (step.phase === 'permission_denied') {
     return <MicrophoneDenied onGranted={() => void session.resetQuestion()} />;
   }
+  const isCompact = step.phase === 'coached' || question.text.length > MAX_LARGE_QUESTION_LENGTH;
   const progressLabel = t('progress', { number: questionIndex + 1, total });
   return (
     <>
@@ -74,7 +78,7 @@ export function RehearsalFlow({ brief, version, speaksQuestions }: RehearsalFlow
         <AppText
           role="heading"
           aria-live="polite"
-          variant={step.phase === 'coached' ? 'rowTitle' : 'title'}
+          variant={isCompact ? 'rowTitle' : 'title'}
           className="font-semibold"
         >
           {question.text}

@@ -48,7 +48,7 @@ function describeMissedPoint(
     ? `You said “${hedge}”, which leaves the question open.`
     : `You said ${closestQuote}`;
   if (point.isQuoted)
-    return `${opening} Commit to a date, a figure or a name on this: ${briefQuote}`;
+    return `${opening} Commit to a date, a figure or a name on this: ${quoteExcerpt(point.text)}`;
   if (point.coverage > 0 && point.missingFigures.length > 0) {
     return `${opening} Give the exact details from your brief: ${briefQuote}`;
   }
