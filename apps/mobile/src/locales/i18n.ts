@@ -11,6 +11,7 @@ import insights from './en/insights.json';
 import meetings from './en/meetings.json';
 import notes from './en/notes.json';
 import prep from './en/prep.json';
+import settings from './en/settings.json';
 import share from './en/share.json';
 import recorder from './en/recorder.json';
 import rehearsal from './en/rehearsal.json';
@@ -31,6 +32,7 @@ const ENGLISH = {
   prep,
   recorder,
   rehearsal,
+  settings,
   share,
   tasks,
   transcript,

@@ -1,12 +1,18 @@
 import { normalizeError } from '@saidso/core/errors/app-error';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../components/AppText';
+import { BottomSheet } from '../components/BottomSheet';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
+import { ToastOutlet } from '../components/ToastOutlet';
+import { RestoreForm } from '../features/settings/RestoreForm';
+import { eraseLibrary } from './reset-library';
+import { useServiceHost } from './services-context';
+import { useDeletionConfirmation } from './useDeletionConfirmation';
 
 export function StorageErrorScreen({
   error,
@@ -15,15 +21,39 @@ export function StorageErrorScreen({
   error: unknown;
   onRetry: () => void;
 }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'settings']);
+  const host = useServiceHost();
+  const [isRestoreOpen, setIsRestoreOpen] = useState(false);
+  const confirmErasure = useDeletionConfirmation(
+    t('settings:erasure.title'),
+    t('settings:erasure.unreadableMessage'),
+  );
   return (
     <Screen>
       <EmptyState icon={DatabaseZap} title={t('storageError.title')} hint={t('storageError.hint')}>
         <Button label={t('retry')} onPress={onRetry} />
+        <Button
+          variant="neutral"
+          label={t('settings:restore.title')}
+          onPress={() => setIsRestoreOpen(true)}
+        />
+        <Button
+          variant="danger"
+          label={t('settings:erasure.action')}
+          onPress={() => void confirmErasure(() => void eraseLibrary(host))}
+        />
         <AppText selectable variant="caption" color="muted" className="text-center">
           {normalizeError(error).message}
         </AppText>
       </EmptyState>
+      <ToastOutlet />
+      <BottomSheet
+        isOpen={isRestoreOpen}
+        title={t('settings:restore.title')}
+        onClose={() => setIsRestoreOpen(false)}
+      >
+        <RestoreForm />
+      </BottomSheet>
     </Screen>
   );
 }

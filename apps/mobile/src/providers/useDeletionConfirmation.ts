@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from './services-context';
+import { useServiceHost } from './services-context';
 
 /** Returns a function that asks once, and calls `onConfirm` if the user agrees to the deletion. */
 export function useDeletionConfirmation(
@@ -8,7 +8,7 @@ export function useDeletionConfirmation(
   message: string,
 ): (onConfirm: () => void) => Promise<void> {
   const { t } = useTranslation();
-  const { dialogs } = useServices().device;
+  const { dialogs } = useServiceHost().options.device;
   return async (onConfirm) => {
     const labels = { confirmLabel: t('delete'), cancelLabel: t('cancel') };
     if (await dialogs.requestConfirmation({ title, message, ...labels, isDestructive: true })) {

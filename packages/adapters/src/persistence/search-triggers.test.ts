@@ -88,7 +88,10 @@ test("a deleted conversation's words leave the decrypted database file", async (
   // Enough distinct words to fill many pages of the full-text index.
   const texts = Array.from({ length: 2_000 }, (_, index) => `The zq${index * 7_919}marzipan plan.`);
   await addTranscript(services, ['The retained plan.']);
-  const { id } = await addTranscript(services, texts, { title: 'Topmarzipan', summary: 'A marzipan.' });
+  const { id } = await addTranscript(services, texts, {
+    title: 'Topmarzipan',
+    summary: 'A marzipan.',
+  });
   await askQuestion(services, 'What about zq0marzipan?');
 
   await deleteConversation(services, id);

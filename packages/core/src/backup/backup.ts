@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { CallOptions } from '../agent/agent-service';
 import type { ByteStream } from '../files/byte-source';
+import type { PickedFile } from '../ports/file-picker';
 
 export const MIN_PASSPHRASE_LENGTH = 12;
 
@@ -10,6 +11,11 @@ export const newPassphraseSchema = z
   .refine(({ passphrase, confirmation }) => passphrase === confirmation, {
     path: ['confirmation'],
   });
+
+export const restoreInputSchema = z.object({
+  file: z.custom<PickedFile>().optional().pipe(z.custom<PickedFile>(Boolean)),
+  passphrase: z.string().min(1),
+});
 
 export interface BackupOptions extends Pick<CallOptions, 'signal' | 'onProgress'> {
   passphrase: string;

@@ -1,7 +1,8 @@
+import { EXPORT_DIRECTORY } from '../export/share-bytes';
 import type { Services } from '../services';
 
 export async function deleteConversation(
-  { queue, recorder, stores, files }: Services,
+  { device, queue, recorder, stores, files }: Services,
   id: string,
 ): Promise<void> {
   await queue.interruptJob(id, async () => {
@@ -9,5 +10,7 @@ export async function deleteConversation(
     const conversation = await stores.conversations.deleteConversation(id);
     if (conversation?.audioFile) await files.deleteFile(conversation.audioFile);
   });
+  await device.fileSystem.deleteDirectory(EXPORT_DIRECTORY);
   await stores.textSearch.purgeDeletedTerms();
+  await stores.storage.truncateWriteAheadLog();
 }

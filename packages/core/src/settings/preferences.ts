@@ -5,9 +5,11 @@ import type { KeyValueStore } from '../ports/key-value-store';
 
 export const PREFERENCES_KEY = 'preferences';
 
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
 /** Stored unencrypted, so no field may reveal anything about the user. */
 export const preferencesSchema = z.object({
-  appearance: z.enum(['system', 'light', 'dark']).catch('system'),
+  appearance: z.enum(APPEARANCES).catch('system'),
   defaultNoteStyle: noteStyleSchema.catch('general'),
   hasSeenConsentReminder: z.boolean().catch(false),
   speaksQuestions: z.boolean().catch(false),

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { describeErrorCode } from '../../providers/describe-error';
+import { RelaySettingsButton } from '../settings/RelaySettingsButton';
 import { KeepTranscriptButton } from '../transcript/KeepTranscriptButton';
 import { useRetranscribeMutation } from '../transcript/transcript-queries';
 import { useRetryMutation } from './conversation-queries';
@@ -31,6 +32,7 @@ export function FailureBanner({ conversation }: { conversation: Conversation }):
           onPress={() => retranscribeMutation.mutate('en')}
         />
       )}
+      {errorCode === 'invalid_relay_key' && <RelaySettingsButton />}
       {conversation.isRetranscribing && <KeepTranscriptButton conversationId={id} />}
     </Banner>
   );

@@ -11,6 +11,7 @@ import { Banner } from '../../components/Banner';
 import { ProgressBar } from '../../components/ProgressBar';
 import { describeErrorCode } from '../../providers/describe-error';
 import { useServices } from '../../providers/services-context';
+import { RelaySettingsButton } from '../settings/RelaySettingsButton';
 import { KeepTranscriptButton } from '../transcript/KeepTranscriptButton';
 import { FailureBanner } from './FailureBanner';
 
@@ -38,6 +39,9 @@ function QueueStatus({ conversation }: StatusProps): ReactNode {
             : 'waitingHint',
         )}
       >
+        {(waitReason === 'relay_not_configured' || waitReason === 'relay_unreachable') && (
+          <RelaySettingsButton />
+        )}
         {conversation.isRetranscribing && <KeepTranscriptButton conversationId={id} />}
       </Banner>
     );

@@ -13,6 +13,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { QueryContent } from '../../providers/QueryContent';
 import { ImportStatus } from '../import/ImportStatus';
 import { ActiveBotsCard } from '../meetings/ActiveBotsCard';
+import { RelaySetupBanner } from '../settings/RelaySetupBanner';
 import { CaptureButtons } from './CaptureButtons';
 import { ConversationList } from './ConversationList';
 import { PAGE_SIZE, useConversationListQuery } from './hub-queries';
@@ -32,6 +33,7 @@ export function HubScreen(): ReactNode {
           onPress={() => router.navigate('/settings')}
         />
       </TabHeader>
+      <RelaySetupBanner />
       <ImportStatus />
       <ActiveBotsCard />
       <QueryContent query={query}>

@@ -14,6 +14,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useServices } from '../../providers/services-context';
+import { useRelayConnection } from '../settings/relay-queries';
 
 export function useSegmentsQuery(conversationId: string): UseQueryResult<Segment[]> {
   const { stores } = useServices();
@@ -27,8 +28,9 @@ export function useSegmentsQuery(conversationId: string): UseQueryResult<Segment
 /** The language codes of the relay's speech model. `*` stands for any. */
 export function useSpeechLanguagesQuery(): UseQueryResult<string[]> {
   const { agent } = useServices();
+  const connection = useRelayConnection();
   return useQuery({
-    queryKey: ['speechLanguages'],
+    queryKey: ['speechLanguages', connection?.url],
     queryFn: async ({ signal }) =>
       (await agent.getHealth({ signal })).engines.speech?.languages ?? [],
   });

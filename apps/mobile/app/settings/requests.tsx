@@ -1,0 +1,1 @@
+export { RequestLogScreen as default } from '../../src/features/settings/RequestLogScreen';
