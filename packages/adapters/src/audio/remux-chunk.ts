@@ -25,6 +25,9 @@ const MAX_PAYLOAD_FRACTION = 0.9;
 /** Decoders add padding, which must not push a chunk over the relay's limit. */
 const DURATION_MARGIN_SECONDS = 0.5;
 
+/** Muxers keep objects for each packet. This is two minutes or more of common lossy codecs. */
+const MAX_PACKET_COUNT = 6_000;
+
 const OUTPUT_FORMAT_FACTORIES: Record<ChunkFormat, () => OutputFormat> = {
   mp3: () => new Mp3OutputFormat(),
   wav: () => new WavOutputFormat(),
@@ -80,14 +83,17 @@ export async function remuxChunk(
   let packet: EncodedPacket | null = startPacket;
   let durationSeconds = 0;
   let payloadBytes = 0;
+  let packetCount = 0;
   do {
     const timestamp = packet.timestamp - startPacket.timestamp;
     await outputTrack.add(packet.clone({ timestamp }), { decoderConfig });
     durationSeconds = timestamp + packet.duration;
     payloadBytes += packet.byteLength;
+    packetCount += 1;
     packet = await packets.getNextPacket(packet);
   } while (
     packet &&
+    packetCount < MAX_PACKET_COUNT &&
     durationSeconds + packet.duration <= maxDurationSeconds &&
     payloadBytes + packet.byteLength <= limits.maxChunkBytes * MAX_PAYLOAD_FRACTION
   );
