@@ -10,7 +10,6 @@ const labelledConversationSchema = z.object({
     z.object({
       speaker: z.string().nullable(),
       text: z.string(),
-      dialogue_acts: z.array(z.string()),
       labels: z.array(z.string()),
       /** Indices of the `abstract` entries that the utterance supports. */
       links: z.array(z.int()),

@@ -1,19 +1,19 @@
 import {
   computeLogit,
-  computeSigmoid,
   FEATURE_COUNT,
   type FeatureVector,
 } from '@saidso/relay/engines/classifier/feature-vector';
+import { computeSigmoid } from '@saidso/relay/engines/classifier/tensor';
 
 import { SeededRandom } from './seeded-random';
 
 const EPOCH_COUNT = 12;
 const BISECTION_STEP_COUNT = 20;
 
-export interface Example {
+interface Example {
   features: FeatureVector;
   isPositive: boolean;
-  /** Multiplies the example's loss, against an L2 penalty of half the squared weights. */
+  /** The weight of the example's log loss. */
   cost: number;
 }
 
@@ -35,7 +35,10 @@ function solveDualVariable(
   return cost * computeSigmoid(lowerLogit);
 }
 
-/** L2-regularized logistic regression by dual coordinate descent (Yu, Huang and Lin, 2011). */
+/**
+ * Minimizes the weighted log loss plus half the squared weights, by dual coordinate
+ * descent (Yu, Huang and Lin, 2011).
+ */
 export function trainLogisticRegression(examples: readonly Example[]): Float32Array {
   const random = new SeededRandom(1);
   const weights = new Float32Array(FEATURE_COUNT);

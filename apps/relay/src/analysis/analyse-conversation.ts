@@ -5,8 +5,10 @@ import type {
   NotesResponse,
 } from '@saidso/contracts/analyse';
 
+import { collapseWhitespace } from '../text/remove-fillers';
 import { countWords } from '../text/split-words';
 import type { AnalysisDraft, Drafter } from './drafter';
+import type { MergedInsight } from './insights/compare-insights';
 import { EvidenceIndex } from './insights/evidence-index';
 import { verifyInsights, verifyKeyPoints } from './insights/verify-drafts';
 import { renderNotes } from './notes/render-notes';
@@ -15,6 +17,16 @@ const EMPTY_DRAFT: AnalysisDraft = { title: '', summary: '', keyPoints: [], insi
 
 function hasSpeech({ segments }: AnalyseRequest): boolean {
   return segments.some((segment) => countWords(segment.text) > 0);
+}
+
+/** Makes a summary that quotes a changed decision state how it ended. */
+function replaceOutdatedTexts(summary: string, { insight, outdatedTexts }: MergedInsight): string {
+  let result = summary;
+  for (const outdatedText of outdatedTexts.filter((text) => text !== insight.text)) {
+    const replacement = result.includes(insight.text) ? '' : insight.text;
+    result = collapseWhitespace(result.replace(outdatedText, () => replacement));
+  }
+  return result;
 }
 
 export async function writeNotes(request: NotesRequest, drafter: Drafter): Promise<NotesResponse> {
@@ -28,13 +40,17 @@ export async function analyseConversation(
 ): Promise<AnalyseResponse> {
   const draft = hasSpeech(request) ? await drafter.draftAnalysis() : EMPTY_DRAFT;
   const evidenceIndex = new EvidenceIndex(request.segments);
-  const keyPoints = verifyKeyPoints(draft.keyPoints, evidenceIndex);
+  const insights = verifyInsights(draft.insights, evidenceIndex, request);
+  const outdatedTexts = new Set(insights.flatMap((entry) => entry.outdatedTexts));
+  const keyPoints = verifyKeyPoints(draft.keyPoints, evidenceIndex).filter(
+    (keyPoint) => !outdatedTexts.has(keyPoint.text),
+  );
   const analysis = {
     title: draft.title,
-    summary: draft.summary,
+    summary: insights.reduce(replaceOutdatedTexts, draft.summary),
     keyPoints: keyPoints.map((keyPoint) => keyPoint.text),
     keyPointSegmentIds: keyPoints.map((keyPoint) => keyPoint.segmentId),
-    insights: verifyInsights(draft.insights, evidenceIndex, request),
+    insights: insights.map(({ insight }) => insight),
   };
   return { ...analysis, ...(await writeNotes({ ...request, ...analysis }, drafter)) };
 }

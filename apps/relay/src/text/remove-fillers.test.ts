@@ -5,6 +5,8 @@ import { cleanSentence, removeFillers } from './remove-fillers';
 test.each([
   ['hesitations', 'Um, we need, uh, two more.', 'we need two more.'],
   ['repetitions', 'We should we should ask the the client.', 'We should ask the client.'],
+  ['false starts', 'It needs a lot - a lot more w work.', 'It needs a lot more work.'],
+  ['an unpunctuated "you know"', 'It was you know too late.', 'It was too late.'],
   ['parenthetical fillers', 'It was, you know, late, right?', 'It was late.'],
 ])('removeFillers removes %s', (_name, text, expected) => {
   expect(removeFillers(text)).toBe(expected);
@@ -14,6 +16,7 @@ test.each([
   'The ER needs a 5 mm tube.',
   'It opened in twenty twenty.',
   'Do you know what I like?',
+  "I'll let you know tomorrow.",
   'The theme is an umbrella.',
 ])('removeFillers keeps "%s"', (text) => {
   expect(removeFillers(text)).toBe(text);

@@ -4,12 +4,20 @@ const HESITATION_PATTERN =
   /(?:, )?(?<![\p{L}\p{N}'-])(?:[Uu]h+m*|[Uu]m+|[Ee]rm?|[Ee]h|[Aa]h|[Hh]m+|(?<!\d )[Mm]m+)(?![\p{L}\p{N}'-]),?/gu;
 const PARENTHETICAL_PATTERN =
   /, (?:you know|I mean|like|sort of|kind of|basically|I guess|right|okay)(?:,|(?=[.?]?$))/gi;
-const REPETITION_PATTERN = /(?<![\p{L}'-])([\p{L}']+(?: [\p{L}']+){0,2})(?:,? \1(?![\p{L}'-]))+/giu;
+/** "You know" is a filler unless a word before or after it makes it part of the sentence. */
+const UNPUNCTUATED_FILLER_PATTERN =
+  /(?<!\b(?:do|did|don't|if|as|let|letting|so|what|who|that|when|once|until|than)) (?:like )?you know,?(?= (?!(?:that|what|who|how|when|where|why|which|if|whether|about|it|them|him|her|me)\b))/gi;
+/** What remains of a false start: "the r remote". */
+const WORD_FRAGMENT_PATTERN = /(?<=^| )([b-hj-z]|[stwc]h) (?=\1|the \1)/g;
+const REPETITION_PATTERN =
+  /(?<![\p{L}'-])([\p{L}']+(?: [\p{L}']+){0,2})(?:(?:,| -{1,2}|\.\.\.)? \1(?![\p{L}'-]))+/giu;
 /** Repetition changes the meaning of these: "twenty twenty", "she had had enough". */
 const REPEATABLE_PATTERN =
   /\b(?:had|oh|zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w+teen|twenty|thirty|forty|fifty)$/i;
 const LEADING_MARKER_PATTERN =
-  /^(?:(?:okay|ok|yeah|yep|oh|alright|all right|anyway|and|but|basically|I mean|so(?! (?:far|many|much|long)\b))(?![\w'-])[,.]? |(?:well|right|yes|no|now|look|fine|good|great|sure|cool|perfect|like|you know|actually|honestly|also|then|plus)[,.] )+/i;
+  /^(?:(?:okay|ok|yeah|yep|oh|alright|all right|anyway|and|but|basically|I mean|so(?! (?:far|many|much|long)\b))(?![\w'-])[,.]? |(?:well|right|yes|no|now|look|fine|good|great|sure|cool|perfect|like|you know|actually|honestly|also|then|plus|obviously)[,.] |well (?=(?:I|we|you|it|the|a|that|there)\b)|in fact(?:,| -+) )+/i;
+const TRAILING_CONJUNCTION_PATTERN = /(?:, so|,? (?:and|but|or)(?: so)?)[,.]*$/;
+const UNTERMINATED_END_PATTERN = /(?<=[\p{Script=Latin}\p{N}%])(?:[,;:]|\.\.)?$/u;
 
 export function capitalizeText(text: string): string {
   // The lookahead keeps names such as "iPhone".
@@ -29,6 +37,8 @@ export function removeFillers(text: string): string {
   return collapseWhitespace(withoutHesitations)
     .replace(/, (?:right|you know|okay)\?$/i, '.')
     .replace(PARENTHETICAL_PATTERN, '')
+    .replace(UNPUNCTUATED_FILLER_PATTERN, '')
+    .replace(WORD_FRAGMENT_PATTERN, '')
     .replace(REPETITION_PATTERN, (match, phrase: string) =>
       REPEATABLE_PATTERN.test(phrase) ? match : phrase,
     )
@@ -40,5 +50,5 @@ export function removeFillers(text: string): string {
 /** Turns a spoken sentence into a written one: no fillers, no opening "okay, so", a full stop. */
 export function cleanSentence(sentence: string): string {
   const text = capitalizeText(removeFillers(sentence).replace(LEADING_MARKER_PATTERN, ''));
-  return text.replace(/(?<=[\p{Script=Latin}\p{N}%])[,;:]?$/u, '.');
+  return text.replace(TRAILING_CONJUNCTION_PATTERN, '').replace(UNTERMINATED_END_PATTERN, '.');
 }

@@ -13,9 +13,10 @@ import {
   type StudyNotes,
 } from '../notes/note-schemas';
 import { composeFollowUpMessage } from './follow-up-message';
-import { formatTitle, scoreKeyPhrases } from './key-phrases';
+import { formatTitle } from './format-title';
+import { scoreKeyPhrases } from './key-phrases';
 import { pickInsights } from './pick-insights';
-import { pickImportantSentences } from './pick-summary';
+import { pickSummary, rankImportantSentences } from './pick-summary';
 import { createClaim, type ScoredSentence, scoreSentences } from './scored-sentence';
 import { splitTopics } from './split-topics';
 import { composeStudyNotes } from './study-notes';
@@ -32,13 +33,11 @@ export class ExtractiveDrafter implements Drafter {
   }
 
   async draftAnalysis(): Promise<AnalysisDraft> {
-    const keyPointCount = Math.ceil(Math.log2(this.sentences.length + 1));
+    const { summary, keyPoints } = pickSummary(this.sentences);
     return {
       title: formatTitle(scoreKeyPhrases(this.sentences, this.wordVectors).values()),
-      summary: pickImportantSentences(this.sentences, 3)
-        .map((sentence) => sentence.cleanText)
-        .join(' '),
-      keyPoints: pickImportantSentences(this.sentences, keyPointCount).map(createClaim),
+      summary: summary.map((sentence) => sentence.cleanText).join(' '),
+      keyPoints: keyPoints.map(createClaim),
       insights: pickInsights(this.sentences),
     };
   }
@@ -53,7 +52,7 @@ export class ExtractiveDrafter implements Drafter {
 
   async draftChapters(): Promise<Chapter[]> {
     return splitTopics(this.sentences, this.wordVectors).flatMap(({ title, sentences }) =>
-      pickImportantSentences(sentences, 1).map(({ cleanText }) => ({
+      rankImportantSentences(sentences, 1).map(({ cleanText }) => ({
         segmentIndex: sentences[0]?.segmentIndex ?? 0,
         title,
         summary: cleanText,

@@ -1,37 +1,22 @@
 import type { WordVectors } from '../../engines/glove/word-vectors';
-import { capitalizeText } from '../../text/remove-fillers';
-import { isContentToken, isNounToken, type Token } from '../../text/tag-tokens';
-import { TIME_WORDS } from '../../text/time-words';
+import { isNounToken, type Token } from '../../text/tag-tokens';
+import { parseCommitments } from '../insights/parse-commitments';
 import type { ScoredSentence } from './scored-sentence';
+import { isTopicToken } from './topic-words';
 
 const MAX_PHRASE_TOKEN_COUNT = 3;
-const MAX_TITLE_LENGTH = 50;
 const UNKNOWN_WORD_RANK = 10_000;
+const MIN_ACTION_PROBABILITY = 0.2;
 
-/** Frequent in speech but not in written text, so their GloVe rank overstates their specificity. */
-const GENERIC_WORDS = new Set(
-  `anybody anyone anything bad big bit bye case cool couple day different end everybody everyone
-  everything example fact few fine first folk good goodbye great guy hello hey hi hour idea last little
-  lot many meeting minute moment name next nice nobody nothing one part people percent person point
-  question reason second somebody someone sorry stuff sure talk thank thanks time way whole wow year`.split(
-    /\s+/,
-  ),
-);
+/** "My name is Ana Ruiz", or "What do you think, Ana?" */
+const NAMED_PERSON_PATTERN =
+  /(?<=\b[Mm]y name(?: is|'s) )\p{L}+(?: \p{Lu}\p{L}+)?|(?<=, )\p{Lu}\p{Ll}+(?=[.?]$)/u;
 
 export interface KeyPhrase {
-  /** As first spoken. */
   text: string;
   lemmas: string[];
+  occurrenceCount: number;
   score: number;
-}
-
-export function isTopicToken(token: Token): boolean {
-  return (
-    (isNounToken(token) || (token.tag === 'ADJ' && isContentToken(token))) &&
-    /^\p{L}[\p{L}\p{N}-]+$/u.test(token.text) &&
-    !GENERIC_WORDS.has(token.lemma) &&
-    !TIME_WORDS.has(token.lemma)
-  );
 }
 
 /** Yields each run of up to three topic tokens that ends in a noun. */
@@ -43,10 +28,22 @@ function* listNounPhrases(tokens: readonly Token[]): Generator<Token[]> {
   }
 }
 
-export function getSpecificity(token: Token, wordVectors: WordVectors): number {
+function getSpecificity(token: Token, wordVectors: WordVectors): number {
   return Math.log1p(
     Math.min(wordVectors.getRank(token.normal) ?? Infinity, UNKNOWN_WORD_RANK) / 100,
   );
+}
+
+/** The participants and the owners of tasks are not what a conversation is about. */
+function listPersonWords(sentences: readonly ScoredSentence[]): Set<string> {
+  const names = sentences.flatMap(({ speaker, text, getProbability }) => [
+    speaker,
+    NAMED_PERSON_PATTERN.exec(text)?.[0],
+    ...(getProbability('action') > MIN_ACTION_PROBABILITY ? parseCommitments(text) : []).map(
+      ({ name }) => name,
+    ),
+  ]);
+  return new Set(names.join(' ').toLowerCase().split(' '));
 }
 
 /** Scores noun phrases by how often they occur, in how important sentences, and by their rarity in English. */
@@ -54,28 +51,34 @@ export function scoreKeyPhrases(
   sentences: readonly ScoredSentence[],
   wordVectors: WordVectors,
 ): Map<string, KeyPhrase> {
+  const personWords = listPersonWords(sentences);
   const phraseByKey = new Map<string, KeyPhrase>();
-  for (const { tokens, probabilities, cleanText } of sentences) {
-    const importance = 0.5 + Math.max(probabilities.decision, probabilities.key_point);
+  for (const { tokens, getProbability, cleanText } of sentences) {
+    const weight = 0.5 + Math.max(getProbability('decision'), getProbability('key_point'));
+    const paddedText = ` ${cleanText.toLowerCase().replace(/[^\p{L}\p{N} -]/gu, ' | ')} `;
     for (const phraseTokens of listNounPhrases(tokens)) {
       const text = phraseTokens.map((token) => token.text).join(' ');
-      // Tokens omit punctuation, so a run can cross a comma.
-      if (!cleanText.includes(text)) continue;
+      // Tokens omit punctuation, so a run can cross a comma or start inside "low-level".
+      const isContiguous = paddedText.includes(` ${text.toLowerCase()} `);
+      if (!isContiguous || phraseTokens.some((token) => personWords.has(token.normal))) continue;
       const lemmas = phraseTokens.map((token) => token.lemma);
-      const phrase = phraseByKey.get(lemmas.join(' ')) ?? { text, lemmas, score: 0 };
+      const phrase = phraseByKey.get(lemmas.join(' ')) ?? {
+        text,
+        lemmas,
+        occurrenceCount: 0,
+        score: 0,
+      };
+      // A capital letter may only mark the start of a sentence.
+      if (text === text.toLowerCase() && phrase.text !== phrase.text.toLowerCase())
+        phrase.text = text;
+      phrase.occurrenceCount++;
+      // Words that recur together are a term, which says more than any one of them.
+      const termWeight = phrase.occurrenceCount > 1 ? lemmas.length : 1;
       for (const token of phraseTokens)
-        phrase.score += importance * getSpecificity(token, wordVectors);
+        phrase.score +=
+          (termWeight * weight * getSpecificity(token, wordVectors)) / Math.sqrt(lemmas.length);
       phraseByKey.set(lemmas.join(' '), phrase);
     }
   }
   return phraseByKey;
-}
-
-/** Joins the two best phrases that share no word: "Launch date and marketing budget". */
-export function formatTitle(phrases: Iterable<KeyPhrase>): string {
-  const [best, ...others] = [...phrases].sort((a, b) => b.score - a.score);
-  if (!best) return '';
-  const second = others.find(({ lemmas }) => !lemmas.some((lemma) => best.lemmas.includes(lemma)));
-  const title = second ? `${best.text} and ${second.text}` : best.text;
-  return capitalizeText(title.length <= MAX_TITLE_LENGTH ? title : best.text);
 }

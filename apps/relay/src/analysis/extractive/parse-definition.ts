@@ -9,8 +9,13 @@ const DEFINITION_PATTERNS = [
   `^(?:By|When (?:I|we) say) ${TERM},? (?:I|we) (?:just |simply )?mean (?<definition>.+)`,
   `^(?:We|I) define ${TERM} as (?<definition>.+)`,
   String.raw`\b(?:called|known as|referred to as|calls?(?: this| that| it| these| them)?) ${TERM}${TERM_END}`,
-  `^${TERM},? (?:is defined as|refers to|(?:just |simply )?means(?: that)?|stands for|is|are) (?:just |simply |basically |essentially )?(?<definition>.+)`,
+  `^${TERM},? (?:is defined as|refers to|(?:just |simply )?means(?: that)?|stands for) (?<definition>.+)`,
+  `^${TERM}(?:, [^,]+,)? (?:is|are) (?:just |simply |basically |essentially )?(?<definition>(?:an?|the|any\\w*|one|when|where|how|what) .+)`,
 ].map((pattern) => new RegExp(pattern, 'iu'));
+
+/** "The main reason is a lack of time" has the form of a definition, but defines nothing. */
+const NON_TERM_PATTERN =
+  /^(?:main|major|real|best|big\w*|first|second|next|last|key)\b|\b(?:answer|example|goal|idea|point|problem|question|reason|result|takeaway)$/i;
 
 export interface Definition {
   term: string;
@@ -20,12 +25,14 @@ export interface Definition {
 /** Finds the term in a sentence that the classifier has labelled as a definition. */
 export function parseDefinition(sentence: string): Definition | undefined {
   for (const pattern of DEFINITION_PATTERNS) {
-    const { term, definition = sentence } = pattern.exec(sentence)?.groups ?? {};
+    const { term, definition = sentence.replace(/, so .*/, '.') } =
+      pattern.exec(sentence)?.groups ?? {};
     const hasStopWord = term
       ?.toLowerCase()
       .split(/[ ']/)
       .some((word) => word !== 'of' && STOP_WORDS.has(word));
-    if (term && !hasStopWord) return { term, definition: capitalizeText(definition) };
+    if (term && !hasStopWord && !NON_TERM_PATTERN.test(term))
+      return { term, definition: capitalizeText(definition) };
   }
   return undefined;
 }

@@ -1,62 +1,92 @@
-import type { InsightKind } from '@saidso/contracts/analyse';
+import { INSIGHT_KINDS, type InsightKind } from '@saidso/contracts/analyse';
 
-import type { Label } from '../../engines/classifier/sentence-classifier';
 import { isClassifiable } from '../../engines/classifier/tagged-sentence';
+import { removeFillers } from '../../text/remove-fillers';
 import type { InsightDraft } from '../drafter';
-import { createClaim, type ScoredSentence, selectTopSentences } from './scored-sentence';
+import { announcesRevision } from '../insights/compare-insights';
+import { composeClaims } from './compose-claims';
+import { selectThresholds, type Threshold } from './insight-thresholds';
+import { scoreReadability } from './readability';
+import type { ScoredSentence } from './scored-sentence';
 
-interface InsightRule {
+const MIN_READABILITY: Partial<Record<InsightKind, number>> = { insight: 0.4, quote: 0.7 };
+
+const MAX_REVISION_DISTANCE = 5;
+const REVISION_THRESHOLD = 0.1;
+
+interface Candidate {
   kind: InsightKind;
-  label: Label;
-  suggestedThreshold: number;
-  confidentThreshold: number;
-  maxCount: number;
+  sentence: ScoredSentence;
+  /** 1 or more for a confident insight. */
+  confidence: number;
 }
 
-const INSIGHT_RULES: InsightRule[] = [
-  {
-    kind: 'decision',
-    label: 'decision',
-    suggestedThreshold: 0.25,
-    confidentThreshold: 0.45,
-    maxCount: Infinity,
-  },
-  {
-    kind: 'followup',
-    label: 'action',
-    suggestedThreshold: 0.25,
-    confidentThreshold: 0.45,
-    maxCount: Infinity,
-  },
-  {
-    kind: 'question',
-    label: 'open_question',
-    suggestedThreshold: 0.3,
-    confidentThreshold: 0.5,
-    maxCount: 10,
-  },
-  {
-    kind: 'insight',
-    label: 'key_point',
-    suggestedThreshold: 0.5,
-    confidentThreshold: 0.5,
-    maxCount: 5,
-  },
-  { kind: 'quote', label: 'quote', suggestedThreshold: 0.3, confidentThreshold: 0.5, maxCount: 5 },
-];
+/** Returns 1 or more if the sentence reaches one of the thresholds of `level`. */
+function measureConfidence(
+  sentence: ScoredSentence,
+  thresholds: readonly Threshold[],
+  level: 'suggested' | 'confident',
+): number {
+  return Math.max(
+    ...thresholds.map((threshold) => sentence.getProbability(threshold.label) / threshold[level]),
+  );
+}
+
+/** A quote stays verbatim, so it must lie in one segment, be fluent, and quote nobody else. */
+function isQuotable({ text, spansSegments }: ScoredSentence): boolean {
+  return !spansSegments && removeFillers(text).length === text.length && !/["“”]/.test(text);
+}
+
+function listCandidates(
+  kind: InsightKind,
+  sentences: readonly ScoredSentence[],
+  thresholds: readonly Threshold[],
+): Candidate[] {
+  const candidates = sentences
+    .filter(
+      (sentence) =>
+        isClassifiable(sentence) && measureConfidence(sentence, thresholds, 'suggested') >= 1,
+    )
+    .map((sentence) => ({
+      kind,
+      sentence,
+      confidence: measureConfidence(sentence, thresholds, 'confident'),
+    }));
+  if (kind === 'decision' || kind === 'followup') return candidates;
+
+  // Of the other kinds, only the best few are worth reading.
+  return candidates
+    .filter(({ sentence }) => scoreReadability(sentence) >= (MIN_READABILITY[kind] ?? 0))
+    .filter(({ sentence }) => kind !== 'quote' || isQuotable(sentence))
+    .sort((a, b) => b.confidence - a.confidence)
+    .slice(0, Math.ceil(Math.log(sentences.length + 1)));
+}
+
+/** "Actually, make it Thursday" is a weak decision alone, but as certain as the one that it follows. */
+function listRevisions(candidate: Candidate, sentences: readonly ScoredSentence[]): Candidate[] {
+  if (candidate.kind !== 'decision') return [];
+  const startIndex = candidate.sentence.index + 1;
+  return sentences
+    .slice(startIndex, startIndex + MAX_REVISION_DISTANCE)
+    .filter(
+      ({ text, getProbability }) =>
+        announcesRevision(text) && getProbability('decision') >= REVISION_THRESHOLD,
+    )
+    .map((sentence) => ({ ...candidate, sentence }));
+}
 
 export function pickInsights(sentences: readonly ScoredSentence[]): InsightDraft[] {
-  return INSIGHT_RULES.flatMap(
-    ({ kind, label, suggestedThreshold, confidentThreshold, maxCount }) => {
-      const getProbability = (sentence: ScoredSentence): number => sentence.probabilities[label];
-      const candidates = sentences.filter(
-        (sentence) => isClassifiable(sentence) && getProbability(sentence) >= suggestedThreshold,
-      );
-      return selectTopSentences(candidates, maxCount, getProbability).map((sentence) => ({
-        ...createClaim(sentence),
-        kind,
-        suggested: getProbability(sentence) < confidentThreshold,
-      }));
-    },
+  const thresholdsByKind = selectThresholds(sentences);
+  const candidates = INSIGHT_KINDS.flatMap((kind) =>
+    listCandidates(kind, sentences, thresholdsByKind[kind]),
   );
+  candidates.push(...candidates.flatMap((candidate) => listRevisions(candidate, sentences)));
+  const confidentSentences = new Set(
+    candidates.filter(({ confidence }) => confidence >= 1).map(({ sentence }) => sentence),
+  );
+  return candidates.flatMap(({ kind, sentence, confidence }) => {
+    const suggested = confidence < 1;
+    if (suggested && confidentSentences.has(sentence)) return [];
+    return composeClaims(kind, sentence, sentences).map((claim) => ({ ...claim, kind, suggested }));
+  });
 }

@@ -1,18 +1,14 @@
-import type {
-  Probabilities,
-  SentenceClassifier,
-} from '../../engines/classifier/sentence-classifier';
+import type { Prediction, SentenceClassifier } from '../../engines/classifier/sentence-classifier';
 import { type TaggedSentence, tagSentence } from '../../engines/classifier/tagged-sentence';
 import { cleanSentence } from '../../text/remove-fillers';
 import type { ClaimDraft, Segment } from '../drafter';
 import { listSentences, type TranscriptSentence } from './transcript-sentences';
 
-export interface ScoredSentence extends TranscriptSentence, TaggedSentence {
+export interface ScoredSentence extends TranscriptSentence, TaggedSentence, Prediction {
   /** Its position among the conversation's sentences. */
   index: number;
   /** The sentence as notes show it, without fillers. */
   cleanText: string;
-  probabilities: Probabilities;
 }
 
 export function scoreSentences(
@@ -29,14 +25,6 @@ export function createClaim({ cleanText, text, segmentIndex }: ScoredSentence): 
   return { text: cleanText, evidence: text, segmentIndex };
 }
 
-/** Returns the `count` sentences with the highest scores, in spoken order. */
-export function selectTopSentences(
-  sentences: readonly ScoredSentence[],
-  count: number,
-  getScore: (sentence: ScoredSentence) => number,
-): ScoredSentence[] {
-  return sentences
-    .toSorted((a, b) => getScore(b) - getScore(a))
-    .slice(0, count)
-    .sort((a, b) => a.index - b.index);
+export function sortInSpokenOrder(sentences: readonly ScoredSentence[]): ScoredSentence[] {
+  return sentences.toSorted((a, b) => a.index - b.index);
 }

@@ -1,6 +1,8 @@
 import type { WordVectors } from '../../engines/glove/word-vectors';
-import { formatTitle, isTopicToken, type KeyPhrase, scoreKeyPhrases } from './key-phrases';
+import { formatTitle } from './format-title';
+import { type KeyPhrase, scoreKeyPhrases } from './key-phrases';
 import type { ScoredSentence } from './scored-sentence';
+import { isTopicToken } from './topic-words';
 
 const MAX_TOPIC_COUNT = 16;
 

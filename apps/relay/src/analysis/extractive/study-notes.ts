@@ -2,33 +2,36 @@ import { capitalizeText } from '../../text/remove-fillers';
 import type { StudyNotes } from '../notes/note-schemas';
 import type { KeyPhrase } from './key-phrases';
 import { type Definition, parseDefinition } from './parse-definition';
-import { pickImportantSentences } from './pick-summary';
-import type { ScoredSentence } from './scored-sentence';
+import { rankImportantSentences } from './pick-summary';
+import { type ScoredSentence, sortInSpokenOrder } from './scored-sentence';
 import type { Topic } from './split-topics';
 
-const DEFINITION_THRESHOLD = 0.3;
+const DEFINITION_THRESHOLD = 0.1;
 const POINTS_PER_TOPIC = 3;
 const MAX_DEFINITION_QUESTION_COUNT = 8;
-const BLANK = '_____';
+const BLANK = '(…)';
 
 type ReviewQuestion = StudyNotes['reviewQuestions'][number];
 
-function findDefinition({ probabilities, cleanText }: ScoredSentence): Definition | undefined {
-  return probabilities.definition >= DEFINITION_THRESHOLD ? parseDefinition(cleanText) : undefined;
+function findDefinition({ getProbability, cleanText }: ScoredSentence): Definition | undefined {
+  return getProbability('definition') >= DEFINITION_THRESHOLD
+    ? parseDefinition(cleanText)
+    : undefined;
 }
 
-/** Blanks out the topic's best key phrase that occurs in one of its points. */
+/** Blanks out a key phrase in one of the points, if possible a term of several words. */
 function createClozeQuestion(
   points: readonly string[],
   keyPhrases: readonly KeyPhrase[],
 ): ReviewQuestion | undefined {
-  for (const { text } of keyPhrases) {
+  const terms = keyPhrases.filter(({ lemmas }) => lemmas.length > 1);
+  for (const { text } of [...terms, ...keyPhrases]) {
     // A key phrase holds only letters, digits, hyphens and spaces, so it needs no escaping.
     const pattern = new RegExp(String.raw`(?<!\p{L})${text}(?!\p{L})`, 'giu');
     const point = points.find((candidate) => candidate.search(pattern) !== -1);
     if (point)
       return {
-        question: `What fills the blank? “${point.replace(pattern, BLANK)}”`,
+        question: `What is missing? “${point.replace(pattern, BLANK)}”`,
         answer: capitalizeText(text),
       };
   }
@@ -47,7 +50,7 @@ export function composeStudyNotes(topics: readonly Topic[]): StudyNotes {
 
   const sections = topics.map(({ title, sentences, keyPhrases }) => {
     const otherSentences = sentences.filter((sentence) => !findDefinition(sentence));
-    const points = pickImportantSentences(otherSentences, POINTS_PER_TOPIC).map(
+    const points = sortInSpokenOrder(rankImportantSentences(otherSentences, POINTS_PER_TOPIC)).map(
       (sentence) => sentence.cleanText,
     );
     return { heading: title, points, clozeQuestion: createClozeQuestion(points, keyPhrases) };

@@ -3,14 +3,15 @@ import { countWords } from '../../text/split-words';
 import type { Segment } from '../drafter';
 
 const MAX_SENTENCE_WORD_COUNT = 60;
+const MAX_WORD_LENGTH = 64;
 const MIN_CLAUSE_WORD_COUNT = 8;
 const MAX_PAUSE_WITHIN_SENTENCE_MS = 3000;
 
 const CLAUSE_START_PATTERN =
-  /\s(?=(?:okay|so|but|and (?:then|I|we|so)|I'll|we'll|let's|can you|could you)\b)/i;
+  /\s(?=(?:okay|so|but|and (?:then|I|we|so)|I'll|we'll|let's|can you|could you)\b)|(?<=,)\s(?=and\b)/i;
 const WORD_RUN_PATTERN = new RegExp(
-  String.raw`\S+(?:\s+\S+){0,${MAX_SENTENCE_WORD_COUNT - 1}}`,
-  'g',
+  String.raw`\S{1,${MAX_WORD_LENGTH}}(?:\s+\S{1,${MAX_WORD_LENGTH}}){0,${MAX_SENTENCE_WORD_COUNT - 1}}`,
+  'gu',
 );
 
 /** Speech recognition often adds a full stop at a pause, even after a word that cannot end a sentence. */
@@ -29,7 +30,8 @@ export interface TranscriptSentence {
 
 /** Splits speech that was transcribed without punctuation at the words that usually start a clause. */
 function splitRunOnSentence(sentence: string): string[] {
-  if (countWords(sentence) <= MAX_SENTENCE_WORD_COUNT) return [sentence];
+  if (countWords(sentence) <= MAX_SENTENCE_WORD_COUNT)
+    return sentence.match(WORD_RUN_PATTERN) ?? [];
   const clauses: string[] = [];
   for (const clause of sentence.split(CLAUSE_START_PATTERN)) {
     const previousClause = clauses.at(-1);

@@ -1,5 +1,6 @@
 import { STOP_WORDS } from '../../engines/glove/stop-words';
-import { splitWords } from '../../text/split-words';
+import { isNumberWord } from '../../text/number-words';
+import { splitWords, type Word } from '../../text/split-words';
 import { TIME_WORDS } from '../../text/time-words';
 
 /** A prefix of this length stands for a word's inflected forms in any language. */
@@ -13,32 +14,53 @@ const IGNORED_WORDS = new Set(
   [...STOP_WORDS, ...SPEECH_ACT_WORDS].map((word) => word.replace("'", '')),
 );
 
-const NUMBER_PATTERN =
-  /^(?:\d.*|first|second|third|fifth|eighth|ninth|twelfth|twentieth|thirtieth|(?:two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(?:thir|four|fif|six|seven|eigh|nine)teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundred|thousand|million)(?:th)?)$/;
+const NEGATION_PATTERN = /\b(?:not|no|never|against)\b|n['’]t\b/i;
 
 export interface ClaimTerms {
   /** The stems that say what the claim is about. */
   subjectTerms: Set<string>;
   /** Its numbers and dates. */
   valueTerms: Set<string>;
+  /** The text from the first of those to the last. */
+  valueText: string;
+  isNegated: boolean;
 }
 
 export function stemWord(word: string): string {
-  if (/^\d/.test(word)) return word.replace(/\D+$/, '');
+  if (isNumberWord(word) || isDateWord(word)) return word.replace(/(?<=\d)\D+$/, '');
   return word.replace(/(?<=...)(?:ing|ed|es|e|s)$/, '').slice(0, STEM_LENGTH);
 }
 
-function isValueWord(word: string): boolean {
-  return NUMBER_PATTERN.test(word) || TIME_WORDS.has(word);
+/** A number between a noun and the end of its phrase is a name: "phase 2 of", "room 12." */
+function isIdentifier(words: readonly Word[], index: number): boolean {
+  const previous = words[index - 1]?.normal;
+  const next = words[index + 1]?.normal;
+  const followsNoun =
+    previous !== undefined &&
+    !IGNORED_WORDS.has(previous) &&
+    !isDateWord(previous) &&
+    !isNumberWord(previous);
+  return followsNoun && (next === undefined || IGNORED_WORDS.has(next));
+}
+
+function isDateWord(word: string): boolean {
+  return TIME_WORDS.has(word) || word === 'may';
 }
 
 export function extractClaimTerms(text: string): ClaimTerms {
-  const words = splitWords(text)
-    .map((word) => word.normal)
-    .filter((word) => !IGNORED_WORDS.has(word));
+  const words = splitWords(text);
+  const valueWords = words.filter(
+    ({ normal }, index) =>
+      isDateWord(normal) || (isNumberWord(normal) && !isIdentifier(words, index)),
+  );
+  const subjectWords = words.filter(
+    (word) => !IGNORED_WORDS.has(word.normal) && !valueWords.includes(word),
+  );
   return {
-    subjectTerms: new Set(words.filter((word) => !isValueWord(word)).map(stemWord)),
-    valueTerms: new Set(words.filter(isValueWord)),
+    subjectTerms: new Set(subjectWords.map((word) => stemWord(word.normal))),
+    valueTerms: new Set(valueWords.map((word) => stemWord(word.normal))),
+    valueText: text.slice(valueWords[0]?.startIndex ?? 0, valueWords.at(-1)?.endIndex ?? 0),
+    isNegated: NEGATION_PATTERN.test(text),
   };
 }
 

@@ -71,8 +71,9 @@ function resolveDayOfMonth([, ordinal]: RegExpMatchArray, today: Date): Date | n
 export function createEnglishDeadlineParser(): Chrono {
   const parser = en.casual.clone();
   parser.parsers.unshift(
+    createParser(String.raw`\bthis (?:morning|afternoon|evening)\b`, (_match, today) => today),
     createParser(
-      String.raw`\b(?:end of (?:the |this )?|this (?=week|month|quarter))(next )?(day(?! (?:on )?(?:tomorrow|\w+day))|week|month|quarter|year|${MONTH})\b`,
+      String.raw`\b(?:(?<!^at the )end of (?:the |this )?|this (?=week|month|quarter))(next )?(day(?! (?:on )?(?:tomorrow|\w+day))|week|month|quarter|year|${MONTH})\b`,
       resolvePeriodEnd,
     ),
     createParser(String.raw`\b(${MONTH}) the (${ORDINAL})\b`, ([, month, ordinal], today) =>

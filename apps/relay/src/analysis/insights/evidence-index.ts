@@ -17,6 +17,8 @@ export interface EvidenceMatch {
   contextWords: string[];
   /** The other speakers in those surroundings: first those who reply, then those who preceded. */
   otherSpeakers: string[];
+  /** The segment in which the next word is spoken. */
+  nextSegment: Segment | undefined;
 }
 
 interface TranscriptWord extends Word {
@@ -83,6 +85,7 @@ export class EvidenceIndex {
       evidence: longestExcerpt.text,
       passage: excerpts.map((excerpt) => excerpt.text).join(' '),
       wordIndex: startIndex,
+      nextSegment: followingWords[0]?.segment,
       contextWords: [...precedingWords, ...matchedWords, ...followingWords].map(
         (word) => word.normal,
       ),

@@ -1,88 +1,110 @@
-import { type AnalysedInsight, INSIGHT_KINDS } from '@saidso/contracts/analyse';
+import { INSIGHT_KINDS } from '@saidso/contracts/analyse';
 
-import { type ClaimTerms, countSharedTerms, extractClaimTerms } from './claim-terms';
-import type { EvidenceMatch } from './evidence-index';
-
-/** Two claims have the same subject if they share this fraction of the shorter one's terms. */
-const SAME_SUBJECT_FRACTION = 0.8;
+import { extractClaimTerms } from './claim-terms';
+import {
+  announcesRetraction,
+  announcesRevision,
+  type ComparableInsight,
+  isRepeat,
+  isRevision,
+  isUnnamedSpeaker,
+  type MatchedInsight,
+  type MergedInsight,
+} from './compare-insights';
 
 /** Keeps the time linear. A day-long meeting has fewer insights of one kind. */
 const MAX_COMPARISON_COUNT = 500;
 
-const REVISION_PATTERN =
-  /\b(?:actually,|instead\b(?! of)|after all|scra(?:tch|p) that|on second thought|change of plan|changed? (?:my|our) minds?)/i;
+/** "Make it Thursday" refers to a decision at most this many words earlier. */
+const MAX_CORRECTION_DISTANCE = 80;
 
-export interface MatchedInsight {
-  insight: AnalysedInsight;
-  match: EvidenceMatch;
+function createComparable({ insight, match }: MatchedInsight): ComparableInsight {
+  return { insight, match, outdatedTexts: [], ...extractClaimTerms(insight.text) };
 }
 
-type Entry = MatchedInsight & ClaimTerms;
-
-function hasSameSubject(earlier: Entry, later: Entry): boolean {
-  const sharedCount = countSharedTerms(earlier.subjectTerms, later.subjectTerms);
-  const termCounts = [earlier.subjectTerms.size, later.subjectTerms.size];
-  // One shared term is too little, unless neither claim has another.
-  if (sharedCount < 2) return sharedCount === 1 && Math.max(...termCounts) === 1;
-  const isSubset = sharedCount === Math.min(...termCounts);
-  // The same length with one term replaced names a different thing: "the Leeds office", "the York office".
-  const isSubstitution = !isSubset && termCounts[0] === termCounts[1];
-  return !isSubstitution && sharedCount >= Math.min(...termCounts) * SAME_SUBJECT_FRACTION;
+function rankWording({ insight, valueTerms }: ComparableInsight): number {
+  return insight.suggested ? -1 : valueTerms.size;
 }
 
-function hasConflict(first: string | null, second: string | null): boolean {
-  return first !== null && second !== null && first !== second;
-}
-
-function isRepeat(earlier: Entry, later: Entry): boolean {
-  const sharedValueCount = countSharedTerms(earlier.valueTerms, later.valueTerms);
-  return (
-    (earlier.insight.text === later.insight.text || hasSameSubject(earlier, later)) &&
-    sharedValueCount === Math.min(earlier.valueTerms.size, later.valueTerms.size) &&
-    !hasConflict(earlier.insight.owner, later.insight.owner)
-  );
-}
-
-/** Whether `later` restates or changes the decision `earlier`. */
-function isSuperseded(earlier: Entry, later: Entry): boolean {
-  if (isRepeat(earlier, later) || hasSameSubject(earlier, later)) return true;
-  const sharedCount = countSharedTerms(earlier.subjectTerms, later.subjectTerms);
-  const minTermCount = Math.min(earlier.subjectTerms.size, later.subjectTerms.size);
-  return (
-    REVISION_PATTERN.test(later.match.passage) && sharedCount > 0 && sharedCount * 3 >= minTermCount
-  );
-}
-
-/** Keeps the later wording, which is how the matter ended, with details that only the earlier has. */
-function mergeEntries(earlier: Entry, later: Entry): Entry {
-  const insight = {
-    ...later.insight,
-    owner: later.insight.owner ?? earlier.insight.owner,
-    deadline: later.insight.deadline ?? earlier.insight.deadline,
-    suggested: later.insight.suggested && earlier.insight.suggested,
+/** Keeps the more certain or more specific wording, with the owner and deadline from either. */
+function mergeRepeats(earlier: ComparableInsight, later: ComparableInsight): ComparableInsight {
+  const kept = rankWording(later) > rankWording(earlier) ? later : earlier;
+  const owners = [later.insight.owner, earlier.insight.owner].filter((owner) => owner !== null);
+  const owner = owners.find((name) => !isUnnamedSpeaker(name)) ?? owners[0] ?? null;
+  const deadline = later.insight.deadline ?? earlier.insight.deadline;
+  return {
+    ...kept,
+    outdatedTexts: earlier.outdatedTexts,
+    insight: { ...kept.insight, owner, deadline },
   };
-  return { ...later, insight };
 }
 
-function mergeEntriesOfKind(entries: Entry[]): Entry[] {
-  const mergedEntries: Entry[] = [];
+function isNearby(earlier: MatchedInsight, later: MatchedInsight): boolean {
+  return later.match.wordIndex - earlier.match.wordIndex <= MAX_CORRECTION_DISTANCE;
+}
+
+/** Whether `later` gives only a new date or number for `earlier`, which has exactly one. */
+function isCorrection(earlier: ComparableInsight, later: ComparableInsight): boolean {
+  return (
+    announcesRevision(later.match.passage) &&
+    later.subjectTerms.size === 0 &&
+    later.valueText !== '' &&
+    earlier.valueText !== '' &&
+    extractClaimTerms(earlier.valueText).subjectTerms.size === 0 &&
+    isNearby(earlier, later)
+  );
+}
+
+function reviseDecision(
+  earlier: ComparableInsight,
+  later: ComparableInsight,
+  text: string,
+): ComparableInsight {
+  const suggested = earlier.insight.suggested && later.insight.suggested;
+  return {
+    ...createComparable({ match: later.match, insight: { ...later.insight, text, suggested } }),
+    outdatedTexts: [...earlier.outdatedTexts, earlier.insight.text],
+  };
+}
+
+/** Returns the one insight that replaces both, or `undefined` if they are distinct. */
+function mergePair(
+  earlier: ComparableInsight,
+  later: ComparableInsight,
+): ComparableInsight | undefined {
+  if (isRepeat(earlier, later)) return mergeRepeats(earlier, later);
+  if (later.insight.kind !== 'decision') return undefined;
+  if (isRevision(earlier, later)) return reviseDecision(earlier, later, later.insight.text);
+  if (!isCorrection(earlier, later)) return undefined;
+  return reviseDecision(
+    earlier,
+    later,
+    earlier.insight.text.replace(earlier.valueText, () => later.valueText),
+  );
+}
+
+function mergeInsightsOfKind(entries: readonly ComparableInsight[]): ComparableInsight[] {
+  const mergedEntries: ComparableInsight[] = [];
   for (const entry of entries) {
-    const isReplaced = entry.insight.kind === 'decision' ? isSuperseded : isRepeat;
     const earlier = mergedEntries
       .slice(-MAX_COMPARISON_COUNT)
-      .findLast((candidate) => isReplaced(candidate, entry));
-    if (earlier) mergedEntries.splice(mergedEntries.lastIndexOf(earlier), 1);
-    mergedEntries.push(earlier ? mergeEntries(earlier, entry) : entry);
+      .findLast((candidate) => mergePair(candidate, entry));
+    const previous = mergedEntries.at(-1);
+    if (earlier) {
+      mergedEntries.splice(mergedEntries.lastIndexOf(earlier), 1);
+    } else if (previous && isNearby(previous, entry) && announcesRetraction(entry.match.passage)) {
+      // They share no words, so this is a guess: too weak to drop the insight, enough to doubt it.
+      previous.insight = { ...previous.insight, suggested: true };
+    }
+    mergedEntries.push((earlier && mergePair(earlier, entry)) ?? entry);
   }
   return mergedEntries;
 }
 
-/** Merges repeats, and keeps only the final form of a changed decision. Input and output are in spoken order. */
-export function mergeInsights(insights: readonly MatchedInsight[]): AnalysedInsight[] {
-  const entries = insights.map((entry) => ({ ...entry, ...extractClaimTerms(entry.insight.text) }));
+/** Merges repeats, and keeps a changed decision as it ended. `insights` are in spoken order. */
+export function mergeInsights(insights: readonly MatchedInsight[]): MergedInsight[] {
+  const entries = insights.map(createComparable);
   return INSIGHT_KINDS.flatMap((kind) =>
-    mergeEntriesOfKind(entries.filter((entry) => entry.insight.kind === kind)),
-  )
-    .sort((a, b) => a.match.wordIndex - b.match.wordIndex)
-    .map((entry) => entry.insight);
+    mergeInsightsOfKind(entries.filter((entry) => entry.insight.kind === kind)),
+  ).sort((a, b) => a.match.wordIndex - b.match.wordIndex);
 }

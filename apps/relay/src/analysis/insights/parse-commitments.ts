@@ -1,87 +1,92 @@
-import { STOP_WORDS } from '../../engines/glove/stop-words';
 import { cleanSentence } from '../../text/remove-fillers';
-import { tagTokens } from '../../text/tag-tokens';
-import { TIME_WORDS } from '../../text/time-words';
+import { parseName } from './parse-name';
 
 /** Who is to do what, as one English clause states it. */
 export interface Commitment {
   /** The clause, verbatim. */
   clause: string;
+  /** The clause without fillers. */
+  cleanText: string;
   agent: 'speaker' | 'listener' | 'other';
   /** The agent's name, if it was spoken. */
-  name: string | undefined;
+  name?: string;
   /** The verb phrase, if nothing but the agent precedes it: "send the deck by Friday." */
-  action: string | undefined;
+  action?: string;
 }
 
 const NAME = String.raw`(?<name>(?:(?:Dr|Mrs?|Ms|Prof)\.? )?\p{Lu}[\p{L}-]+(?: (?:and )?\p{Lu}[\p{L}-]+)?)`;
 const MODAL = String.raw`(?:'ll| will| shall| must| should| needs? to| ha(?:ve|s) to|(?:'m|'s|'re| am| is| are) (?:going|happy) to|(?:'ve|'s) got to|(?: has| have)? (?:agreed|offered|promised?|volunteered) to| said s?he(?:'d|'ll| would| will))`;
-const REQUEST = String.raw`(?:(?:[Cc]an|[Cc]ould|[Ww]ould|[Ww]ill) you|[Ii]f you (?:can|could)|(?:I|[Ww]e)(?:'ll need| need|'d like| want) you to|[Yy]ou(?:'ll need to|${MODAL})|[Pp]lease)`;
+const REQUEST = String.raw`(?:(?:[Cc]an|[Cc]ould|[Ww]ould|[Ww]ill) you|[Ii]f you (?:can|could)|(?:I|[Ww]e)(?:'ll need| need|'d like| want) you(?: two| both| all)? to|[Yy]ou(?:'ll need to|${MODAL})|[Pp]lease)`;
 
 const AGENT_PATTERNS: [Commitment['agent'], RegExp][] = [
   ['listener', new RegExp(`(?:${NAME},? )?${REQUEST} `, 'u')],
   [
     'speaker',
-    new RegExp(String.raw`\b(?:[Ii](?:${MODAL}| can|'d better)|[Ll]et me|[Rr]emind me to) `, 'u'),
+    new RegExp(
+      String.raw`\b(?:[Ii](?:${MODAL}| can| could| gotta|'d (?:better|best)| said I'd)|[Ll]et me|[Rr]emind me to) `,
+      'u',
+    ),
   ],
   ['other', new RegExp(`${NAME}(?:${MODAL}| can) (?!be )`, 'u')],
   ['other', new RegExp(String.raw`\b(?:(?:[Ww]e|[Ss]ome(?:one|body))${MODAL}|[Ll]et's) `, 'u')],
 ];
-const SELF_ASSIGNMENT_PATTERN = /\b(?:I'm \w+ing|(?:on|with|to) me[,.]|(?:is|'s) mine)/;
-const VOCATIVE_PATTERNS = [new RegExp(`^${NAME}, `, 'u'), new RegExp(`, ${NAME}[.?]$`, 'u')];
+const SELF_ASSIGNMENT_PATTERN =
+  /^I'm (?!going|hoping|asking)\w+ing\b|^Leave .* with me\b|^You'll (?:get|hear|receive|have(?! to))\b|(?: is|'s) (?:mine|on me)\b/;
+const PRONOUN_PATTERN = /\b(?:it|that|them|those)\b/;
+const OPENING_NAME_PATTERN = new RegExp(`^${NAME}, `, 'u');
+const CLOSING_NAME_PATTERN = new RegExp(`, ${NAME}[.?]$`, 'u');
 const CLAUSE_BOUNDARY_PATTERN = new RegExp(
-  String.raw`(?:,? and(?: then)?|;) (?=(?:I|\p{Lu}\p{Ll}+)(?:${MODAL}|, ${REQUEST}) )(?<!\p{Lu}\p{Ll}+ and (?=I ))`,
+  String.raw`(?:,? and(?: then)?|;) (?=(?:I|you|\p{Lu}\p{Ll}+)(?:${MODAL}| can|, ${REQUEST}) )(?<!\p{Lu}\p{Ll}+ and (?=I ))`,
   'u',
 );
 const ADVERB_PATTERN =
-  /^(?:(?:just|also|please|then|definitely|quickly|go ahead and|need to|have to) )+/;
-const NON_NAME_PATTERN =
-  /^(?:(?:some|every|any|no)(?:one|body|thing)|thanks|sorry|folks|guys|team|note|action)$/;
+  /^(?:(?:just|also|please|kindly|then|definitely|quickly|go ahead and|need to|have to) )+/;
 
-function isName(text: string): boolean {
-  const lowercaseText = text.toLowerCase();
-  if (STOP_WORDS.has(lowercaseText) || TIME_WORDS.has(lowercaseText)) return false;
-  const tag = tagTokens(text).at(-1)?.tag;
-  return (
-    !NON_NAME_PATTERN.test(lowercaseText) && (tag === 'PROPN' || tag === 'NOUN' || tag === 'VERB')
-  );
-}
-
-function findVocative(text: string): string | undefined {
-  return VOCATIVE_PATTERNS.flatMap((pattern) => pattern.exec(text)?.groups?.name ?? []).find(
-    isName,
-  );
+/** Returns the first subject in `text` that takes on or is given a task. */
+function findAgent(
+  text: string,
+): { agent: Commitment['agent']; match: RegExpExecArray } | undefined {
+  return AGENT_PATTERNS.flatMap(([agent, pattern]) => {
+    const match = pattern.exec(text);
+    const isThing = agent === 'other' && match?.groups?.name && !parseName(match.groups.name);
+    return match && !isThing ? { agent, match } : [];
+  }).sort((a, b) => a.match.index - b.match.index)[0];
 }
 
 function parseClause(clause: string): Commitment | undefined {
-  const text = cleanSentence(clause);
-  const vocative = findVocative(text);
-  const [earliest] = AGENT_PATTERNS.flatMap(([agent, pattern]) => {
-    const match = pattern.exec(text);
-    if (!match) return [];
-    const subject = match.groups?.name;
-    const name = subject !== undefined && isName(subject) ? subject : undefined;
-    return agent === 'other' && subject !== name ? [] : { agent, match, name };
-  }).sort((a, b) => a.match.index - b.match.index);
+  const cleanText = cleanSentence(clause);
+  if (SELF_ASSIGNMENT_PATTERN.test(cleanText)) return { clause, cleanText, agent: 'speaker' };
 
-  if (earliest) {
-    const { agent, match, name } = earliest;
-    const action = text.slice(match[0].length).replace(ADVERB_PATTERN, '');
-    const isAgentFirst = match.index === 0 && match.groups?.name === name;
-    return {
-      clause,
-      agent,
-      name: agent === 'listener' ? (name ?? vocative) : name,
-      action: isAgentFirst ? action : undefined,
-    };
+  const openingName = parseName(OPENING_NAME_PATTERN.exec(cleanText)?.[1]);
+  const { agent, match } = findAgent(cleanText) ?? {};
+  if (!agent || !match) {
+    if (!openingName) return undefined;
+    const action = cleanText.replace(OPENING_NAME_PATTERN, '').replace(ADVERB_PATTERN, '');
+    return { clause, cleanText, agent: 'listener', name: openingName, action };
   }
-  if (SELF_ASSIGNMENT_PATTERN.test(text)) {
-    return { clause, agent: 'speaker', name: undefined, action: undefined };
-  }
-  return vocative ? { clause, agent: 'listener', name: vocative, action: undefined } : undefined;
+
+  const subject = match.groups?.name;
+  const name = parseName(subject);
+  const addressee = openingName ?? parseName(CLOSING_NAME_PATTERN.exec(cleanText)?.[1]);
+  const isAgentFirst = /^(?:Then )?$/.test(cleanText.slice(0, match.index)) && subject === name;
+  return {
+    clause,
+    cleanText,
+    agent,
+    name: agent === 'listener' ? (name ?? addressee) : name,
+    action: isAgentFirst
+      ? cleanText.slice(match.index + match[0].length).replace(ADVERB_PATTERN, '')
+      : undefined,
+  };
 }
 
 /** Parses a sentence that is already known to be a follow-up. It does not decide that it is one. */
 export function parseCommitments(sentence: string): Commitment[] {
-  return sentence.split(CLAUSE_BOUNDARY_PATTERN).flatMap((clause) => parseClause(clause) ?? []);
+  const commitments = sentence
+    .split(CLAUSE_BOUNDARY_PATTERN)
+    .flatMap((clause) => parseClause(clause) ?? []);
+  const agentCount = new Set(commitments.map(({ agent, name }) => name ?? agent)).size;
+  const isSelfContained =
+    commitments.length === 1 && !commitments.some(({ clause }) => PRONOUN_PATTERN.test(clause));
+  return agentCount > 1 || isSelfContained ? commitments : [parseClause(sentence) ?? []].flat();
 }

@@ -14,7 +14,7 @@ import {
   uk,
   zh,
 } from 'chrono-node';
-import { formatISO, parseISO } from 'date-fns';
+import { addWeeks, formatISO, isSameDay, parseISO } from 'date-fns';
 
 import { removeFillers } from '../../text/remove-fillers';
 import { createEnglishDeadlineParser } from './english-deadline-parser';
@@ -28,7 +28,7 @@ const DEADLINE_PREFIX_PATTERN = /\b(?:by|before|until|due|no later than) (?:the 
 /** A date that describes something else: "the notes from Monday", "every Friday". */
 const DESCRIPTIVE_PREFIX_PATTERN = /\b(?:from|since|every|each|last|about) (?:the )?$/i;
 const NON_DATE_PATTERN =
-  /^(?:for |now$|(?:an?|the) (?:second|minute|hour|day|week|month|year)$|(?:sat|sun|wed)$)/i;
+  /^(?:for |now$|(?:an?|the) (?:second|minute|hour|day|week|month|year)$|(?:sat|sun|wed)$)| (?:after|before)$/i;
 
 function hasDeadlinePrefix(text: string, result: ParsedResult): boolean {
   return DEADLINE_PREFIX_PATTERN.test(text.slice(0, result.index));
@@ -57,6 +57,10 @@ export function resolveDeadline(
   const result =
     candidates.find((candidate) => hasDeadlinePrefix(text, candidate)) ?? candidates[0];
   if (!result) return null;
-  const deadline = formatISO((result.end ?? result.start).date(), { representation: 'date' });
+  const due = result.end ?? result.start;
+  // On a Friday, people say "today" for today, so "Friday" is the next one.
+  const isNextWeek =
+    due.isCertain('weekday') && !due.isCertain('day') && isSameDay(due.date(), referenceDate);
+  const deadline = formatISO(addWeeks(due.date(), isNextWeek ? 1 : 0), { representation: 'date' });
   return deadline.length === recordingDate.length && deadline >= recordingDate ? deadline : null;
 }

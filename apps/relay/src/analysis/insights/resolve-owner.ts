@@ -1,6 +1,9 @@
 import { type EvidenceMatch, isSpokenNearby } from './evidence-index';
 import { type Commitment, parseCommitments } from './parse-commitments';
 
+const VOLUNTEERING_PATTERN =
+  /^(?:\w+, )?(?:I(?:['’]ll| will| can)(?: (?:do|take|handle|sort)\b.* (?:it|that)\b|\.)|leave (?:it|that) (?:with|to) me|(?:I['’]m )?on it|will do)/i;
+
 function listSpeakers(match: EvidenceMatch): string[] {
   return [match.segment.speaker ?? [], match.otherSpeakers].flat();
 }
@@ -21,6 +24,12 @@ function verifyOwnerHint(ownerHint: string | null, match: EvidenceMatch): string
   return isConfirmed ? expandName(ownerHint, match) : null;
 }
 
+/** Returns whoever answers a task that has no owner with "I'll do it". */
+function findVolunteer({ segment, nextSegment }: EvidenceMatch): string | null {
+  const isReply = nextSegment !== undefined && nextSegment !== segment;
+  return isReply && VOLUNTEERING_PATTERN.test(nextSegment.text) ? nextSegment.speaker : null;
+}
+
 /**
  * Returns the owner that the evidence's grammar gives. `ownerHint` chooses among several, and
  * applies alone where the grammar gives none, as in languages other than English.
@@ -30,5 +39,6 @@ export function resolveOwner(match: EvidenceMatch, ownerHint: string | null): st
   const owners = parseCommitments(match.passage)
     .filter(({ agent, name }) => agent !== 'other' || name !== undefined)
     .map((commitment) => resolveAgent(commitment, match));
-  return owners.length === 0 || owners.includes(hintedOwner) ? hintedOwner : (owners[0] ?? null);
+  if (owners.length === 0) return findVolunteer(match) ?? hintedOwner;
+  return owners.includes(hintedOwner) ? hintedOwner : (owners[0] ?? null);
 }

@@ -3,6 +3,7 @@ import type { AnalysedInsight, AnalyseRequest } from '@saidso/contracts/analyse'
 import { countWords, splitWords } from '../../text/split-words';
 import type { ClaimDraft, InsightDraft } from '../drafter';
 import { countSharedTerms, extractClaimTerms, stemWord } from './claim-terms';
+import type { MergedInsight } from './compare-insights';
 import { type EvidenceIndex, type EvidenceMatch, isSpokenNearby } from './evidence-index';
 import { mergeInsights } from './merge-insights';
 import { resolveDeadline } from './resolve-deadline';
@@ -37,7 +38,7 @@ function verifyClaim<Draft extends ClaimDraft>(
     return undefined;
   }
   // An unspoken number or date may be invented or only respelled. The spoken words suit both cases.
-  const hasUnspokenValue = [...valueTerms].some((term) => !spokenTerms.has(stemWord(term)));
+  const hasUnspokenValue = countSharedTerms(valueTerms, spokenTerms) < valueTerms.size;
   return { draft, match, text: hasUnspokenValue ? match.passage : draft.text.trim() };
 }
 
@@ -83,7 +84,7 @@ export function verifyInsights(
   drafts: readonly InsightDraft[],
   evidenceIndex: EvidenceIndex,
   request: AnalyseRequest,
-): AnalysedInsight[] {
+): MergedInsight[] {
   const insights = verifyClaims(drafts, evidenceIndex).map((claim) => {
     const { draft, match, text } = claim;
     const isFollowUp = draft.kind === 'followup';

@@ -2,14 +2,7 @@ import type { InsightKind, NotesRequest } from '@saidso/contracts/analyse';
 
 import type { Drafter } from '../drafter';
 import { listConfidentInsights } from './list-confident-insights';
-import {
-  escapeMarkdown,
-  formatBulletList,
-  formatNumberedList,
-  formatSection,
-  joinBlocks,
-} from './markdown';
-import type { NoteHeadings, StudyNotes } from './note-schemas';
+import { escapeMarkdown, formatSection, joinBlocks } from './markdown';
 import {
   renderChapters,
   renderMessage,
@@ -17,23 +10,10 @@ import {
   renderQuotes,
   renderTextList,
 } from './render-blocks';
+import { renderStudySections } from './render-study-sections';
 
 function renderInsightList(analysis: NotesRequest, kind: InsightKind): string {
   return renderTextList(listConfidentInsights(analysis, kind).map((insight) => insight.text));
-}
-
-function renderStudySections(notes: StudyNotes, headings: NoteHeadings): string[] {
-  const definitions = notes.definitions.map(
-    ({ term, definition }) => `**${escapeMarkdown(term)}**: ${escapeMarkdown(definition)}`,
-  );
-  const questions = notes.reviewQuestions.map(({ question }) => escapeMarkdown(question));
-  const answers = notes.reviewQuestions.map(({ answer }) => escapeMarkdown(answer));
-  return [
-    ...notes.sections.map(({ heading, points }) => formatSection(heading, renderTextList(points))),
-    formatSection(headings.definitions, formatBulletList(definitions)),
-    formatSection(headings.reviewQuestions, formatNumberedList(questions)),
-    formatSection(headings.answers, formatNumberedList(answers)),
-  ];
 }
 
 /** Returns the notes in `analysis.noteStyle` as Markdown, without a title or empty sections. */
@@ -53,7 +33,7 @@ export async function renderNotes(analysis: NotesRequest, drafter: Drafter): Pro
     case 'study':
       return joinBlocks([
         summary,
-        ...renderStudySections(await drafter.draftStudyNotes(), headings),
+        ...renderStudySections(await drafter.draftStudyNotes(), headings, analysis.segments),
         nextSteps,
       ]);
     case 'show':

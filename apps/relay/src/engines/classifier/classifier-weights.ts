@@ -1,27 +1,51 @@
 import { readFile, writeFile } from 'node:fs/promises';
+import { deserialize, serialize } from 'node:v8';
 import { gunzipSync, gzipSync } from 'node:zlib';
-
-import { FEATURE_COUNT } from './feature-vector';
 
 const WEIGHTS_URL = new URL('classifier.weights.gz', import.meta.url);
 
-/** Each weight is stored as a signed byte, in multiples of this step. */
-const QUANTIZATION_STEP = 0.15;
+/** Each array is stored as integers up to this magnitude, and a scale. */
+const QUANTIZATION_RANGE = 127;
 
-export async function loadWeights(): Promise<Float32Array[]> {
-  const weights = Float32Array.from(
-    new Int8Array(gunzipSync(await readFile(WEIGHTS_URL))),
-    (value) => value * QUANTIZATION_STEP,
-  );
-  return Array.from({ length: weights.length / FEATURE_COUNT }, (_, index) =>
-    weights.subarray(index * FEATURE_COUNT, (index + 1) * FEATURE_COUNT),
-  );
+export interface ClassifierWeights {
+  /** The words that have a row in the network's `words` matrix. */
+  trainedWords: string[];
+  /** The network's matrices, and the regression weights of each label. */
+  parameters: Map<string, Float32Array>;
 }
 
-export async function saveWeights(weightsByLabel: Float32Array[]): Promise<void> {
-  const bytes = Int8Array.from(
-    weightsByLabel.flatMap((weights) => [...weights]),
-    (weight) => Math.max(-127, Math.min(127, Math.round(weight / QUANTIZATION_STEP))),
+interface StoredWeights {
+  trainedWords: string[];
+  parameters: { name: string; scale: number; integers: Int8Array }[];
+}
+
+export async function loadWeights(url: URL = WEIGHTS_URL): Promise<ClassifierWeights> {
+  const { trainedWords, parameters }: StoredWeights = deserialize(gunzipSync(await readFile(url)));
+  const entries = parameters.map(
+    ({ name, scale, integers }) =>
+      [name, new Float32Array(integers).map((integer) => integer * scale)] as const,
   );
-  await writeFile(WEIGHTS_URL, gzipSync(bytes, { level: 9 }));
+  return { trainedWords, parameters: new Map(entries) };
+}
+
+export async function saveWeights(
+  { trainedWords, parameters }: ClassifierWeights,
+  url: URL = WEIGHTS_URL,
+): Promise<void> {
+  const storedWeights: StoredWeights = {
+    trainedWords,
+    parameters: Array.from(parameters, ([name, values]) => {
+      const maxMagnitude = values.reduce(
+        (maximum, value) => Math.max(maximum, Math.abs(value)),
+        Number.EPSILON,
+      );
+      const scale = maxMagnitude / QUANTIZATION_RANGE;
+      return {
+        name,
+        scale,
+        integers: Int8Array.from(values, (value) => Math.round(value / scale)),
+      };
+    }),
+  };
+  await writeFile(url, gzipSync(serialize(storedWeights), { level: 9 }));
 }

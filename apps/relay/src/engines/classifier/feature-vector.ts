@@ -8,6 +8,12 @@ export interface FeatureVector {
   values: Float32Array;
 }
 
+const FNV_PRIME = 16_777_619;
+
+function combineHashes(first: number, second: number): number {
+  return (Math.imul(first, FNV_PRIME) ^ second) >>> 2;
+}
+
 export class FeatureVectorBuilder {
   private readonly indices: number[] = [];
   private readonly values: number[] = [];
@@ -23,23 +29,39 @@ export class FeatureVectorBuilder {
     }
   }
 
-  /** Adds the distinct n-grams of `terms`, with boundary markers, as a group of L2 norm `norm`. */
+  /** Adds the n-grams of `terms`, with boundary markers, as a group of L2 norm `norm`. */
   addNgrams(name: string, terms: readonly string[], maxLength: number, norm: number): void {
-    const paddedTerms = ['^', ...terms, '$'];
+    const termHashes = ['^', ...terms, '$'].map((term) => crc32(term));
     const hashes = new Set<number>();
     const groupHash = crc32(name);
-    for (let startIndex = 0; startIndex < paddedTerms.length; startIndex++) {
+    for (let startIndex = 0; startIndex < termHashes.length; startIndex++) {
       let hash = groupHash;
-      for (const term of paddedTerms.slice(startIndex, startIndex + maxLength)) {
-        hash = crc32(` ${term}`, hash);
+      for (const termHash of termHashes.slice(startIndex, startIndex + maxLength)) {
+        hash = combineHashes(hash, termHash);
         hashes.add(hash);
       }
     }
-    for (const hash of hashes) this.addHashedFeature(hash, norm / Math.sqrt(hashes.size));
+    this.addGroup(hashes, norm);
+  }
+
+  /** Adds the ordered pairs of `terms` that are at most `maxDistance` apart, as a group of L2 norm 1. */
+  addSkipGrams(name: string, terms: readonly string[], maxDistance: number): void {
+    const termHashes = terms.map((term) => crc32(name + term));
+    const hashes = new Set<number>();
+    for (const [index, firstHash] of termHashes.entries()) {
+      for (const secondHash of termHashes.slice(index + 1, index + 1 + maxDistance)) {
+        hashes.add(combineHashes(firstHash, secondHash));
+      }
+    }
+    this.addGroup(hashes, 1);
   }
 
   build(): FeatureVector {
     return { indices: Int32Array.from(this.indices), values: Float32Array.from(this.values) };
+  }
+
+  private addGroup(hashes: ReadonlySet<number>, norm: number): void {
+    for (const hash of hashes) this.addHashedFeature(hash, norm / Math.sqrt(hashes.size));
   }
 
   private addHashedFeature(hash: number, value: number): void {
@@ -55,8 +77,4 @@ export function computeLogit({ indices, values }: FeatureVector, weights: Float3
     logit += (weights[indices[position] ?? 0] ?? 0) * (values[position] ?? 0);
   }
   return logit;
-}
-
-export function computeSigmoid(logit: number): number {
-  return 1 / (1 + Math.exp(-logit));
 }

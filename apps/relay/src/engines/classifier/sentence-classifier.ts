@@ -1,56 +1,61 @@
-import { loadWordVectors } from '../glove/load-word-vectors';
 import type { WordVectors } from '../glove/word-vectors';
-import { loadWeights } from './classifier-weights';
-import { computeLogit, computeSigmoid } from './feature-vector';
+import { loadCentredWordVectors } from './centred-word-vectors';
+import { type ClassifierWeights, loadWeights } from './classifier-weights';
+import { ComputationGraph } from './computation-graph';
+import { computeLogit, FEATURE_COUNT } from './feature-vector';
+import { type Label, LABELS, NETWORK_LABELS } from './labels';
+import { RecurrentNetwork } from './recurrent-network';
 import { extractFeatures } from './sentence-features';
 import type { TaggedSentence } from './tagged-sentence';
+import { computeSigmoid, createTensor } from './tensor';
 
-export const VOCABULARY_SIZE = 30_000;
+export interface Prediction {
+  getProbability: (label: Label) => number;
+}
 
-export const LABELS = [
-  'decision',
-  'action',
-  'open_question',
-  'key_point',
-  'definition',
-  'quote',
-  'extract',
-] as const;
-
-export type Label = (typeof LABELS)[number];
-export type Probabilities = Record<Label, number>;
-
+/** Averages the logits of a recurrent network and of logistic regressions, whose errors differ. */
 export class SentenceClassifier {
+  private readonly network: RecurrentNetwork;
+
   constructor(
     readonly wordVectors: WordVectors,
-    private readonly weightsByLabel: Float32Array[],
-  ) {}
+    private readonly weights: ClassifierWeights,
+  ) {
+    this.network = new RecurrentNetwork(
+      wordVectors,
+      weights.trainedWords,
+      (name, rowCount, rowLength) => createTensor(this.getParameter(name, rowCount * rowLength)),
+    );
+  }
 
+  /** `sentences` are one conversation, in spoken order. */
   classifySentences<Sentence extends TaggedSentence>(
     sentences: readonly Sentence[],
-  ): (Sentence & { probabilities: Probabilities })[] {
-    const features = extractFeatures(sentences, this.wordVectors);
+  ): (Sentence & Prediction)[] {
+    const networkLogits = this.network.computeLogits(new ComputationGraph(), sentences);
     return sentences.map((sentence, index) => {
-      const predict = (label: Label): number => {
-        const weights = this.weightsByLabel[LABELS.indexOf(label)];
-        return weights && features[index]
-          ? computeSigmoid(computeLogit(features[index], weights))
-          : 0;
-      };
-      const probabilities = {
-        decision: predict('decision'),
-        action: predict('action'),
-        open_question: predict('open_question'),
-        key_point: predict('key_point'),
-        definition: predict('definition'),
-        quote: predict('quote'),
-        extract: predict('extract'),
-      };
-      return { ...sentence, probabilities };
+      const features = extractFeatures(sentence, index, sentences, this.wordVectors);
+      const probabilities = LABELS.map((label) => {
+        const regressionLogit = computeLogit(features, this.getParameter(label, FEATURE_COUNT));
+        const outputIndex = NETWORK_LABELS.findIndex((networkLabel) => networkLabel === label);
+        const networkLogit = networkLogits[index]?.values[outputIndex];
+        return computeSigmoid(
+          networkLogit === undefined ? regressionLogit : (regressionLogit + networkLogit) / 2,
+        );
+      });
+      return { ...sentence, getProbability: (label) => probabilities[LABELS.indexOf(label)] ?? 0 };
     });
+  }
+
+  private getParameter(name: string, length: number): Float32Array {
+    const values = this.weights.parameters.get(name);
+    if (values?.length === length) return values;
+    throw new Error(
+      `parameter ${name} has length ${values?.length}, expected ${length}; run npm run train`,
+    );
   }
 }
 
 export async function loadSentenceClassifier(): Promise<SentenceClassifier> {
-  return new SentenceClassifier(await loadWordVectors(VOCABULARY_SIZE), await loadWeights());
+  return new SentenceClassifier(await loadCentredWordVectors(), await loadWeights());
 }

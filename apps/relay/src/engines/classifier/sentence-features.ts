@@ -6,11 +6,14 @@ import { type FeatureVector, FeatureVectorBuilder } from './feature-vector';
 import type { TaggedSentence } from './tagged-sentence';
 
 const CONTEXT_TOKEN_COUNT = 10;
-const COMMON_WORD_COUNT = 1000;
+const REPLY_TOKEN_COUNT = 4;
+const MAX_SKIP_DISTANCE = 8;
+
+/** Only a long meeting has a structure, such as tasks being assigned at its end. */
 const MIN_SENTENCE_COUNT_FOR_POSITION = 100;
 
 const NOMINAL_TAGS = new Set(['NOUN', 'PROPN', 'ADJ', 'NUM']);
-const CONTENT_TAGS = new Set([...NOMINAL_TAGS, 'VERB']);
+const NOMINAL_AND_VERB_TAGS = new Set([...NOMINAL_TAGS, 'VERB']);
 
 function maskTokens(tokens: readonly Token[], maskedTags: ReadonlySet<string>): string[] {
   return tokens.map(({ normal, tag }) => {
@@ -19,53 +22,64 @@ function maskTokens(tokens: readonly Token[], maskedTags: ReadonlySet<string>): 
   });
 }
 
+function addWordingFeatures(builder: FeatureVectorBuilder, { tokens, text }: TaggedSentence): void {
+  const pattern = maskTokens(tokens, NOMINAL_TAGS);
+  builder.addNgrams(
+    'words',
+    tokens.map((token) => token.normal),
+    2,
+    1,
+  );
+  builder.addNgrams('pattern', pattern, 3, 1);
+  builder.addSkipGrams('pairs', pattern, MAX_SKIP_DISTANCE);
+  builder.addNgrams('syntax', maskTokens(tokens, NOMINAL_AND_VERB_TAGS), 3, 1);
+  builder.addFeature('length', Math.log1p(Math.min(tokens.length, 30)) / 3);
+  builder.addFeature('content', Math.log1p(Math.min(tokens.filter(isContentToken).length, 10)) / 2);
+  builder.addFeature('question', text.endsWith('?') ? 0.5 : 0);
+}
+
+function addContextFeatures(
+  builder: FeatureVectorBuilder,
+  sentences: readonly TaggedSentence[],
+  index: number,
+): void {
+  const previousTokens = sentences[index - 1]?.tokens.slice(0, CONTEXT_TOKEN_COUNT) ?? [];
+  const nextTokens = sentences[index + 1]?.tokens.slice(0, CONTEXT_TOKEN_COUNT) ?? [];
+  builder.addNgrams('previous', maskTokens(previousTokens, NOMINAL_TAGS), 2, 0.5);
+  builder.addNgrams('next', maskTokens(nextTokens, NOMINAL_TAGS), 2, 0.5);
+  builder.addNgrams(
+    'reply',
+    nextTokens.slice(0, REPLY_TOKEN_COUNT).map((token) => token.normal),
+    2,
+    0.7,
+  );
+  if (sentences.length >= MIN_SENTENCE_COUNT_FOR_POSITION) {
+    builder.addFeature(`decile ${Math.floor((10 * index) / sentences.length)}`, 1);
+  }
+}
+
+function embedTokens(tokens: readonly Token[], wordVectors: WordVectors): Float32Array {
+  const sum = new Float32Array(WORD_VECTOR_DIMENSIONS);
+  for (const token of tokens) {
+    const vector = wordVectors.getVector(token.normal);
+    if (vector) addScaledVector(sum, vector, 1);
+  }
+  return normalizeVector(sum);
+}
+
+/** Returns the input of the logistic regressions for `sentence`, which is `sentences[index]`. */
 export function extractFeatures(
+  sentence: TaggedSentence,
+  index: number,
   sentences: readonly TaggedSentence[],
   wordVectors: WordVectors,
-): FeatureVector[] {
-  const commonVector = wordVectors.computeMeanVector(COMMON_WORD_COUNT);
-
-  function embedTokens(tokens: readonly Token[]): Float32Array {
-    const sum = new Float32Array(WORD_VECTOR_DIMENSIONS);
-    const vectors = tokens
-      .map((token) => wordVectors.getVector(token.normal))
-      .filter((vector) => vector !== undefined);
-    for (const vector of vectors) addScaledVector(sum, vector, 1);
-    addScaledVector(sum, commonVector, -vectors.length);
-    return normalizeVector(sum);
-  }
-
-  return sentences.map(({ tokens, text }, index) => {
-    const builder = new FeatureVectorBuilder();
-    builder.addFeature('bias', 1);
-    builder.addNgrams(
-      'words',
-      tokens.map((token) => token.normal),
-      2,
-      1,
-    );
-    builder.addNgrams('patterns', maskTokens(tokens, NOMINAL_TAGS), 3, 1);
-    builder.addNgrams('syntax', maskTokens(tokens, CONTENT_TAGS), 3, 1);
-    for (const offset of [-1, 1]) {
-      const contextTokens = sentences[index + offset]?.tokens.slice(0, CONTEXT_TOKEN_COUNT);
-      if (contextTokens)
-        builder.addNgrams(`context${offset}`, maskTokens(contextTokens, NOMINAL_TAGS), 2, 0.5);
-    }
-    builder.addDenseFeatures('meaning', embedTokens(tokens), 0.5);
-    builder.addDenseFeatures(
-      'verbs',
-      embedTokens(tokens.filter((token) => token.tag === 'VERB')),
-      0.5,
-    );
-    builder.addFeature('length', Math.log1p(Math.min(tokens.length, 30)) / 3);
-    builder.addFeature(
-      'content',
-      Math.log1p(Math.min(tokens.filter(isContentToken).length, 10)) / 2,
-    );
-    builder.addFeature('question', text.endsWith('?') ? 0.3 : 0);
-    if (sentences.length >= MIN_SENTENCE_COUNT_FOR_POSITION) {
-      builder.addFeature(`decile${Math.floor((10 * index) / sentences.length)}`, 1);
-    }
-    return builder.build();
-  });
+): FeatureVector {
+  const builder = new FeatureVectorBuilder();
+  builder.addFeature('bias', 1);
+  addWordingFeatures(builder, sentence);
+  addContextFeatures(builder, sentences, index);
+  const verbs = sentence.tokens.filter((token) => token.tag === 'VERB');
+  builder.addDenseFeatures('meaning', embedTokens(sentence.tokens, wordVectors), 0.7);
+  builder.addDenseFeatures('verbs', embedTokens(verbs, wordVectors), 0.5);
+  return builder.build();
 }

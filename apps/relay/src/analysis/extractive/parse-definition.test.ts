@@ -1,0 +1,16 @@
+import { expect, test } from 'vitest';
+
+import { parseDefinition } from './parse-definition';
+
+test.each([
+  ['A tariff is a tax on imports.', 'tariff', 'A tax on imports.'],
+  ['Half-life refers to the time to halve.', 'Half-life', 'The time to halve.'],
+  ['By churn rate I mean the share who leave.', 'churn rate', 'The share who leave.'],
+  ['This slow drift is called creep.', 'creep', 'This slow drift is called creep.'],
+])('parses "%s"', (sentence, term, definition) => {
+  expect(parseDefinition(sentence)).toEqual({ term, definition });
+});
+
+test('a pronoun is not a term', () => {
+  expect(parseDefinition('It is a tax on imports.')).toBeUndefined();
+});

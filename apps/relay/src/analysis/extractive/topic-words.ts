@@ -1,0 +1,23 @@
+import { isNumberWord } from '../../text/number-words';
+import { isContentToken, isNounToken, type Token } from '../../text/tag-tokens';
+import { TIME_WORDS } from '../../text/time-words';
+
+/** Frequent in speech but not in written text, so their GloVe rank overstates their specificity. */
+const GENERIC_WORDS = new Set(
+  `able anybody anyone anything bad big bit bye case cool couple day different dollar end euro everybody everyone
+  everything example fact few fine first folk good goodbye great guy half hello hey hi hour idea last little
+  lot many meeting minute moment name new next nice nobody nothing one part people percent person point pound quid
+  question reason second somebody someone sorry stuff sure takeaway talk thank thanks time tip way whole wow year`.split(
+    /\s+/,
+  ),
+);
+
+export function isTopicToken(token: Token): boolean {
+  return (
+    (isNounToken(token) || (token.tag === 'ADJ' && isContentToken(token))) &&
+    /^\p{L}[\p{L}\p{N}-]+$/u.test(token.text) &&
+    !GENERIC_WORDS.has(token.lemma) &&
+    !TIME_WORDS.has(token.lemma) &&
+    !isNumberWord(token.lemma)
+  );
+}

@@ -1,0 +1,85 @@
+import type { AnalysedInsight } from '@saidso/contracts/analyse';
+
+import { type ClaimTerms, countSharedTerms } from './claim-terms';
+import type { EvidenceMatch } from './evidence-index';
+
+/** Claims have the same subject if they share these fractions of the shorter and longer one's terms. */
+const MIN_SHARED_FRACTIONS = { shorter: 0.8, longer: 0.35 };
+
+const REVISION_PATTERN =
+  /\b(?:actually,|instead\b(?! of)|after all|(?:let['’]s|then) make (?:it|that)\b)/i;
+const RETRACTION_PATTERN =
+  /\b(?:actually,.* instead\b(?! of)|scra(?:tch|p) that|on second thought|change of plan|changed? (?:my|our) minds?)/i;
+
+export interface MatchedInsight {
+  insight: AnalysedInsight;
+  match: EvidenceMatch;
+}
+
+export interface MergedInsight extends MatchedInsight {
+  /** The earlier wordings of a decision that has changed. */
+  outdatedTexts: string[];
+}
+
+export type ComparableInsight = MergedInsight & ClaimTerms;
+
+export function isUnnamedSpeaker(owner: string): boolean {
+  return /^Speaker \d+$/.test(owner);
+}
+
+export function announcesRevision(sentence: string): boolean {
+  return REVISION_PATTERN.test(sentence) || announcesRetraction(sentence);
+}
+
+/** Whether the sentence withdraws whatever was just decided, even without naming it. */
+export function announcesRetraction(sentence: string): boolean {
+  return RETRACTION_PATTERN.test(sentence);
+}
+
+function hasSameSubject(earlier: ClaimTerms, later: ClaimTerms): boolean {
+  const sharedCount = countSharedTerms(earlier.subjectTerms, later.subjectTerms);
+  const shorterCount = Math.min(earlier.subjectTerms.size, later.subjectTerms.size);
+  const longerCount = Math.max(earlier.subjectTerms.size, later.subjectTerms.size);
+  // One shared term is too little, unless neither claim has another.
+  if (sharedCount < 2) return sharedCount === 1 && longerCount === 1;
+  // The same length with a term replaced names another thing: "the Leeds office", "the York office".
+  if (shorterCount === longerCount) return sharedCount === longerCount;
+  return (
+    sharedCount >= shorterCount * MIN_SHARED_FRACTIONS.shorter &&
+    sharedCount >= longerCount * MIN_SHARED_FRACTIONS.longer
+  );
+}
+
+/** "Speaker 2" may be the person whom the others call "Ben". */
+function canBeSameOwner(first: string | null, second: string | null): boolean {
+  return (
+    first === null ||
+    second === null ||
+    first === second ||
+    isUnnamedSpeaker(first) !== isUnnamedSpeaker(second)
+  );
+}
+
+export function isRepeat(earlier: ComparableInsight, later: ComparableInsight): boolean {
+  const sharedValueCount = countSharedTerms(earlier.valueTerms, later.valueTerms);
+  return (
+    (earlier.insight.text === later.insight.text || hasSameSubject(earlier, later)) &&
+    sharedValueCount === Math.min(earlier.valueTerms.size, later.valueTerms.size) &&
+    earlier.isNegated === later.isNegated &&
+    canBeSameOwner(earlier.insight.owner, later.insight.owner)
+  );
+}
+
+/** Whether the decision `later` changes `earlier`. An uncertain one never displaces a certain one. */
+export function isRevision(earlier: ComparableInsight, later: ComparableInsight): boolean {
+  if (!announcesRevision(later.match.passage)) {
+    return (
+      hasSameSubject(earlier, later) && (earlier.insight.suggested || !later.insight.suggested)
+    );
+  }
+  const sharedCount = countSharedTerms(earlier.subjectTerms, later.subjectTerms);
+  const shorterCount = Math.min(earlier.subjectTerms.size, later.subjectTerms.size);
+  return sharedCount >= 2
+    ? sharedCount >= shorterCount / 2
+    : sharedCount === 1 && shorterCount === 1;
+}

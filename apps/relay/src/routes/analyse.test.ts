@@ -1,0 +1,191 @@
+import { analyseResponseSchema, NOTE_STYLES } from '@saidso/contracts/analyse';
+import { marked } from 'marked';
+import { afterAll, expect, test } from 'vitest';
+
+import { createAnalyseRequest, getSegmentId } from '../../../../test/support/analyse-request';
+import { startTestRelay } from '../../../../test/support/start-relay';
+
+const MEETING = [
+  'Ana: Morning, everyone. Can you hear me?',
+  'Ben: Checkout errors rose by forty percent after the last release.',
+  'Ben: Could we rewrite the whole checkout?',
+  "Ana: No, we don't have time for that.",
+  'Ana: Okay, so, um, we decided to move the launch to March 14th. Dana will send the budget by Friday.',
+  "Ben: I'll call the agency tomorrow.",
+  'Ben: Who is going to pay for the extra testing?',
+  "Ana: I don't know yet.",
+];
+const LECTURE = [
+  "Today we're going to talk about inflation.",
+  'Inflation is the rate at which the general level of prices rises over time.',
+  'Central banks raised interest rates eleven times in two years to slow inflation.',
+  "Let's look at an example.",
+];
+const SPANISH =
+  'Buenos días a todos. Decidimos aplazar el lanzamiento hasta marzo porque no tenemos presupuesto, y Lucía enviará el plan el viernes.';
+
+const relay = await startTestRelay();
+afterAll(() => relay.close());
+
+async function analyseLines(lines: string[], overrides = {}) {
+  const response = await relay.postJson('/analyse', createAnalyseRequest(lines, overrides));
+  return analyseResponseSchema.parse(await response.json());
+}
+
+async function listConfident(kind: string, lines: string[]) {
+  return (await analyseLines(lines)).insights.filter(
+    (insight) => insight.kind === kind && !insight.suggested,
+  );
+}
+
+test('a one-sentence recording gives its decision', async () => {
+  const text = 'We decided to move the launch to March fourteenth.';
+  expect((await analyseLines([text])).insights).toEqual([
+    {
+      kind: 'decision',
+      text,
+      evidence: text,
+      segmentId: getSegmentId(0),
+      owner: null,
+      deadline: null,
+      suggested: false,
+    },
+  ]);
+});
+
+test.each(NOTE_STYLES)('no segments give no %s notes and no summary', async (noteStyle) => {
+  expect(await analyseLines([], { noteStyle })).toMatchObject({
+    title: '',
+    summary: '',
+    keyPoints: [],
+    insights: [],
+    styledNotes: '',
+  });
+});
+
+test('lists the decision without fillers, and not the rejected proposal', async () => {
+  expect(await listConfident('decision', MEETING)).toMatchObject([
+    { text: 'We decided to move the launch to March 14th.' },
+  ]);
+});
+
+test('a changed decision appears only as it ended', async () => {
+  const { styledNotes } = await analyseLines([
+    'Ana: We decided to move the launch to March 14th.',
+    'Ben: The vendor needs three more weeks.',
+    "Ana: Actually, let's make it April 2nd.",
+  ]);
+  expect(styledNotes).toContain('## Decisions\n\n- We decided to move the launch to April 2nd.');
+  expect(styledNotes).not.toContain('March');
+});
+
+test('follow-ups are worded as tasks, with owners and deadlines', async () => {
+  expect(await listConfident('followup', MEETING)).toMatchObject([
+    { text: 'Send the budget by Friday.', owner: 'Dana', deadline: '2027-03-05' },
+    { text: 'Call the agency tomorrow.', owner: 'Ben', deadline: '2027-03-04' },
+  ]);
+});
+
+test('two commitments in one sentence are two follow-ups', async () => {
+  const followUps = await listConfident('followup', [
+    "Ben: I'll draft the contract and Kate will book the venue by Monday.",
+  ]);
+  expect(followUps).toMatchObject([
+    { owner: 'Ben', deadline: null },
+    { owner: 'Kate', deadline: '2027-03-08' },
+  ]);
+});
+
+test('"I\'ll do it" gives the task before it to its speaker', async () => {
+  const followUps = await listConfident('followup', [
+    'Ana: Someone needs to renew the permit by Friday.',
+    "Ben: I'll do it.",
+  ]);
+  expect(followUps).toMatchObject([
+    { text: expect.stringContaining('the permit'), owner: 'Ben', deadline: '2027-03-05' },
+  ]);
+});
+
+test('lists an unanswered question', async () => {
+  expect(await listConfident('question', MEETING)).toMatchObject([
+    { text: 'Who is going to pay for the extra testing?' },
+  ]);
+});
+
+test('the title is made of key phrases', async () => {
+  expect((await analyseLines(MEETING)).title).toMatch(/checkout|launch/i);
+});
+
+test('small talk gives no tasks', async () => {
+  const lines = [
+    'Ana: How was your weekend?',
+    'Ben: Great, we went hiking.',
+    "Ana: Nice. I'll probably go to the beach on Saturday.",
+  ];
+  expect(await listConfident('followup', lines)).toEqual([]);
+});
+
+test('finds decisions at the start, middle and end of 15,000 words', async () => {
+  const decisions = [
+    'We decided to hire a second designer.',
+    'We agreed to close the Denver warehouse.',
+    "Let's go with the annual contract.",
+  ];
+  const filler = Array.from({ length: 500 }, () => [
+    'Ben: The weather has been strange around here lately.',
+    'Ana: Yes, it rained for most of Sunday.',
+  ]).flat();
+  const insights = await listConfident('decision', [
+    decisions[0],
+    ...filler,
+    decisions[1],
+    ...filler,
+    decisions[2],
+  ]);
+  expect(insights.map((insight) => insight.text)).toEqual(decisions);
+});
+
+test('study notes ask about a term that the lecture defined', async () => {
+  const { styledNotes } = await analyseLines(LECTURE, { noteStyle: 'study' });
+  expect(styledNotes).toContain('- **Inflation**: The rate at which');
+  expect(styledNotes).toContain('## Review questions\n\n1. What is meant by “Inflation”?');
+});
+
+test.each(NOTE_STYLES)('markup in a transcript stays text in %s notes', async (noteStyle) => {
+  const { styledNotes } = await analyseLines(
+    ['We decided to use the banner ![logo](logo.png) <img src=logo.png> on the website.'],
+    { noteStyle },
+  );
+  expect(marked.parse(styledNotes)).toContain('![logo](logo.png) &lt;img src=logo.png&gt;');
+  expect(marked.parse(styledNotes)).not.toContain('<img');
+});
+
+test("/notes renders another style with the user's edits", async () => {
+  const analysis = await analyseLines(MEETING);
+  const insights = analysis.insights.map((insight) => ({ ...insight, owner: 'Zoe' }));
+  const response = await relay.postJson('/notes', {
+    ...createAnalyseRequest(MEETING, { noteStyle: 'followup' }),
+    ...analysis,
+    insights,
+  });
+  expect((await response.json()).styledNotes).toMatch(
+    /^## Draft message.*\*\*Zoe\*\*: Send the budget/s,
+  );
+});
+
+test.each([{ language: 'es' }, {}])(
+  'refuses Spanish, naming the setting that adds it (%o)',
+  async (overrides) => {
+    const response = await relay.postJson('/analyse', createAnalyseRequest([SPANISH], overrides));
+    expect(response.status).toBe(422);
+    expect((await response.json()).error.message).toContain('LANGUAGE_MODEL');
+  },
+);
+
+test('refuses an impossible recording date', async () => {
+  const response = await relay.postJson(
+    '/analyse',
+    createAnalyseRequest(MEETING, { recordingDate: '2027-02-30' }),
+  );
+  expect(response.status).toBe(400);
+});
