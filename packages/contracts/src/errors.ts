@@ -19,6 +19,7 @@ export const STATUS_BY_ERROR_CODE = {
   unsupported_document: 415,
   empty_audio: 422,
   unsupported_language: 422,
+  language_model_required: 422,
   damaged_document: 422,
   encrypted_document: 422,
   scanned_document: 422,

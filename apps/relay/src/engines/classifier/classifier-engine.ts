@@ -18,7 +18,7 @@ import type { ClassifierTasks } from './classifier-worker';
 function assertEnglish(request: AnalyseRequest): void {
   if (request.segments.length === 0 || isEnglish(request) !== false) return;
   throw new RelayError(
-    'unsupported_language',
+    'language_model_required',
     `language is ${request.language ?? 'not English'}, but the built-in classifier supports only en; set LANGUAGE_MODEL to analyse other languages`,
   );
 }

@@ -1,4 +1,4 @@
-import { isTopicToken } from '../../analysis/extractive/key-phrases';
+import { isTopicToken } from '../../analysis/extractive/topic-words';
 import { countSharedTerms } from '../../analysis/insights/claim-terms';
 import { isNounToken, tagTokens, type Token } from '../../text/tag-tokens';
 import { extractTerms } from '../terms';
