@@ -15,7 +15,7 @@ const INITIAL_STATE = new Tensor(new Float32Array(128), [1, 1, 128]);
 
 const TARGET_LEVEL = 0.1;
 const MAX_GAIN = 30;
-const GAIN_RADIUS_FRAMES = 15;
+const GAIN_RADIUS_FRAMES = 30;
 
 /** Without automatic gain control, Silero misses a quiet voice that follows a loud one. */
 function computeFrameGains(samples: Float32Array): Float32Array {

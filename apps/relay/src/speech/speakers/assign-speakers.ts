@@ -14,7 +14,7 @@ const MIN_NEW_SPEAKER_SECONDS = 2;
 const MAX_NEW_SPEAKER_SECONDS = 7;
 
 const ADJACENT_GAP_FRAMES = convertSecondsToFrames(0.5);
-const ADJACENT_PHRASE_WEIGHT = 0.2;
+const ADJACENT_PHRASE_WEIGHT = 0.35;
 
 export interface EmbeddedPhrase extends FrameRange {
   embedding: Float32Array;

@@ -4,11 +4,9 @@ import { recognizeWindows } from '../recognize-windows';
 import type { SpeechEngine } from '../speech-engine';
 import type { SpeechTasks } from '../speech-worker';
 import { isEnglishSpeech } from './detect-english';
+import { removeInventedTexts } from './remove-invented-texts';
 
 const MODEL_NAME = 'moonshine-tiny-en';
-
-/** What the model writes for a sound that holds no words. */
-const NON_SPEECH_PATTERN = /^(you)?\W*$/i;
 
 export function createMoonshineEngine(loader: PoolLoader<SpeechTasks>): SpeechEngine {
   return {
@@ -33,8 +31,7 @@ export function createMoonshineEngine(loader: PoolLoader<SpeechTasks>): SpeechEn
             'set SPEECH_MODEL to a multilingual model, or send language=en to skip this check',
         );
       }
-      const texts = transcripts.map(({ text }) => (NON_SPEECH_PATTERN.test(text) ? '' : text));
-      return { language: 'en', texts };
+      return { language: 'en', texts: removeInventedTexts(windows, transcripts) };
     },
   };
 }
