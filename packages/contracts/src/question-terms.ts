@@ -35,7 +35,7 @@ const PATTERN_BY_INSIGHT_KIND: [InsightKind, RegExp][] = [
     /\b(?:promis|commit(?:ted|ments?)?\b|action item|next step|follow[- ]?up|agreed? to do)/i,
   ],
   ['decision', /\b(?:decid|decision|agree|settle|conclu)/i],
-  ['question', /\b(?:(?:open|unanswered) question|(?:still|left) open)/i],
+  ['question', /\b(?:(?:open|unanswered) question|(?:still|left) open|ask(?:ed)?\W*$)/i],
 ];
 
 /** Lowercases `text` and removes its diacritics. */

@@ -58,6 +58,7 @@ test.each([
   ['What did we decide last week?', ['February 28']],
   ['What did Dana say about the beta?', ['goes smoothly']],
   ['What did Dana say?', ['goes smoothly']],
+  ['What did Marcus ask?', ['Frankfurt']],
   ['What will Dana send?', ['pricing sheet']],
   ['What did Priya promise?', ['security questionnaire']],
   ['What did I promise?', ['Renew the domain', 'security questionnaire', 'two hundred customers']],

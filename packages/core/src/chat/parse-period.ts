@@ -7,7 +7,7 @@ import { startOfYear } from 'date-fns/startOfYear';
 
 import { type CalendarDate, getCalendarDate } from '../time/calendar-date';
 
-const CALENDAR_UNIT_PATTERN = /\b(this|last|next) (week|month|year)\b/i;
+const CALENDAR_UNIT_PATTERN = /\b(this|my|last|next) (week|month|year)\b/i;
 const ROLLING_PATTERN = /\bthe (last|past|next) (?:(\w+) )?(day|week|month|year)s?\b/i;
 
 const COUNT_BY_WORD: Record<string, number> = {
@@ -20,7 +20,7 @@ const COUNT_BY_WORD: Record<string, number> = {
   seven: 7,
   ten: 10,
 };
-const OFFSET_BY_WORD: Record<string, number> = { last: -1, past: -1, this: 0, next: 1 };
+const OFFSET_BY_WORD: Record<string, number> = { last: -1, past: -1, this: 0, my: 0, next: 1 };
 const START_OF_UNIT = { week: startOfISOWeek, month: startOfMonth, year: startOfYear };
 
 type CalendarUnit = keyof typeof START_OF_UNIT;

@@ -15,6 +15,7 @@ test.each([
   ['What did we decide yesterday?', '2030-03-05', '2030-03-05'],
   ['What did we discuss this morning?', '2030-03-06', '2030-03-06'],
   ['What did we discuss last week?', '2030-02-25', '2030-03-03'],
+  ['Summarise my week', '2030-03-04', '2030-03-10'],
   ['What did we discuss last month?', '2030-02-01', '2030-02-28'],
   ['What was said in the past three days?', '2030-03-03', '2030-03-06'],
   ['What did we talk about on Friday?', '2030-03-01', '2030-03-01'],
