@@ -95,6 +95,7 @@ function mergeInsightsOfKind(entries: readonly ComparableInsight[]): ComparableI
     } else if (previous && isNearby(previous, entry) && announcesRetraction(entry.match.passage)) {
       // They share no words, so this is a guess: too weak to drop the insight, enough to doubt it.
       previous.insight = { ...previous.insight, suggested: true };
+      entry.outdatedTexts.push(previous.insight.text);
     }
     mergedEntries.push((earlier && mergePair(earlier, entry)) ?? entry);
   }
