@@ -39,8 +39,8 @@ const NEXT_STATE: Record<BotState, BotState> = {
 
 type ScriptedBot = BotRequest & Pick<BotStatus, 'state' | 'endReason'>;
 
-function advanceBot(bot: ScriptedBot, now: Date): void {
-  if (new Date(bot.joinAt) > now) return;
+function advanceBot(bot: ScriptedBot): void {
+  if (new Date(bot.joinAt) > new Date()) return;
   const failure = bot.state === 'joining' ? FAILURE_BY_URL[bot.meetingUrl] : undefined;
   bot.state = failure ? 'failed' : NEXT_STATE[bot.state];
   bot.endReason ??= failure ?? (bot.state === 'processing' ? 'ended' : null);
@@ -61,7 +61,7 @@ async function createEncryptedChunk({ id, publicKey }: ScriptedBot): Promise<Uin
 }
 
 /** Once its join time has come, a bot advances by one state with each status request. */
-export function createScriptedMeetingCalls(getCurrentTime = (): Date => new Date()): MeetingCalls {
+export function createScriptedMeetingCalls(): MeetingCalls {
   const botsById = new Map<string, ScriptedBot>();
   function getBot(id: string): ScriptedBot {
     const bot = botsById.get(id);
@@ -83,7 +83,7 @@ export function createScriptedMeetingCalls(getCurrentTime = (): Date => new Date
       return createStatus(getBot(request.id));
     },
     async getBotStatus({ id }) {
-      advanceBot(getBot(id), getCurrentTime());
+      advanceBot(getBot(id));
       return createStatus(getBot(id));
     },
     async stopBot({ id }) {

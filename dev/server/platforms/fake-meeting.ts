@@ -11,7 +11,8 @@ export interface FakeMeeting {
   denyBot(): Promise<void>;
   removeBot(): Promise<void>;
   endMeeting(): Promise<void>;
-  /** Resolves once the bot has been sent all of the speech. */
+  /** Resolves once the bot has been sent all of the audio. */
+  sendAudio(pcm: Buffer, speakerName: string): Promise<void>;
   speakText(speakerName: string, text: string): Promise<void>;
 }
 

@@ -79,7 +79,7 @@ export class FakeRtmsStream {
   }
 
   /** Like Zoom, it buffers audio until the client is ready. */
-  async sendAudio(speakerName: string, pcm: Buffer): Promise<void> {
+  async sendAudio(pcm: Buffer, speakerName: string): Promise<void> {
     if (!this.speakerNames.includes(speakerName)) this.speakerNames.push(speakerName);
     this.audioTimestamp = Math.max(this.audioTimestamp, Date.now());
     for (let offset = 0; offset < pcm.length && !this.stopReason; offset += PACKET_BYTES) {

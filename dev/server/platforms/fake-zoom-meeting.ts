@@ -57,7 +57,11 @@ export class FakeZoomMeeting implements FakeMeeting {
   }
 
   async speakText(speakerName: string, text: string): Promise<void> {
-    await this.stream?.sendAudio(speakerName, await synthesizePcm(text));
+    await this.sendAudio(await synthesizePcm(text), speakerName);
+  }
+
+  async sendAudio(pcm: Buffer, speakerName: string): Promise<void> {
+    await this.stream?.sendAudio(pcm, speakerName);
   }
 
   async stopStream(reason: number): Promise<void> {

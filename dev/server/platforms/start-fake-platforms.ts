@@ -36,7 +36,7 @@ export interface FakePlatforms {
   close(): void;
 }
 
-function createEndpoints(port: number, consentOrigin: string | undefined): PlatformEndpoints {
+export function createFakeEndpoints(port: number, consentOrigin?: string): PlatformEndpoints {
   const origin = `http://127.0.0.1:${port}`;
   const createApiEndpoints = (name: string): OAuthEndpoints & { apiUrl: string } => ({
     authorizationUrl: `${consentOrigin ?? origin}/fake/${name}/oauth/authorize`,
@@ -94,7 +94,7 @@ export async function startFakePlatforms({
     app,
     zoom,
     meet,
-    endpoints: createEndpoints(port, consentOrigin),
+    endpoints: createFakeEndpoints(port, consentOrigin),
     close() {
       for (const socket of socketServer.clients) socket.terminate();
       server.close().closeAllConnections();

@@ -1,7 +1,11 @@
 import { type BotState, isTerminalState } from '@saidso/contracts/bots';
-import type { MeetingBot } from '@saidso/core/meetings/meeting-bot';
+import { isCancelledBeforeSubmission, type MeetingBot } from '@saidso/core/meetings/meeting-bot';
 
-const RECENT_PERIOD_MS = 6 * 60 * 60_000;
+const HOUR_MS = 60 * 60_000;
+const RECENT_SUCCESS_MS = 6 * HOUR_MS;
+
+/** Long enough for a user who returns on the next day to see the failure. */
+const RECENT_FAILURE_MS = 48 * HOUR_MS;
 
 export interface BotGroups {
   /** Active bots, soonest first, then those that finished recently. */
@@ -20,8 +24,11 @@ export function getBotDisplayState({ relayCopy, state }: MeetingBot): BotDisplay
 /** `bots` must be in order of join time. */
 export function groupBots(bots: MeetingBot[], now: Date): BotGroups {
   const isRecent = (bot: MeetingBot): boolean =>
-    now.getTime() - bot.joinAt.getTime() < RECENT_PERIOD_MS;
-  const activeBots = bots.filter(({ state }) => !isTerminalState(state));
+    now.getTime() - bot.joinAt.getTime() <
+    (bot.state === 'done' ? RECENT_SUCCESS_MS : RECENT_FAILURE_MS);
+  const activeBots = bots.filter(
+    (bot) => !isTerminalState(bot.state) && !isCancelledBeforeSubmission(bot),
+  );
   const finishedBots = bots.filter(({ state }) => isTerminalState(state)).reverse();
   return {
     current: [...activeBots, ...finishedBots.filter(isRecent)],

@@ -12,14 +12,19 @@ export async function removeBot({ device, stores }: Services, bot: MeetingBot): 
 }
 
 /** Cancels the bot or makes it leave its call. Whatever it recorded is still collected. */
-export function stopBot(services: Services, bot: MeetingBot): Promise<void> {
-  const { agent, bots, stores } = services;
+export function stopBot(services: Services, { id }: MeetingBot): Promise<void> {
+  const { agent, bots, device, stores } = services;
   return bots.runExclusive(async () => {
+    const bot = (await stores.meetings.listBots()).find((storedBot) => storedBot.id === id);
+    if (!bot || bot.state === 'done') return;
+    if (bot.relayCopy === 'pending') {
+      await stores.meetings.updateBot(id, { endReason: 'cancelled' });
+      return cancelBotReminder(device, bot);
+    }
     const status = await agent.stopBot(bot).catch(ignoreUnknownBot);
     if (status && status.state !== 'failed') return;
     if (status) await agent.deleteBot(bot);
-    const storedBot = (await stores.meetings.listBots()).find(({ id }) => id === bot.id);
-    if (storedBot?.state !== 'done') await removeBot(services, bot);
+    await removeBot(services, bot);
   });
 }
 

@@ -19,6 +19,11 @@ export interface MeetingBot {
 
 export type BotChanges = Partial<Pick<MeetingBot, 'state' | 'endReason' | 'relayCopy'>>;
 
+/** Such a bot is kept only to delete it from the relay, which may have received it unconfirmed. */
+export function isCancelledBeforeSubmission({ relayCopy, endReason }: MeetingBot): boolean {
+  return relayCopy === 'pending' && endReason === 'cancelled';
+}
+
 /** Excludes a denial, after which the host's decision stands. */
 export function isEntryFailure(reason: EndReason | null): boolean {
   return reason === 'blocked' || reason === 'sign_in_required' || reason === 'not_admitted';

@@ -11,7 +11,7 @@ import type { ProcessingServices, Services } from '../services';
 import { cancelBotReminder } from './bot-reminder';
 import { derivePublicKey } from './chunk-decryption';
 import { collectRecording } from './collect-recording';
-import type { MeetingBot } from './meeting-bot';
+import { isCancelledBeforeSubmission, type MeetingBot } from './meeting-bot';
 
 export type BotServices = ProcessingServices & Pick<Services, 'connections' | 'queue'>;
 
@@ -78,6 +78,10 @@ export async function syncBot(
   bot: MeetingBot,
   signal: AbortSignal,
 ): Promise<void> {
+  if (isCancelledBeforeSubmission(bot)) {
+    await services.agent.deleteBot(bot, signal).catch(ignoreUnknownBot);
+    return services.stores.meetings.deleteBot(bot.id);
+  }
   if (bot.state !== 'done') {
     const status = await fetchStatus(services, bot, signal);
     if (!status) return markBotMissing(services, bot);

@@ -84,6 +84,8 @@ export class Bot implements CallOwner {
   }
 
   async saveChunk(chunk: RecordingChunk): Promise<void> {
+    // After a crash, a chunk is kept only if the saved record has `hasSound`.
+    await this.recordWrites.onIdle();
     this.encryptChunk ??= createChunkEncryptor(this.record);
     const encryptedChunk = this.encryptChunk(chunk, this.chunkCount);
     await this.dependencies.spool.saveChunk(this.record.id, this.chunkCount, encryptedChunk);

@@ -5,11 +5,12 @@ import type { Page } from 'playwright-core';
 
 import type { Call } from '../bots/call';
 import type { MeetEndpoints } from '../platform-endpoints';
-import { advanceLobby, leaveCall, readPageState } from './meet-page';
+import { askToJoin, leaveCall, readPageState } from './meet-page';
 import { type BrowserOptions, runInRestrictedPage } from './restricted-browser';
 import { startTabCapture } from './tab-capture';
 
 const POLL_INTERVAL_MS = 250;
+const LEAVE_TIMEOUT_MS = 15_000;
 
 /** Shorter than the relay's shutdown grace period, because navigation cannot be aborted. */
 const NAVIGATION_TIMEOUT_MS = 20_000;
@@ -25,6 +26,13 @@ function stopOnForeignNavigation(page: Page, call: Call, endpoints: MeetEndpoint
   });
 }
 
+/** A frozen page answers no evaluation, and would otherwise keep the bot from ending. */
+function closePageAfterAbort(page: Page, signal: AbortSignal): void {
+  signal.addEventListener('abort', () => {
+    setTimeout(() => void page.close().catch(() => {}), LEAVE_TIMEOUT_MS).unref();
+  });
+}
+
 /** Resolves with null once the bot is admitted. */
 async function waitForAdmission(page: Page, signal: AbortSignal): Promise<EndReason | null> {
   let hasAsked = false;
@@ -33,7 +41,7 @@ async function waitForAdmission(page: Page, signal: AbortSignal): Promise<EndRea
     const state = await readPageState(page, false).catch(() => undefined);
     if (state?.endReason) return state.endReason;
     if (hasAsked && state?.participantCount) return null;
-    hasAsked ||= await advanceLobby(page).catch(() => false);
+    hasAsked ||= await askToJoin(page).catch(() => false);
     await delay(POLL_INTERVAL_MS, undefined, { signal });
   }
   return 'interrupted';
@@ -55,6 +63,8 @@ async function recordCall(page: Page, call: Call): Promise<EndReason> {
 /** Joins as a named guest. It neither hides its automation nor retries after a refusal. */
 export function attendMeetCall(call: Call, options: BrowserOptions): Promise<EndReason> {
   return runInRestrictedPage(options, async (page) => {
+    call.signal.throwIfAborted();
+    closePageAfterAbort(page, call.signal);
     stopOnForeignNavigation(page, call, options.endpoints);
     const url = `${options.endpoints.siteOrigin}/${call.bot.record.meetingId}?hl=en`;
     await page.goto(url, { waitUntil: 'commit', timeout: NAVIGATION_TIMEOUT_MS });

@@ -49,6 +49,17 @@ test('keeps the audio that it captured before its removal', async () => {
   expect(await fixture.waitForState('done')).toMatchObject({ endReason: 'removed' });
 });
 
+test('asks to join again after a restart, and keeps the earlier audio if denied', async () => {
+  const { fixture, meeting } = await startMeetCall();
+  await meeting.sendAudio(createTonePcm(2));
+
+  await fixture.restartRelay();
+  await pollValue(() => meeting.botState).toBe('waiting');
+  await meeting.denyBot();
+
+  expect(await fixture.waitForState('done')).toMatchObject({ endReason: 'interrupted' });
+});
+
 test('leaves when it is the only participant', async () => {
   const { fixture, meeting } = await startMeetCall();
 

@@ -7,8 +7,12 @@ const DISPLAY_NAME = 'Saidso notetaker';
 const PARTICIPANT_ATTRIBUTE = 'data-participant-id';
 const ACTION_TIMEOUT_MS = 5_000;
 
-const PROMPT_BUTTON_PATTERN =
-  /^(got it|continue without microphone( and camera)?|turn off (microphone|camera).*)$/i;
+const PROMPT_BUTTON_PATTERNS = [
+  /^got it/i,
+  /^continue without/i,
+  /^turn off microphone/i,
+  /^turn off camera/i,
+];
 const JOIN_BUTTON_PATTERN = /^(ask to join( anyway)?|join now)/i;
 const WAITING_PATTERN =
   /asking to be let in|please wait until a meeting host|waiting for the host/i;
@@ -51,11 +55,12 @@ async function clickIfVisible(page: Page, name: RegExp): Promise<boolean> {
   return true;
 }
 
-/** Performs the next step of the lobby. Resolves with true once it has asked to join. */
-export async function advanceLobby(page: Page): Promise<boolean> {
-  if (await clickIfVisible(page, PROMPT_BUTTON_PATTERN)) return false;
+/** Resolves with false if the lobby is not ready yet. */
+export async function askToJoin(page: Page): Promise<boolean> {
   const nameInput = page.getByRole('textbox', { name: 'Your name' });
-  if (!(await nameInput.isVisible())) return false;
+  const isLobbyRendered = await nameInput.isVisible();
+  for (const pattern of PROMPT_BUTTON_PATTERNS) await clickIfVisible(page, pattern);
+  if (!isLobbyRendered) return false;
   await nameInput.fill(DISPLAY_NAME, { timeout: ACTION_TIMEOUT_MS });
   return clickIfVisible(page, JOIN_BUTTON_PATTERN);
 }

@@ -16,7 +16,7 @@ import {
 test('a recorded call becomes a ready conversation with source bot', async () => {
   const { fixture, meeting, stream } = await startZoomCall();
 
-  await stream.sendAudio('Dana', createTonePcm(25));
+  await stream.sendAudio(createTonePcm(25), 'Dana');
   await meeting.endMeeting();
 
   expect(await fixture.waitForConversation()).toMatchObject({
@@ -30,8 +30,8 @@ test('a recorded call becomes a ready conversation with source bot', async () =>
 test('segments have the names of the participants who spoke them', async () => {
   const { fixture, meeting, stream } = await startZoomCall();
 
-  await stream.sendAudio('Noor Haddad', createTonePcm(12));
-  await stream.sendAudio('Éloi', createTonePcm(12));
+  await stream.sendAudio(createTonePcm(12), 'Noor Haddad');
+  await stream.sendAudio(createTonePcm(12), 'Éloi');
   await meeting.endMeeting();
 
   const { id } = await fixture.waitForConversation();
@@ -123,7 +123,7 @@ test.each(['signaling', 'media'])('reconnects after the %s socket drops', async 
   const { fixture, meeting, stream } = await startZoomCall();
 
   stream.dropConnection(channel);
-  await stream.sendAudio('Dana', createTonePcm(3));
+  await stream.sendAudio(createTonePcm(3), 'Dana');
   await meeting.endMeeting();
 
   expect(await fixture.waitForConversation()).toMatchObject({ durationSec: 3 });
@@ -134,7 +134,7 @@ test.each([
   [STOP_REASON.userLeft, 'alone'],
 ])('stop_reason %i keeps the recording, with the reason %s', async (stopReason, endReason) => {
   const { fixture, meeting, stream } = await startZoomCall();
-  await stream.sendAudio('Dana', createTonePcm(2));
+  await stream.sendAudio(createTonePcm(2), 'Dana');
 
   await meeting.stopStream(stopReason);
 
@@ -144,7 +144,7 @@ test.each([
 test('deletes the recording when Zoom revokes the stream', async () => {
   const { fixture, meeting, stream } = await startZoomCall();
   const bot = await fixture.syncBot();
-  await stream.sendAudio('Dana', createTonePcm(15));
+  await stream.sendAudio(createTonePcm(15), 'Dana');
 
   await meeting.stopStream(STOP_REASON.revoked);
 
