@@ -16,8 +16,7 @@ async function startServerAndBots(dependencies: RelayDependencies): Promise<Runn
   return {
     port: server.port,
     async close(gracePeriodMs) {
-      await server.close(gracePeriodMs);
-      await meetings.scheduler.close();
+      await Promise.all([server.close(gracePeriodMs), meetings.scheduler.close()]);
     },
   };
 }

@@ -36,9 +36,11 @@ export function computeSpeakingTimes(segments: Segment[]): SpeakingTime[] {
 }
 
 export function applySpeakerNames(segments: Segment[], names: Record<string, string>): Segment[] {
+  // A meeting participant's name can be that of an inherited property, such as `constructor`.
+  const namesByLabel = new Map(Object.entries(names));
   return segments.map((segment) => ({
     ...segment,
-    speaker: segment.speaker && (names[segment.speaker] ?? segment.speaker),
+    speaker: segment.speaker && (namesByLabel.get(segment.speaker) ?? segment.speaker),
   }));
 }
 

@@ -26,7 +26,9 @@ export function TranscriptToolbar({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const speakingTimes = useMemo(() => computeSpeakingTimes(segments), [segments]);
   const canRetranscribe =
-    conversation.isTranscribed && !QUEUED_STATUSES.includes(conversation.status);
+    conversation.audioFile !== null &&
+    conversation.isTranscribed &&
+    !QUEUED_STATUSES.includes(conversation.status);
   return (
     <View className="flex-row items-center pr-2 pl-4">
       <View className="flex-1 flex-row flex-wrap gap-x-2">
