@@ -3,9 +3,7 @@ import { AppError } from '@saidso/core/errors/app-error';
 import { Decrypter, Encrypter, type Identity } from 'age-encryption';
 
 import { readChunks } from '../relay/read-lines';
-
-/** scrypt then needs 64 MB. age's default of 18 needs 256 MB, and four times as long. */
-const SCRYPT_WORK_FACTOR = 16;
+import { SCRYPT_WORK_FACTOR } from './scrypt-work-factor';
 
 /** Runs before the passphrase is tried: an altered work factor could exhaust a phone's memory. */
 const workFactorGuard: Identity = {
