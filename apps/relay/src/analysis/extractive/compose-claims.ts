@@ -27,7 +27,7 @@ function findAntecedent(
 
 /** "Dana, could you send the deck, please?" becomes "Send the deck." */
 function formatTask({ cleanText, action, name }: Commitment): string {
-  if (action === undefined) return cleanText;
+  if (action === undefined || action.startsWith('be ')) return cleanText;
   const task = action
     .replace(/[.?!]+$/, '')
     .split(', ')
@@ -66,7 +66,7 @@ export function composeClaims(
   sentence: ScoredSentence,
   sentences: readonly ScoredSentence[],
 ): Claim[] {
-  if (kind === 'quote') return [{ ...createClaim(sentence), evidence: sentence.cleanText }];
+  if (kind === 'quote') return [createClaim(sentence)];
   // A revision refers to the decision that it changes, which the merging step finds.
   const antecedent = announcesRevision(sentence.text)
     ? undefined

@@ -4,13 +4,14 @@ import { capitalizeText } from '../../text/remove-fillers';
 const TERM = String.raw`(?:an? |the )?["“]?(?<term>[\p{L}\p{N}'-]+(?: [\p{L}\p{N}'-]+){0,3}?)["”]?`;
 const TERM_END = String.raw`(?=[,.;:]| -| (?:and|which|where|because)\b)`;
 
-/** Where a pattern has no `definition` group, the whole sentence is the definition. */
+/** Where a pattern has no `definition` group, the sentence itself is the definition. */
 const DEFINITION_PATTERNS = [
   `^(?:By|When (?:I|we) say) ${TERM},? (?:I|we) (?:just |simply )?mean (?<definition>.+)`,
   `^(?:We|I) define ${TERM} as (?<definition>.+)`,
   String.raw`\b(?:called|known as|referred to as|calls?(?: this| that| it| these| them)?) ${TERM}${TERM_END}`,
   `^${TERM},? (?:is defined as|refers to|(?:just |simply )?means(?: that)?|stands for) (?<definition>.+)`,
   `^${TERM}(?:, [^,]+,)? (?:is|are) (?:just |simply |basically |essentially )?(?<definition>(?:an?|the|any\\w*|one|when|where|how|what) .+)`,
+  String.raw`\b(?:is|and) ${TERM}, which (?:is|means),? (?<definition>.+)`,
 ].map((pattern) => new RegExp(pattern, 'iu'));
 
 /** "The main reason is a lack of time" has the form of a definition, but defines nothing. */
@@ -25,8 +26,12 @@ export interface Definition {
 /** Finds the term in a sentence that the classifier has labelled as a definition. */
 export function parseDefinition(sentence: string): Definition | undefined {
   for (const pattern of DEFINITION_PATTERNS) {
-    const { term, definition = sentence.replace(/, so .*/, '.') } =
-      pattern.exec(sentence)?.groups ?? {};
+    const match = pattern.exec(sentence);
+    if (!match) continue;
+    const sentenceUpToTerm = `${sentence.slice(0, match.index + match[0].length)}.`;
+    const isExplainedAfter = /^(?:This|That|These|We|It)\b/.test(sentence);
+    const { term, definition = isExplainedAfter ? sentence : sentenceUpToTerm } =
+      match.groups ?? {};
     const hasStopWord = term
       ?.toLowerCase()
       .split(/[ ']/)

@@ -9,7 +9,7 @@ const PENALTIES: [RegExp, number][] = [
   // It refers to something outside the sentence.
   [/^(?:It|That|They|Those|These|He|She|Which|Because|Or|This(?= (?:is|was|means)))\b/g, 0.45],
   // It is a question, unfinished, or restarted.
-  [/\?$|\.\.\.| --? |\b(?:a|the|of|to|in|for|with|like|I|we)\.$/g, 0.5],
+  [/\?$|\.\.\.| --? |—|\b(?:a|the|of|to|in|for|with|like|I|we|that)\.$/g, 0.5],
   // It is a greeting or an introduction.
   [/^(?:I'm \p{Lu}|(?:My name|Welcome|Thanks?|Hello|Hi|Sorry)\b)/gu, 0.3],
   // It is vague.

@@ -7,7 +7,7 @@ const GENERIC_WORDS = new Set(
   `able anybody anyone anything bad big bit bye case cool couple day different dollar end euro everybody everyone
   everything example fact few fine first folk good goodbye great guy half hello hey hi hour idea last little
   lot many meeting minute moment name new next nice nobody nothing one part people percent person point pound quid
-  question reason second somebody someone sorry stuff sure takeaway talk thank thanks time tip way whole wow year`.split(
+  question real reason second somebody someone sorry stuff sure takeaway talk thank thanks time tip way whole wow year`.split(
     /\s+/,
   ),
 );
