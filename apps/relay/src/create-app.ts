@@ -1,3 +1,4 @@
+import type { TextWorkerClient } from './prep/text-worker-client';
 import { Hono, type MiddlewareHandler } from 'hono';
 import type { Logger } from 'pino';
 
@@ -29,6 +30,7 @@ export interface AppDependencies {
   logger: Logger;
   engines: Engines;
   meetings: MeetingServices;
+  textWorker: TextWorkerClient;
   /** Runs before every route, and before the key is checked. */
   middleware?: MiddlewareHandler;
 }
@@ -38,6 +40,7 @@ export function createApp({
   logger,
   engines,
   meetings,
+  textWorker,
   middleware,
 }: AppDependencies): Hono<RelayEnv> {
   const app = new Hono<RelayEnv>();
@@ -65,8 +68,8 @@ export function createApp({
   app.post('/analyse', queues.batch, createAnalyseHandler(engines.analysis));
   app.post('/notes', queues.batch, createNotesHandler(engines.analysis));
   app.post('/extract', queues.interactive, handleExtract);
-  app.post('/brief', queues.interactive, createBriefHandler(engines));
-  app.post('/coach', queues.interactive, createCoachHandler(engines.language));
+  app.post('/brief', queues.interactive, createBriefHandler({ ...engines, textWorker }));
+  app.post('/coach', queues.interactive, createCoachHandler({ ...engines, textWorker }));
   app.route('/', createSignInRoutes(meetings, config.PUBLIC_URL));
   app.route('/', createBotRoutes(meetings));
 

@@ -1,22 +1,26 @@
+import { createTextWorkerClient } from './prep/text-worker-client';
 import { type AppDependencies, createApp } from './create-app';
 import { closeEngines } from './engines/create-engines';
 import { logEngineStates } from './engines/log-engine-states';
 import { createMeetingServices, type MeetingOptions } from './meetings/meeting-services';
 import { type RunningServer, startServer } from './start-server';
 
-export interface RelayDependencies extends Omit<AppDependencies, 'meetings'> {
+export interface RelayDependencies extends Omit<AppDependencies, 'meetings' | 'textWorker'> {
   meetingOptions?: MeetingOptions;
 }
 
 async function startServerAndBots(dependencies: RelayDependencies): Promise<RunningServer> {
   const { config, logger, meetingOptions } = dependencies;
   const meetings = await createMeetingServices(config, logger, meetingOptions);
-  const server = await startServer(createApp({ ...dependencies, meetings }).fetch, config);
+  const textWorker = createTextWorkerClient();
+  const app = createApp({ ...dependencies, meetings, textWorker });
+  const server = await startServer(app.fetch, config);
   meetings.scheduler.startScheduling();
   return {
     port: server.port,
     async close(gracePeriodMs) {
       await Promise.all([server.close(gracePeriodMs), meetings.scheduler.close()]);
+      await textWorker.close();
     },
   };
 }

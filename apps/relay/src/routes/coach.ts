@@ -1,15 +1,15 @@
 import { coachRequestSchema } from '@saidso/contracts/coach';
 import type { Handler } from 'hono';
 
-import type { LanguageModel } from '../engines/language-model';
+import type { PrepEngines } from '../prep/prep-engines';
 import { readJsonBody } from '../http/read-request';
 import type { RelayEnv } from '../http/relay-env';
 import { respondWithJob } from '../http/respond-with-job';
 import { coachAnswer } from '../prep/coach/coach-answer';
 
-export function createCoachHandler(languageModel: LanguageModel | undefined): Handler<RelayEnv> {
+export function createCoachHandler(engines: PrepEngines): Handler<RelayEnv> {
   return async (context) => {
     const request = await readJsonBody(context, coachRequestSchema);
-    return respondWithJob(context, ({ signal }) => coachAnswer(languageModel, request, signal));
+    return respondWithJob(context, ({ signal }) => coachAnswer(engines, request, signal));
   };
 }

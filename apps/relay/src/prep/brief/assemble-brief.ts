@@ -1,9 +1,8 @@
 import type { BriefContent, BriefRequest } from '@saidso/contracts/brief';
 
-import type { EmbeddingModel } from '../../engines/embedding-model';
+import type { PrepEngines } from '../prep-engines';
 import { countWords } from '../../text/split-words';
 import { listFormEvidence, type RankedEvidence, toBriefPoint } from './evidence';
-import { listLikelyQuestions } from './likely-questions';
 import { rankEvidence } from './rank-evidence';
 import { refineSelection } from './refine-selection';
 import { HEADING_BY_KIND } from './section-headings';
@@ -18,11 +17,11 @@ const MIN_PASSAGE_SCORE = 0.3;
 const MIN_POINT_COUNT = 3;
 
 async function selectInitialEvidence(
-  embedding: EmbeddingModel,
+  engines: PrepEngines,
   request: BriefRequest,
   signal: AbortSignal,
 ): Promise<RankedEvidence[]> {
-  const candidates = await rankEvidence(embedding, request, '', signal);
+  const candidates = await rankEvidence(engines, request, '', signal);
   let wordCount = 0;
   const selection = selectEvidence(candidates, DEFAULT_POINT_COUNT).filter((evidence, rank) => {
     wordCount += countWords(evidence.text);
@@ -34,18 +33,22 @@ async function selectInitialEvidence(
 
 /** The built-in engine: every point is a verbatim passage, item or note. */
 export async function assembleBrief(
-  embedding: EmbeddingModel,
+  engines: PrepEngines,
   request: BriefRequest,
   signal: AbortSignal,
 ): Promise<BriefContent> {
   const selection = request.refinement
-    ? await refineSelection(embedding, request, request.refinement, signal)
-    : await selectInitialEvidence(embedding, request, signal);
+    ? await refineSelection(engines, request, request.refinement, signal)
+    : await selectInitialEvidence(engines, request, signal);
   return {
     sections: Object.entries(HEADING_BY_KIND).map(([kind, heading]) => ({
       heading,
       points: selection.filter((evidence) => evidence.kind === kind).map(toBriefPoint),
     })),
-    questions: listLikelyQuestions(selection, request.currentDate),
+    questions: await engines.textWorker.runTask(
+      'listLikelyQuestions',
+      { selection, currentDate: request.currentDate },
+      { priority: 'live', signal },
+    ),
   };
 }

@@ -1,7 +1,7 @@
 import type { BriefContent, BriefPoint, BriefRequest } from '@saidso/contracts/brief';
 
-import type { EmbeddingModel } from '../../engines/embedding-model';
-import { estimateTokenCount, type LanguageModel } from '../../engines/language-model';
+import type { PrepEngines } from '../prep-engines';
+import { estimateTokenCount } from '../../engines/language-model';
 import { collapseWhitespace } from '../../text/remove-fillers';
 import { parseNumbers } from '../parse-numbers';
 import {
@@ -45,12 +45,13 @@ function verifyPoint(modelText: string, evidence: Evidence): BriefPoint {
 
 /** Has a language model write the brief from the best evidence that fits its context. */
 export async function generateBrief(
-  { embedding, language }: { embedding: EmbeddingModel; language: LanguageModel },
+  engines: Required<PrepEngines>,
   request: BriefRequest,
   signal: AbortSignal,
 ): Promise<BriefContent> {
+  const { language } = engines;
   const candidates = await rankEvidence(
-    embedding,
+    engines,
     request,
     request.refinement?.instruction ?? '',
     signal,

@@ -1,6 +1,6 @@
 import type { BriefRequest } from '@saidso/contracts/brief';
 
-import type { EmbeddingModel } from '../../engines/embedding-model';
+import type { PrepEngines } from '../prep-engines';
 import { parseNumbers } from '../parse-numbers';
 import { extractTerms } from '../terms';
 import {
@@ -11,7 +11,7 @@ import {
   type RankedEvidence,
 } from './evidence';
 import { measureSimilarities } from './measure-similarities';
-import { shortlistEvidence, type WeightByTerm } from './shortlist-evidence';
+import type { WeightByTerm } from './shortlist-evidence';
 
 const KEYWORD_SHARE = 0.65;
 const FIGURE_BONUS = 0.15;
@@ -64,14 +64,18 @@ function getBonus(evidence: Evidence, currentDate: string): number {
 
 /** Returns the conversations' items and the documents' best passages, the highest score first. */
 export async function rankEvidence(
-  embedding: EmbeddingModel,
+  { embedding, textWorker }: PrepEngines,
   request: BriefRequest,
   focusText: string,
   signal: AbortSignal,
 ): Promise<RankedEvidence[]> {
   const items = listConversationEvidence(request);
   const query = buildQuery(request, items, focusText);
-  const shortlist = await shortlistEvidence(request.documents, items, query, signal);
+  const shortlist = await textWorker.runTask(
+    'shortlistEvidence',
+    { documents: request.documents, items, query },
+    { priority: 'file', signal },
+  );
   const similarities = await measureSimilarities(
     embedding,
     `${focusText}\n${request.goal.replace(LONG_NAME_PATTERN, '')}`,
@@ -81,12 +85,12 @@ export async function rankEvidence(
   const maxKeywordScore = Math.max(...shortlist.map((match) => match.keywordScore)) || 1;
   const maxSimilarity = Math.max(...similarities) || 1;
   return shortlist
-    .map(({ evidence, keywordScore }, index) => {
+    .map(({ evidence, terms, keywordScore }, index) => {
       const relevance =
         (KEYWORD_SHARE * keywordScore) / maxKeywordScore +
         ((1 - KEYWORD_SHARE) * (similarities[index] ?? 0)) / maxSimilarity;
       const score = relevance + getBonus(evidence, request.currentDate);
-      return { ...evidence, terms: extractTerms(evidence.text), score };
+      return { ...evidence, terms, score };
     })
     .sort((first, second) => second.score - first.score);
 }

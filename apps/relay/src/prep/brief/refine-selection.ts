@@ -1,6 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
+
 import type { BriefRequest, Refinement } from '@saidso/contracts/brief';
 
-import type { EmbeddingModel } from '../../engines/embedding-model';
+import type { PrepEngines } from '../prep-engines';
 import { RelayError } from '../../relay-error';
 import { listFormEvidence, type RankedEvidence } from './evidence';
 import { filterByTopic } from './filter-by-topic';
@@ -50,7 +52,7 @@ function lengthenSelection(
 
 /** Applies an instruction to the previous version's points. The goal always stays. */
 export async function refineSelection(
-  embedding: EmbeddingModel,
+  engines: PrepEngines,
   request: BriefRequest,
   { instruction, earlierInstructions, previousVersion }: Refinement,
   signal: AbortSignal,
@@ -64,10 +66,18 @@ export async function refineSelection(
   const focusText = listTopics(allOperations, 'focus').join('\n');
   const evidence = [
     ...formEvidence.filter(({ kind }) => kind !== 'goal'),
-    ...(await rankEvidence(embedding, request, focusText, signal)),
+    ...(await rankEvidence(engines, request, focusText, signal)),
   ];
-  const matchTopics = (topics: string[]): Promise<RankedEvidence[][]> =>
-    Promise.all(topics.map((topic) => filterByTopic(embedding, topic, evidence, signal)));
+
+  async function matchTopics(topics: string[]): Promise<RankedEvidence[][]> {
+    const matches: RankedEvidence[][] = [];
+    for (const topic of topics) {
+      // Lets other requests run between topics.
+      await setImmediate(undefined, { signal });
+      matches.push(await filterByTopic(engines.embedding, topic, evidence, signal));
+    }
+    return matches;
+  }
 
   const previousPoints = previousVersion.sections.flatMap(({ points }) => points);
   const previousTexts = new Set(previousPoints.map(({ text }) => text));

@@ -1,7 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
-
 import type { BriefRequest } from '@saidso/contracts/brief';
 
+import type { YieldControl } from '../../engines/workers/worker-protocol';
 import { extractTerms } from '../terms';
 import type { Evidence } from './evidence';
 import { splitPassages } from './split-passages';
@@ -20,8 +19,15 @@ const FIGURE_TIE_BREAK = 1e-6;
 
 export type WeightByTerm = ReadonlyMap<string, number>;
 
-export interface KeywordMatch {
+interface ShortlistInput {
+  documents: BriefRequest['documents'];
+  items: Evidence[];
+  query: WeightByTerm;
+}
+
+interface KeywordMatch {
   evidence: Evidence;
+  terms: Set<string>;
   keywordScore: number;
 }
 
@@ -52,13 +58,13 @@ function createTermFinder(query: WeightByTerm): (text: string) => string[] {
 async function matchTerms(
   entries: Iterable<Evidence>,
   query: WeightByTerm,
-  signal: AbortSignal,
+  yieldControl: YieldControl,
 ): Promise<TermMatches[]> {
   const findTerms = createTermFinder(query);
   const matchesByText = new Map<string, TermMatches>();
   let entryCount = 0;
   for (const evidence of entries) {
-    if (++entryCount % ENTRIES_PER_YIELD === 0) await setImmediate(undefined, { signal });
+    if (++entryCount % ENTRIES_PER_YIELD === 0) await yieldControl();
     const { text, heading = '' } = evidence;
     if (matchesByText.has(text)) continue;
     matchesByText.set(text, {
@@ -96,14 +102,12 @@ function createKeywordScorer(
 
 /** Reads every document to its end, and returns each one's best keyword matches and the best items. */
 export async function shortlistEvidence(
-  documents: BriefRequest['documents'],
-  items: Evidence[],
-  query: WeightByTerm,
-  signal: AbortSignal,
+  { documents, items, query }: ShortlistInput,
+  yieldControl: YieldControl,
 ): Promise<KeywordMatch[]> {
-  const groups = [await matchTerms(items, query, signal)];
+  const groups = [await matchTerms(items, query, yieldControl)];
   for (const document of documents)
-    groups.push(await matchTerms(splitPassages(document), query, signal));
+    groups.push(await matchTerms(splitPassages(document), query, yieldControl));
   const scoreKeywords = createKeywordScorer(groups, query);
   return groups.flatMap((group, groupIndex) =>
     group
@@ -117,6 +121,11 @@ export async function shortlistEvidence(
         };
       })
       .sort((first, second) => second.priority - first.priority)
-      .slice(0, groupIndex === 0 ? SHORTLIST_SIZE : SHORTLIST_SIZE / documents.length),
+      .slice(0, groupIndex === 0 ? SHORTLIST_SIZE : SHORTLIST_SIZE / documents.length)
+      .map(({ evidence, keywordScore }) => ({
+        evidence,
+        terms: extractTerms(evidence.text),
+        keywordScore,
+      })),
   );
 }

@@ -5,17 +5,11 @@ import {
   getCitedConversationId,
 } from '@saidso/contracts/brief';
 
-import type { EmbeddingModel } from '../../engines/embedding-model';
-import type { LanguageModel } from '../../engines/language-model';
+import type { PrepEngines } from '../prep-engines';
 import { assembleBrief } from './assemble-brief';
 import { enforceShorterBrief } from './brief-length';
 import { generateBrief } from './generate-brief';
 import { hasOperation, parseInstruction } from './parse-instruction';
-
-export interface BriefEngines {
-  embedding: EmbeddingModel;
-  language?: LanguageModel;
-}
 
 function removeRepeats<Entry extends { text: string }>(entries: Entry[]): Entry[] {
   return [...new Map(entries.map((entry) => [entry.text, entry])).values()];
@@ -31,14 +25,15 @@ function restrictToOneConversation(question: BriefQuestion): BriefQuestion {
 }
 
 export async function writeBrief(
-  { embedding, language }: BriefEngines,
+  engines: PrepEngines,
   request: BriefRequest,
   signal: AbortSignal,
 ): Promise<BriefResponse> {
+  const { embedding, language } = engines;
   const { refinement } = request;
   const draft = language
-    ? await generateBrief({ embedding, language }, request, signal)
-    : await assembleBrief(embedding, request, signal);
+    ? await generateBrief({ ...engines, language }, request, signal)
+    : await assembleBrief(engines, request, signal);
   const { sections, questions } =
     refinement && hasOperation(parseInstruction(refinement.instruction), 'shorten')
       ? enforceShorterBrief(draft, refinement.previousVersion)

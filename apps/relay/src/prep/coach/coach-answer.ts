@@ -8,11 +8,9 @@ import {
   RUBRIC_WEIGHTS,
 } from '@saidso/contracts/coach';
 
-import type { LanguageModel } from '../../engines/language-model';
+import type { PrepEngines } from '../prep-engines';
 import { RelayError } from '../../relay-error';
 import { generateReview } from './generate-review';
-import { measureDelivery } from './measure-delivery';
-import { measureReview } from './measure-review';
 
 /** Fluent delivery cannot make up for an answer that covers nothing. */
 const MAX_SCORE_WITHOUT_COVERAGE = 2;
@@ -29,7 +27,7 @@ function computeScore(ratings: CoachResponse['ratings']): number {
 
 /** The engines differ only in how they review the content. Delivery and the score are computed. */
 export async function coachAnswer(
-  languageModel: LanguageModel | undefined,
+  { language, textWorker }: PrepEngines,
   request: CoachRequest,
   signal: AbortSignal,
 ): Promise<CoachResponse> {
@@ -37,12 +35,13 @@ export async function coachAnswer(
     const message = `durationMs is ${request.durationMs}; the minimum is ${MIN_ANSWER_DURATION_MS}`;
     throw new RelayError('answer_not_heard', message);
   }
-  const delivery = measureDelivery(request);
+  const taskOptions = { priority: 'live', signal } as const;
+  const delivery = await textWorker.runTask('measureDelivery', request, taskOptions);
   if (delivery.wordCount === 0) throw new RelayError('answer_not_heard', 'transcript has no words');
 
-  const review = languageModel
-    ? await generateReview(languageModel, request, delivery, signal)
-    : measureReview(request, delivery);
+  const review = language
+    ? await generateReview(language, request, delivery, signal)
+    : await textWorker.runTask('measureReview', { request, delivery }, taskOptions);
   const ratings = { ...review.ratings, ...delivery.ratings };
   const { fillerCount, fillerWords, wordsPerMinute } = delivery;
   return {
