@@ -1,3 +1,4 @@
+import { listSkippedPages } from './skipped-pages';
 import { describe, expect, test, vi } from 'vitest';
 
 import { loadSampleConversation } from '../../../../dev/samples/load-sample-library';
@@ -58,6 +59,19 @@ describe('picking files', () => {
       code: 'encrypted_document',
       details: { fileName: 'locked.pdf' },
     });
+  });
+
+  test.each([
+    ['One\f\fThree\f \n\f', [{ fileName: 'report.pdf', pageNumbers: [2, 4] }]],
+    ['One\fTwo\f', []],
+    ['No pages', []],
+  ])('lists the pages without text in %j', async (text, expectedEntries) => {
+    const services = await startTestServices({ agent: { extractText: async () => ({ text }) } });
+    const brief = await createBrief(services, {
+      documents: (await pickFile(services, 'report.pdf')).attachments,
+    });
+
+    expect(await listSkippedPages(services.stores.briefs, brief)).toEqual(expectedEntries);
   });
 
   test('uploads a file once, however many versions follow', async () => {

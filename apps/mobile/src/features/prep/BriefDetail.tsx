@@ -1,3 +1,4 @@
+import { SkippedPagesBanner } from './SkippedPagesBanner';
 import { isGenerationDue } from '@saidso/core/briefs/brief';
 import { type ReactNode, useState } from 'react';
 
@@ -25,6 +26,7 @@ export function BriefDetail({ brief, versions }: BriefWithVersions): ReactNode {
       )}
       <ScreenScrollView>
         {isDue && <BriefGeneration key={brief.revision} brief={brief} />}
+        <SkippedPagesBanner brief={brief} />
         {version && <VersionContent brief={brief} version={version} />}
       </ScreenScrollView>
       {version && !isDue && <RefineBox brief={brief} baseVersion={version} />}

@@ -1,3 +1,4 @@
+import { listSkippedPages, type SkippedPages } from '@saidso/core/briefs/skipped-pages';
 import type { BriefSource } from '@saidso/contracts/brief';
 import type { Brief, BriefVersion } from '@saidso/core/briefs/brief';
 import type { BriefListItem } from '@saidso/core/briefs/brief-store';
@@ -31,6 +32,15 @@ export function useBriefQuery(id: string): UseQueryResult<BriefWithVersions | nu
       const brief = await stores.briefs.getBrief(id);
       return brief && { brief, versions };
     },
+    meta: { topics: ['briefs'] },
+  });
+}
+
+export function useSkippedPagesQuery(brief: Brief): UseQueryResult<SkippedPages[]> {
+  const { stores } = useServices();
+  return useQuery({
+    queryKey: ['brief-skipped-pages', brief],
+    queryFn: () => listSkippedPages(stores.briefs, brief),
     meta: { topics: ['briefs'] },
   });
 }
