@@ -8,7 +8,7 @@ import {
 const TOKEN_SEPARATOR_PATTERN = /[\s<>()[\]"'“”‘’«»|*，。（）：]+/;
 const INVISIBLE_CHARACTER_PATTERN = /\p{Cf}/gu;
 const URL_PATTERN = /(?:https?|zoommtg|zoomus):\/\/.*/i;
-const MEETING_ID_LINE_PATTERN = /meeting[ -]id:?\s{0,4}(\d[\d \u00a0-]{7,20}\d)/gi;
+const MEETING_ID_LINE_PATTERN = /meeting[ -]id:?\s{0,4}(\d[\d \u00a0-]*)/gi;
 const TRAILING_PUNCTUATION_PATTERN = /[.,;:!?]{1,5}$/;
 
 /** Reads the target of an Outlook Safe Link or a Google redirect, without fetching it. */

@@ -56,7 +56,7 @@ test('a silent call fails and creates no conversation', async () => {
 test.each([
   [30, 'silent'],
   [240, 'max_duration'],
-])('leaves %i minutes after the last sound with %s', async (minutes, endReason) => {
+])('leaves after %i minutes with the reason %s', async (minutes, endReason) => {
   const { fixture, meeting } = await startZoomCall();
   await meeting.sendAudio(Buffer.concat([createTonePcm(1), Buffer.alloc(14 * 32_000)]), 'Dana');
   await pollValue(() => fixture.listSpoolFiles('.chunk')).toHaveLength(1);
