@@ -1,6 +1,8 @@
 import type { ByteSource } from '@saidso/core/files/byte-source';
 import type { PickedFile } from '@saidso/core/ports/file-picker';
-import { type Directory, File, FileMode } from 'expo-file-system';
+import { TEMPORARY_DIRECTORY } from '@saidso/core/ports/file-system';
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 /** Reads through a handle, because `File.slice` loads the whole file. */
 export function createFileSource(file: File): ByteSource {
@@ -20,6 +22,15 @@ export function createFileSource(file: File): ByteSource {
 
 export function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
+}
+
+/** Moves a file into the directory that is emptied at launch, and returns its new URI. */
+export async function moveToTemporaryDirectory(uri: string): Promise<string> {
+  const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY);
+  directory.create({ idempotent: true });
+  const file = new File(directory, randomUUID());
+  await new File(uri).move(file);
+  return file.uri;
 }
 
 /** Wraps the copy that a native picker made in the cache directory. */

@@ -1,8 +1,5 @@
 import { ensureAudioExtension } from '@saidso/core/audio/audio-format';
 import type { PickedFile } from '@saidso/core/ports/file-picker';
-import { TEMPORARY_DIRECTORY } from '@saidso/core/ports/file-system';
-import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
 import {
   clearSharedPayloads,
   getResolvedSharedPayloadsAsync,
@@ -10,19 +7,16 @@ import {
   type ResolvedSharePayload,
 } from 'expo-sharing';
 
-import { createPickedFile } from './file-source';
+import { createPickedFile, moveToTemporaryDirectory } from './file-source';
 
 let isReceiving = false;
 
 /** `clearSharedPayloads` deletes every copy that is still in the module's own directory. */
 async function moveSharedFile(payload: ResolvedSharePayload): Promise<PickedFile> {
-  const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY);
-  directory.create({ idempotent: true });
-  const file = new File(directory, randomUUID());
-  await new File(payload.contentUri ?? payload.value).move(file);
+  const uri = await moveToTemporaryDirectory(payload.contentUri ?? payload.value);
   const mimeType = payload.contentMimeType;
   const name = ensureAudioExtension(payload.originalName ?? '', mimeType);
-  return createPickedFile({ uri: file.uri, name, mimeType });
+  return createPickedFile({ uri, name, mimeType });
 }
 
 export async function takeSharedFiles(): Promise<PickedFile[]> {
