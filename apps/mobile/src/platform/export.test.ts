@@ -1,18 +1,23 @@
 import { File, Paths } from 'expo-file-system';
-import { composeAsync } from 'expo-mail-composer';
-import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
 import { mailComposer } from './mail-composer';
 import { printer } from './printer';
 
-jest.mock('expo-mail-composer', () => ({ composeAsync: jest.fn() }));
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+const mockCompose = jest.fn();
+const mockPrintToFile = jest.fn();
+
+jest.mock('expo-mail-composer/build/ExpoMailComposer', () => ({
+  composeAsync: (options) => mockCompose(options),
+}));
+jest.mock('expo-print/build/ExponentPrint', () => ({
+  printToFileAsync: (options) => mockPrintToFile(options),
+}));
 
 function mockPrintedFile() {
   const file = new File(Paths.cache, 'printed.pdf');
   file.write(new Uint8Array([1, 2, 3]));
-  jest.mocked(printToFileAsync).mockResolvedValue({ uri: file.uri, numberOfPages: 1 });
+  mockPrintToFile.mockResolvedValue({ uri: file.uri, numberOfPages: 1 });
   return file;
 }
 
@@ -43,7 +48,7 @@ test('composeMail sends HTML on iOS and text on Android', async () => {
     text: 'Notes',
   });
 
-  expect(composeAsync).toHaveBeenCalledWith({
+  expect(mockCompose).toHaveBeenCalledWith({
     recipients: ['me@example.com'],
     subject: 'Launch',
     ...expectedBody,
