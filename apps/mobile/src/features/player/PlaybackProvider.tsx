@@ -13,6 +13,7 @@ import {
 import { showToast } from '../../components/toast-store';
 import { describeError } from '../../providers/describe-error';
 import { useServices } from '../../providers/services-context';
+import { PlaybackWakeLock } from './PlaybackWakeLock';
 
 interface Playback {
   session: PlaybackSession;
@@ -41,5 +42,10 @@ export function PlaybackProvider({
     return { session, playFrom: (positionMs) => void session.playFrom(positionMs) };
   }, [services, conversation.id]);
   useFocusEffect(useCallback(() => () => void playback.session.releaseAudio(), [playback]));
-  return <PlaybackContext value={playback}>{children}</PlaybackContext>;
+  return (
+    <PlaybackContext value={playback}>
+      <PlaybackWakeLock session={playback.session} />
+      {children}
+    </PlaybackContext>
+  );
 }
