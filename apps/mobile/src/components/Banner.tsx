@@ -7,6 +7,7 @@ import { mergeClasses } from '../theme/merge-classes';
 import { FILL_CLASS_BY_TONE, type Tone } from '../theme/tone';
 import { AppText } from './AppText';
 import { ThemedIcon } from './ThemedIcon';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 interface BannerProps {
   tone: Tone;
@@ -25,6 +26,7 @@ export function Banner({
   className,
   children,
 }: PropsWithChildren<BannerProps>): ReactNode {
+  useVoiceOverAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

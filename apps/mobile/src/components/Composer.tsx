@@ -42,7 +42,7 @@ export function Composer({
         returnKeyType="send"
         submitBehavior="submit"
         onSubmitEditing={canSend ? () => onSend() : undefined}
-        className="max-h-30 min-h-11 min-w-0 flex-1 py-3 font-normal text-[16px] text-foreground"
+        className="max-h-30 min-h-11 min-w-0 flex-1 p-3 px-0 font-normal text-[16px] text-foreground"
         {...inputProps}
       />
       {isBusy ? (

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 export interface FormFieldProps {
   label: string;
@@ -15,6 +16,7 @@ export function FormField({
   error,
   children,
 }: PropsWithChildren<FormFieldProps>): ReactNode {
+  useVoiceOverAnnouncement(error);
   return (
     <View className="gap-1.5">
       <AppText variant="label" color="secondary">
@@ -22,7 +24,7 @@ export function FormField({
       </AppText>
       {children}
       {error !== undefined && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
+        <AppText role="alert" accessibilityLiveRegion="polite" variant="caption" color="danger">
           {error}
         </AppText>
       )}

@@ -21,8 +21,11 @@ export function TextField({
         aria-label={label}
         placeholderTextColor={palette.muted}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+        // iOS moves a multiline field clear of the keyboard only if the field itself cannot scroll.
+        scrollEnabled={false}
         className={mergeClasses(
-          'min-h-12 rounded-md border bg-surface px-4 py-3 font-normal text-[16px] text-foreground',
+          // Without `p-*`, Android's own input padding overrides `px-*` and `py-*`.
+          'min-h-12 rounded-md border bg-surface p-3 px-4 font-normal text-[16px] text-foreground',
           error === undefined ? 'border-border' : 'border-danger',
           inputProps.multiline && 'min-h-24',
           className,

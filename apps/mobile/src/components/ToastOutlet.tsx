@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { hideToast, registerOutlet, useToastStore } from './toast-store';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const TOAST_DURATION_MS = 6_000;
 
@@ -13,6 +14,7 @@ const BOTTOM_OFFSET_POINTS = 72;
 export function ToastOutlet(): ReactNode {
   const outletId = useId();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const toast = useToastStore((state) =>
     state.outletIds.at(-1) === outletId ? state.toast : null,
   );
@@ -30,7 +32,7 @@ export function ToastOutlet(): ReactNode {
     <View
       pointerEvents={action ? 'box-none' : 'none'}
       className="absolute right-4 left-4"
-      style={{ bottom: insets.bottom + BOTTOM_OFFSET_POINTS }}
+      style={{ bottom: insets.bottom + keyboardHeight + BOTTOM_OFFSET_POINTS }}
     >
       <View
         role="status"

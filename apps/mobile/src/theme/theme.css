@@ -68,3 +68,8 @@
   --color-warning: var(--warning);
   --color-warning-fill: var(--warningFill);
 }
+
+/* react-native-css drops `font-variant-numeric`, which Tailwind's own utility sets. */
+@utility tabular-nums {
+  -rn-font-variant: tabular-nums;
+}

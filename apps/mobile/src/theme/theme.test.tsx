@@ -53,6 +53,10 @@ test('type classes resolve on a phone', () => {
   });
 });
 
+test('tabular-nums resolves on a phone', () => {
+  expect(renderText('tabular-nums')).toHaveStyle({ fontVariant: 'tabular-nums' });
+});
+
 test('size classes resolve to points on a phone', () => {
   expect(renderText('min-h-11 rounded-md border p-4')).toHaveStyle({
     minHeight: 44,

@@ -67,6 +67,7 @@ export function BotForm(): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         inputMode="url"
+        scrollEnabled
         className="max-h-40"
       />
       <DateField

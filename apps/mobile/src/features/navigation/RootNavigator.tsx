@@ -13,6 +13,8 @@ export function RootNavigator(): ReactNode {
       <Stack
         screenOptions={{
           headerShown: false,
+          // iOS 26 goes back on a swipe from anywhere, which competes with the scrubber and task rows.
+          fullScreenGestureEnabled: false,
           contentStyle: { backgroundColor: palette.background },
         }}
       />

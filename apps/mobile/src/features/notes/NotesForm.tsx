@@ -57,7 +57,7 @@ export function NotesForm({
           textAlignVertical="top"
           value={markdown}
           onChangeText={setMarkdown}
-          className="flex-1 rounded-md border border-border bg-surface px-4 py-3 font-normal text-base text-foreground"
+          className="flex-1 rounded-md border border-border bg-surface p-3 px-4 font-normal text-base text-foreground"
         />
       ) : (
         <ScreenScrollView className="p-0">
@@ -66,7 +66,7 @@ export function NotesForm({
       )}
       <View className="flex-row items-center gap-3">
         <AppText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="caption"
           color={formState.errors.markdown ? 'danger' : 'muted'}
           className="flex-1"

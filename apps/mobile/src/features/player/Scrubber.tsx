@@ -49,7 +49,8 @@ export function Scrubber({ durationMs, onSkip }: ScrubberProps): ReactNode {
         <View
           accessible
           collapsable={false}
-          role="slider"
+          // iOS derives no trait from `role="slider"`, so VoiceOver could not adjust it.
+          accessibilityRole="adjustable"
           aria-label={t('player.position')}
           aria-valuemin={0}
           aria-valuemax={Math.round(durationMs / 1000)}

@@ -39,7 +39,7 @@ export function BriefGeneration({ brief }: { brief: Brief }): ReactNode {
   return (
     <Card className="items-center gap-3 py-8">
       <ActivityIndicator aria-hidden color={palette.primary} />
-      <AppText role="status" aria-live="polite" variant="rowTitle">
+      <AppText role="status" accessibilityLiveRegion="polite" variant="rowTitle">
         {t('brief.generating')}
       </AppText>
       <Button size="compact" variant="text" label={t('refine.stop')} onPress={abortRequest} />

@@ -39,8 +39,7 @@ export function RecorderStatus({ session }: SessionProps): ReactNode {
           role="timer"
           numberOfLines={1}
           adjustsFontSizeToFit
-          className="font-semibold text-5xl"
-          style={{ fontVariant: ['tabular-nums'] }}
+          className="font-semibold text-5xl tabular-nums"
         >
           {elapsedTime}
         </AppText>

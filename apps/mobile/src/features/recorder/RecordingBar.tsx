@@ -43,8 +43,7 @@ export function RecordingBar({ session }: SessionProps): ReactNode {
           color={tone}
           numberOfLines={1}
           maxFontSizeMultiplier={1.5}
-          className="flex-1"
-          style={{ fontVariant: ['tabular-nums'] }}
+          className="flex-1 tabular-nums"
         >
           {status}
         </AppText>

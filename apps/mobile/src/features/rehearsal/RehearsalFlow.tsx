@@ -77,7 +77,7 @@ export function RehearsalFlow({ brief, version, speaksQuestions }: RehearsalFlow
       <ScreenScrollView key={`${question.id}:${step.phase}`}>
         <AppText
           role="heading"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant={isCompact ? 'rowTitle' : 'title'}
           className="font-semibold"
         >

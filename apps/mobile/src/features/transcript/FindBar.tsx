@@ -33,7 +33,12 @@ export function FindBar({ search }: { search: TranscriptSearch }): ReactNode {
       </View>
       {Boolean(text?.trim()) && (
         <View className="flex-row items-center">
-          <AppText aria-live="polite" variant="caption" color="muted" className="flex-1">
+          <AppText
+            accessibilityLiveRegion="polite"
+            variant="caption"
+            color="muted"
+            className="flex-1"
+          >
             {matchCount > 0
               ? t('find.position', { number: matchIndex + 1, matchCount })
               : t('find.none')}
