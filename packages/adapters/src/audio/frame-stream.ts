@@ -19,6 +19,9 @@ const SEEK_INTERVAL_MS = 60_000;
 /** Allows for trailing tags and an incomplete last frame. */
 const MAX_TRAILING_BYTES = 2048;
 
+/** Every frame starts with it, and no tag format does. */
+const FRAME_SYNC_BYTE = 0xff;
+
 interface FrameSpan {
   durationMs: number;
   byteCount: number;
@@ -70,11 +73,16 @@ export async function inspectFrameStream(
   const headerDurationMs = await withDemuxedAudio(prefix, getHeaderDurationMs);
   const extrapolatedMs =
     (durationMs * (source.sizeBytes - headerBytes)) / (endOffset - headerBytes);
+  const hasHeaderDuration = headerDurationMs >= durationMs;
+  const hasIncompleteFrame =
+    isComplete &&
+    endOffset < source.sizeBytes &&
+    (await readUpTo(source, endOffset, 1))[0] === FRAME_SYNC_BYTE;
   return {
     chunkFormat: isComplete ? getChunkFormat(codec) : null,
     durationMs,
-    expectedDurationMs:
-      isComplete || headerDurationMs >= durationMs ? headerDurationMs : extrapolatedMs,
+    expectedDurationMs: isComplete || hasHeaderDuration ? headerDurationMs : extrapolatedMs,
+    isTruncated: hasIncompleteFrame && !hasHeaderDuration,
     seekPoints,
   };
 }

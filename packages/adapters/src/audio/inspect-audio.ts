@@ -1,10 +1,9 @@
-import { createView, utf8ToBytes } from '@noble/hashes/utils.js';
+import { createView } from '@noble/hashes/utils.js';
 import type { AudioFormat } from '@saidso/core/audio/audio-format';
 import type { AudioInspection } from '@saidso/core/audio/audio-splitter';
 import { normalizeError } from '@saidso/core/errors/app-error';
 import type { ByteSource } from '@saidso/core/files/byte-source';
 
-import { hasBytesAt, readUpTo } from './byte-ranges';
 import {
   type DemuxedAudio,
   detectFormat,
@@ -12,23 +11,23 @@ import {
   withDemuxedAudio,
 } from './demux-audio';
 import { inspectFrameStream } from './frame-stream';
+import { scanOggPages } from './ogg-pages';
 import { getChunkFormat } from './remux-chunk';
 
 /** A recorder that cannot seek in its output writes a size of about 2 or 4 GiB. */
 const MIN_PLACEHOLDER_RIFF_BYTES = 0x7fff_0000;
 const MAX_WAV_HEADER_BYTES = 4096;
 
-// The page header of RFC 3533, section 6.
-const OGG_CAPTURE_PATTERN = utf8ToBytes('OggS');
-const OGG_FLAGS_OFFSET = 5;
-const OGG_FIRST_PAGE_FLAG = 0x02;
-const OGG_SEGMENT_TABLE_OFFSET = 27;
-const OGG_MAX_HEADER_BYTES = OGG_SEGMENT_TABLE_OFFSET + 255;
-
 async function inspectTrack({ codec, track }: DemuxedAudio): Promise<AudioInspection> {
   const durationMs = 1000 * (await track.computeDuration());
   const chunkFormat = getChunkFormat(codec);
-  return { chunkFormat, durationMs, expectedDurationMs: durationMs, seekPoints: [] };
+  return {
+    chunkFormat,
+    durationMs,
+    expectedDurationMs: durationMs,
+    isTruncated: false,
+    seekPoints: [],
+  };
 }
 
 /** Only the bytes within both the file and its RIFF size are read; any others are lost audio. */
@@ -44,22 +43,14 @@ async function inspectM4a(_source: ByteSource, audio: DemuxedAudio): Promise<Aud
   return { ...(await inspectTrack(audio)), expectedDurationMs: await getHeaderDurationMs(audio) };
 }
 
-/** mediabunny stops without an error at a damaged page, and at the end of a chained stream. */
-async function isSingleOggStream(source: ByteSource): Promise<boolean> {
-  for (let offset = 0; offset < source.sizeBytes;) {
-    const header = await readUpTo(source, offset, OGG_MAX_HEADER_BYTES);
-    if (!hasBytesAt(header, 0, OGG_CAPTURE_PATTERN)) return false;
-    if (offset > 0 && (header[OGG_FLAGS_OFFSET] ?? 0) & OGG_FIRST_PAGE_FLAG) return false;
-    const headerBytes = OGG_SEGMENT_TABLE_OFFSET + (header[OGG_SEGMENT_TABLE_OFFSET - 1] ?? 0);
-    const segmentSizes = header.subarray(OGG_SEGMENT_TABLE_OFFSET, headerBytes);
-    offset += segmentSizes.reduce((sum, size) => sum + size, headerBytes);
-  }
-  return true;
-}
-
 async function inspectOgg(source: ByteSource, audio: DemuxedAudio): Promise<AudioInspection> {
   const inspection = await inspectTrack(audio);
-  return (await isSingleOggStream(source)) ? inspection : { ...inspection, chunkFormat: null };
+  const { isSingleStream, isTruncated } = await scanOggPages(source);
+  return {
+    ...inspection,
+    isTruncated,
+    chunkFormat: isSingleStream ? inspection.chunkFormat : null,
+  };
 }
 
 const INSPECTOR_BY_FORMAT = {
@@ -81,6 +72,12 @@ export async function inspectAudio(source: ByteSource): Promise<AudioInspection>
     const isUnfinalizedWav =
       code === 'empty_audio' && format === 'wav' && source.sizeBytes > MAX_WAV_HEADER_BYTES;
     if (code !== 'unsupported_codec' && !isUnfinalizedWav) throw error;
-    return { chunkFormat: null, durationMs: 0, expectedDurationMs: 0, seekPoints: [] };
+    return {
+      chunkFormat: null,
+      durationMs: 0,
+      expectedDurationMs: 0,
+      isTruncated: false,
+      seekPoints: [],
+    };
   }
 }

@@ -32,6 +32,8 @@ export interface AudioInspection {
   durationMs: number;
   /** The duration that the file's header or size implies, or 0 if unknown. */
   expectedDurationMs: number;
+  /** The file declares no duration, and ends inside a frame or page, or before its stream does. */
+  isTruncated: boolean;
   seekPoints: SeekPoint[];
 }
 

@@ -49,6 +49,8 @@ export interface Conversation {
   conversion: 'required' | 'done' | null;
   /** The duration that a damaged file should have had. Unverified while conversion is required. */
   expectedDurationMs: number | null;
+  /** The original file lacks an unknown amount of audio at its end. */
+  isAudioTruncated: boolean;
   status: ConversationStatus;
   errorCode: string | null;
   errorMsg: string | null;

@@ -52,6 +52,7 @@ test.each(AUDIO_FORMATS)('%s is split on the device and transcribed', async (for
     durationSec: 10,
     conversion: null,
     expectedDurationMs: null,
+    isAudioTruncated: false,
   });
 });
 
@@ -141,6 +142,29 @@ test.each([
     durationSec: 5,
     expectedDurationMs: expect.closeTo(10_000, -3),
   });
+});
+
+const HEADERLESS_MP3 = encodeNoise('headerless.mp3', 10, ['-write_xing', '0']);
+const LAST_OGG_PAGE_OFFSET = Buffer.from(FILE_BY_FORMAT.ogg).lastIndexOf('OggS');
+
+test.each([
+  ['incomplete frame.mp3', HEADERLESS_MP3.slice(0, -20)],
+  ['incomplete frame.aac', FILE_BY_FORMAT.aac.slice(0, -2)],
+  ['incomplete page.ogg', FILE_BY_FORMAT.ogg.slice(0, -2)],
+  ['incomplete page header.ogg', FILE_BY_FORMAT.ogg.slice(0, LAST_OGG_PAGE_OFFSET + 2)],
+  ['no last page.ogg', FILE_BY_FORMAT.ogg.slice(0, LAST_OGG_PAGE_OFFSET)],
+])('"%s" is transcribed and marked as truncated', async (name, file) => {
+  const conversation = await importFile(await startTestServices(), name, file);
+
+  expect(conversation).toMatchObject({ status: 'ready', isAudioTruncated: true });
+});
+
+test('a trailing ID3v1 tag is not an incomplete frame', async () => {
+  const file = Buffer.concat([HEADERLESS_MP3, Buffer.from('TAG'.padEnd(128))]);
+
+  const conversation = await importFile(await startOfflineServices(), 'Call.mp3', file);
+
+  expect(conversation.isAudioTruncated).toBe(false);
 });
 
 test.each([

@@ -43,7 +43,7 @@ function createTitle(fileName: string): string {
 }
 
 export function createAudioFields(
-  { chunkFormat, durationMs, expectedDurationMs, seekPoints }: AudioInspection,
+  { chunkFormat, durationMs, expectedDurationMs, isTruncated, seekPoints }: AudioInspection,
   audioPlayback: AudioPlayback,
 ): ConversationChanges {
   const needsConversion = chunkFormat === null || !audioPlayback.canPlayFormat(chunkFormat);
@@ -53,6 +53,7 @@ export function createAudioFields(
     conversion: needsConversion ? 'required' : null,
     durationSec: roundDurationToSeconds(needsConversion ? expectedDurationMs : durationMs),
     expectedDurationMs: isComplete ? null : Math.round(expectedDurationMs),
+    isAudioTruncated: isTruncated,
   };
 }
 

@@ -1,4 +1,3 @@
-import { formatTimestamp } from '@saidso/adapters/presenters/format-time';
 import type { Conversation } from '@saidso/core/conversations/conversation';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
@@ -13,6 +12,7 @@ import { describeErrorCode } from '../../providers/describe-error';
 import { useServices } from '../../providers/services-context';
 import { RelaySettingsButton } from '../settings/RelaySettingsButton';
 import { KeepTranscriptButton } from '../transcript/KeepTranscriptButton';
+import { DamagedAudioBanner } from './DamagedAudioBanner';
 import { FailureBanner } from './FailureBanner';
 
 interface StatusProps {
@@ -59,22 +59,10 @@ function QueueStatus({ conversation }: StatusProps): ReactNode {
 }
 
 export function ProcessingStatus({ conversation }: StatusProps): ReactNode {
-  const { t } = useTranslation('imports');
-  const { conversion, durationSec, expectedDurationMs } = conversation;
   return (
     <>
       <QueueStatus conversation={conversation} />
-      {expectedDurationMs !== null && conversion !== 'required' && (
-        <Banner
-          tone="warning"
-          message={t('damaged', {
-            duration: formatTimestamp(durationSec * 1000),
-            expectedDuration: formatTimestamp(
-              Math.max(Math.round(expectedDurationMs / 1000), durationSec + 1) * 1000,
-            ),
-          })}
-        />
-      )}
+      <DamagedAudioBanner conversation={conversation} />
     </>
   );
 }

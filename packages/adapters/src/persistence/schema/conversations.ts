@@ -24,6 +24,7 @@ export const conversations = sqliteTable(
     seekPoints: text({ mode: 'json' }).$type<Conversation['seekPoints']>().notNull().default([]),
     conversion: text().$type<Conversation['conversion']>(),
     expectedDurationMs: integer(),
+    isAudioTruncated: integer({ mode: 'boolean' }).notNull().default(false),
     status: text().$type<ConversationStatus>().notNull(),
     errorCode: text(),
     errorMsg: text(),

@@ -1,0 +1,1 @@
+ALTER TABLE `conversations` ADD `is_audio_truncated` integer DEFAULT false NOT NULL;
