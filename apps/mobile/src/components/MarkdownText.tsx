@@ -22,7 +22,7 @@ class OfflineRenderer extends Renderer {
   }
 
   override listItem(children: ReactNode[]): ReactNode {
-    return super.listItem(children, { paddingBottom: 6 });
+    return super.listItem(children, { flexShrink: 1, paddingBottom: 6 });
   }
 
   override heading(children: string | ReactNode[], style?: TextStyle): ReactNode {

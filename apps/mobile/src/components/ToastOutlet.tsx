@@ -8,8 +8,8 @@ import { useKeyboardHeight } from './useKeyboardHeight';
 
 const TOAST_DURATION_MS = 6_000;
 
-/** Clears the tab bar. */
-const BOTTOM_OFFSET_POINTS = 72;
+/** Clears the tab bar and the controls above it, and the player. */
+const BOTTOM_OFFSET_POINTS = 140;
 
 export function ToastOutlet(): ReactNode {
   const outletId = useId();

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useImportMutation } from '../import/import-queries';
 
-export function CaptureButtons(): ReactNode {
+export function CaptureButtons({ className }: { className?: string }): ReactNode {
   const { t } = useTranslation('hub');
   const importMutation = useImportMutation();
   return (
@@ -15,14 +15,14 @@ export function CaptureButtons(): ReactNode {
       <Button
         icon={Mic}
         label={t('record')}
-        className="rounded-full"
+        className={className}
         onPress={() => router.navigate('/record')}
       />
       <Button
-        variant="neutral"
+        variant="outline"
         icon={FileUp}
         label={t('import')}
-        className="rounded-full"
+        className={className}
         isLoading={importMutation.isPending}
         onPress={importMutation.mutate}
       />

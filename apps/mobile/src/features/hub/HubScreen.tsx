@@ -63,7 +63,7 @@ export function HubScreen(): ReactNode {
                 pointerEvents="box-none"
                 className="absolute right-4 bottom-4 left-4 flex-row-reverse flex-wrap gap-3"
               >
-                <CaptureButtons />
+                <CaptureButtons className="rounded-full" />
               </View>
             </>
           )

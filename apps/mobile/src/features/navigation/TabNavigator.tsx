@@ -38,6 +38,8 @@ export function TabNavigator(): ReactNode {
         sceneStyle: { backgroundColor: palette.background },
         tabBarActiveTintColor: palette.primary,
         tabBarInactiveTintColor: palette.muted,
+        // The bar's height is fixed, so a scaled label would be clipped.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontFamily: FONT_FAMILIES.medium, fontSize: 12, fontWeight: 'normal' },
         tabBarStyle: {
           backgroundColor: palette.background,

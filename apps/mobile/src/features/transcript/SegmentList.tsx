@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useConversationParams } from '../conversation/conversation-route';
 import { usePlayback } from '../player/PlaybackProvider';
@@ -70,6 +71,11 @@ export function SegmentList({ segments, search }: SegmentListProps): ReactNode {
         keyboardShouldPersistTaps="handled"
         onLoad={() => setIsLoaded(true)}
         onScrollBeginDrag={() => setHasScrolledAway(isPlaying)}
+        ListHeaderComponent={
+          <AppText variant="caption" color="muted" className="px-4 py-1">
+            {t('segment.instructions')}
+          </AppText>
+        }
         renderItem={({ item, index }) => (
           <>
             <SegmentRow

@@ -1,12 +1,12 @@
 import { type Conversation, QUEUED_STATUSES } from '@saidso/core/conversations/conversation';
 import type { Segment } from '@saidso/core/transcripts/segment';
 import { computeSpeakingTimes } from '@saidso/core/transcripts/speakers';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { RetranscribeSheet } from './RetranscribeSheet';
 import { SpeakersButton } from './SpeakersButton';
@@ -30,18 +30,20 @@ export function TranscriptToolbar({
     conversation.isTranscribed &&
     !QUEUED_STATUSES.includes(conversation.status);
   return (
-    <View className="flex-row items-center pr-2 pl-4">
-      <View className="flex-1 flex-row flex-wrap gap-x-2">
+    <View className="flex-row items-center gap-2 px-4 py-1">
+      <View className="flex-1 flex-row">
         {speakingTimes.length > 0 && (
           <SpeakersButton conversationId={conversation.id} speakingTimes={speakingTimes} />
         )}
-        {canRetranscribe && (
-          <Chip label={t('retranscription.action')} onPress={() => setIsSheetOpen(true)} />
-        )}
       </View>
-      {segments.length > 0 && (
-        <IconButton variant="plain" icon={Search} label={t('find.label')} onPress={onFind} />
+      {canRetranscribe && (
+        <IconButton
+          icon={RefreshCw}
+          label={t('retranscription.action')}
+          onPress={() => setIsSheetOpen(true)}
+        />
       )}
+      {segments.length > 0 && <IconButton icon={Search} label={t('find.label')} onPress={onFind} />}
       {isSheetOpen && (
         <RetranscribeSheet conversation={conversation} onClose={() => setIsSheetOpen(false)} />
       )}
