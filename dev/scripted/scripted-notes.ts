@@ -1,5 +1,5 @@
-import { formatTimestamp } from '@saidso/adapters/presenters/format-time';
 import type { InsightKind, NotesRequest, NotesResponse } from '@saidso/contracts/analyse';
+import { formatTimestamp } from '@saidso/contracts/timestamp';
 import type { Block } from '@saidso/core/export/document';
 import { renderMarkdownBlocks } from '@saidso/core/export/render-markdown';
 

@@ -1,4 +1,3 @@
-import type { TextWorkerClient } from './prep/text-worker-client';
 import { Hono, type MiddlewareHandler } from 'hono';
 import type { Logger } from 'pino';
 
@@ -10,6 +9,7 @@ import { logRequests } from './http/log-requests';
 import type { RelayEnv } from './http/relay-env';
 import { requireRelayKey } from './http/require-relay-key';
 import type { MeetingServices } from './meetings/meeting-services';
+import type { TextWorkerClient } from './prep/text-worker-client';
 import { RelayError } from './relay-error';
 import { createAnalyseHandler } from './routes/analyse';
 import { createAskHandler } from './routes/ask';

@@ -1,8 +1,8 @@
-import { createTextWorkerClient } from './prep/text-worker-client';
 import { type AppDependencies, createApp } from './create-app';
 import { closeEngines } from './engines/create-engines';
 import { logEngineStates } from './engines/log-engine-states';
 import { createMeetingServices, type MeetingOptions } from './meetings/meeting-services';
+import { createTextWorkerClient } from './prep/text-worker-client';
 import { type RunningServer, startServer } from './start-server';
 
 export interface RelayDependencies extends Omit<AppDependencies, 'meetings' | 'textWorker'> {

@@ -4,8 +4,8 @@ import type {
   NotesRequest,
   NotesResponse,
 } from '@saidso/contracts/analyse';
+import { collapseWhitespace } from '@saidso/contracts/plain-text';
 
-import { collapseWhitespace } from '../text/remove-fillers';
 import { countWords } from '../text/split-words';
 import type { AnalysisDraft, Drafter } from './drafter';
 import type { MergedInsight } from './insights/compare-insights';

@@ -61,6 +61,6 @@ export function parseNumbers(text: string): ParsedNumber[] {
     .map((match) => ({ text: match, value: parseValue(match) }));
 }
 
-export function isNumberWord(word: string): boolean {
+export function isFigureWord(word: string): boolean {
   return /^\d/.test(word) || VALUE_BY_WORD.has(word) || SCALE_BY_WORD.has(word);
 }

@@ -1,11 +1,6 @@
-const MAX_QUOTE_LENGTH = 220;
+import { truncateText } from '@saidso/contracts/plain-text';
 
-/** Cuts `text` at a word boundary, and marks the omission. */
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  const spaceIndex = text.lastIndexOf(' ', maxLength - 1);
-  return `${text.slice(0, spaceIndex > 0 ? spaceIndex : maxLength - 1)}…`;
-}
+const MAX_QUOTE_LENGTH = 220;
 
 /** Returns `text` as a quotation that ends a sentence. */
 export function quoteSentence(text: string): string {

@@ -2,7 +2,7 @@ import { stemmer } from 'stemmer';
 
 import { STOP_WORDS } from '../engines/glove/stop-words';
 import { splitWords } from '../text/split-words';
-import { isNumberWord } from './parse-numbers';
+import { isFigureWord } from './parse-numbers';
 
 const CLITIC_PATTERN = /['’](?:d|ll|m|re|s|ve)\b/g;
 const IGNORED_WORDS = new Set([...STOP_WORDS].map((word) => word.replace("'", '')));
@@ -11,7 +11,7 @@ const IGNORED_WORDS = new Set([...STOP_WORDS].map((word) => word.replace("'", ''
 export function listContentWords(text: string): string[] {
   return splitWords(text.replace(CLITIC_PATTERN, ''))
     .map((word) => word.normal)
-    .filter((word) => !IGNORED_WORDS.has(word) && !isNumberWord(word));
+    .filter((word) => !IGNORED_WORDS.has(word) && !isFigureWord(word));
 }
 
 /** The Porter stems of the content words, so that "pricing" matches "prices". */

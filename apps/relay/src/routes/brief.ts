@@ -1,4 +1,3 @@
-import type { PrepEngines } from '../prep/prep-engines';
 import { briefRequestSchema } from '@saidso/contracts/brief';
 import type { Handler } from 'hono';
 
@@ -6,6 +5,7 @@ import { readJsonBody } from '../http/read-request';
 import type { RelayEnv } from '../http/relay-env';
 import { respondWithJob } from '../http/respond-with-job';
 import { writeBrief } from '../prep/brief/write-brief';
+import type { PrepEngines } from '../prep/prep-engines';
 
 export function createBriefHandler(engines: PrepEngines): Handler<RelayEnv> {
   return async (context) => {

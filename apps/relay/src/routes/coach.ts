@@ -1,11 +1,11 @@
 import { coachRequestSchema } from '@saidso/contracts/coach';
 import type { Handler } from 'hono';
 
-import type { PrepEngines } from '../prep/prep-engines';
 import { readJsonBody } from '../http/read-request';
 import type { RelayEnv } from '../http/relay-env';
 import { respondWithJob } from '../http/respond-with-job';
 import { coachAnswer } from '../prep/coach/coach-answer';
+import type { PrepEngines } from '../prep/prep-engines';
 
 export function createCoachHandler(engines: PrepEngines): Handler<RelayEnv> {
   return async (context) => {

@@ -1,3 +1,5 @@
+import { collapseWhitespace } from '@saidso/contracts/plain-text';
+
 const BACKCHANNEL_PATTERN = /\b(?:mm-?hmm|uh-?huh|mhm)\b/gi;
 /** Case-sensitive, so that "ER" and "UM" stay; "mm" after a number is a unit. */
 const HESITATION_PATTERN =
@@ -22,10 +24,6 @@ const UNTERMINATED_END_PATTERN = /(?<=[\p{Script=Latin}\p{N}%])(?:[,;:]|\.\.)?$/
 export function capitalizeText(text: string): string {
   // The lookahead keeps names such as "iPhone".
   return text.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());
-}
-
-export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
 }
 
 /** Removes English hesitations, parenthetical fillers and immediately repeated words. */

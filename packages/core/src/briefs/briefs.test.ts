@@ -1,4 +1,3 @@
-import { listSkippedPages } from './skipped-pages';
 import { describe, expect, test, vi } from 'vitest';
 
 import { loadSampleConversation } from '../../../../dev/samples/load-sample-library';
@@ -21,6 +20,7 @@ import { deleteBrief } from './delete-brief';
 import { gatherConversationItems } from './gather-conversation-items';
 import { generateVersion } from './generate-version';
 import { saveBrief } from './save-brief';
+import { listSkippedPages } from './skipped-pages';
 import { suggestConversations } from './suggest-conversations';
 
 type TestServices = Awaited<ReturnType<typeof startTestServices>>;

@@ -1,17 +1,12 @@
+import { escapeMarkdownSyntax } from '@saidso/contracts/markdown';
+
 import type { Block, ExportDocument, Span } from './document';
 import { renderTextList } from './render-text-list';
-
-function escapeText(text: string): string {
-  return text
-    .replace(/[\\`*_[\]<>|~#]|&(?=#?\w+;)/g, '\\$&')
-    .replace(/^( *)([-+=])/gm, '$1\\$2')
-    .replace(/^( *\d+)([.)])(?=\s|$)/gm, '$1\\$2');
-}
 
 function renderSpan({ text, isBold, isItalic }: Span): string {
   const delimiter = (isBold ? '**' : '') + (isItalic ? '*' : '');
   // A delimiter that touches whitespace on its inner side is not emphasis.
-  return escapeText(text).replace(/\S(?:[^]*\S)?/, `${delimiter}$&${delimiter}`);
+  return escapeMarkdownSyntax(text).replace(/\S(?:[^]*\S)?/, `${delimiter}$&${delimiter}`);
 }
 
 function renderBlock(block: Block): string {
@@ -32,5 +27,5 @@ export function renderMarkdownBlocks(blocks: Block[]): string {
 }
 
 export function renderMarkdown({ title, subtitle, blocks }: ExportDocument): string {
-  return `# ${escapeText(title)}\n\n${escapeText(subtitle)}\n\n${renderMarkdownBlocks(blocks)}\n`;
+  return `# ${escapeMarkdownSyntax(title)}\n\n${escapeMarkdownSyntax(subtitle)}\n\n${renderMarkdownBlocks(blocks)}\n`;
 }

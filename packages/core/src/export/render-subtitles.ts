@@ -1,3 +1,5 @@
+import { collapseWhitespace } from '@saidso/contracts/plain-text';
+
 import type { Segment } from '../transcripts/segment';
 
 /** Two lines of 42 characters, the usual limit for subtitles. */
@@ -8,10 +10,6 @@ const VTT_ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '
 const WORD_JOINER = '\u2060';
 
 type Cue = Pick<Segment, 'startMs' | 'endMs' | 'speaker' | 'text'>;
-
-function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
 
 /** Splits at spaces into cues of similar length. Segments have no word times, so these are interpolated. */
 function splitIntoCues(segment: Cue): Cue[] {

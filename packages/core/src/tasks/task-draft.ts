@@ -1,3 +1,5 @@
+import { truncateText } from '@saidso/contracts/plain-text';
+
 import type { Attachment } from '../attachments/attachment';
 import type { Services } from '../services';
 import type { Task } from './task';
@@ -14,13 +16,6 @@ export interface TaskDraft {
 export function getTaskInput({ task, attachments }: TaskDraft): TaskInput {
   const { title, owner, deadline, priority, status } = task;
   return { title, owner: owner ?? '', deadline, priority, status, attachments };
-}
-
-function truncateTitle(text: string): string {
-  if (text.length <= MAX_TASK_TITLE_LENGTH) return text;
-  // Removes the partial last word or, in text without spaces, half of a surrogate pair.
-  const prefix = text.slice(0, MAX_TASK_TITLE_LENGTH - 1).replace(/\s+\S{0,30}$|\p{Cs}$/u, '');
-  return `${prefix}…`;
 }
 
 export async function loadTaskDraft({ stores }: Services, id: string): Promise<TaskDraft | null> {
@@ -44,7 +39,7 @@ export async function createTaskDraft(
     conversationId: conversation?.id ?? null,
     insightId: insight?.id ?? null,
     segmentId: segment?.id ?? null,
-    title: truncateTitle((insight ?? segment)?.text ?? ''),
+    title: truncateText((insight ?? segment)?.text ?? '', MAX_TASK_TITLE_LENGTH),
     owner: insight?.owner ?? null,
     deadline: insight?.deadline ?? null,
     priority: 'medium',

@@ -5,23 +5,23 @@ export interface TextPart {
 }
 
 /** Ignores case, Latin accents and the kind of apostrophe. Every character keeps its index. */
-export function foldText(text: string): string {
+export function foldCharacters(text: string): string {
   return text
     .replace(/[\u00c0-\u024f]/g, (letter) => letter.normalize('NFD').charAt(0))
     .replaceAll('’', "'")
     .toLowerCase();
 }
 
-/** Returns the indexes of the texts that contain `query`. Apply `foldText` to the texts first. */
+/** Returns the indexes of the texts that contain `query`. Apply `foldCharacters` to the texts first. */
 export function findMatchingIndexes(foldedTexts: string[], query: string): number[] {
-  const term = foldText(query.trim());
+  const term = foldCharacters(query.trim());
   if (term === '') return [];
   return foldedTexts.flatMap((text, index) => (text.includes(term) ? [index] : []));
 }
 
 export function splitTextByMatches(text: string, query: string): TextPart[] {
-  const term = foldText(query.trim());
-  const gaps = term === '' ? [text] : foldText(text).split(term);
+  const term = foldCharacters(query.trim());
+  const gaps = term === '' ? [text] : foldCharacters(text).split(term);
   const lengths = gaps.flatMap((gap) => [gap.length, term.length]).slice(0, -1);
   const parts: TextPart[] = [];
   let start = 0;

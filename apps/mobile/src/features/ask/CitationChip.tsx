@@ -1,4 +1,4 @@
-import { formatTimestamp } from '@saidso/adapters/presenters/format-time';
+import { formatTimestamp } from '@saidso/contracts/timestamp';
 import type { Citation } from '@saidso/core/chat/chat-store';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import type { ReactNode } from 'react';

@@ -1,4 +1,5 @@
-import { formatDateTime, formatTimestamp } from '@saidso/adapters/presenters/format-time';
+import { formatDateTime } from '@saidso/adapters/presenters/format-time';
+import { formatTimestamp } from '@saidso/contracts/timestamp';
 import type { Conversation } from '@saidso/core/conversations/conversation';
 import { router } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';

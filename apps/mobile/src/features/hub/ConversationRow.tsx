@@ -1,5 +1,6 @@
-import { formatDateTime, formatTimestamp } from '@saidso/adapters/presenters/format-time';
+import { formatDateTime } from '@saidso/adapters/presenters/format-time';
 import { INSIGHT_KINDS } from '@saidso/contracts/analyse';
+import { formatTimestamp } from '@saidso/contracts/timestamp';
 import type { SearchResult } from '@saidso/core/search/search-conversations';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { formatTimestamp } from '@saidso/adapters/presenters/format-time';
+import { formatTimestamp } from '@saidso/contracts/timestamp';
 import type { TextMatch } from '@saidso/core/search/text-search-store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

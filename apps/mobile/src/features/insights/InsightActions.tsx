@@ -15,7 +15,7 @@ export interface InsightActionsProps {
   onEdit: () => void;
 }
 
-function ActionButton(props: ButtonProps): ReactNode {
+function InsightButton(props: ButtonProps): ReactNode {
   return <Button variant="text" size="compact" {...props} />;
 }
 
@@ -27,22 +27,24 @@ export function InsightActions({ insight, onEdit }: InsightActionsProps): ReactN
   const { id, taskId, suggested, dismissed } = insight;
 
   if (dismissed)
-    return <ActionButton label={t('actions.restore')} onPress={() => restoreMutation.mutate(id)} />;
+    return (
+      <InsightButton label={t('actions.restore')} onPress={() => restoreMutation.mutate(id)} />
+    );
   return (
     <>
       {suggested && (
-        <ActionButton label={t('actions.keep')} onPress={() => acceptMutation.mutate(id)} />
+        <InsightButton label={t('actions.keep')} onPress={() => acceptMutation.mutate(id)} />
       )}
       {taskId === null ? (
-        <ActionButton
+        <InsightButton
           label={t('actions.makeTask')}
           onPress={() => openNewTask({ insightId: id })}
         />
       ) : (
-        <ActionButton label={t('actions.openTask')} onPress={() => openTask(taskId)} />
+        <InsightButton label={t('actions.openTask')} onPress={() => openTask(taskId)} />
       )}
-      <ActionButton label={t('actions.edit')} onPress={onEdit} className="ml-auto" />
-      <ActionButton label={t('actions.dismiss')} onPress={() => dismissMutation.mutate(id)} />
+      <InsightButton label={t('actions.edit')} onPress={onEdit} className="ml-auto" />
+      <InsightButton label={t('actions.dismiss')} onPress={() => dismissMutation.mutate(id)} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { formatTimestamp } from '@saidso/adapters/presenters/format-time';
+import { formatTimestamp } from '@saidso/contracts/timestamp';
 import Play from 'lucide-react-native/icons/play';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,3 @@
-import { SkippedPagesBanner } from './SkippedPagesBanner';
 import { isGenerationDue } from '@saidso/core/briefs/brief';
 import { type ReactNode, useState } from 'react';
 
@@ -9,6 +8,7 @@ import type { BriefWithVersions } from './brief-queries';
 import { BriefGeneration } from './BriefGeneration';
 import { BriefMenu } from './BriefMenu';
 import { RefineBox } from './RefineBox';
+import { SkippedPagesBanner } from './SkippedPagesBanner';
 import { VersionChips } from './VersionChips';
 import { VersionContent } from './VersionContent';
 

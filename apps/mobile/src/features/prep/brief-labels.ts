@@ -1,5 +1,5 @@
-import { formatTimestamp } from '@saidso/adapters/presenters/format-time';
 import type { BriefSource } from '@saidso/contracts/brief';
+import { formatTimestamp } from '@saidso/contracts/timestamp';
 import type { Moment } from '@saidso/core/briefs/resolve-moment';
 import { normalizeError } from '@saidso/core/errors/app-error';
 

@@ -1,8 +1,8 @@
-import { listSkippedPages, type SkippedPages } from '@saidso/core/briefs/skipped-pages';
 import type { BriefSource } from '@saidso/contracts/brief';
 import type { Brief, BriefVersion } from '@saidso/core/briefs/brief';
 import type { BriefListItem } from '@saidso/core/briefs/brief-store';
 import { type Moment, resolveMoment } from '@saidso/core/briefs/resolve-moment';
+import { listSkippedPages, type SkippedPages } from '@saidso/core/briefs/skipped-pages';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { startOfDay } from 'date-fns/startOfDay';
 

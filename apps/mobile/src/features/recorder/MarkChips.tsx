@@ -1,4 +1,4 @@
-import { formatTimestamp } from '@saidso/adapters/presenters/format-time';
+import { formatTimestamp } from '@saidso/contracts/timestamp';
 import { getMarkPlaybackOffsetMs, type Mark } from '@saidso/core/recording/mark';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import HardDrive from 'lucide-react-native/icons/hard-drive';

@@ -1,4 +1,4 @@
-import { formatTimestamp } from '@saidso/adapters/presenters/format-time';
+import { formatTimestamp } from '@saidso/contracts/timestamp';
 import type { AudioCapture } from '@saidso/core/recording/capture/audio-capture';
 import { useStore } from 'zustand';
 

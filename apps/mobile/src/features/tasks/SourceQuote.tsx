@@ -1,4 +1,4 @@
-import { formatTimestamp } from '@saidso/adapters/presenters/format-time';
+import { formatTimestamp } from '@saidso/contracts/timestamp';
 import type { Segment } from '@saidso/core/transcripts/segment';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';

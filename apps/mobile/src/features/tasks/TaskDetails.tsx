@@ -1,6 +1,6 @@
-import { formatTimestamp } from '@saidso/adapters/presenters/format-time';
 import { getDeadlineLabel } from '@saidso/adapters/presenters/task-deadline';
 import { TONE_BY_TASK_STATUS } from '@saidso/adapters/presenters/task-list';
+import { formatTimestamp } from '@saidso/contracts/timestamp';
 import { isTaskOpen } from '@saidso/core/tasks/task';
 import type { TaskListItem } from '@saidso/core/tasks/task-store';
 import type { CalendarDate } from '@saidso/core/time/calendar-date';

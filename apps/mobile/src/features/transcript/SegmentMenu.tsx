@@ -1,4 +1,4 @@
-import { formatTimestamp } from '@saidso/adapters/presenters/format-time';
+import { formatTimestamp } from '@saidso/contracts/timestamp';
 import {
   MAX_SEGMENT_TEXT_LENGTH,
   segmentTextSchema,

@@ -1,4 +1,4 @@
-import { formatTimestamp } from '@saidso/adapters/presenters/format-time';
+import { formatTimestamp } from '@saidso/contracts/timestamp';
 import { splitTextByMatches } from '@saidso/core/transcripts/find-in-transcript';
 import type { Segment } from '@saidso/core/transcripts/segment';
 import { memo, type ReactNode } from 'react';

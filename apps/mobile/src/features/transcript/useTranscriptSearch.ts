@@ -1,4 +1,4 @@
-import { findMatchingIndexes, foldText } from '@saidso/core/transcripts/find-in-transcript';
+import { findMatchingIndexes, foldCharacters } from '@saidso/core/transcripts/find-in-transcript';
 import type { Segment } from '@saidso/core/transcripts/segment';
 import { useMemo, useState } from 'react';
 
@@ -20,7 +20,7 @@ export function useTranscriptSearch(segments: Segment[]): TranscriptSearch {
   const [selectedIndex, setSelectedIndex] = useState(0);
   const isOpen = text !== null;
   const foldedTexts = useMemo(
-    () => (isOpen ? segments.map((segment) => foldText(segment.text)) : []),
+    () => (isOpen ? segments.map((segment) => foldCharacters(segment.text)) : []),
     [isOpen, segments],
   );
   const matches = useMemo(() => findMatchingIndexes(foldedTexts, text ?? ''), [foldedTexts, text]);

@@ -1,5 +1,6 @@
+import { collapseWhitespace } from '@saidso/contracts/plain-text';
+
 import { estimateTokenCount } from '../../engines/language-model';
-import { collapseWhitespace } from '../../text/remove-fillers';
 import type { Segment } from '../drafter';
 
 /** Up to 400 characters, ending at a space where there is one. */

@@ -1,10 +1,9 @@
-import { collapseWhitespace } from '../../text/remove-fillers';
+import { escapeMarkdownSyntax } from '@saidso/contracts/markdown';
+import { collapseWhitespace } from '@saidso/contracts/plain-text';
 
 /** Returns Markdown that displays `text` literally, on one line. */
 export function escapeMarkdown(text: string): string {
-  return collapseWhitespace(text)
-    .replace(/[\\`*_[\]<>|~#]|&(?=#?\w+;)|^[-+=]/g, String.raw`\$&`)
-    .replace(/^(\d+)([.)])(?= |$)/, String.raw`$1\$2`);
+  return escapeMarkdownSyntax(collapseWhitespace(text));
 }
 
 export function joinBlocks(blocks: readonly string[]): string {

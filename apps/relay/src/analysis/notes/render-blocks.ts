@@ -1,4 +1,5 @@
 import type { AnalysedInsight, NotesRequest } from '@saidso/contracts/analyse';
+import { formatTimestamp } from '@saidso/contracts/timestamp';
 
 import type { Segment } from '../drafter';
 import { listConfidentInsights } from './list-confident-insights';
@@ -6,13 +7,8 @@ import { escapeMarkdown, formatBulletList, joinBlocks } from './markdown';
 import type { Chapter, FollowUpMessage } from './note-schemas';
 
 /** `MM:SS`, or `H:MM:SS` from the first hour: the form that podcast players link to. */
-function formatTimestamp(timeMs: number): string {
-  const totalSeconds = Math.floor(timeMs / 1000);
-  const hours = Math.floor(totalSeconds / 3600);
-  const minutesAndSeconds = [Math.floor(totalSeconds / 60) % 60, totalSeconds % 60]
-    .map((value) => String(value).padStart(2, '0'))
-    .join(':');
-  return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
+function formatPaddedTimestamp(timeMs: number): string {
+  return formatTimestamp(timeMs).padStart('mm:ss'.length, '0');
 }
 
 function formatDeadline(deadline: string, language = 'en'): string {
@@ -38,14 +34,14 @@ export function renderChapters(chapters: readonly Chapter[], segments: readonly 
     .flatMap(({ segmentIndex, title, summary }, index, sortedChapters) => {
       const segment = segments[segmentIndex];
       if (!segment || segmentIndex === sortedChapters[index - 1]?.segmentIndex) return [];
-      return `${formatTimestamp(segment.startMs)} **${escapeMarkdown(title)}**: ${escapeMarkdown(summary)}`;
+      return `${formatPaddedTimestamp(segment.startMs)} **${escapeMarkdown(title)}**: ${escapeMarkdown(summary)}`;
     });
   return formatBulletList(items);
 }
 
 function renderQuote(quote: AnalysedInsight, segment: Segment | undefined): string {
   const source =
-    segment && [segment.speaker ?? [], formatTimestamp(segment.startMs)].flat().join(', ');
+    segment && [segment.speaker ?? [], formatPaddedTimestamp(segment.startMs)].flat().join(', ');
   return `> “${escapeMarkdown(quote.text)}”${source ? ` — ${escapeMarkdown(source)}` : ''}`;
 }
 

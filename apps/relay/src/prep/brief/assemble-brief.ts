@@ -1,7 +1,7 @@
 import type { BriefContent, BriefRequest } from '@saidso/contracts/brief';
 
-import type { PrepEngines } from '../prep-engines';
 import { countWords } from '../../text/split-words';
+import type { PrepEngines } from '../prep-engines';
 import { listFormEvidence, type RankedEvidence, toBriefPoint } from './evidence';
 import { rankEvidence } from './rank-evidence';
 import { refineSelection } from './refine-selection';

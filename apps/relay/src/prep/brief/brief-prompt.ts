@@ -1,8 +1,8 @@
 import type { BriefRequest } from '@saidso/contracts/brief';
 import { MAX_EXPECTED_POINT_COUNT } from '@saidso/contracts/coach';
+import { collapseWhitespace } from '@saidso/contracts/plain-text';
 import { z } from 'zod';
 
-import { collapseWhitespace } from '../../text/remove-fillers';
 import type { Evidence } from './evidence';
 
 export const BRIEF_PROMPT = {

@@ -1,9 +1,8 @@
 import type { BriefPoint, BriefRequest, ConversationItem } from '@saidso/contracts/brief';
+import { collapseWhitespace, truncateText } from '@saidso/contracts/plain-text';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import { collapseWhitespace } from '../../text/remove-fillers';
-import { truncateText } from '../quote-text';
 import { extractTerms } from '../terms';
 
 export const MAX_EVIDENCE_LENGTH = 400;

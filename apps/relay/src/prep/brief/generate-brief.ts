@@ -1,9 +1,9 @@
 import type { BriefContent, BriefPoint, BriefRequest } from '@saidso/contracts/brief';
+import { collapseWhitespace } from '@saidso/contracts/plain-text';
 
-import type { PrepEngines } from '../prep-engines';
 import { estimateTokenCount } from '../../engines/language-model';
-import { collapseWhitespace } from '../../text/remove-fillers';
 import { parseNumbers } from '../parse-numbers';
+import type { PrepEngines } from '../prep-engines';
 import {
   BRIEF_PROMPT,
   createBriefSchema,

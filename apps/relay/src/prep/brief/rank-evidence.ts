@@ -1,7 +1,7 @@
 import type { BriefRequest } from '@saidso/contracts/brief';
 
-import type { PrepEngines } from '../prep-engines';
 import { parseNumbers } from '../parse-numbers';
+import type { PrepEngines } from '../prep-engines';
 import { extractTerms } from '../terms';
 import {
   type Evidence,

@@ -2,8 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 
 import type { BriefRequest, Refinement } from '@saidso/contracts/brief';
 
-import type { PrepEngines } from '../prep-engines';
 import { RelayError } from '../../relay-error';
+import type { PrepEngines } from '../prep-engines';
 import { listFormEvidence, type RankedEvidence } from './evidence';
 import { filterByTopic } from './filter-by-topic';
 import { findRelatedEvidence } from './find-related-evidence';

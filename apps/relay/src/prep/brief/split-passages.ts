@@ -1,8 +1,8 @@
 import type { BriefRequest } from '@saidso/contracts/brief';
 import { PAGE_TERMINATOR } from '@saidso/contracts/extract';
+import { collapseWhitespace } from '@saidso/contracts/plain-text';
 
 import { unwrapLines } from '../../documents/unwrap-lines';
-import { collapseWhitespace } from '../../text/remove-fillers';
 import { splitSentences } from '../../text/split-sentences';
 import { countWords } from '../../text/split-words';
 import { type Evidence, MAX_EVIDENCE_LENGTH } from './evidence';

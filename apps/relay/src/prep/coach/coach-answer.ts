@@ -8,8 +8,8 @@ import {
   RUBRIC_WEIGHTS,
 } from '@saidso/contracts/coach';
 
-import type { PrepEngines } from '../prep-engines';
 import { RelayError } from '../../relay-error';
+import type { PrepEngines } from '../prep-engines';
 import { generateReview } from './generate-review';
 
 /** Fluent delivery cannot make up for an answer that covers nothing. */

@@ -1,8 +1,8 @@
 import type { CoachRequest } from '@saidso/contracts/coach';
+import { collapseWhitespace } from '@saidso/contracts/plain-text';
 import { z } from 'zod';
 
 import type { LanguageModel } from '../../engines/language-model';
-import { collapseWhitespace } from '../../text/remove-fillers';
 import { type ContentReview, rateCoverage } from './content-review';
 import type { Delivery } from './measure-delivery';
 

@@ -1,8 +1,9 @@
 import type { CoachRequest } from '@saidso/contracts/coach';
+import { truncateText } from '@saidso/contracts/plain-text';
 
 import { countSharedTerms } from '../../analysis/insights/claim-terms';
 import { splitSentences } from '../../text/split-sentences';
-import { quoteList, quoteSentence, truncateText } from '../quote-text';
+import { quoteList, quoteSentence } from '../quote-text';
 import { extractTerms } from '../terms';
 import { type AnswerComparison, isCovered, type PointComparison } from './compare-answer';
 import { type Delivery, PACE_RANGE, WORD_COUNT_RANGE } from './measure-delivery';
