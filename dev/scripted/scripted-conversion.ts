@@ -3,7 +3,7 @@ import type { EncryptedFile } from '@saidso/core/files/file-store';
 
 import { createSilentWav } from '../samples/silent-wav';
 
-export const SCRIPTED_CONVERSION_SECONDS = 12;
+const SCRIPTED_CONVERSION_SECONDS = 12;
 
 /** Decoding needs the relay, so every file converts to the same silence. */
 export async function convertScripted({ saveAudio }: ConvertRequest): Promise<EncryptedFile> {

@@ -3,7 +3,7 @@ import type { AnalyseRequest } from '@saidso/contracts/analyse';
 const SEGMENT_DURATION_MS = 10_000;
 
 /** A Wednesday. */
-export const RECORDING_DATE = '2027-03-03';
+const RECORDING_DATE = '2027-03-03';
 
 export function getSegmentId(index: number) {
   return `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;

@@ -4,7 +4,7 @@ import { startLoopbackServer } from './loopback-server';
 
 const MODEL = 'fake-model';
 
-export interface FakeChatRequest {
+interface FakeChatRequest {
   model: string;
   messages: { role: string; content: string }[];
   /** The JSON Schema of an object request. */

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { encodeGguf, type GgufTensor, ggufValue } from './gguf-encoding';
 
-export const TEST_MODEL_CONTEXT_TOKENS = 32_768;
+const TEST_MODEL_CONTEXT_TOKENS = 32_768;
 export const TEST_MODEL_DIMENSIONS = 32;
 
 const TOKEN_TYPES = { normal: 1, unknown: 2, control: 3, byte: 6 };

@@ -3,7 +3,7 @@ const ALIGNMENT_BYTES = 32;
 const TENSOR_TYPE_FLOAT32 = 0;
 const VALUE_TYPE_IDS = { uint32: 4, int32: 5, float32: 6, bool: 7, string: 8, array: 9 };
 
-export interface GgufValue {
+interface GgufValue {
   typeId: number;
   bytes: Buffer;
 }

@@ -1,6 +1,6 @@
 import { type RunningServer, startServer } from '@saidso/relay/start-server';
 
-export interface LoopbackServer extends RunningServer {
+interface LoopbackServer extends RunningServer {
   url: string;
 }
 

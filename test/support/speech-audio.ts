@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 
-export interface SpeechOptions {
+interface SpeechOptions {
   /** `slt` is a female voice; the others are male. */
   voice?: 'slt' | 'rms' | 'awb' | 'kal16';
   sampleRate?: number;

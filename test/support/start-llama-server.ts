@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { generateTestModel } from './generate-test-model';
 import { findFreePort, startServerProcess } from './model-server-process';
 
-export const LLAMA_SERVER_CONTEXT_TOKENS = 8192;
+const LLAMA_SERVER_CONTEXT_TOKENS = 8192;
 const API_KEY = 'test-server-key';
 
 /** Starts llama.cpp's OpenAI-compatible server on loopback with a generated test model. */

@@ -27,7 +27,7 @@ const STUB_ENGINE: Engine = {
 const STUB_SPEECH_ENGINES = { speech: STUB_ENGINE, voice: STUB_ENGINE } as SpeechEngines;
 
 /** Resolves to the health response once every engine is ready or has failed. */
-export async function waitForEngines(relayUrl: string) {
+async function waitForEngines(relayUrl: string) {
   while (true) {
     const health = healthResponseSchema.parse(await (await fetch(`${relayUrl}/health`)).json());
     const states = Object.values(health.engines).map((engine) => engine.state);

@@ -1,6 +1,5 @@
 import '@expo/metro-runtime';
 import './theme/theme.css';
-
 import type { ServiceOptions } from '@saidso/adapters/create-services';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
@@ -13,7 +12,7 @@ import { ServiceHost } from './providers/service-host';
 
 const routes = require.context('../app');
 
-export interface AppOptions extends Omit<ServiceOptions, 'device'> {
+interface AppOptions extends Omit<ServiceOptions, 'device'> {
   platform: AppPlatform;
   /** Wraps the navigator, inside the providers. */
   Wrapper?: ComponentType<PropsWithChildren>;

@@ -3,7 +3,7 @@ import { toString as renderQrCode } from 'qrcode';
 
 import type { RelayConfig } from './config';
 
-export interface StandardStreams {
+interface StandardStreams {
   stdin: { isTTY?: boolean };
   stdout: { isTTY?: boolean; write(text: string): unknown };
 }

@@ -1,4 +1,4 @@
-export interface RedactedError {
+interface RedactedError {
   type: string;
   stack: string[];
 }

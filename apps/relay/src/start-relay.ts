@@ -5,7 +5,7 @@ import { createMeetingServices, type MeetingOptions } from './meetings/meeting-s
 import { createTextWorkerClient } from './prep/text-worker-client';
 import { type RunningServer, startServer } from './start-server';
 
-export interface RelayDependencies extends Omit<AppDependencies, 'meetings' | 'textWorker'> {
+interface RelayDependencies extends Omit<AppDependencies, 'meetings' | 'textWorker'> {
   meetingOptions?: MeetingOptions;
 }
 

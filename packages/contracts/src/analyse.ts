@@ -15,7 +15,7 @@ export const analyseRequestSchema = z.object({
   language: languageCodeSchema.optional(),
 });
 
-export const analysedInsightSchema = z.object({
+const analysedInsightSchema = z.object({
   kind: z.enum(INSIGHT_KINDS),
   text: z.string().min(1),
   segmentId: z.string().nullable(),

@@ -17,7 +17,7 @@ const conversationItemSchema = z.object({
   deadline: z.iso.date().nullable().default(null),
 });
 
-export const briefSourceSchema = z.discriminatedUnion('kind', [
+const briefSourceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('goal') }),
   z.object({ kind: z.literal('attendees') }),
   z.object({
@@ -47,7 +47,7 @@ const briefContentSchema = z.object({
   questions: z.array(briefQuestionSchema),
 });
 
-export const instructionSchema = z.string().trim().min(1).max(MAX_INSTRUCTION_LENGTH);
+const instructionSchema = z.string().trim().min(1).max(MAX_INSTRUCTION_LENGTH);
 
 const refinementSchema = z.object({
   instruction: instructionSchema,

@@ -13,7 +13,7 @@ const MAX_TRANSCRIPT_LENGTH = 20_000;
 
 export const RUBRIC_CRITERIA = ['coverage', 'specifics', 'length', 'pace', 'fillers'] as const;
 
-export type RubricCriterion = (typeof RUBRIC_CRITERIA)[number];
+type RubricCriterion = (typeof RUBRIC_CRITERIA)[number];
 
 /** Each criterion's share of the range between `MIN_SCORE` and `MAX_SCORE`. */
 export const RUBRIC_WEIGHTS: Record<RubricCriterion, number> = {

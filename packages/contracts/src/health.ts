@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const engineStatusSchema = z.object({
+const engineStatusSchema = z.object({
   model: z.string(),
   /** ISO 639 codes, or `["*"]` for a model with no fixed language list. */
   languages: z.array(z.string()),

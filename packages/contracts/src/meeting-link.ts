@@ -8,7 +8,7 @@ export interface MeetingLink {
   meetingId: string;
 }
 
-export type LinkProblem =
+type LinkProblem =
   | 'not_a_meeting_link'
   | 'personal_zoom_link'
   | 'unsupported_zoom_service'

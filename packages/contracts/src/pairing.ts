@@ -12,7 +12,7 @@ export const pairingSchema = z.object({
   key: z.string().regex(RELAY_KEY_PATTERN),
 });
 
-export type Pairing = z.infer<typeof pairingSchema>;
+type Pairing = z.infer<typeof pairingSchema>;
 
 export function createPairingLink({ url, key }: Pairing): string {
   return `${PAIRING_LINK_PREFIX}url=${encodeURIComponent(url)}&key=${encodeURIComponent(key)}`;

@@ -5,7 +5,7 @@ import { PROPOSAL_TEXT, RENEWAL_GOAL } from '../prep/renewal-scenario';
 import { getButton, pickFiles } from './app-actions';
 import { waitForElapsedSeconds } from './recorder-actions';
 
-export const PROPOSAL_PDF = createPdf([PROPOSAL_TEXT.split(/\n|(?<=\.) /)]);
+const PROPOSAL_PDF = createPdf([PROPOSAL_TEXT.split(/\n|(?<=\.) /)]);
 
 export function attachPdf(page: Page, name: string, buffer: Buffer) {
   return pickFiles(page, 'Add PDF, TXT or DOCX', { name, mimeType: 'application/pdf', buffer });

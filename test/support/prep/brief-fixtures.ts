@@ -4,7 +4,7 @@ import type { Services } from '@saidso/core/services';
 
 import { createFakePickedFile } from '../device/fake-file-picker';
 
-export const BRIEF_INPUT: BriefInput = {
+const BRIEF_INPUT: BriefInput = {
   meetingTitle: 'Launch review',
   meetingAt: null,
   goal: 'Confirm the launch date',

@@ -83,7 +83,7 @@ export function listPointTexts({ sections }: BriefContent): string[] {
   return sections.flatMap(({ points }) => points.map(({ text }) => text));
 }
 
-export const STRONG_ANSWER =
+const STRONG_ANSWER =
   'It comes to ninety six thousand dollars a year, and that covers all two hundred and forty seats. We would like to renew the contract for two years.';
 
 export const EVASIVE_ANSWER =

@@ -2,7 +2,7 @@ import { createServices, type ServiceOptions } from '@saidso/adapters/create-ser
 import type { Services } from '@saidso/core/services';
 import { createStore } from 'zustand';
 
-export type ServiceHostState =
+type ServiceHostState =
   | { status: 'starting' }
   | { status: 'ready'; services: Services }
   | { status: 'failed'; error: unknown };

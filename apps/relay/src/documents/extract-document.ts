@@ -5,7 +5,7 @@ import { WorkerProcess } from '../engines/workers/worker-process';
 import { RelayError } from '../relay-error';
 import type { ExtractionResult } from './extraction-worker';
 
-export interface ExtractionLimits {
+interface ExtractionLimits {
   timeoutMs: number;
   maxResidentMegabytes: number;
 }

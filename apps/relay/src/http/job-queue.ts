@@ -10,7 +10,7 @@ import type { RelayEnv } from './relay-env';
 type QueueLimits = Pick<RelayConfig, 'MAX_CONCURRENT_JOBS' | 'MAX_QUEUED_JOBS'>;
 
 /** Each queue has its own slots, so a job never waits for one of a slower kind. */
-export interface JobQueues {
+interface JobQueues {
   /** Calls that a user is waiting for. */
   interactive: MiddlewareHandler<RelayEnv>;
   /** Imports and analysis. */

@@ -32,7 +32,7 @@ const NUMBER_PATTERN = new RegExp(
   'giu',
 );
 
-export interface ParsedNumber {
+interface ParsedNumber {
   /** As written, with its currency or percent sign. */
   text: string;
   value: number;

@@ -1,17 +1,10 @@
 import { sql } from 'drizzle-orm';
 import * as fc from 'fast-check';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 
-import { createScopedTestDevice } from '../../../../test/support/test-services';
+import { openTestDatabase } from '../../../../test/support/test-database';
 import type { Database } from '../persistence/database';
-import { openDatabase } from '../persistence/open-database';
 import { insertBatch, readBatches } from './row-batches';
-
-async function openTestDatabase() {
-  const database = await openDatabase(createScopedTestDevice());
-  onTestFinished(() => database.close());
-  return database;
-}
 
 function copyValues(database: Database, values: unknown[]) {
   return database.runTransaction([], async (transaction) => {

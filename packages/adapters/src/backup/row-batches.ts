@@ -12,7 +12,7 @@ const MAX_BATCH_ROW_COUNT = 2_000;
 /** The last row of a batch may exceed this. */
 const MAX_BATCH_BYTES = BYTES_PER_MEGABYTE / 2;
 
-export type TableSchema = Omit<TableEntry, 'batchSizes'>;
+type TableSchema = Omit<TableEntry, 'batchSizes'>;
 
 /** Reads the database's own schema, so that a new table needs no change here. */
 export async function listTables(transaction: Transaction): Promise<TableSchema[]> {

@@ -1,7 +1,8 @@
 import { SECURE_STORE_KEYS } from '@saidso/core/settings/secure-store-keys';
 import { sql } from 'drizzle-orm';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 
+import { openTestDatabase } from '../../../../test/support/test-database';
 import {
   createScopedTestDevice,
   importSilentWav,
@@ -12,12 +13,6 @@ import { migrateDatabase } from './migrate-database';
 import migrations from './migrations/statements.json';
 import { openDatabase } from './open-database';
 import { settings } from './schema/settings';
-
-async function openTestDatabase() {
-  const database = await openDatabase(createScopedTestDevice());
-  onTestFinished(() => database.close());
-  return database;
-}
 
 test('no spoken word or audio header is readable in storage', async () => {
   const services = await startTestServices();

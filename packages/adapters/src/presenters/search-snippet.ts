@@ -5,7 +5,7 @@ const LEADING_LENGTH = 36;
 /** More than a row displays. */
 const HIGHLIGHTED_LENGTH = 400;
 
-export interface SnippetPart {
+interface SnippetPart {
   /** The offset in the source text. */
   start: number;
   text: string;

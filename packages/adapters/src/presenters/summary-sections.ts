@@ -6,7 +6,7 @@ import type { Notes } from '@saidso/core/notes/notes';
 import type { Overview } from '@saidso/core/notes/notes-input';
 
 /** The Summary tab, from top to bottom. */
-export interface SummarySections {
+interface SummarySections {
   hasSummary: boolean;
   leadingMarkdown: string;
   hasKeyPoints: boolean;

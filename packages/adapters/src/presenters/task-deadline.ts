@@ -6,7 +6,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { formatDate } from './format-time';
 
 /** Selects a message, and holds the values that it interpolates. */
-export interface DeadlineLabel {
+interface DeadlineLabel {
   kind: 'overdue' | 'today' | 'tomorrow' | 'date';
   count?: number;
   date?: string;

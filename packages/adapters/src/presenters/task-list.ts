@@ -2,7 +2,7 @@ import { isTaskOpen, isTaskOverdue, type Task, type TaskStatus } from '@saidso/c
 import type { TaskListItem } from '@saidso/core/tasks/task-store';
 import type { CalendarDate } from '@saidso/core/time/calendar-date';
 
-export type TaskSection = 'overdue' | 'today' | 'upcoming' | 'undated' | 'closed';
+type TaskSection = 'overdue' | 'today' | 'upcoming' | 'undated' | 'closed';
 
 export type TaskListEntry =
   | { type: 'header'; key: TaskSection }

@@ -31,7 +31,7 @@ export interface RelayCall {
   processingTimeoutMs?: number;
 }
 
-export interface RelayRequest<Result> extends RelayCall {
+interface RelayRequest<Result> extends RelayCall {
   responseSchema: z.ZodType<Result>;
 }
 

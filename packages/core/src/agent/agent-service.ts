@@ -35,7 +35,7 @@ export interface ConvertRequest {
   saveAudio: (convertedAudio: ByteStream) => Promise<EncryptedFile>;
 }
 
-export interface DocumentPayload {
+interface DocumentPayload {
   bytes: Uint8Array;
   mimeType: string;
 }

@@ -1,6 +1,6 @@
 import type { EncryptedFile } from '../files/file-store';
 
-export type AttachmentOwnerType = 'task' | 'brief';
+type AttachmentOwnerType = 'task' | 'brief';
 
 export interface AttachmentOwner {
   ownerType: AttachmentOwnerType;

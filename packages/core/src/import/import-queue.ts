@@ -10,7 +10,7 @@ interface ImportFailure {
   error: AppError;
 }
 
-export interface ImportState {
+interface ImportState {
   /** The first is being imported. */
   pendingFiles: PickedFile[];
   /** Of the first pending file. */

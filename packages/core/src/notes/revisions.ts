@@ -1,7 +1,7 @@
 import type { Insight } from '../insights/insight';
 
 /** A dismissed or reworded insight. */
-export interface Revision {
+interface Revision {
   originalText: string;
   segmentId: string | null;
   evidence: string | null;

@@ -10,7 +10,7 @@ const FIRST_CLIP_MS = 15_000;
 const LATER_CLIP_MS = 90_000;
 const PRELOAD_LEAD_MS = 10_000;
 
-export interface PlaybackState extends PlaybackStatus {
+interface PlaybackState extends PlaybackStatus {
   rate: number;
 }
 

@@ -7,7 +7,7 @@ export const MAX_PENDING_NOTIFICATIONS = 64;
 export type NotificationPermission = 'granted' | 'undetermined' | 'denied';
 
 /** A wall-clock time with no time zone. `month` starts at 1. */
-export type FloatingTime = Record<'year' | 'month' | 'day' | 'hour' | 'minute', number>;
+type FloatingTime = Record<'year' | 'month' | 'day' | 'hour' | 'minute', number>;
 
 export interface LocalNotification {
   /** Starts with the prefix of the feature that scheduled it, such as `task:`. */

@@ -1,7 +1,7 @@
 export const REQUEST_LOG_RETENTION_DAYS = 30;
 
 /** Describes a request without its content. */
-export interface SentRequest {
+interface SentRequest {
   sentAt: Date;
   host: string;
   /** The method and the path, with no identifier or query. */

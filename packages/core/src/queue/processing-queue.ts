@@ -8,7 +8,7 @@ import { getBackoffDelayMs, getWaitReason, type WaitReason } from './wait-reason
 /** The second job lets a new recording finish while a long import is running. */
 const MAX_JOB_COUNT = 2;
 
-export interface QueueState {
+interface QueueState {
   /** Why pending conversations are not being processed. */
   waitReason: WaitReason | null;
   progressByConversationId: Record<string, number | undefined>;

@@ -12,7 +12,7 @@ import { MIN_BATCH_MS, transcribeBatch } from './transcribe-batch';
 
 export const MAINTENANCE_INTERVAL_MS = 5_000;
 
-export interface SessionState {
+interface SessionState {
   storageLevel: StorageLevel;
   /** The speech model lacks the language of the last batch, so live text would be invented. */
   isLanguageUnsupported: boolean;

@@ -2,7 +2,7 @@ import type { Services } from '../services';
 import { readPreferences } from '../settings/preferences';
 import type { RecordingSession } from './recording-session';
 
-export type RecordingRequestResult =
+type RecordingRequestResult =
   | { status: 'permission_denied' }
   | { status: 'consent_reminder_due' }
   | { status: 'started'; session: RecordingSession };

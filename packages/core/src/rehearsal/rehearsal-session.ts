@@ -19,7 +19,7 @@ export type RehearsalStep =
   | { phase: 'scoring_failed'; error: AppError; audio: CapturedChunk }
   | { phase: 'coached'; answer: ScoredAnswer };
 
-export interface RehearsalState {
+interface RehearsalState {
   /** Equals the number of questions once the run has ended. */
   questionIndex: number;
   step: RehearsalStep;

@@ -1,6 +1,6 @@
 import type { CoachResponse } from '@saidso/contracts/coach';
 
-export interface RehearsalAnswer extends Pick<
+interface RehearsalAnswer extends Pick<
   CoachResponse,
   'score' | 'strengths' | 'suggestion' | 'fillerCount'
 > {

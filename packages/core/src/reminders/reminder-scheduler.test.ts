@@ -151,7 +151,9 @@ async function startWithManyTasks() {
     });
   }
   const listPendingDays = async () =>
-    (await context.listPending()).map(({ title }) => Number(title)).sort((a, b) => a - b);
+    (await context.listPending())
+      .map(({ title }) => Number(title))
+      .sort((first, second) => first - second);
   return { ...context, listPendingDays };
 }
 

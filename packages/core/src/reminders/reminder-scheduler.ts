@@ -7,7 +7,7 @@ import { subscribeToDateChanges } from '../time/subscribe-to-date-changes';
 import { reconcileReminders } from './reconcile-reminders';
 
 /** `failed` means that the last reconciliation threw. The next trigger retries it. */
-export type ReminderStatus = NotificationPermission | 'failed';
+type ReminderStatus = NotificationPermission | 'failed';
 
 /** Reconciles reminders at launch, on foreground, and when a task, the date or the zone changes. */
 export class ReminderScheduler {

@@ -1,7 +1,7 @@
 import { findSegmentIndex } from './find-segment-index';
 import type { Segment } from './segment';
 
-export interface TranscriptAlignment {
+interface TranscriptAlignment {
   /** The new segments. One that holds an old segment's moment has taken that segment's id. */
   segments: Segment[];
   /** For each other old id, the id of the segment that holds its moment. */

@@ -1,4 +1,4 @@
-export interface TextPart {
+interface TextPart {
   start: number;
   text: string;
   isMatch: boolean;

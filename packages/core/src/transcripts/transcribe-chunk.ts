@@ -17,7 +17,7 @@ interface ChunkRequest {
   health: HealthResponse;
 }
 
-export interface ChunkTranscript {
+interface ChunkTranscript {
   /** With times in the conversation. */
   segments: Segment[];
   /** What the next chunk's request needs. */

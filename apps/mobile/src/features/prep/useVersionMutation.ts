@@ -5,7 +5,7 @@ import { useEffect, useRef } from 'react';
 
 import { useServices } from '../../providers/services-context';
 
-export type VersionMutation = UseMutationResult<void, Error, VersionRefinement | undefined> & {
+type VersionMutation = UseMutationResult<void, Error, VersionRefinement | undefined> & {
   abortRequest: () => void;
 };
 

@@ -7,7 +7,7 @@ import type { TaskHandlers } from './worker-protocol';
 
 const LOADING_RETRY_AFTER_SECONDS = 2;
 
-export type LoadStatus = Pick<EngineStatus, 'state' | 'progress' | 'error'>;
+type LoadStatus = Pick<EngineStatus, 'state' | 'progress' | 'error'>;
 
 interface PoolLoaderOptions<Handlers extends TaskHandlers> {
   logger: Logger;

@@ -20,7 +20,9 @@ export function enforceShorterBrief(draft: BriefContent, previous: BriefContent)
     countPointWords({ sections }) > previousWordCount * MAX_SHORTENED_FRACTION &&
     sections.flatMap(({ points }) => points).length > 1
   ) {
-    sections.reduce((a, b) => (b.points.length >= a.points.length ? b : a)).points.pop();
+    sections
+      .reduce((first, second) => (second.points.length >= first.points.length ? second : first))
+      .points.pop();
   }
   if (countPointWords({ sections }) >= previousWordCount) {
     throw new RelayError('brief_at_minimum_length', 'The brief has no point left to remove');

@@ -52,7 +52,10 @@ export function listLikelyQuestions(
     if (text && !subjectByText.has(text)) subjectByText.set(text, subject);
   }
   return [...subjectByText]
-    .sort(([, a], [, b]) => QUESTION_ORDER.indexOf(a.kind) - QUESTION_ORDER.indexOf(b.kind))
+    .sort(
+      ([, first], [, second]) =>
+        QUESTION_ORDER.indexOf(first.kind) - QUESTION_ORDER.indexOf(second.kind),
+    )
     .map(([text, subject]) => ({
       text,
       source: subject.source,

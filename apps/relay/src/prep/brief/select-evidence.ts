@@ -36,7 +36,9 @@ export function selectEvidence(candidates: RankedEvidence[], maxCount: number): 
 
   let remaining = candidates;
   while (selection.length < maxCount && remaining.length > 0) {
-    const best = remaining.reduce((a, b) => (getPriority(b) > getPriority(a) ? b : a));
+    const best = remaining.reduce((first, second) =>
+      getPriority(second) > getPriority(first) ? second : first,
+    );
     selection.push(best);
     countByGroup.set(getGroupKey(best), (countByGroup.get(getGroupKey(best)) ?? 0) + 1);
     remaining = remaining.filter((other) => other !== best && !isDuplicate(other, best));

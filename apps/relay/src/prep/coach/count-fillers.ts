@@ -43,6 +43,8 @@ export function countFillers(transcript: string, language: string): FillerCount 
   const fillers = transcript.toLowerCase().match(new RegExp(patterns.join('|'), 'gu')) ?? [];
   const countByWord = new Map<string, number>();
   for (const word of fillers) countByWord.set(word, (countByWord.get(word) ?? 0) + 1);
-  const fillerWords = [...countByWord].sort(([, a], [, b]) => b - a).map(([word]) => word);
+  const fillerWords = [...countByWord]
+    .sort(([, first], [, second]) => second - first)
+    .map(([word]) => word);
   return { fillerCount: fillers.length, fillerWords };
 }

@@ -22,7 +22,7 @@ const LEVEL_RANGE_DECIBELS = 60;
 
 export type CapturePhase = 'recording' | 'paused' | 'interrupted' | 'stopped';
 
-export interface CaptureState {
+interface CaptureState {
   phase: CapturePhase;
   /** Excludes pauses and interruptions. */
   elapsedMs: number;
@@ -32,7 +32,7 @@ export interface CaptureState {
   isInputSilent: boolean;
 }
 
-export interface CaptureOptions {
+interface CaptureOptions {
   allowsBackground: boolean;
   /** A part whose path is not persisted here is deleted at the next launch. */
   onPartStart?: (path: string) => Promise<void>;
