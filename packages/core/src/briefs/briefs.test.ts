@@ -169,6 +169,13 @@ describe('linked conversations', () => {
     expect(suggestions.map(({ title }) => title)).toEqual(['Northwind renewal call']);
   });
 
+  test('suggests no conversation that shares only a quantity with the meeting', async () => {
+    const services = await startTestServices();
+    for (const sample of SAMPLE_CONVERSATIONS) await loadSampleConversation(services, sample);
+
+    expect(await suggestConversations(services, 'Two giraffes in one week')).toEqual([]);
+  });
+
   test('deleting one removes its link, and every point and question that cites it', async () => {
     const services = await startTestServices();
     const conversationId = await loadSampleConversation(services, LAUNCH_PLANNING);

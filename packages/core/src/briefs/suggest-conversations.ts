@@ -6,8 +6,14 @@ import type { Services } from '../services';
 
 const MAX_SUGGESTION_COUNT = 4;
 
+/** Numbers and periods of time occur in conversations on any subject. */
+const QUANTITY_PATTERN =
+  /^(?:\d+|one|two|three|four|five|six|seven|eight|nine|ten|percent|(?:hour|day|week|month|year)s?)$/;
+
 function listStems(text: string): string[] {
-  return extractTopicWords(text).map(removeInflection);
+  return extractTopicWords(text)
+    .filter((word) => !QUANTITY_PATTERN.test(word))
+    .map(removeInflection);
 }
 
 /** Returns the best segment of each conversation that is about `meetingText`, the best first. */

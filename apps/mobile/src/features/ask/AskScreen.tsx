@@ -1,10 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Mic from 'lucide-react-native/icons/mic';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -16,7 +18,7 @@ import { ClearChatButton } from './ClearChatButton';
 import { QuestionComposer } from './QuestionComposer';
 
 export function AskScreen(): ReactNode {
-  const { t } = useTranslation('ask');
+  const { t } = useTranslation(['ask', 'hub']);
   const params = useLocalSearchParams();
   const query = useAskScopeQuery(String(params.conversationId ?? ''));
   const conversationId = query.data?.conversation?.id ?? null;
@@ -28,7 +30,13 @@ export function AskScreen(): ReactNode {
       <QueryContent query={query}>
         {({ conversation, isLibraryEmpty }) =>
           isLibraryEmpty ? (
-            <EmptyState icon={MessageCircle} title={t('empty.title')} hint={t('empty.hint')} />
+            <EmptyState icon={MessageCircle} title={t('empty.title')} hint={t('empty.hint')}>
+              <Button
+                icon={Mic}
+                label={t('hub:record')}
+                onPress={() => router.navigate('/record')}
+              />
+            </EmptyState>
           ) : (
             <>
               {conversation && (

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Settings from 'lucide-react-native/icons/settings';
+import Video from 'lucide-react-native/icons/video';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,6 +28,11 @@ export function HubScreen(): ReactNode {
   return (
     <Screen hasTabBar>
       <TabHeader title={t('title')}>
+        <IconButton
+          icon={Video}
+          label={t('meetings')}
+          onPress={() => router.navigate('/settings/meetings')}
+        />
         <IconButton
           icon={Settings}
           label={t('settings')}

@@ -32,7 +32,7 @@ export function CitedPoint({
           variant={moment ? 'label' : 'caption'}
           color={moment ? 'primary' : 'muted'}
           numberOfLines={1}
-          ellipsizeMode="middle"
+          ellipsizeMode={moment ? 'tail' : 'middle'}
           className="shrink"
         >
           {sourceLabel}

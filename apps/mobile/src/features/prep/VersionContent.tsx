@@ -34,13 +34,14 @@ export function VersionContent({
       <View className="flex-row flex-wrap items-center gap-3">
         <View className="min-w-32 flex-1">
           <AppText variant="rowTitle">
-            {brief.meetingAt ? formatDateTime(brief.meetingAt, now) : t('brief.noDate')}
+            {t('brief.rehearseHint', { count: questions.length })}
           </AppText>
           <AppText variant="caption" color="muted">
-            {t('brief.rehearseHint', { count: questions.length })}
+            {brief.meetingAt ? formatDateTime(brief.meetingAt, now) : t('brief.noDate')}
           </AppText>
         </View>
         <Button
+          size="compact"
           icon={Mic}
           label={t('brief.rehearse')}
           onPress={() => openRehearsal(brief.id, version.id)}

@@ -10,7 +10,7 @@ export function describeSource(source: BriefSource, moment: Moment | null | unde
   if (moment) {
     const { conversationTitle, segment } = moment;
     return segment
-      ? `${conversationTitle} · ${formatTimestamp(segment.startMs)}`
+      ? `${formatTimestamp(segment.startMs)} · ${conversationTitle}`
       : conversationTitle;
   }
   if (source.kind !== 'document') return i18n.t(`prep:sources.${source.kind}`);
