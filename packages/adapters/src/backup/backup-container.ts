@@ -28,11 +28,16 @@ export function sliceSource(source: ByteSource, sliceStart: number, sliceEnd: nu
 }
 
 /** Returns what follows the payload. */
-export async function encodeTrailer(manifest: Manifest, passphrase: string): Promise<Uint8Array[]> {
+export type TrailerEncoder = (manifest: Manifest) => Promise<Uint8Array[]>;
+
+export async function createTrailerEncoder(passphrase: string): Promise<TrailerEncoder> {
   // age initializes several elliptic curves when it loads, which must not delay the launch.
-  const { encryptWithPassphrase } = await import('./passphrase-encryption');
-  const ageFile = await encryptWithPassphrase(utf8ToBytes(JSON.stringify(manifest)), passphrase);
-  return [ageFile, utf8ToBytes(String(ageFile.length).padStart(SIZE_DIGIT_COUNT, '0'))];
+  const { createPassphraseEncrypter } = await import('./passphrase-encryption');
+  const encryptBytes = await createPassphraseEncrypter(passphrase);
+  return async (manifest) => {
+    const ageFile = await encryptBytes(utf8ToBytes(JSON.stringify(manifest)));
+    return [ageFile, utf8ToBytes(String(ageFile.length).padStart(SIZE_DIGIT_COUNT, '0'))];
+  };
 }
 
 function throwDamagedBackup(cause: unknown): never {

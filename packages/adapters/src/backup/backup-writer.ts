@@ -14,7 +14,7 @@ import type { Database, Transaction } from '../persistence/database';
 import { listReferencedFiles } from '../persistence/list-referenced-files';
 import migrations from '../persistence/migrations/statements.json';
 import { assertFreeSpace } from './assert-free-space';
-import { encodeTrailer, SIGNATURE } from './backup-container';
+import { createTrailerEncoder, SIGNATURE, type TrailerEncoder } from './backup-container';
 import type { Manifest } from './manifest';
 import { listTables, readBatches } from './row-batches';
 
@@ -43,7 +43,8 @@ async function* streamBackup(
   device: Device,
   transaction: Transaction,
   estimatedBytes: number,
-  { passphrase, signal, onProgress }: BackupOptions,
+  encodeTrailer: TrailerEncoder,
+  { signal, onProgress }: BackupOptions,
 ): AsyncGenerator<Uint8Array> {
   const key = device.cryptography.generateRandomBytes(CIPHER_KEY_BYTES);
   const cipher = await device.cryptography.createCipher(key);
@@ -63,7 +64,7 @@ async function* streamBackup(
     onProgress?.(Math.min(writtenBytes / estimatedBytes, 1));
     yield block;
   }
-  yield* await encodeTrailer(manifest, passphrase);
+  yield* await encodeTrailer(manifest);
 }
 
 export function createBackupWriter(
@@ -74,9 +75,11 @@ export function createBackupWriter(
     async writeBackup(saveFile, options) {
       const { totalBytes } = await stores.storage.getUsage();
       await assertFreeSpace(device.fileSystem, totalBytes);
+      // scrypt takes seconds, so it runs before the database is locked.
+      const encodeTrailer = await createTrailerEncoder(options.passphrase);
       // A file is deleted only after its row is, so the transaction also keeps the files in place.
       return database.runTransaction([], (transaction) =>
-        saveFile(streamBackup(device, transaction, totalBytes, options)),
+        saveFile(streamBackup(device, transaction, totalBytes, encodeTrailer, options)),
       );
     },
   };

@@ -17,6 +17,7 @@ import {
 import { createServices } from '../create-services';
 import migrations from '../persistence/migrations/statements.json';
 import { commitBackup } from './commit-backup';
+import { SCRYPT_WORK_FACTOR } from './scrypt-work-factor';
 import { stageBackup } from './stage-backup';
 
 // Each test runs scrypt.
@@ -136,7 +137,7 @@ test.each([
   ['an altered manifest', () => flipBit(backup.length - 40), 'damaged_backup'],
   [
     'an altered work factor',
-    () => flipBit(backup.indexOf(' 16\n', findManifestStart()) + 2),
+    () => flipBit(backup.indexOf(` ${SCRYPT_WORK_FACTOR}\n`, findManifestStart()) + 2),
     'damaged_backup',
   ],
   [

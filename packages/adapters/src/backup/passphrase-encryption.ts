@@ -37,15 +37,23 @@ async function readStream(stream: ReadableStream<Uint8Array>): Promise<Uint8Arra
   return concatBytes(...chunks);
 }
 
-export async function encryptWithPassphrase(
-  plaintext: Uint8Array,
+/** Runs scrypt now, and returns a function that encrypts one plaintext. */
+export async function createPassphraseEncrypter(
   passphrase: string,
-): Promise<Uint8Array> {
+): Promise<(plaintext: Uint8Array) => Promise<Uint8Array>> {
   const encrypter = new Encrypter();
   // Keyboards differ in whether they compose accented letters.
   encrypter.setPassphrase(passphrase.normalize());
   encrypter.setScryptWorkFactor(SCRYPT_WORK_FACTOR);
-  return readStream(await encrypter.encrypt(createStream(plaintext)));
+  const input = new TransformStream<Uint8Array, Uint8Array>();
+  const output = await encrypter.encrypt(input.readable);
+  return async (plaintext) => {
+    const [ciphertext] = await Promise.all([
+      readStream(output),
+      createStream(plaintext).pipeTo(input.writable),
+    ]);
+    return ciphertext;
+  };
 }
 
 export async function decryptWithPassphrase(

@@ -4,7 +4,7 @@ import type { CallOptions } from '../agent/agent-service';
 import type { ByteStream } from '../files/byte-source';
 import type { PickedFile } from '../ports/file-picker';
 
-export const MIN_PASSPHRASE_LENGTH = 12;
+export const MIN_PASSPHRASE_LENGTH = 16;
 
 export const newPassphraseSchema = z
   .object({ passphrase: z.string().min(MIN_PASSPHRASE_LENGTH), confirmation: z.string() })
