@@ -10,6 +10,7 @@ import { Banner } from '../../components/Banner';
 import { ProgressBar } from '../../components/ProgressBar';
 import { describeErrorCode } from '../../providers/describe-error';
 import { useServices } from '../../providers/services-context';
+import { useRelayConnection } from '../settings/relay-queries';
 import { RelaySettingsButton } from '../settings/RelaySettingsButton';
 import { KeepTranscriptButton } from '../transcript/KeepTranscriptButton';
 import { DamagedAudioBanner } from './DamagedAudioBanner';
@@ -23,7 +24,10 @@ function QueueStatus({ conversation }: StatusProps): ReactNode {
   const { t } = useTranslation(['conversation', 'transcript']);
   const { id, status } = conversation;
   const { queue } = useServices();
-  const waitReason = useStore(queue.state, (state) => state.waitReason);
+  const connection = useRelayConnection();
+  const queueWaitReason = useStore(queue.state, (state) => state.waitReason);
+  // The queue clears its reason during each retry, which would make the banner flicker.
+  const waitReason = queueWaitReason ?? (connection ? null : 'relay_not_configured');
   const progress = useStore(queue.state, (state) => state.progressByConversationId[id] ?? 0);
 
   if (status === 'failed') return <FailureBanner conversation={conversation} />;

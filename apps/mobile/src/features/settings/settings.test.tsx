@@ -4,6 +4,7 @@ import { readPreferences } from '@saidso/core/settings/preferences';
 import { SECURE_STORE_KEYS } from '@saidso/core/settings/secure-store-keys';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createSilentWav } from '../../../../../dev/samples/silent-wav';
 import { scheduleZoomBot } from '../../../../../test/support/full-library';
 import { pressButton, startTestApp } from '../../../../../test/support/screens/render-app';
 import { redirectSystemPath } from '../import/redirect-system-path';
@@ -65,6 +66,24 @@ test('with no relay, the Hub leads to connecting one', async () => {
 
   expect(await screen.findByText(/Up to 10 minutes/)).toBeOnTheScreen();
   expect(services.relay.state.getState().connection).toEqual(CONNECTION);
+});
+
+test('with no relay, a pending conversation explains the next step', async () => {
+  const { services, renderRoute } = await startTestApp();
+  await services.stores.conversations.insertConversation({
+    id: 'pending',
+    title: 'Planning',
+    createdAt: new Date(),
+    source: 'live',
+    audioFile: await services.files.writeFile([await createSilentWav(1)]),
+    format: 'wav',
+    status: 'pending',
+    noteStyle: 'general',
+  });
+
+  await renderRoute('/conversations/pending');
+
+  expect(await screen.findByText(/No relay is connected yet/)).toBeOnTheScreen();
 });
 
 test('a pairing link names the host and sends nothing', async () => {
