@@ -1,6 +1,6 @@
 import type { LabelledConversation } from './labelled-conversation';
 
-export interface ConversationPredictions {
+interface ConversationPredictions {
   conversation: LabelledConversation;
   /** The utterances predicted to have the label. */
   utteranceIndices: number[];

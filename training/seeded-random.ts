@@ -18,7 +18,7 @@ export class SeededRandom {
   shuffleItems<Item>(items: readonly Item[]): Item[] {
     return items
       .map((item) => ({ item, key: this.nextFloat() }))
-      .sort((a, b) => a.key - b.key)
+      .sort((first, second) => first.key - second.key)
       .map(({ item }) => item);
   }
 }

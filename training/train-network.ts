@@ -26,7 +26,7 @@ function listFrequentWords(passages: readonly Passage[]): string[] {
     countByWord.set(normal, (countByWord.get(normal) ?? 0) + 1);
   }
   return [...countByWord]
-    .sort(([, a], [, b]) => b - a)
+    .sort(([, first], [, second]) => second - first)
     .slice(0, TRAINED_WORD_COUNT)
     .map(([word]) => word);
 }

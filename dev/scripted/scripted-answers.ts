@@ -14,7 +14,7 @@ export async function answerScripted(
       ({ text }) =>
         words.length === 0 || extractTopicWords(text).some((word) => words.includes(word)),
     )
-    .sort((a, b) => b.recordingDate.localeCompare(a.recordingDate));
+    .sort((first, second) => second.recordingDate.localeCompare(first.recordingDate));
   const lines = [
     ...tasks.map(({ title }) => `- ${title}`),
     ...segments.map(({ speaker, title, text }) => `**${speaker}**, in ${title}:\n\n> ${text}`),

@@ -14,7 +14,7 @@ export const MAX_ASK_TEXT_LENGTH = 10_000;
 const titleSchema = z.string().max(1_000);
 const textSchema = z.string().max(MAX_ASK_TEXT_LENGTH);
 
-export const askSegmentSchema = z.object({
+const askSegmentSchema = z.object({
   id: z.uuid(),
   conversationId: z.uuid(),
   title: titleSchema,
@@ -27,7 +27,7 @@ export const askSegmentSchema = z.object({
   insightKinds: z.array(z.enum(INSIGHT_KINDS)).optional(),
 });
 
-export const askTaskSchema = z.object({
+const askTaskSchema = z.object({
   title: titleSchema,
   owner: textSchema.nullish(),
   deadline: z.iso.date().nullish(),

@@ -16,3 +16,8 @@ export const SPOKEN_FILLERS =
   `actually ah alright basically eh er erm gonna gotta guess hm hmm huh kay kind
 kinda know like maybe mean mhm mm nope oh ok okay really right sort think uh um wanna well yeah yep
 yes yup`.split(/\s+/);
+
+/** Turns "we'll" into "we", and "Ana's" into "Ana". Negations stay whole. */
+export function removeClitics(text: string): string {
+  return text.replace(/['’](?:d|ll|m|re|s|ve)\b/g, '');
+}

@@ -1,5 +1,10 @@
 import type { InsightKind } from './analyse';
-import { FUNCTION_WORDS, NEGATED_AUXILIARIES, SPOKEN_FILLERS } from './english-words';
+import {
+  FUNCTION_WORDS,
+  NEGATED_AUXILIARIES,
+  removeClitics,
+  SPOKEN_FILLERS,
+} from './english-words';
 
 /** They refer to the act of talking, and say nothing about its subject. */
 const DISCOURSE_WORDS = new Set(
@@ -52,11 +57,8 @@ export function foldText(text: string): string {
  * words and the relay judges relevance by them, so both must use one definition.
  */
 export function extractTopicWords(text: string): string[] {
-  const words = foldText(text)
-    .replaceAll('’', "'")
-    .replace(CATEGORY_PATTERN, ' ')
-    .replace(/'(?:d|ll|m|re|s|ve)\b/g, '')
-    .match(WORD_PATTERN);
+  const topicText = foldText(text).replaceAll('’', "'").replace(CATEGORY_PATTERN, ' ');
+  const words = removeClitics(topicText).match(WORD_PATTERN);
   return [...new Set(words)].filter((word) => !IGNORED_WORDS.has(word) && !/^[a-z]$/.test(word));
 }
 

@@ -14,7 +14,7 @@ export const meetingConfigShape = {
   MAX_CONCURRENT_CALLS: z.coerce.number().int().min(1).default(4),
 };
 
-export type MeetingConfig = z.infer<z.ZodObject<typeof meetingConfigShape>>;
+type MeetingConfig = z.infer<z.ZodObject<typeof meetingConfigShape>>;
 
 const CREDENTIAL_GROUPS: (keyof MeetingConfig)[][] = [
   ['ZOOM_CLIENT_ID', 'ZOOM_CLIENT_SECRET', 'ZOOM_WEBHOOK_SECRET'],

@@ -1,15 +1,15 @@
+import { removeClitics } from '@saidso/contracts/english-words';
 import { stemmer } from 'stemmer';
 
 import { STOP_WORDS } from '../engines/glove/stop-words';
 import { splitWords } from '../text/split-words';
 import { isFigureWord } from './parse-numbers';
 
-const CLITIC_PATTERN = /['’](?:d|ll|m|re|s|ve)\b/g;
 const IGNORED_WORDS = new Set([...STOP_WORDS].map((word) => word.replace("'", '')));
 
 /** Lowercase words, without stop words and numbers. */
 export function listContentWords(text: string): string[] {
-  return splitWords(text.replace(CLITIC_PATTERN, ''))
+  return splitWords(removeClitics(text))
     .map((word) => word.normal)
     .filter((word) => !IGNORED_WORDS.has(word) && !isFigureWord(word));
 }

@@ -12,7 +12,7 @@ import type { ChatTurn } from './chat-store';
 import { gatherEvidence } from './gather-evidence';
 import { parseQuestion } from './parse-question';
 
-export interface AskInput {
+interface AskInput {
   text: string;
   conversationId: string | null;
   currentDate: CalendarDate;
@@ -20,7 +20,7 @@ export interface AskInput {
   earlierTurns: ChatTurn[];
 }
 
-function truncateText(text: string): string {
+function limitTextLength(text: string): string {
   return text.slice(0, MAX_ASK_TEXT_LENGTH);
 }
 
@@ -32,7 +32,7 @@ function serializeSegment(segment: RetrievedSegment): AskSegment {
     title,
     speaker,
     insightKinds,
-    text: truncateText(segment.text),
+    text: limitTextLength(segment.text),
     recordingDate: getCalendarDate(recordedAt),
     spokenAt: new Date(recordedAt.getTime() + segment.startMs).toISOString(),
   };
@@ -42,7 +42,7 @@ function serializeTurn({ question, answer }: ChatTurn): NonNullable<AskRequest['
   if (!answer) return [];
   return [
     { role: 'user', text: question.text },
-    { role: 'agent', text: truncateText(answer.text) },
+    { role: 'agent', text: limitTextLength(answer.text) },
   ];
 }
 

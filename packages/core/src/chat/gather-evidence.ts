@@ -24,7 +24,7 @@ import { selectTasks } from './select-tasks';
 
 const TITLE_SEGMENT_COUNT = 4;
 
-export interface EvidenceQuery {
+interface EvidenceQuery {
   question: ParsedQuestion;
   /** The conversation that the chat is limited to. */
   conversationId: string | null;

@@ -26,7 +26,7 @@ const START_OF_UNIT = { week: startOfISOWeek, month: startOfMonth, year: startOf
 type CalendarUnit = keyof typeof START_OF_UNIT;
 
 /** The side of today on which an ambiguous date, such as "Monday", lies. */
-export type TimeDirection = 'past' | 'future';
+type TimeDirection = 'past' | 'future';
 
 export interface Period {
   firstDate: CalendarDate;

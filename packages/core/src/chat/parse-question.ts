@@ -28,7 +28,7 @@ const REFERENCE_PATTERN =
 /** A question with more topic words than this has a subject of its own, despite any pronoun. */
 const MAX_FOLLOW_UP_WORD_COUNT = 2;
 
-export interface QuestionContext {
+interface QuestionContext {
   currentDate: CalendarDate;
   titles: string[];
   /** The library's speakers and task owners. */
@@ -57,7 +57,7 @@ function findTitle(question: string, titles: string[]): string | null {
       if (index === -1 || /^\w/.test(text.slice(index + title.length))) return false;
       return TITLE_PREFIX_PATTERN.test(text.slice(0, index));
     });
-  return matches.sort((a, b) => b.length - a.length)[0] ?? null;
+  return matches.sort((first, second) => second.length - first.length)[0] ?? null;
 }
 
 function removePhrase(text: string, phrase: string | undefined): string {

@@ -47,9 +47,9 @@ async function listMainSegmentIds(
   return (await stores.segments.listSegments(conversationId))
     .filter(({ speaker }) => includesPerson(question, speaker))
     .sort(
-      (a, b) =>
-        Number(keyPointIds.has(b.id)) - Number(keyPointIds.has(a.id)) ||
-        b.text.length - a.text.length,
+      (first, second) =>
+        Number(keyPointIds.has(second.id)) - Number(keyPointIds.has(first.id)) ||
+        second.text.length - first.text.length,
     )
     .map(({ id }) => id);
 }

@@ -48,7 +48,7 @@ function rankByTopic(tasks: RetrievedTask[], topicWords: string[]): RetrievedTas
       return { task, matchCount: stems.filter((stem) => title.includes(` ${stem}`)).length };
     })
     .filter(({ matchCount }) => matchCount > 0)
-    .sort((a, b) => b.matchCount - a.matchCount)
+    .sort((first, second) => second.matchCount - first.matchCount)
     .map(({ task }) => task);
 }
 

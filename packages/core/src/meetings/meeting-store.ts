@@ -4,7 +4,7 @@ import type { NewConversation } from '../conversations/conversation';
 import type { Segment } from '../transcripts/segment';
 import type { BotChanges, MeetingBot } from './meeting-bot';
 
-export interface BotResult {
+interface BotResult {
   conversation: NewConversation;
   speakerTurns: SpeakerTurn[];
   segments: Segment[];

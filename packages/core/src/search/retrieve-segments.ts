@@ -2,6 +2,7 @@ import { MAX_ASK_SEGMENT_COUNT } from '@saidso/contracts/ask';
 import { extractTopicWords } from '@saidso/contracts/question-terms';
 
 import type { SearchServices } from './index-conversation';
+import { matchMeaning, matchWords } from './match-terms';
 import {
   scoreConversations,
   scorePassages,
@@ -15,7 +16,6 @@ import {
   type SearchScope,
   selectTopScores,
 } from './search-key';
-import { matchMeaning, matchWords } from './match-terms';
 
 const MAX_TOPIC_WORD_COUNT = 16;
 const PREFERRED_BOOST = 2;
@@ -33,7 +33,7 @@ const CANDIDATE_COUNT = 40;
 /** A segment with fewer topic words than this is too easily similar to a question. */
 const FULL_SEGMENT_WORD_COUNT = 6;
 
-export interface RetrievalQuery {
+interface RetrievalQuery {
   text: string;
   scope?: SearchScope;
   /** The keys of conversations that rank higher. */

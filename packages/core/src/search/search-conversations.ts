@@ -49,6 +49,6 @@ export async function searchConversations(
   const matchById = new Map(matches.map((match) => [match.conversationId, match]));
   const ids = [...new Set([...titleIds, ...matchById.keys()])].slice(0, limit);
   return (await store.listConversationsById(ids))
-    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
+    .sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id))
     .map((conversation) => ({ conversation, match: matchById.get(conversation.id) }));
 }

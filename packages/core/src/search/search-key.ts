@@ -18,5 +18,7 @@ export function getConversationKey(searchKey: number): number {
 
 /** Sorts `scoredKeys` in place, and returns the `count` highest. Later keys win ties. */
 export function selectTopScores(scoredKeys: ScoredKey[], count: number): ScoredKey[] {
-  return scoredKeys.sort((a, b) => b.score - a.score || b.key - a.key).slice(0, count);
+  return scoredKeys
+    .sort((first, second) => second.score - first.score || second.key - first.key)
+    .slice(0, count);
 }

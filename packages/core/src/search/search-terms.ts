@@ -15,7 +15,7 @@ export interface SearchTerms {
   literals: string[];
 }
 
-export interface TextRange {
+interface TextRange {
   start: number;
   end: number;
 }
@@ -44,5 +44,5 @@ export function findTermRanges(text: string, terms: SearchTerms): TextRange[] {
       start = text.indexOf(literal, start + literal.length);
     }
   }
-  return ranges.sort((a, b) => a.start - b.start);
+  return ranges.sort((first, second) => first.start - second.start);
 }

@@ -24,7 +24,9 @@ test('selects the vectors whose signs agree best with the query, at any dimensio
 
       const keys = scanSignatures(blocks, query, 3);
 
-      expect(keys.map((key) => scores[key])).toEqual(scores.toSorted((a, b) => b - a).slice(0, 3));
+      expect(keys.map((key) => scores[key])).toEqual(
+        scores.toSorted((first, second) => second - first).slice(0, 3),
+      );
     }),
     { seed: 1 },
   );

@@ -1,7 +1,7 @@
 import type { SearchScope } from './search-key';
 import type { KeyedVector, SignatureBlock } from './vector-signatures';
 
-export interface KeyedText {
+interface KeyedText {
   key: number;
   text: string;
 }

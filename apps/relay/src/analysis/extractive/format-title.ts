@@ -18,7 +18,7 @@ function expandPhrase(phrase: KeyPhrase, rankedPhrases: readonly KeyPhrase[]): K
 
 /** Joins the two best phrases that share no word: "Launch date and marketing budget". */
 export function formatTitle(phrases: Iterable<KeyPhrase>): string {
-  const rankedPhrases = [...phrases].sort((a, b) => b.score - a.score);
+  const rankedPhrases = [...phrases].sort((first, second) => second.score - first.score);
   if (!rankedPhrases[0]) return '';
   const first = expandPhrase(rankedPhrases[0], rankedPhrases);
   const others = rankedPhrases.filter(

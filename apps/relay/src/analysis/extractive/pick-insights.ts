@@ -58,7 +58,7 @@ function listCandidates(
   return candidates
     .filter(({ sentence }) => scoreReadability(sentence) >= (MIN_READABILITY[kind] ?? 0))
     .filter(({ sentence }) => kind !== 'quote' || isQuotable(sentence))
-    .sort((a, b) => b.confidence - a.confidence)
+    .sort((first, second) => second.confidence - first.confidence)
     .slice(0, Math.ceil(Math.log(sentences.length + 1)));
 }
 

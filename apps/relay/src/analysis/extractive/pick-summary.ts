@@ -54,7 +54,7 @@ export function rankImportantSentences(
     countByLemma.set(lemma, (countByLemma.get(lemma) ?? 0) + 1);
   const candidates = sentences
     .map((sentence) => ({ sentence, importance: scoreImportance(sentence, countByLemma) }))
-    .sort((a, b) => b.importance - a.importance);
+    .sort((first, second) => second.importance - first.importance);
   const minImportance = (candidates[0]?.importance ?? 0) * MIN_RELATIVE_IMPORTANCE;
 
   const coveredLemmas = new Set<string>();

@@ -26,5 +26,5 @@ export function createClaim({ cleanText, text, segmentIndex }: ScoredSentence): 
 }
 
 export function sortInSpokenOrder(sentences: readonly ScoredSentence[]): ScoredSentence[] {
-  return sentences.toSorted((a, b) => a.index - b.index);
+  return sentences.toSorted((first, second) => first.index - second.index);
 }

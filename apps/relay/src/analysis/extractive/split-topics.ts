@@ -42,12 +42,12 @@ function findStartIndices(sentences: readonly ScoredSentence[], topicCount: numb
   }));
 
   const startIndices = [0];
-  for (const { index } of candidates.sort((a, b) => a.cohesion - b.cohesion)) {
+  for (const { index } of candidates.sort((first, second) => first.cohesion - second.cohesion)) {
     if (startIndices.length >= topicCount) break;
     if (startIndices.every((startIndex) => Math.abs(startIndex - index) >= minLength))
       startIndices.push(index);
   }
-  return startIndices.sort((a, b) => a - b);
+  return startIndices.sort((first, second) => first - second);
 }
 
 export function splitTopics(
@@ -71,7 +71,7 @@ export function splitTopics(
           const shareInTopic = phrase.score / (overallPhrases.get(key)?.score ?? phrase.score);
           return { ...phrase, score: phrase.score * shareInTopic };
         },
-      ).sort((a, b) => b.score - a.score);
+      ).sort((first, second) => second.score - first.score);
       return { title: formatTitle(keyPhrases), keyPhrases, sentences: topicSentences };
     })
     .filter((topic) => topic.title !== '');

@@ -1,3 +1,5 @@
+import { removeInflection } from '@saidso/contracts/question-terms';
+
 import { STOP_WORDS } from '../../engines/glove/stop-words';
 import { isNumberWord } from '../../text/number-words';
 import { splitWords, type Word } from '../../text/split-words';
@@ -28,7 +30,7 @@ export interface ClaimTerms {
 
 export function stemWord(word: string): string {
   if (isNumberWord(word) || isDateWord(word)) return word.replace(/(?<=\d)\D+$/, '');
-  return word.replace(/(?<=...)(?:ing|ed|es|e|s)$/, '').slice(0, STEM_LENGTH);
+  return removeInflection(word).slice(0, STEM_LENGTH);
 }
 
 /** A number between a noun and the end of its phrase is a name: "phase 2 of", "room 12." */

@@ -67,7 +67,9 @@ export class EvidenceIndex {
   private createMatch(startIndex: number, endIndex: number): EvidenceMatch | undefined {
     const matchedWords = this.words.slice(startIndex, endIndex);
     const excerpts = extractExcerpts(matchedWords);
-    const [longestExcerpt] = excerpts.toSorted((a, b) => b.text.length - a.text.length);
+    const [longestExcerpt] = excerpts.toSorted(
+      (first, second) => second.text.length - first.text.length,
+    );
     if (!longestExcerpt) return undefined;
 
     const precedingWords = this.words.slice(

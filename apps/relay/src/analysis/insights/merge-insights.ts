@@ -107,5 +107,5 @@ export function mergeInsights(insights: readonly MatchedInsight[]): MergedInsigh
   const entries = insights.map(createComparable);
   return INSIGHT_KINDS.flatMap((kind) =>
     mergeInsightsOfKind(entries.filter((entry) => entry.insight.kind === kind)),
-  ).sort((a, b) => a.match.wordIndex - b.match.wordIndex);
+  ).sort((first, second) => first.match.wordIndex - second.match.wordIndex);
 }

@@ -50,7 +50,7 @@ function findAgent(
     const match = pattern.exec(text);
     const isThing = agent === 'other' && match?.groups?.name && !parseName(match.groups.name);
     return match && !isThing ? { agent, match } : [];
-  }).sort((a, b) => a.match.index - b.match.index)[0];
+  }).sort((first, second) => first.match.index - second.match.index)[0];
 }
 
 function parseClause(clause: string): Commitment | undefined {

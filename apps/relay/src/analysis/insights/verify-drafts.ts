@@ -49,7 +49,7 @@ function verifyClaims<Draft extends ClaimDraft>(
 ): VerifiedClaim<Draft>[] {
   return drafts
     .flatMap((draft) => verifyClaim(draft, evidenceIndex) ?? [])
-    .sort((a, b) => a.match.wordIndex - b.match.wordIndex);
+    .sort((first, second) => first.match.wordIndex - second.match.wordIndex);
 }
 
 export function filterSupportedClaims<Draft extends ClaimDraft>(

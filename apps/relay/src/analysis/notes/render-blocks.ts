@@ -30,7 +30,7 @@ export function renderNextSteps(analysis: NotesRequest): string {
 
 export function renderChapters(chapters: readonly Chapter[], segments: readonly Segment[]): string {
   const items = chapters
-    .toSorted((a, b) => a.segmentIndex - b.segmentIndex)
+    .toSorted((first, second) => first.segmentIndex - second.segmentIndex)
     .flatMap(({ segmentIndex, title, summary }, index, sortedChapters) => {
       const segment = segments[segmentIndex];
       if (!segment || segmentIndex === sortedChapters[index - 1]?.segmentIndex) return [];

@@ -60,7 +60,8 @@ async function selectSources(request: AskRequest): Promise<Selection> {
 /** Puts the latest conversation first, and keeps each one's sentences in spoken order. */
 function orderForReading(sentences: CandidateSentence[]): CandidateSentence[] {
   const spoken = sentences.toSorted(
-    (a, b) => compareLatestFirst(b.segment, a.segment) || a.index - b.index,
+    (first, second) =>
+      compareLatestFirst(second.segment, first.segment) || first.index - second.index,
   );
   const conversationIds = [...new Set(spoken.map(({ segment }) => segment.conversationId))];
   return conversationIds

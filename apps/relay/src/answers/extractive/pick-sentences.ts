@@ -1,5 +1,6 @@
 import { detectInsightKind } from '@saidso/contracts/question-terms';
 
+import { deduplicateByText } from '../../text/deduplicate-by-text';
 import { compareLatestFirst } from '../answerer';
 import { type CandidateSentence, isQuestion } from './candidate-sentence';
 import type { ScoredSentence } from './score-sentences';
@@ -13,24 +14,19 @@ const MIN_SCORE_FRACTION = 0.75;
 const MAX_SENTENCE_COUNT = 4;
 const MAX_OVERVIEW_SENTENCE_COUNT = 8;
 
-function removeRepeats<Sentence extends CandidateSentence>(sentences: Sentence[]): Sentence[] {
-  const seenTexts = new Set<string>();
-  return sentences.filter(({ text }) => !seenTexts.has(text) && seenTexts.add(text));
-}
-
 /** Picks the best sentences about a topic. The latest relevant decision is always among them. */
 export function pickRelevantSentences(sentences: ScoredSentence[]): CandidateSentence[] {
   const relevant = sentences
     .filter(({ relevance }) => relevance >= MIN_RELEVANCE)
-    .sort((a, b) => compareLatestFirst(a.segment, b.segment));
-  const ranked = relevant.toSorted((a, b) => b.score - a.score);
+    .sort((first, second) => compareLatestFirst(first.segment, second.segment));
+  const ranked = relevant.toSorted((first, second) => second.score - first.score);
   const [best] = ranked;
   if (!best) return [];
   const latestDecision = relevant.find(
     ({ isDecision, relevance }) => isDecision && relevance >= best.relevance * MIN_SCORE_FRACTION,
   );
   const picked = ranked.filter(({ score }) => score >= best.score * MIN_SCORE_FRACTION);
-  return removeRepeats([latestDecision ?? best, ...picked]).slice(0, MAX_SENTENCE_COUNT);
+  return deduplicateByText([latestDecision ?? best, ...picked]).slice(0, MAX_SENTENCE_COUNT);
 }
 
 /** Picks one sentence a segment for a question without a topic, in the order of the request. */
@@ -51,5 +47,5 @@ export function pickOverviewSentences(
     const wordCount = fullestBySegment.get(sentence.segment.id)?.words.length ?? 0;
     if (sentence.words.length > wordCount) fullestBySegment.set(sentence.segment.id, sentence);
   }
-  return removeRepeats([...fullestBySegment.values()]).slice(0, MAX_OVERVIEW_SENTENCE_COUNT);
+  return deduplicateByText([...fullestBySegment.values()]).slice(0, MAX_OVERVIEW_SENTENCE_COUNT);
 }

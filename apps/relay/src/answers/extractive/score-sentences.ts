@@ -32,7 +32,7 @@ const QUESTION_FACTOR = 0.85;
 const FRAGMENT_FACTOR = 0.8;
 const PREFERRED_FACTOR = 1.3;
 
-export interface SentenceQuery {
+interface SentenceQuery {
   /** As the user typed it. */
   question: string;
   matcher: TopicMatcher;
@@ -74,7 +74,9 @@ function computeUsefulness(
 
 /** Maps each sentence that directly follows a question to the words of that question. */
 function mapRepliesToQuestions(sentences: CandidateSentence[]): Map<CandidateSentence, string[]> {
-  const spoken = sentences.toSorted((a, b) => compareLatestFirst(b.segment, a.segment));
+  const spoken = sentences.toSorted((first, second) =>
+    compareLatestFirst(second.segment, first.segment),
+  );
   const wordsByReply = new Map<CandidateSentence, string[]>();
   for (const [index, sentence] of spoken.entries()) {
     const next = spoken[index + 1];

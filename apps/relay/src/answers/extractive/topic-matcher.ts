@@ -2,8 +2,7 @@ import { extractTopicWords, foldText } from '@saidso/contracts/question-terms';
 import { stemmer } from 'stemmer';
 
 import type { WordVectors } from '../../engines/glove/word-vectors';
-import { normalizeVector } from '../../engines/glove/vector-math';
-import { computeDotProduct } from '../../speech/speakers/voice-profile';
+import { computeDotProduct, normalizeVector } from '../../engines/vector-math';
 import { tagTokens } from '../../text/tag-tokens';
 
 const MAX_TERM_COUNT = 24;

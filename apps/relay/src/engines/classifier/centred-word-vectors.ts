@@ -1,6 +1,6 @@
 import { loadWordVectors } from '../glove/load-word-vectors';
-import { addScaledVector } from '../glove/vector-math';
 import type { WordVectors } from '../glove/word-vectors';
+import { addScaledVector } from '../vector-math';
 
 const VOCABULARY_SIZE = 30_000;
 const COMMON_WORD_COUNT = 1000;

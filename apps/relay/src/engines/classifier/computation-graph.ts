@@ -1,4 +1,4 @@
-import { addScaledVector } from '../glove/vector-math';
+import { addScaledVector } from '../vector-math';
 import { backpropagateLinear, computeLinear } from './linear-layer';
 import {
   addProduct,

@@ -23,7 +23,7 @@ const PASSAGE_RADIUS = 12;
 const CONTEXT_SIZE = NEIGHBOUR_OFFSETS.length * (NEIGHBOUR_SIZE + 1) + NEIGHBOUR_SIZE;
 
 /** Returns a matrix: stored weights for inference, or random ones for training. */
-export type ParameterSource = (name: string, rowCount: number, rowLength: number) => Tensor;
+type ParameterSource = (name: string, rowCount: number, rowLength: number) => Tensor;
 
 function getRefinedTag({ normal, lemma, tag }: Token): string {
   if (TIME_WORDS.has(normal)) return 'TIME';

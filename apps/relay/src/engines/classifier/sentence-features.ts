@@ -1,7 +1,7 @@
 import { isContentToken, type Token } from '../../text/tag-tokens';
 import { TIME_WORDS } from '../../text/time-words';
-import { addScaledVector, normalizeVector } from '../glove/vector-math';
 import { WORD_VECTOR_DIMENSIONS, type WordVectors } from '../glove/word-vectors';
+import { addScaledVector, normalizeVector } from '../vector-math';
 import { type FeatureVector, FeatureVectorBuilder } from './feature-vector';
 import type { TaggedSentence } from './tagged-sentence';
 

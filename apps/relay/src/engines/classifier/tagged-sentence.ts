@@ -7,7 +7,7 @@ const MIN_CLASSIFIED_TOKEN_COUNT = 3;
 /** What remains of a false start: "the r remote". */
 const WORD_FRAGMENT_PATTERN = /^[b-hj-z]$/;
 
-export interface SpokenSentence {
+interface SpokenSentence {
   speaker: string | null;
   text: string;
 }

@@ -1,6 +1,6 @@
 import { crc32 } from 'node:zlib';
 
-import { normalizeVector } from './vector-math';
+import { normalizeVector } from '../vector-math';
 import { WORD_VECTOR_DIMENSIONS } from './word-vectors';
 
 const NGRAM_LENGTH = 3;

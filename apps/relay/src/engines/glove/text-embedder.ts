@@ -1,6 +1,8 @@
+import { removeClitics } from '@saidso/contracts/english-words';
+
+import { addScaledVector, normalizeVector } from '../vector-math';
 import { hashWordVector } from './hash-word-vector';
 import { STOP_WORDS } from './stop-words';
-import { addScaledVector, normalizeVector } from './vector-math';
 import { WORD_VECTOR_DIMENSIONS, type WordVectors } from './word-vectors';
 
 /** The frequency rank at which a word gets half of the maximum weight. */
@@ -13,11 +15,10 @@ const COMMON_WORD_COUNT = 6_000;
 const HASHED_WORD_WEIGHT = 5;
 
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+(?:'\p{L}+)?|\p{Extended_Pictographic}/gu;
-const CLITIC_PATTERN = /'(?:d|ll|m|re|s|ve)\b/g;
 
 function splitWords(text: string): string[] {
   const normalizedText = text.normalize('NFKC').toLowerCase().replaceAll('’', "'");
-  return normalizedText.replace(CLITIC_PATTERN, '').match(WORD_PATTERN) ?? [];
+  return removeClitics(normalizedText).match(WORD_PATTERN) ?? [];
 }
 
 /** Embeds a text as the mean of its centred word vectors, weighted towards rare words. */

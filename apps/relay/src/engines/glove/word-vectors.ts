@@ -1,4 +1,4 @@
-import { addScaledVector } from './vector-math';
+import { addScaledVector } from '../vector-math';
 
 export const WORD_VECTOR_DIMENSIONS = 100;
 

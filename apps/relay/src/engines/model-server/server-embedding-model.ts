@@ -1,6 +1,6 @@
 import { RelayError } from '../../relay-error';
 import type { EmbeddingModel } from '../embedding-model';
-import { addScaledVector, normalizeVector } from '../glove/vector-math';
+import { addScaledVector, normalizeVector } from '../vector-math';
 import type { ModelServerClient } from './model-server-client';
 import { ModelServerEngine } from './model-server-engine';
 import { splitEmbeddingInput } from './split-embedding-input';

@@ -11,7 +11,7 @@ const TICK_INTERVAL_MS = 250;
 const MAINTENANCE_INTERVAL_MS = 60_000;
 const MAX_BOT_COUNT = 1_000;
 
-export interface SchedulerDependencies extends BotDependencies {
+interface SchedulerDependencies extends BotDependencies {
   platforms: Partial<Record<MeetingPlatform, PlatformClient>>;
   maxConcurrentCalls: number;
 }

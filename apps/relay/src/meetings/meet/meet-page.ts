@@ -27,7 +27,7 @@ const END_PATTERNS: [RegExp, EndReason][] = [
   [/sign in to join/i, 'sign_in_required'],
 ];
 
-export interface PageState {
+interface PageState {
   /** Includes the bot. Zero until it is admitted. */
   participantCount: number;
   endReason?: EndReason;

@@ -14,7 +14,7 @@ const MISSING_SCOPE_CODES = new Set<number | undefined>([4700, 4711]);
 /** The meeting has not started, or the user has not joined it. */
 const NOT_READY_CODES = new Set<number | undefined>([3000, 4927, 2312]);
 
-export type StreamRequestOutcome = 'accepted' | 'retry' | 'invalid_token' | EndReason;
+type StreamRequestOutcome = 'accepted' | 'retry' | 'invalid_token' | EndReason;
 
 function getErrorCode({ body }: PlatformResponse): number | undefined {
   return z.object({ code: z.number() }).safeParse(body).data?.code;

@@ -48,7 +48,7 @@ const webhookSchema = z.object({
 
 type WebhookFields = z.infer<typeof fieldsSchema>;
 
-export interface WebhookRequest {
+interface WebhookRequest {
   body: Buffer;
   signature: string;
   /** In seconds. */

@@ -1,6 +1,5 @@
 import type { EmbeddingModel } from '../../engines/embedding-model';
-import { normalizeVector } from '../../engines/glove/vector-math';
-import { computeDotProduct } from '../../speech/speakers/voice-profile';
+import { computeDotProduct, normalizeVector } from '../../engines/vector-math';
 
 /**
  * Returns each text's cosine similarity to `query`, rescaled so that the mean is 0 and an identical

@@ -5,20 +5,17 @@ import {
   getCitedConversationId,
 } from '@saidso/contracts/brief';
 
+import { deduplicateByText } from '../../text/deduplicate-by-text';
 import type { PrepEngines } from '../prep-engines';
 import { assembleBrief } from './assemble-brief';
 import { enforceShorterBrief } from './brief-length';
 import { generateBrief } from './generate-brief';
 import { hasOperation, parseInstruction } from './parse-instruction';
 
-function removeRepeats<Entry extends { text: string }>(entries: Entry[]): Entry[] {
-  return [...new Map(entries.map((entry) => [entry.text, entry])).values()];
-}
-
 /** The app deletes a question with the conversation that it cites, so it must cite only one. */
 function restrictToOneConversation(question: BriefQuestion): BriefQuestion {
   const conversationId = getCitedConversationId([question, ...question.expectedPoints]);
-  const expectedPoints = removeRepeats(question.expectedPoints).filter(
+  const expectedPoints = deduplicateByText(question.expectedPoints).filter(
     ({ source }) => source.kind !== 'conversation' || source.conversationId === conversationId,
   );
   return { ...question, expectedPoints };
@@ -40,9 +37,9 @@ export async function writeBrief(
       : draft;
   return {
     sections: sections
-      .map(({ heading, points }) => ({ heading, points: removeRepeats(points) }))
+      .map(({ heading, points }) => ({ heading, points: deduplicateByText(points) }))
       .filter(({ points }) => points.length > 0),
-    questions: removeRepeats(questions)
+    questions: deduplicateByText(questions)
       .filter(({ text }) => text !== '')
       .map(restrictToOneConversation),
     engine: language

@@ -19,7 +19,7 @@ const ENCODE_ARGUMENTS = [
   ['-f', 'ipod'],
 ].flat();
 
-export interface ConvertedAudio {
+interface ConvertedAudio {
   /** AAC in M4A. The caller closes it. */
   file: FileHandle;
   byteCount: number;

@@ -1,6 +1,7 @@
+import { computeDotProduct } from '../../engines/vector-math';
 import { convertSecondsToFrames, FRAME_MS, type FrameRange } from '../audio/sample-format';
 import { clusterVoices } from './cluster-voices';
-import { computeDotProduct, createProfile, type VoiceProfile } from './voice-profile';
+import { createProfile, type VoiceProfile } from './voice-profile';
 
 export const MAX_SPEAKER_COUNT = 20;
 
@@ -16,7 +17,7 @@ const MAX_NEW_SPEAKER_SECONDS = 7;
 const ADJACENT_GAP_FRAMES = convertSecondsToFrames(0.5);
 const ADJACENT_PHRASE_WEIGHT = 0.35;
 
-export interface EmbeddedPhrase extends FrameRange {
+interface EmbeddedPhrase extends FrameRange {
   embedding: Float32Array;
 }
 

@@ -1,3 +1,5 @@
+import { computeDotProduct } from '../../engines/vector-math';
+
 /** The duration at which half of an embedding's energy is noise from what was said. */
 const NOISE_SECONDS = 0.8;
 /** A longer mean comes from repeated words, whose noise does not average out. */
@@ -9,14 +11,6 @@ export interface VoiceProfile {
   centroid: Float32Array;
   norm: number;
   seconds: number;
-}
-
-export function computeDotProduct(first: Float32Array, second: Float32Array): number {
-  let sum = 0;
-  for (let index = 0; index < first.length; index++) {
-    sum += (first[index] ?? 0) * (second[index] ?? 0);
-  }
-  return sum;
 }
 
 export function createProfile(centroid: Float32Array, seconds: number): VoiceProfile {

@@ -120,12 +120,12 @@ export function createRetrievalStore({ reader }: Database): RetrievalStore {
 
     async listSegmentsByKey(keys) {
       const rows = await selectSegments(reader, isInList(indexedSegments.key, keys));
-      return rows.sort((a, b) => keys.indexOf(a.key) - keys.indexOf(b.key));
+      return rows.sort((first, second) => keys.indexOf(first.key) - keys.indexOf(second.key));
     },
 
     async listSegmentsById(ids) {
       const rows = await selectSegments(reader, isInList(segments.id, ids));
-      return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+      return rows.sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id));
     },
   };
 }

@@ -13,3 +13,11 @@ export function normalizeVector(vector: Float32Array): Float32Array {
   for (let index = 0; index < vector.length; index++) vector[index] = (vector[index] ?? 0) / norm;
   return vector;
 }
+
+export function computeDotProduct(first: Float32Array, second: Float32Array): number {
+  let sum = 0;
+  for (let index = 0; index < first.length; index++) {
+    sum += (first[index] ?? 0) * (second[index] ?? 0);
+  }
+  return sum;
+}
