@@ -7,7 +7,7 @@ import { generateBriefFromPdf } from '../support/browser/prep-actions';
 import { startFirstRecording, waitForElapsedSeconds } from '../support/browser/recorder-actions';
 import { synthesizeSpeech } from '../support/speech-audio';
 
-async function completeJourney(page: Page, audioPath: string) {
+async function runUserScenario(page: Page, audioPath: string) {
   await page.goto('/');
   await startFirstRecording(page);
   await waitForElapsedSeconds(page, 3);
@@ -52,7 +52,7 @@ test('over a full journey, every request goes to the relay and is logged', async
     if (!isAsset) requestedHosts.push(host);
   });
 
-  await completeJourney(page, audioPath);
+  await runUserScenario(page, audioPath);
   // The list renders only the rows that fit.
   await page.setViewportSize({ width: 390, height: 2_000 });
   await page.goto('/settings/requests');

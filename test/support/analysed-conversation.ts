@@ -16,11 +16,11 @@ export async function startWithAnalysedConversation(agent?: Partial<AgentService
     return insights.filter((insight) => insight.kind === kind);
   }
 
-  async function analyseAgain() {
+  async function rerunAnalysis() {
     await retryConversation(services, id);
     return waitForProcessing(services, id);
   }
 
   const [decision] = await listInsights('decision');
-  return { services, id, decision: decision, listInsights, analyseAgain };
+  return { services, id, decision, listInsights, rerunAnalysis };
 }

@@ -31,37 +31,37 @@ test('quoting a segment twice saves one quote', async () => {
 
 describe('analysing again', () => {
   test('keeps an edit without repeating its insight', async () => {
-    const { services, decision, listInsights, analyseAgain } =
+    const { services, decision, listInsights, rerunAnalysis } =
       await startWithAnalysedConversation();
     await editInsight(services, decision.id, EDIT);
 
-    await analyseAgain();
+    await rerunAnalysis();
 
     expect(await listInsights('decision')).toMatchObject([EDIT]);
   });
 
   test('keeps a dismissal', async () => {
-    const { services, decision, listInsights, analyseAgain } =
+    const { services, decision, listInsights, rerunAnalysis } =
       await startWithAnalysedConversation();
     await dismissInsight(services, decision.id);
 
-    await analyseAgain();
+    await rerunAnalysis();
 
     expect(await listInsights('decision')).toMatchObject([{ dismissed: true }]);
   });
 
   test('keeps a quote', async () => {
-    const { services, decision, listInsights, analyseAgain } =
+    const { services, decision, listInsights, rerunAnalysis } =
       await startWithAnalysedConversation();
     await quoteSegment(services, decision.segmentId!);
 
-    await analyseAgain();
+    await rerunAnalysis();
 
     expect(await listInsights('quote')).toHaveLength(1);
   });
 
   test('keeps a task link', async () => {
-    const { services, id, decision, listInsights, analyseAgain } =
+    const { services, id, decision, listInsights, rerunAnalysis } =
       await startWithAnalysedConversation();
     await services.stores.tasks.saveTask({
       id: 'task-1',
@@ -77,7 +77,7 @@ describe('analysing again', () => {
       completedAt: null,
     });
 
-    await analyseAgain();
+    await rerunAnalysis();
 
     expect(await listInsights('decision')).toMatchObject([{ taskId: 'task-1' }]);
   });

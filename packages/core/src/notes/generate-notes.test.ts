@@ -102,10 +102,10 @@ describe('refreshNotes', () => {
   });
 
   test('removes a dismissed insight from the notes of a later analysis', async () => {
-    const { services, id, decision, analyseAgain } = await startWithAnalysedConversation();
+    const { services, id, decision, rerunAnalysis } = await startWithAnalysedConversation();
     await dismissInsight(services, decision.id);
 
-    await analyseAgain();
+    await rerunAnalysis();
 
     expect((await refreshNotes(services, id)).markdown).not.toContain(decision.text);
   });
@@ -120,9 +120,9 @@ async function startWithEditedNotes() {
 
 describe('edited notes', () => {
   test('survive a new analysis', async () => {
-    const { services, id, analyseAgain } = await startWithEditedNotes();
+    const { services, id, rerunAnalysis } = await startWithEditedNotes();
 
-    await analyseAgain();
+    await rerunAnalysis();
 
     expect((await refreshNotes(services, id)).markdown).toBe('My version');
   });

@@ -26,27 +26,27 @@ async function createTranscribedConversation() {
   const { id } = await waitForProcessing(services, await importSilentWav(services, 6));
   transcribeAudio.mockResolvedValue({ language: 'en', durationMs: 6000, segments: NEW_SEGMENTS });
   const listSegments = () => services.stores.segments.listSegments(id);
-  async function transcribeAgain() {
+  async function rerunTranscription() {
     await retranscribeConversation(services, id, null);
     return waitForProcessing(services, id);
   }
-  return { services, id, transcribeAudio, listSegments, transcribeAgain };
+  return { services, id, transcribeAudio, listSegments, rerunTranscription };
 }
 
 test('the new transcript replaces the old one', async () => {
-  const { listSegments, transcribeAgain } = await createTranscribedConversation();
+  const { listSegments, rerunTranscription } = await createTranscribedConversation();
 
-  expect((await transcribeAgain()).status).toBe('ready');
+  expect((await rerunTranscription()).status).toBe('ready');
   expect(await listSegments()).toMatchObject(NEW_SEGMENTS);
 });
 
 test('every task keeps its moment', async () => {
-  const { services, listSegments, transcribeAgain } = await createTranscribedConversation();
+  const { services, listSegments, rerunTranscription } = await createTranscribedConversation();
   const taskIds = await Promise.all(
     (await listSegments()).map((segment) => saveSegmentTask(services, segment)),
   );
 
-  await transcribeAgain();
+  await rerunTranscription();
 
   const segmentIds = (await listSegments()).map((segment) => segment.id);
   const tasks = await Promise.all(taskIds.map((id) => services.stores.tasks.getTask(id)));
@@ -54,10 +54,10 @@ test('every task keeps its moment', async () => {
 });
 
 test('a quote keeps its moment', async () => {
-  const { services, id, listSegments, transcribeAgain } = await createTranscribedConversation();
+  const { services, id, listSegments, rerunTranscription } = await createTranscribedConversation();
   await quoteSegment(services, (await listSegments())[2].id);
 
-  await transcribeAgain();
+  await rerunTranscription();
 
   expect(await services.stores.insights.listInsights(id)).toMatchObject([
     { kind: 'quote', startMs: 0 },
@@ -65,10 +65,10 @@ test('a quote keeps its moment', async () => {
 });
 
 test('a name follows its voice to another label', async () => {
-  const { services, id, listSegments, transcribeAgain } = await createTranscribedConversation();
+  const { services, id, listSegments, rerunTranscription } = await createTranscribedConversation();
   await renameSpeaker(services, id, 'Speaker 2', 'Ines');
 
-  await transcribeAgain();
+  await rerunTranscription();
 
   expect((await listSegments()).map((segment) => segment.speaker)).toEqual([
     'Speaker 2',
@@ -82,18 +82,19 @@ test.each([
   ['internal_error', () => Promise.reject(new AppError('internal_error', 'test error'))],
   ['empty_transcript', async () => ({ language: 'und', durationMs: 6000, segments: [] })],
 ])('after %s, the old transcript is unchanged', async (errorCode, transcribe) => {
-  const { transcribeAudio, listSegments, transcribeAgain } = await createTranscribedConversation();
+  const { transcribeAudio, listSegments, rerunTranscription } =
+    await createTranscribedConversation();
   const oldSegments = await listSegments();
   transcribeAudio.mockImplementation(transcribe);
 
-  expect(await transcribeAgain()).toMatchObject({ status: 'failed', errorCode });
+  expect(await rerunTranscription()).toMatchObject({ status: 'failed', errorCode });
   expect(await listSegments()).toEqual(oldSegments);
 });
 
 test('cancelling makes the conversation ready again', async () => {
-  const { services, id, transcribeAgain } = await createTranscribedConversation();
+  const { services, id, rerunTranscription } = await createTranscribedConversation();
   services.device.network.setOnline(false);
-  await transcribeAgain();
+  await rerunTranscription();
 
   await cancelRetranscription(services, id);
 

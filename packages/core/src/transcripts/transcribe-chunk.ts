@@ -29,11 +29,11 @@ interface ChunkTranscript {
  * Naming a language disables detection. A monolingual model would turn a later change of language
  * into invented text, so it keeps checking each chunk that is long enough to judge.
  */
-function getHeldLanguage({ conversation, chunk, health }: ChunkRequest): string | null {
+function getLockedLanguage({ conversation, chunk, health }: ChunkRequest): string | null {
   const languages = health.engines.speech?.languages ?? [];
   const isMultilingual = languages.length > 1 || languages.includes('*');
-  const isHeld = isMultilingual || chunk.durationMs < MIN_RECHECKED_CHUNK_MS;
-  return isHeld ? getDetectedLanguage(conversation) : null;
+  const isLocked = isMultilingual || chunk.durationMs < MIN_RECHECKED_CHUNK_MS;
+  return isLocked ? getDetectedLanguage(conversation) : null;
 }
 
 /** At offset 0, `language` is that of an earlier transcript. */
@@ -49,7 +49,7 @@ export async function transcribeChunk(
 ): Promise<ChunkTranscript> {
   const { conversation, chunk } = request;
   const { speechLanguage, vocabulary } = await stores.settings.getSettings();
-  const language = conversation.requestedLanguage ?? speechLanguage ?? getHeldLanguage(request);
+  const language = conversation.requestedLanguage ?? speechLanguage ?? getLockedLanguage(request);
   const response = await agent.transcribeAudio(
     {
       audio: chunk,

@@ -41,7 +41,8 @@ async function transcribeChunks(
   const { agent, stores } = services;
   const health = await agent.getHealth({ signal });
   const maxChunkBytes = Math.min(health.limits.maxChunkBytes, MAX_UPLOAD_BYTES);
-  for (let isTranscribed = false; !isTranscribed;) {
+  let isTranscribed = false;
+  while (!isTranscribed) {
     const conversation = await reloadConversation(services, id, signal);
     const durationMs = conversation.durationSec * 1000;
     const startMs = Math.max(0, conversation.transcribedMs - PREROLL_MS);

@@ -11,11 +11,11 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../providers/QueryContent';
 import { NoSpeechState } from '../conversation/NoSpeechState';
-import { AnalyseAgainButton } from './AnalyseAgainButton';
 import { useInsightsQuery } from './insight-queries';
 import { InsightCard } from './InsightCard';
 import { InsightEditSheet } from './InsightEditSheet';
 import { InsightGroupHeader } from './InsightGroupHeader';
+import { ReanalyseButton } from './ReanalyseButton';
 
 function NoInsightsState({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation('insights');
@@ -24,7 +24,7 @@ function NoInsightsState({ conversation }: { conversation: Conversation }): Reac
   const state = isAnalysed ? 'empty' : 'pending';
   return (
     <EmptyState icon={Lightbulb} title={t(`${state}.title`)} hint={t(`${state}.hint`)}>
-      <AnalyseAgainButton conversation={conversation} />
+      <ReanalyseButton conversation={conversation} />
     </EmptyState>
   );
 }
@@ -63,7 +63,7 @@ export function InsightsTab({ conversation }: { conversation: Conversation }): R
             // Otherwise the list would follow a kept or dismissed card to its new group.
             maintainVisibleContentPosition={{ disabled: true }}
             renderItem={({ item }) => <View className="px-4 pb-2">{renderRow(item)}</View>}
-            ListFooterComponent={<AnalyseAgainButton conversation={conversation} />}
+            ListFooterComponent={<ReanalyseButton conversation={conversation} />}
           />
         )}
       </QueryContent>

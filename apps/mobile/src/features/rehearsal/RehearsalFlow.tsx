@@ -13,7 +13,7 @@ import { useServices } from '../../providers/services-context';
 import { MicrophoneDenied } from '../recorder/MicrophoneDenied';
 import { AnswerStatus } from './AnswerStatus';
 import { Coaching } from './Coaching';
-import { HearMomentChip } from './HearMomentChip';
+import { PlaySourceChip } from './PlaySourceChip';
 import { RehearsalControls } from './RehearsalControls';
 import { RehearsalResults } from './RehearsalResults';
 import { useSpokenText } from './useSpokenText';
@@ -83,7 +83,7 @@ export function RehearsalFlow({ brief, version, speaksQuestions }: RehearsalFlow
         >
           {question.text}
         </AppText>
-        {step.phase === 'asking' && <HearMomentChip source={question.source} />}
+        {step.phase === 'asking' && <PlaySourceChip source={question.source} />}
         {step.phase === 'coached' ? (
           <Coaching question={question} answer={step.answer} />
         ) : (

@@ -48,8 +48,9 @@ function findAgent(
 ): { agent: Commitment['agent']; match: RegExpExecArray } | undefined {
   return AGENT_PATTERNS.flatMap(([agent, pattern]) => {
     const match = pattern.exec(text);
-    const isThing = agent === 'other' && match?.groups?.name && !parseName(match.groups.name);
-    return match && !isThing ? { agent, match } : [];
+    const hasNonPersonSubject =
+      agent === 'other' && match?.groups?.name && !parseName(match.groups.name);
+    return match && !hasNonPersonSubject ? { agent, match } : [];
   }).sort((first, second) => first.match.index - second.match.index)[0];
 }
 

@@ -38,8 +38,8 @@ function verifyClaim<Draft extends ClaimDraft>(
     return undefined;
   }
   // An unspoken number or date may be invented or only respelled. The spoken words suit both cases.
-  const hasUnspokenValue = countSharedTerms(valueTerms, spokenTerms) < valueTerms.size;
-  return { draft, match, text: hasUnspokenValue ? match.passage : draft.text.trim() };
+  const hasUnsupportedValue = countSharedTerms(valueTerms, spokenTerms) < valueTerms.size;
+  return { draft, match, text: hasUnsupportedValue ? match.passage : draft.text.trim() };
 }
 
 /** Drops the drafts that the transcript does not support, and sorts the rest in spoken order. */

@@ -42,10 +42,10 @@ export function pickOverviewSentences(
       kind === undefined || (segment.insightKinds?.includes(kind) ?? /\bwill\b|'ll\b/.test(text))
     );
   });
-  const fullestBySegment = new Map<string, CandidateSentence>();
+  const longestBySegment = new Map<string, CandidateSentence>();
   for (const sentence of sentencesOfKind) {
-    const wordCount = fullestBySegment.get(sentence.segment.id)?.words.length ?? 0;
-    if (sentence.words.length > wordCount) fullestBySegment.set(sentence.segment.id, sentence);
+    const wordCount = longestBySegment.get(sentence.segment.id)?.words.length ?? 0;
+    if (sentence.words.length > wordCount) longestBySegment.set(sentence.segment.id, sentence);
   }
-  return deduplicateByText([...fullestBySegment.values()]).slice(0, MAX_OVERVIEW_SENTENCE_COUNT);
+  return deduplicateByText([...longestBySegment.values()]).slice(0, MAX_OVERVIEW_SENTENCE_COUNT);
 }

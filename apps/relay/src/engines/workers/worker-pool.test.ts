@@ -10,7 +10,7 @@ const LIVE_TASK = { ...FILE_TASK, priority: 'live' };
 afterAll(() => pool.close());
 
 /** Occupies the worker with an endless file task, and returns a function that cancels it. */
-function startEndlessTask() {
+function startInfiniteTask() {
   const controller = new AbortController();
   const task = pool.runTask('countSteps', null, { ...FILE_TASK, signal: controller.signal });
   return async () => {
@@ -20,7 +20,7 @@ function startEndlessTask() {
 }
 
 test('suspends the file task while a live task runs', async () => {
-  const cancelTask = startEndlessTask();
+  const cancelTask = startInfiniteTask();
 
   const concurrentStepCount = await pool.runTask('countConcurrentSteps', null, LIVE_TASK);
   await cancelTask();
@@ -29,7 +29,7 @@ test('suspends the file task while a live task runs', async () => {
 });
 
 test('frees the worker when a running task is cancelled', async () => {
-  const cancelTask = startEndlessTask();
+  const cancelTask = startInfiniteTask();
   const pid = await pool.runTask('getPid', null, LIVE_TASK);
 
   await cancelTask();

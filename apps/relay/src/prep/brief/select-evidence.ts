@@ -16,8 +16,9 @@ function getGroupKey({ kind, source }: RankedEvidence): string {
 
 /** Two statements with different figures both stay, because the difference can matter. */
 function isDuplicate(candidate: RankedEvidence, selected: RankedEvidence): boolean {
+  if (candidate.terms.size === 0) return false;
   const overlap = countSharedTerms(candidate.terms, selected.terms) / candidate.terms.size;
-  if (!(overlap >= MIN_DUPLICATE_OVERLAP)) return false;
+  if (overlap < MIN_DUPLICATE_OVERLAP) return false;
   if (candidate.kind !== selected.kind && ['task', 'question'].includes(candidate.kind))
     return false;
   const selectedValues = new Set(parseNumbers(selected.text).map(({ value }) => value));

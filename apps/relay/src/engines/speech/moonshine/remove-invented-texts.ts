@@ -5,8 +5,8 @@ import type { WindowTranscript } from './moonshine-tasks';
 const NON_SPEECH_PATTERN = /^(you)?\W*$/i;
 
 /** 20 dB below the median window. */
-const FAINT_LEVEL_RATIO = 0.1;
-const MIN_FAINT_LOG_PROBABILITY = -0.7;
+const LOW_LEVEL_RATIO = 0.1;
+const MIN_LOW_LEVEL_LOG_PROBABILITY = -0.7;
 
 /**
  * Returns each window's text, or an empty string where the model invented it. Faint speech that
@@ -19,8 +19,8 @@ export function removeInventedTexts(
   const levels = Float32Array.from(windows, computeRootMeanSquare);
   const medianLevel = levels.toSorted()[Math.floor(levels.length / 2)] ?? 0;
   return transcripts.map(({ text, tokens, logProbability }, index) => {
-    const isFaint = (levels[index] ?? 0) < FAINT_LEVEL_RATIO * medianLevel;
-    const isImprobable = logProbability / (tokens.length + 1) < MIN_FAINT_LOG_PROBABILITY;
-    return NON_SPEECH_PATTERN.test(text) || (isFaint && isImprobable) ? '' : text;
+    const hasLowLevel = (levels[index] ?? 0) < LOW_LEVEL_RATIO * medianLevel;
+    const isImprobable = logProbability / (tokens.length + 1) < MIN_LOW_LEVEL_LOG_PROBABILITY;
+    return NON_SPEECH_PATTERN.test(text) || (hasLowLevel && isImprobable) ? '' : text;
   });
 }

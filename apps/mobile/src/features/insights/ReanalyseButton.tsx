@@ -8,7 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useRetryMutation } from '../conversation/conversation-queries';
 
-export function AnalyseAgainButton({ conversation }: { conversation: Conversation }): ReactNode {
+export function ReanalyseButton({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation('insights');
   // The queue resumes a transcribed conversation at its analysis.
   const retryMutation = useRetryMutation(conversation.id);

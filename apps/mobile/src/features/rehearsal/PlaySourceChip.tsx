@@ -40,7 +40,7 @@ function SegmentChip({ segment }: { segment: Segment }): ReactNode {
 }
 
 /** Plays the recorded words that a question came from, if it came from a conversation. */
-export function HearMomentChip({ source }: { source: BriefSource }): ReactNode {
+export function PlaySourceChip({ source }: { source: BriefSource }): ReactNode {
   const moment = useMomentQuery(source).data;
   if (!moment?.segment) return null;
   return (
