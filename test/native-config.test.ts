@@ -32,6 +32,7 @@ test('iOS declares only the permissions that the app uses', () => {
   expect(usageKeys.sort()).toEqual([
     'NSLocalNetworkUsageDescription',
     'NSMicrophoneUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
 });
