@@ -35,6 +35,7 @@ export function SegmentedTabs<Value extends string>({
               color={isSelected ? 'primary' : 'secondary'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
             >
               {tab.label}
             </AppText>

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { startWithAnalysedConversation } from '../../../../test/support/analysed-conversation';
 import {
   importSilentWav,
   startTestServices,
@@ -17,4 +18,13 @@ test('search finds the corrected words and not the replaced ones', async () => {
 
   expect(await searchConversations(services.stores.textSearch, 'tripled', 9)).toHaveLength(1);
   expect(await searchConversations(services.stores.textSearch, 'doubled', 9)).toEqual([]);
+});
+
+test('the key points stop quoting the replaced text', async () => {
+  const { services, id, decision } = await startWithAnalysedConversation();
+
+  await correctSegment(services, decision.segmentId!, 'Nothing is settled yet.');
+
+  const { keyPoints } = await waitForProcessing(services, id);
+  expect(keyPoints.map(({ text }) => text)).not.toContain(decision.text);
 });

@@ -1,6 +1,7 @@
 import type { InsightListItem } from '@saidso/core/insights/insight';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button, type ButtonProps } from '../../components/Button';
 import { openNewTask, openTask } from '../tasks/task-route';
@@ -43,8 +44,10 @@ export function InsightActions({ insight, onEdit }: InsightActionsProps): ReactN
       ) : (
         <InsightButton label={t('actions.openTask')} onPress={() => openTask(taskId)} />
       )}
-      <InsightButton label={t('actions.edit')} onPress={onEdit} className="ml-auto" />
-      <InsightButton label={t('actions.dismiss')} onPress={() => dismissMutation.mutate(id)} />
+      <View className="ml-auto flex-row">
+        <InsightButton label={t('actions.edit')} onPress={onEdit} />
+        <InsightButton label={t('actions.dismiss')} onPress={() => dismissMutation.mutate(id)} />
+      </View>
     </>
   );
 }

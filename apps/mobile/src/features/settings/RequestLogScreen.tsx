@@ -24,6 +24,7 @@ export function RequestLogScreen(): ReactNode {
             <EmptyState icon={Send} title={t('emptyTitle')} hint={t('emptyHint')} />
           ) : (
             <FlashList
+              tabIndex={0}
               data={entries}
               keyExtractor={({ firstSentAt, host, endpoint }) =>
                 `${firstSentAt.getTime()} ${host} ${endpoint}`
