@@ -1,5 +1,5 @@
 import { QUEUED_STATUSES } from '../conversations/conversation';
-import { assertNotAborted } from '../errors/app-error';
+import { AppError, assertNotAborted } from '../errors/app-error';
 import { analyseConversation } from '../insights/analyse-conversation';
 import { indexConversation } from '../search/index-conversation';
 import { saveRecording } from '../recording/save-recording';
@@ -10,6 +10,16 @@ export interface JobOptions {
   signal: AbortSignal;
   /** Receives the completed fraction of the current status. */
   onProgress: (fraction: number) => void;
+}
+
+async function assertRelayReady({ agent }: ProcessingServices, signal: AbortSignal): Promise<void> {
+  const { engines } = await agent.getHealth({ signal });
+  assertNotAborted(signal);
+  for (const [name, { state }] of Object.entries(engines)) {
+    if (state === 'downloading' || state === 'loading') {
+      throw new AppError('engine_loading', `engines.${name}.state is ${state}`);
+    }
+  }
 }
 
 /** Runs the remaining steps. Each step persists its result, so a rerun repeats nothing. */
@@ -28,6 +38,9 @@ export async function processConversation(
     return;
   }
 
+  // The status stays `pending`, with its reason, until the relay can take the work.
+  await assertRelayReady(services, options.signal);
+  options.onProgress(0);
   await conversations.updateConversation(id, {
     status: conversation.isTranscribed ? 'analysing' : 'transcribing',
   });

@@ -86,6 +86,19 @@ test.each(['relay_unreachable', 'engine_loading'])('%s is retried after a delay'
   expect((await waitForProcessing(services, id)).status).toBe('ready');
 });
 
+test('the wait reason stays set while an unreachable relay is retried', async () => {
+  const getHealth = vi.fn(() => Promise.reject(createError('relay_unreachable')));
+  const services = await startTestServices({ agent: { getHealth } });
+  await waitForProcessing(services, await importSilentWav(services));
+  const waitReasons = new Set();
+  services.queue.state.subscribe((state) => waitReasons.add(state.waitReason));
+
+  services.device.clock.advanceTime(30_000);
+  await services.queue.waitUntilIdle();
+
+  expect([...waitReasons]).toEqual(['relay_unreachable']);
+});
+
 test('no request is sent before Retry-After has elapsed', async () => {
   const transcribeAudio = rejectFirstCalls(
     scriptedAgent.transcribeAudio,

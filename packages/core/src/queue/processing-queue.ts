@@ -87,23 +87,27 @@ export class ProcessingQueue {
   private async runJob(id: string): Promise<void> {
     const controller = new AbortController();
     this.controllersById.set(id, controller);
-    this.state.setState({ waitReason: null });
+    let isWaiting = false;
     try {
       await processConversation(this.services, id, {
         signal: controller.signal,
-        onProgress: (fraction) => this.setProgress(id, Math.min(fraction, 1)),
+        onProgress: (fraction) => {
+          this.state.setState({ waitReason: null });
+          this.setProgress(id, Math.min(fraction, 1));
+        },
       });
       this.retryCount = 0;
     } catch (error) {
-      if (!controller.signal.aborted) await this.recordError(id, normalizeError(error));
+      if (!controller.signal.aborted) isWaiting = await this.recordError(id, normalizeError(error));
     } finally {
       this.controllersById.delete(id);
       this.setProgress(id, undefined);
     }
-    if (this.state.getState().waitReason === null) this.resumeProcessing();
+    if (!isWaiting) this.resumeProcessing();
   }
 
-  private async recordError(id: string, error: AppError): Promise<void> {
+  /** Resolves with whether the conversation waits for a scheduled retry. */
+  private async recordError(id: string, error: AppError): Promise<boolean> {
     const { conversations } = this.services.stores;
     const waitReason = getWaitReason(error.code);
     if (!waitReason) {
@@ -112,12 +116,13 @@ export class ProcessingQueue {
         errorCode: error.code,
         errorMsg: error.message,
       });
-      return;
+      return false;
     }
     await conversations.updateConversation(id, { status: 'pending' });
     this.state.setState({ waitReason });
     this.scheduleRetry(error.retryAfterMs);
     this.isRateLimited ||= waitReason === 'relay_busy';
+    return true;
   }
 
   private scheduleRetry(delayMs = getBackoffDelayMs(this.retryCount)): void {

@@ -40,6 +40,7 @@ export class LiveTranscriber {
   private readonly audio: CapturedAudio;
   private stopPolling: StopPolling | undefined;
   private speakerState: string | undefined;
+  private detectedLanguage: string | undefined;
   private sentMs = 0;
 
   constructor(services: ProcessingServices, audio: CapturedAudio) {
@@ -70,6 +71,11 @@ export class LiveTranscriber {
     this.stopPolling = undefined;
   }
 
+  /** Keeps a multilingual model from detecting the language again in every short chunk. */
+  setDetectedLanguage(language: string): void {
+    this.detectedLanguage = language;
+  }
+
   /** Skips ahead to a transcript that covers more of the audio than the live one does. */
   adoptTranscript(segments: TranscriptSegment[], transcribedMs: number): void {
     if (transcribedMs <= this.state.getState().finalizedMs) return;
@@ -96,7 +102,7 @@ export class LiveTranscriber {
         audio: chunk,
         live: true,
         skipMs: finalizedMs - chunk.startMs,
-        language: speechLanguage ?? undefined,
+        language: speechLanguage ?? this.detectedLanguage,
         vocabulary,
         speakerState: this.speakerState,
       },

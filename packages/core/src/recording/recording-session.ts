@@ -93,6 +93,8 @@ export class RecordingSession {
     if (transcribedMs === null) return MAINTENANCE_INTERVAL_MS;
     const segments = await services.stores.segments.listSegments(conversationId);
     this.liveTranscriber.adoptTranscript(segments, transcribedMs);
+    const conversation = await services.stores.conversations.getConversation(conversationId);
+    if (conversation?.language) this.liveTranscriber.setDetectedLanguage(conversation.language);
     this.state.setState({ isLanguageUnsupported: false });
     return 0;
   }

@@ -79,3 +79,17 @@ test('an unsupported language is reported while the recording continues', async 
   expect(session.state.getState().isLanguageUnsupported).toBe(true);
   expect(device.microphone.isRecording).toBe(true);
 });
+
+test('live chunks use the language that the first batch detected', async () => {
+  const { device, session, transcribeAudio } = await startRecording();
+  transcribeAudio.mockImplementationOnce(async (request) => ({
+    ...(await transcribeEncodedWords(request)),
+    language: 'de',
+  }));
+  await recordAudio(device, MIN_BATCH_MS);
+
+  session.liveTranscriber.startUpdates();
+  await recordAudio(device, 1_000);
+
+  expect(transcribeAudio.mock.lastCall?.[0]).toMatchObject({ live: true, language: 'de' });
+});

@@ -10,7 +10,6 @@ import { Banner } from '../../components/Banner';
 import { ProgressBar } from '../../components/ProgressBar';
 import { describeErrorCode } from '../../providers/describe-error';
 import { useServices } from '../../providers/services-context';
-import { useRelayConnection } from '../settings/relay-queries';
 import { RelaySettingsButton } from '../settings/RelaySettingsButton';
 import { KeepTranscriptButton } from '../transcript/KeepTranscriptButton';
 import { DamagedAudioBanner } from './DamagedAudioBanner';
@@ -24,10 +23,7 @@ function QueueStatus({ conversation }: StatusProps): ReactNode {
   const { t } = useTranslation(['conversation', 'transcript']);
   const { id, status } = conversation;
   const { queue } = useServices();
-  const connection = useRelayConnection();
-  const queueWaitReason = useStore(queue.state, (state) => state.waitReason);
-  // The queue clears its reason during each retry, which would make the banner flicker.
-  const waitReason = queueWaitReason ?? (connection ? null : 'relay_not_configured');
+  const waitReason = useStore(queue.state, (state) => state.waitReason);
   const progress = useStore(queue.state, (state) => state.progressByConversationId[id] ?? 0);
 
   if (status === 'failed') return <FailureBanner conversation={conversation} />;
