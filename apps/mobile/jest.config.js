@@ -13,6 +13,7 @@ const UNCOMPILED_PACKAGES = [
   'lucide',
   'marked',
   'mediabunny',
+  'modern-tar',
   'react-native',
   'standard-navigation',
 ];

@@ -2,6 +2,7 @@ import { shareBackup } from '@saidso/core/backup/share-backup';
 import { createByteSource } from '@saidso/core/files/byte-source';
 import { readPreferences, updatePreferences } from '@saidso/core/settings/preferences';
 import { SECURE_STORE_KEYS } from '@saidso/core/settings/secure-store-keys';
+import { packTar, unpackTar } from 'modern-tar';
 import { beforeAll, expect, test, vi } from 'vitest';
 
 import { LAUNCH_PLANNING } from '../../../../dev/samples/sample-conversations';
@@ -26,21 +27,27 @@ vi.setConfig({ testTimeout: 120_000, hookTimeout: 120_000 });
 const PASSPHRASE = 'caf\u00e9 horse battery';
 
 let backup: Buffer;
+let members: Awaited<ReturnType<typeof unpackTar>>;
 let expectedSnapshot: Record<string, unknown>;
 
 beforeAll(async () => {
   const device = createTestDevice();
   const services = await createServices({ device, createAgentService: createScriptedAgentService });
   await loadConversationWithDerivedData(services, LAUNCH_PLANNING);
+  // Two files of equal size, which only their keys distinguish.
+  await importSilentWav(services);
+  await importSilentWav(services);
+  await services.queue.waitUntilIdle();
   await updatePreferences(device.preferences, { defaultNoteStyle: 'study' });
   await shareBackup(services, { passphrase: PASSPHRASE });
   await services.close();
   backup = device.shareSheet.files[0].bytes;
+  members = await unpackTar(backup);
   expectedSnapshot = await takeStorageSnapshot(device);
   device.deleteStorage();
 });
 
-async function restoreBackup(device: TestDevice, bytes = backup, passphrase = PASSPHRASE) {
+async function restoreBackup(device: TestDevice, bytes: Uint8Array = backup, passphrase = PASSPHRASE) {
   await commitBackup(device, await stageBackup(device, createByteSource(bytes), { passphrase }));
 }
 
@@ -58,8 +65,24 @@ function flipBit(index: number) {
   return bytes;
 }
 
-function findManifestStart() {
-  return backup.lastIndexOf('age-encryption.org/v1');
+function findMemberEnd(memberIndex: number) {
+  const data = members.at(memberIndex)!.data!;
+  return backup.indexOf(data) + data.length;
+}
+
+function packWithSwappedContents() {
+  const [first, second] = members.filter((member) =>
+    members.some((other) => other !== member && other.header.size === member.header.size),
+  );
+  return packTar(
+    members
+      .with(members.indexOf(first), { ...first, data: second.data })
+      .with(members.indexOf(second), { ...second, data: first.data }),
+  );
+}
+
+function packWithFirstFile(name: string, data: Uint8Array) {
+  return packTar(members.with(1, { header: { name, size: data.length }, data }));
 }
 
 test('a new device gets every table and file', async () => {
@@ -68,6 +91,29 @@ test('a new device gets every table and file', async () => {
   await restoreBackup(device);
 
   expect(await takeStorageSnapshot(device)).toEqual(expectedSnapshot);
+});
+
+test('an archive that was unpacked and packed again is restored', async () => {
+  const device = createScopedTestDevice();
+
+  await restoreBackup(device, await packTar(members));
+
+  expect(await takeStorageSnapshot(device)).toEqual(expectedSnapshot);
+});
+
+test('a file that was damaged before the backup is restored as it was', async () => {
+  const services = await startTestServices();
+  await importSilentWav(services);
+  await services.queue.waitUntilIdle();
+  const [file] = await services.device.fileSystem.listFiles('encrypted');
+  await services.device.fileSystem.appendBytes(file.path, Uint8Array.of(0));
+  await shareBackup(services, { passphrase: PASSPHRASE });
+  await services.close();
+  const device = createScopedTestDevice();
+
+  await restoreBackup(device, services.device.shareSheet.files[0].bytes);
+
+  expect(await takeStorageSnapshot(device)).toEqual(await takeStorageSnapshot(services.device));
 });
 
 test('an existing library is replaced', async () => {
@@ -132,12 +178,12 @@ test.each([
   ['an empty file', () => Buffer.alloc(0), 'not_a_backup'],
   ['the first half of a backup', () => backup.subarray(0, backup.length / 2), 'damaged_backup'],
   ['a backup without its last byte', () => backup.subarray(0, -1), 'damaged_backup'],
-  ['an altered row', () => flipBit(100), 'damaged_backup'],
-  ['an altered last file', () => flipBit(findManifestStart() - 20), 'damaged_backup'],
-  ['an altered manifest', () => flipBit(backup.length - 40), 'damaged_backup'],
+  ['an altered row', () => flipBit(findMemberEnd(0) - 40), 'damaged_backup'],
+  ['an altered last file', () => flipBit(findMemberEnd(-1) - 20), 'damaged_backup'],
+  ['an altered manifest', () => flipBit(backup.indexOf('\n--- ') + 100), 'damaged_backup'],
   [
     'an altered work factor',
-    () => flipBit(backup.indexOf(` ${SCRYPT_WORK_FACTOR}\n`, findManifestStart()) + 2),
+    () => flipBit(backup.indexOf(` ${SCRYPT_WORK_FACTOR}\n`) + 2),
     'damaged_backup',
   ],
   [
@@ -145,10 +191,16 @@ test.each([
     () => Buffer.concat([backup.subarray(0, 1_000), backup.subarray(2_000)]),
     'damaged_backup',
   ],
+  ['swapped file contents', packWithSwappedContents, 'damaged_backup'],
+  ['a missing file', () => packTar(members.slice(0, -1)), 'damaged_backup'],
+  ['a missing age file', () => packTar(members.slice(1)), 'not_a_backup'],
+  ['an additional member', () => packTar([...members, members[1]]), 'damaged_backup'],
+  ['an emptied file', () => packWithFirstFile(members[1].header.name, new Uint8Array()), 'damaged_backup'],
+  ['a renamed file', () => packWithFirstFile('encrypted/../renamed', members[1].data!), 'damaged_backup'],
 ])('%s changes nothing', async (_name, createBytes, expectedCode) => {
   const { device, snapshot } = await createDeviceWithLibrary();
 
-  await expect(restoreBackup(device, createBytes())).rejects.toMatchObject({ code: expectedCode });
+  await expect(restoreBackup(device, await createBytes())).rejects.toMatchObject({ code: expectedCode });
 
   expect(await takeStorageSnapshot(device)).toEqual(snapshot);
 });
@@ -158,11 +210,24 @@ test('a failure while the rows are inserted changes nothing', async () => {
   const stagedBackup = await stageBackup(device, createByteSource(backup), {
     passphrase: PASSPHRASE,
   });
-  vi.spyOn(stagedBackup.payload, 'readRange').mockRejectedValue(new Error('EIO'));
+  vi.spyOn(stagedBackup.library, 'readRange').mockRejectedValue(new Error('EIO'));
 
   await expect(commitBackup(device, stagedBackup)).rejects.toThrow('EIO');
 
   expect(await takeStorageSnapshot(device)).toEqual(snapshot);
+});
+
+test('a failed write ends the backup with its error', async () => {
+  const services = await startTestServices();
+
+  const writing = services.backupWriter.writeBackup(
+    async (content) => {
+      for await (const chunk of content) if (chunk.length > 0) throw new Error('ENOSPC');
+    },
+    { passphrase: PASSPHRASE },
+  );
+
+  await expect(writing).rejects.toThrow('ENOSPC');
 });
 
 test('a backup that would not fit is refused', async () => {

@@ -6,7 +6,7 @@ import { sql } from 'drizzle-orm';
 import type { Database } from '../persistence/database';
 import { openDatabase } from '../persistence/open-database';
 import { replaceTables } from './replace-tables';
-import { deleteStagedFiles, type StagedBackup } from './stage-backup';
+import { deleteFiles, type StagedBackup } from './stage-backup';
 
 async function recreateDatabase(device: Device): Promise<Database> {
   await device.sqlDriver.deleteDatabase();
@@ -25,11 +25,12 @@ export async function commitBackup(device: Device, backup: StagedBackup): Promis
     await database.reader.values(sql`PRAGMA foreign_keys = OFF`);
     await database.runTransaction([], (transaction) => replaceTables(transaction, backup));
   } catch (error) {
-    await deleteStagedFiles(device, backup);
+    await deleteFiles(device.fileSystem, backup.addedPaths);
     throw error;
   } finally {
     await database.close();
   }
   await device.notifications.cancelAllNotifications();
   await updatePreferences(device.preferences, backup.manifest.preferences);
+  await device.fileSystem.deleteFile(backup.libraryPath);
 }

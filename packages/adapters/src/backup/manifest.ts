@@ -1,7 +1,11 @@
+import { type ByteSource, streamBytes } from '@saidso/core/files/byte-source';
+import type { FileEntry } from '@saidso/core/ports/file-system';
 import { preferencesSchema } from '@saidso/core/settings/preferences';
 import { z } from 'zod';
 
 import { ENCRYPTED_DIRECTORY } from '../files/encrypted-file-store';
+
+const LINE_FEED = 0x0a;
 
 const byteCountSchema = z.int().nonnegative();
 
@@ -14,12 +18,15 @@ const tableEntrySchema = z.object({
 
 const fileEntrySchema = z.object({
   path: z.string().regex(new RegExp(`^${ENCRYPTED_DIRECTORY}/[\\w-]+$`)),
+  /** Of the ciphertext. */
   sizeBytes: byteCountSchema,
+  hexKey: z.hex().length(64),
+  /** Blocks that were already damaged on the device, which must not prevent a restore. */
+  damagedBlocks: z.array(z.string()),
 });
 
-/** Describes the payload, which is the batches of `tables` followed by `files`, in order. */
-export const manifestSchema = z.object({
-  hexKey: z.hex().length(64),
+/** The first line of the age file. The batches of `tables` follow it, in order. */
+const manifestSchema = z.object({
   schemaVersion: z.int().positive(),
   preferences: preferencesSchema,
   tables: z.array(tableEntrySchema),
@@ -29,10 +36,23 @@ export const manifestSchema = z.object({
 export type Manifest = z.infer<typeof manifestSchema>;
 export type TableEntry = z.infer<typeof tableEntrySchema>;
 
+export async function readManifest(
+  library: ByteSource,
+): Promise<{ manifest: Manifest; rowsOffset: number }> {
+  let rowsOffset = 0;
+  for await (const chunk of streamBytes(library)) {
+    const lineFeedIndex = chunk.indexOf(LINE_FEED);
+    rowsOffset += lineFeedIndex === -1 ? chunk.length : lineFeedIndex + 1;
+    if (lineFeedIndex !== -1) break;
+  }
+  const json = new TextDecoder().decode(await library.readRange(0, rowsOffset));
+  return { manifest: manifestSchema.parse(JSON.parse(json)), rowsOffset };
+}
+
 export function sumTableBytes(tables: TableEntry[]): number {
   return tables.flatMap((table) => table.batchSizes).reduce((sum, size) => sum + size, 0);
 }
 
-export function sumFileBytes(files: Manifest['files']): number {
+export function sumFileBytes(files: FileEntry[]): number {
   return files.reduce((sum, file) => sum + file.sizeBytes, 0);
 }

@@ -3,8 +3,8 @@ import { sql } from 'drizzle-orm';
 
 import type { Transaction } from '../persistence/database';
 import migrations from '../persistence/migrations/statements.json';
-import type { OpenBackup } from './backup-container';
 import { insertBatch } from './row-batches';
+import type { StagedBackup } from './stage-backup';
 
 /** Dropping a table also drops its indexes and triggers, and an FTS5 table its shadow tables. */
 async function recreateSchema(transaction: Transaction, schemaVersion: number): Promise<void> {
@@ -20,14 +20,14 @@ async function recreateSchema(transaction: Transaction, schemaVersion: number): 
 
 async function insertTables(
   transaction: Transaction,
-  { manifest, payload }: OpenBackup,
+  { manifest, library, rowsOffset }: StagedBackup,
 ): Promise<void> {
-  let offset = 0;
+  let offset = rowsOffset;
   for (const table of manifest.tables) {
     // Migrations and AUTOINCREMENT insert rows of their own.
     await transaction.run(sql`DELETE FROM ${sql.identifier(table.name)}`);
     for (const batchSize of table.batchSizes) {
-      await insertBatch(transaction, table, await payload.readRange(offset, offset + batchSize));
+      await insertBatch(transaction, table, await library.readRange(offset, offset + batchSize));
       offset += batchSize;
     }
   }
@@ -45,7 +45,7 @@ async function rebuildFullTextIndex(transaction: Transaction): Promise<void> {
 }
 
 /** Requires that foreign keys are off. The next `openDatabase` migrates an older backup's schema. */
-export async function replaceTables(transaction: Transaction, backup: OpenBackup): Promise<void> {
+export async function replaceTables(transaction: Transaction, backup: StagedBackup): Promise<void> {
   await recreateSchema(transaction, backup.manifest.schemaVersion);
   // The backup already has the rows that the triggers would insert.
   const triggers = await transaction.values<[string, string]>(

@@ -4,8 +4,8 @@ import { type SQL, sql } from 'drizzle-orm';
 import type { Transaction } from '../persistence/database';
 import type { TableEntry } from './manifest';
 
-// A batch is a JSON array of rows in UTF-8. SQLite encodes and parses it, which is much faster
-// than Hermes would be.
+// A batch is one line of UTF-8: a JSON array of rows. SQLite encodes and parses it, which is much
+// faster than Hermes would be.
 
 const MAX_BATCH_ROW_COUNT = 2_000;
 
@@ -69,7 +69,7 @@ export async function* readBatches(
     const lastRowid = await findBatchEnd(transaction, table, previousRowid);
     if (lastRowid === null) return;
     const rows = await transaction.values<[Uint8Array]>(sql`
-      SELECT CAST(json_group_array(json_array(${values}) ORDER BY rowid) AS BLOB)
+      SELECT CAST(json_group_array(json_array(${values}) ORDER BY rowid) || char(10) AS BLOB)
       FROM ${sql.identifier(table.name)} WHERE rowid > ${previousRowid} AND rowid <= ${lastRowid}`);
     for (const [batch] of rows) yield batch;
     previousRowid = lastRowid;

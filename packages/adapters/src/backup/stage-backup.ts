@@ -1,20 +1,36 @@
 import type { BackupOptions } from '@saidso/core/backup/backup';
-import { AppError, assertNotAborted } from '@saidso/core/errors/app-error';
+import { AppError } from '@saidso/core/errors/app-error';
 import { type ByteSource, streamBytes } from '@saidso/core/files/byte-source';
 import type { Device } from '@saidso/core/ports/device';
 import type { FileEntry, FileSystem } from '@saidso/core/ports/file-system';
 
-import { ENCRYPTED_DIRECTORY } from '../files/encrypted-file-store';
+import { createEncryptedFileStore, ENCRYPTED_DIRECTORY } from '../files/encrypted-file-store';
 import migrations from '../persistence/migrations/statements.json';
 import { assertFreeSpace } from './assert-free-space';
-import { type OpenBackup, openBackup, sliceSource } from './backup-container';
-import { sumFileBytes, sumTableBytes } from './manifest';
+import {
+  assertArchiveEnd,
+  assertBackupFile,
+  LIBRARY_MEMBER_NAME,
+  openArchive,
+  readBody,
+  readMember,
+  throwDamagedBackup,
+} from './backup-archive';
+import { extractFiles } from './extract-files';
+import { type Manifest, readManifest, sumFileBytes } from './manifest';
+import { createProgressTracker } from './progress-tracker';
 
 /** Restored rows are written to the database and its write-ahead log, with their indexes. */
 const DATABASE_SPACE_FACTOR = 3;
 
 /** An authenticated backup whose files are on the device, where no row refers to them yet. */
-export interface StagedBackup extends OpenBackup {
+export interface StagedBackup {
+  manifest: Manifest;
+  /** The age file's plaintext, stored at `libraryPath` under a key that exists only in memory. */
+  library: ByteSource;
+  libraryPath: string;
+  /** The offset in `library` of the first batch of rows. */
+  rowsOffset: number;
   addedPaths: Set<string>;
 }
 
@@ -25,36 +41,8 @@ async function listMissingFiles(fileSystem: FileSystem, files: FileEntry[]): Pro
   return files.filter(({ path, sizeBytes }) => sizeByPath.get(path) !== sizeBytes);
 }
 
-/** Reads the whole payload, which authenticates it, and writes the files in `addedPaths`. */
-async function extractFiles(
-  fileSystem: FileSystem,
-  { manifest, payload, addedPaths }: StagedBackup,
-  { signal, onProgress }: BackupOptions,
-): Promise<void> {
-  let offset = 0;
-  async function readEntry(sizeBytes: number, outputPath?: string): Promise<void> {
-    for await (const bytes of streamBytes(sliceSource(payload, offset, offset + sizeBytes))) {
-      assertNotAborted(signal);
-      if (outputPath) await fileSystem.appendBytes(outputPath, bytes);
-      offset += bytes.length;
-      onProgress?.(offset / payload.sizeBytes);
-    }
-  }
-
-  await readEntry(sumTableBytes(manifest.tables));
-  for (const { path, sizeBytes } of manifest.files) {
-    if (addedPaths.has(path)) {
-      await fileSystem.deleteFile(path);
-      await fileSystem.appendBytes(path, new Uint8Array());
-      await readEntry(sizeBytes, path);
-    } else {
-      await readEntry(sizeBytes);
-    }
-  }
-}
-
-export async function deleteStagedFiles(device: Device, backup: StagedBackup): Promise<void> {
-  for (const path of backup.addedPaths) await device.fileSystem.deleteFile(path);
+export async function deleteFiles(fileSystem: FileSystem, paths: Set<string>): Promise<void> {
+  for (const path of paths) await fileSystem.deleteFile(path);
 }
 
 /** Leaves the library as it is, so it can run while the services do. */
@@ -63,25 +51,36 @@ export async function stageBackup(
   source: ByteSource,
   options: BackupOptions,
 ): Promise<StagedBackup> {
-  const { cryptography, fileSystem } = device;
-  const { manifest, payload } = await openBackup(cryptography, source, options.passphrase);
-  if (manifest.schemaVersion > migrations.length) {
-    throw new AppError(
-      'backup_too_new',
-      `schemaVersion is ${manifest.schemaVersion}; this build supports up to ${migrations.length}`,
-    );
-  }
-  const missingFiles = await listMissingFiles(fileSystem, manifest.files);
-  await assertFreeSpace(
-    fileSystem,
-    sumFileBytes(missingFiles) + sumTableBytes(manifest.tables) * DATABASE_SPACE_FACTOR,
-  );
-  const backup = { manifest, payload, addedPaths: new Set(missingFiles.map(({ path }) => path)) };
+  const { fileSystem } = device;
+  const fileStore = createEncryptedFileStore(device);
+  await assertBackupFile(source);
+  const { decryptWithPassphrase } = await import('./passphrase-encryption');
+  const trackProgress = createProgressTracker(source.sizeBytes, options);
+  const archive = openArchive(trackProgress(streamBytes(source)));
+
+  const { header, body } = await readMember(archive, LIBRARY_MEMBER_NAME);
+  const plaintext = await decryptWithPassphrase(body, options.passphrase).catch(throwDamagedBackup);
+  await assertFreeSpace(fileSystem, header.size);
+  const libraryFile = await fileStore.writeFile(readBody(plaintext));
+  const addedPaths = new Set([libraryFile.path]);
   try {
-    await extractFiles(fileSystem, backup, options);
-    return backup;
+    const library = await fileStore.openFile(libraryFile);
+    const { manifest, rowsOffset } = await readManifest(library).catch(throwDamagedBackup);
+    if (manifest.schemaVersion > migrations.length) {
+      throw new AppError(
+        'backup_too_new',
+        `schemaVersion is ${manifest.schemaVersion}; this build supports up to ${migrations.length}`,
+      );
+    }
+    const missingFiles = await listMissingFiles(fileSystem, manifest.files);
+    const requiredBytes = sumFileBytes(missingFiles) + library.sizeBytes * DATABASE_SPACE_FACTOR;
+    await assertFreeSpace(fileSystem, requiredBytes);
+    for (const { path } of missingFiles) addedPaths.add(path);
+    await extractFiles(device, archive, manifest, addedPaths);
+    await assertArchiveEnd(archive);
+    return { manifest, library, libraryPath: libraryFile.path, rowsOffset, addedPaths };
   } catch (error) {
-    await deleteStagedFiles(device, backup);
+    await deleteFiles(fileSystem, addedPaths);
     throw error;
   }
 }
