@@ -47,7 +47,9 @@ export async function assertBackupFile(source: ByteSource): Promise<void> {
 }
 
 export function openArchive(chunks: AsyncIterator<Uint8Array>): ArchiveReader {
-  return createReadableStream(chunks).pipeThrough(createTarDecoder({ strict: true })).getReader();
+  return createReadableStream(chunks)
+    .pipeThrough(createTarDecoder({ strict: true }))
+    .getReader();
 }
 
 export async function readMember(

@@ -47,7 +47,11 @@ beforeAll(async () => {
   device.deleteStorage();
 });
 
-async function restoreBackup(device: TestDevice, bytes: Uint8Array = backup, passphrase = PASSPHRASE) {
+async function restoreBackup(
+  device: TestDevice,
+  bytes: Uint8Array = backup,
+  passphrase = PASSPHRASE,
+) {
   await commitBackup(device, await stageBackup(device, createByteSource(bytes), { passphrase }));
 }
 
@@ -195,12 +199,22 @@ test.each([
   ['a missing file', () => packTar(members.slice(0, -1)), 'damaged_backup'],
   ['a missing age file', () => packTar(members.slice(1)), 'not_a_backup'],
   ['an additional member', () => packTar([...members, members[1]]), 'damaged_backup'],
-  ['an emptied file', () => packWithFirstFile(members[1].header.name, new Uint8Array()), 'damaged_backup'],
-  ['a renamed file', () => packWithFirstFile('encrypted/../renamed', members[1].data!), 'damaged_backup'],
+  [
+    'an emptied file',
+    () => packWithFirstFile(members[1].header.name, new Uint8Array()),
+    'damaged_backup',
+  ],
+  [
+    'a renamed file',
+    () => packWithFirstFile('encrypted/../renamed', members[1].data!),
+    'damaged_backup',
+  ],
 ])('%s changes nothing', async (_name, createBytes, expectedCode) => {
   const { device, snapshot } = await createDeviceWithLibrary();
 
-  await expect(restoreBackup(device, await createBytes())).rejects.toMatchObject({ code: expectedCode });
+  await expect(restoreBackup(device, await createBytes())).rejects.toMatchObject({
+    code: expectedCode,
+  });
 
   expect(await takeStorageSnapshot(device)).toEqual(snapshot);
 });

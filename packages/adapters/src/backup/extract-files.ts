@@ -30,7 +30,10 @@ export async function extractFiles(
   for (const { path, sizeBytes, hexKey, damagedBlocks } of manifest.files) {
     const { header, body } = await readMember(archive, path);
     if (header.size !== sizeBytes) {
-      throw new AppError('damaged_backup', `${path} is ${header.size} bytes; expected ${sizeBytes}`);
+      throw new AppError(
+        'damaged_backup',
+        `${path} is ${header.size} bytes; expected ${sizeBytes}`,
+      );
     }
     const chunks = readBody(body);
     const ciphertext = outputPaths.has(path) ? teeToFile(fileSystem, path, chunks) : chunks;

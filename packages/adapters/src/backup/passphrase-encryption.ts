@@ -25,9 +25,7 @@ export interface PassphraseEncrypter {
 }
 
 /** Runs scrypt now, and returns a transform stream that encrypts one plaintext. */
-export async function createPassphraseEncrypter(
-  passphrase: string,
-): Promise<PassphraseEncrypter> {
+export async function createPassphraseEncrypter(passphrase: string): Promise<PassphraseEncrypter> {
   const encrypter = new Encrypter();
   // Keyboards differ in whether they compose accented letters.
   encrypter.setPassphrase(passphrase.normalize());

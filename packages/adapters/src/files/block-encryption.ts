@@ -7,15 +7,11 @@ import { type Cipher, CIPHER_OVERHEAD_BYTES } from '@saidso/core/ports/cryptogra
 import { splitIntoBlocks } from './split-into-blocks';
 
 export const PLAINTEXT_BLOCK_BYTES = 256 * 1024;
-const CIPHERTEXT_BLOCK_BYTES = PLAINTEXT_BLOCK_BYTES + CIPHER_OVERHEAD_BYTES;
+export const CIPHERTEXT_BLOCK_BYTES = PLAINTEXT_BLOCK_BYTES + CIPHER_OVERHEAD_BYTES;
 
 /** Authenticating the index makes reordered blocks fail to decrypt. */
-function encodeBlockIndex(blockIndex: number): Uint8Array {
+export function encodeBlockIndex(blockIndex: number): Uint8Array {
   return utf8ToBytes(String(blockIndex));
-}
-
-export function getCiphertextBytes(plaintextBytes: number): number {
-  return plaintextBytes + Math.ceil(plaintextBytes / PLAINTEXT_BLOCK_BYTES) * CIPHER_OVERHEAD_BYTES;
 }
 
 export async function* encryptBlocks(

@@ -13,10 +13,10 @@ export async function shareBackup(
   if (partPaths.length > 0) {
     throw new AppError('unsaved_recording', `${partPaths.length} recording parts are not saved`);
   }
-  const fileName = `Saidso ${getToday(device.clock)}.saidso`;
+  const fileName = `Saidso ${getToday(device.clock)}.tar`;
   const file = await backupWriter.writeBackup(
     (content) => writeExportFile(device, fileName, content),
     options,
   );
-  await shareExportFile(device, file, 'application/octet-stream');
+  await shareExportFile(device, file, 'application/x-tar');
 }
