@@ -76,7 +76,7 @@ export function BottomSheet({
               </ScrollView>
             </View>
           </SlideUpView>
-          <ToastOutlet />
+          <ToastOutlet edge="top" />
         </KeyboardAvoidingView>
       </ThemeProvider>
     </Modal>

@@ -10,8 +10,9 @@ const TOAST_DURATION_MS = 6_000;
 
 /** Clears the tab bar and the controls above it, and the player. */
 const BOTTOM_OFFSET_POINTS = 140;
+const TOP_OFFSET_POINTS = 8;
 
-export function ToastOutlet(): ReactNode {
+export function ToastOutlet({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }): ReactNode {
   const outletId = useId();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
@@ -32,7 +33,11 @@ export function ToastOutlet(): ReactNode {
     <View
       pointerEvents={action ? 'box-none' : 'none'}
       className="absolute right-4 left-4"
-      style={{ bottom: insets.bottom + keyboardHeight + BOTTOM_OFFSET_POINTS }}
+      style={
+        edge === 'top'
+          ? { top: insets.top + TOP_OFFSET_POINTS }
+          : { bottom: insets.bottom + keyboardHeight + BOTTOM_OFFSET_POINTS }
+      }
     >
       <View
         role="status"
