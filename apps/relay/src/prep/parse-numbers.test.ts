@@ -30,3 +30,7 @@ test('parses any integer that is written with separators', () => {
     { seed: 1 },
   );
 });
+
+test('keeps "per cent" with its number', () => {
+  expect(parseNumbers('ten per cent at most')).toEqual([{ text: 'ten per cent', value: 10 }]);
+});

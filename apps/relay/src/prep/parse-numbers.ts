@@ -28,7 +28,7 @@ const UNIT = SMALL_NUMBER_WORDS.slice(0, 10).join('|');
 const WORD_GROUP = String.raw`(?:(?:${TENS_WORDS.replaceAll(' ', '|')})(?:[ -](?:${UNIT})\b)?|${SMALL_NUMBER_WORDS.join('|')})\b`;
 const SCALE = String.raw`(?: ?(?:${[...SCALE_BY_WORD.keys()].join('|')})\b){1,2}`;
 const NUMBER_PATTERN = new RegExp(
-  String.raw`\p{Sc}?\b(?:${NUMERAL}|${WORD_GROUP}(?:${SCALE}(?: and)? ${WORD_GROUP}){0,3}(?: point(?: (?:${UNIT})\b){1,3})?)(?:${SCALE})?(?:%| percent\b|(?:st|nd|rd|th)\b)?`,
+  String.raw`\p{Sc}?\b(?:${NUMERAL}|${WORD_GROUP}(?:${SCALE}(?: and)? ${WORD_GROUP}){0,3}(?: point(?: (?:${UNIT})\b){1,3})?)(?:${SCALE})?(?:%| per ?cent\b|(?:st|nd|rd|th)\b)?`,
   'giu',
 );
 

@@ -18,7 +18,7 @@ export interface Specific {
 /** Returns the distinct figures, dates and names in `text`, in that order. */
 export function findSpecifics(text: string, language: string): Specific[] {
   const figures = parseNumbers(text).map((figure): Specific => ({
-    kind: /%|percent/i.test(figure.text) ? 'percentage' : 'number',
+    kind: /%|per ?cent/i.test(figure.text) ? 'percentage' : 'number',
     text: figure.text,
     key: String(figure.value),
   }));
