@@ -30,6 +30,8 @@ export function getTarget(
   label: TrainingLabel,
 ): boolean | undefined {
   if (label === 'spontaneous') return corpus !== 'model-labelled';
+  if (label === 'stated_decision')
+    return labels.includes('decision_or_action') ? undefined : labels.includes('decision');
   const isLabelled = labels.includes(label.replace('meeting_', ''));
   if (corpus === 'talks') return /decision|action|question/.test(label) ? false : undefined;
   if (corpus === 'model-labelled') return label.startsWith('meeting_') ? undefined : isLabelled;

@@ -25,9 +25,10 @@ import { trainNetwork } from './train-network';
 const SAMPLE_COUNT = 3;
 const STATEMENT_COST = 1.6;
 const MEETING_COSTS = { meeting_decision: 0.7, meeting_action: 2, meeting_extract: 0.2 };
+const STATED_DECISION_COSTS = { recorded: 0.7, modelLabelled: 4 };
 
 /** These balance the two classes, whose sizes differ by the inverse ratio. */
-const SPONTANEOUS_COSTS = { negative: 0.05, positive: 0.35 };
+const SPONTANEOUS_COSTS = { recorded: 0.35, modelLabelled: 0.05 };
 
 type FeaturizedSentence = TrainingSentence & { features: FeatureVector };
 
@@ -44,17 +45,31 @@ function featurizePassages(
   );
 }
 
+/** Gives each sentence the context of a random position in one of the `recordings`. */
+function featurizeInRecordings(
+  sentences: readonly TrainingSentence[],
+  recordings: readonly Passage[],
+  wordVectors: WordVectors,
+): FeaturizedSentence[] {
+  const random = new SeededRandom(3);
+  return sentences.filter(isClassifiable).map((sentence) => {
+    const recording = recordings[random.nextInteger(recordings.length)] ?? [];
+    const index = random.nextInteger(recording.length);
+    return { ...sentence, features: extractFeatures(sentence, index, recording, wordVectors) };
+  });
+}
+
 function trainRegression(
   sentences: readonly FeaturizedSentence[],
   label: Label,
   cost: number,
-  positiveCost: number = cost,
+  modelLabelledCost: number = cost,
 ): Float32Array {
   const examples = sentences.flatMap((sentence) => {
     const isPositive = getTarget(sentence, label);
-    return isPositive === undefined
-      ? []
-      : { features: sentence.features, isPositive, cost: isPositive ? positiveCost : cost };
+    if (isPositive === undefined) return [];
+    const { features, corpus } = sentence;
+    return { features, isPositive, cost: corpus === 'model-labelled' ? modelLabelledCost : cost };
   });
   return trainLogisticRegression(examples);
 }
@@ -81,16 +96,34 @@ export function trainClassifier(
     trainRegression(
       sampledSentences,
       'spontaneous',
-      SPONTANEOUS_COSTS.negative,
-      SPONTANEOUS_COSTS.positive,
+      SPONTANEOUS_COSTS.recorded,
+      SPONTANEOUS_COSTS.modelLabelled,
     ),
   );
 
   reportProgress('regressions: meeting labels');
-  const recordings = conversations.filter(({ corpus }) => corpus !== 'model-labelled');
-  const recordedSentences = featurizePassages(recordings.map(createPassage), wordVectors);
+  const recordings = conversations
+    .filter(({ corpus }) => corpus !== 'model-labelled')
+    .map(createPassage);
+  const recordedSentences = featurizePassages(recordings, wordVectors);
   for (const label of MEETING_LABELS) {
     weights.parameters.set(label, trainRegression(recordedSentences, label, MEETING_COSTS[label]));
   }
+
+  reportProgress('regression: stated_decision');
+  // A question is a decision only through its reply, which the recorded context replaces.
+  const statements = conversations
+    .filter(({ corpus }) => corpus === 'model-labelled')
+    .flatMap(createPassage)
+    .filter(({ text, labels }) => !(text.endsWith('?') && labels.includes('decision')));
+  weights.parameters.set(
+    'stated_decision',
+    trainRegression(
+      [...recordedSentences, ...featurizeInRecordings(statements, recordings, wordVectors)],
+      'stated_decision',
+      STATED_DECISION_COSTS.recorded,
+      STATED_DECISION_COSTS.modelLabelled,
+    ),
+  );
   return weights;
 }

@@ -14,6 +14,9 @@ export const FOLD_COUNT = 4;
 
 const THRESHOLDS = [0.1, 0.15, 0.2, 0.3, 0.4, 0.5];
 
+/** Labels with these prefixes are scored on AMI. */
+const RECORDED_PREFIX_PATTERN = /^(?:meeting|stated)_/;
+
 /** AMI meetings whose ids differ only in the last letter have the same speakers, so they share a fold. */
 function getFold({ corpus, id }: TrainingConversation): number {
   return crc32(corpus === 'ami' ? id.slice(0, -1) : id) % FOLD_COUNT;
@@ -40,7 +43,7 @@ export function validateFold(
 
   return LABELS.flatMap((label) =>
     THRESHOLDS.map((threshold) => {
-      const corpus = label.startsWith('meeting_') ? 'ami' : 'model-labelled';
+      const corpus = RECORDED_PREFIX_PATTERN.test(label) ? 'ami' : 'model-labelled';
       const predictions = results
         .filter(({ conversation }) => conversation.corpus === corpus)
         .map(({ conversation, sentences }) => ({
@@ -49,7 +52,11 @@ export function validateFold(
             isClassifiable(sentence) && sentence.getProbability(label) >= threshold ? index : [],
           ),
         }));
-      return { label, threshold, ...computeMetrics(predictions, label.replace('meeting_', '')) };
+      return {
+        label,
+        threshold,
+        ...computeMetrics(predictions, label.replace(RECORDED_PREFIX_PATTERN, '')),
+      };
     }),
   );
 }

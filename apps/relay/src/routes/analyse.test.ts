@@ -15,6 +15,11 @@ const MEETING = [
   'Ben: Who is going to pay for the extra testing?',
   "Ana: I don't know yet.",
 ];
+const SPONTANEOUS_SPEECH = Array.from({ length: 8 }, () => [
+  "Ben: Yeah, I mean, it's it's sort of, uh, you know, kind of like the other thing.",
+  "Ana: Um, I don't know, I think it's just a bit, uh, something like that.",
+  'Ben: But uh if you if you look at it then you can sort of see it, I guess.',
+]).flat();
 const LECTURE = [
   "Today we're going to talk about inflation.",
   'Inflation is the rate at which the general level of prices rises over time.',
@@ -143,6 +148,15 @@ test('finds decisions at the start, middle and end of 15,000 words', async () =>
     decisions[2],
   ]);
   expect(insights.map((insight) => insight.text)).toEqual(decisions);
+});
+
+test.each([
+  ["So we've decided to move the launch to March.", 1],
+  ["We've chosen the Glasgow venue.", 1],
+  ['We have to decide whether the library opens on Sundays.', 0],
+])('in spontaneous speech, "%s" gives %i confident decisions', async (text, expectedCount) => {
+  const lines = [...SPONTANEOUS_SPEECH, `Ana: ${text}`, ...SPONTANEOUS_SPEECH];
+  expect(await listConfident('decision', lines)).toHaveLength(expectedCount);
 });
 
 test('study notes ask about a term that the lecture defined', async () => {

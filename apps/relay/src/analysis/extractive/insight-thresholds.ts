@@ -5,35 +5,36 @@ import { isClassifiable } from '../../engines/classifier/tagged-sentence';
 import type { ScoredSentence } from './scored-sentence';
 
 export interface Threshold {
-  label: Label;
+  /** The thresholds apply to the product of these labels' probabilities. */
+  labels: Label[];
   suggested: number;
   confident: number;
 }
 
-/** A sentence needs to reach only one threshold of a kind. Values come from `npm run train -- --fold`. */
+/** A sentence needs to reach only one threshold of a kind. Values come from cross-validation. */
 type ThresholdsByKind = Record<InsightKind, Threshold[]>;
 
 const DIRECT_THRESHOLDS: ThresholdsByKind = {
-  decision: [{ label: 'decision', suggested: 0.25, confident: 0.35 }],
-  followup: [{ label: 'action', suggested: 0.25, confident: 0.35 }],
-  question: [{ label: 'open_question', suggested: 0.2, confident: 0.35 }],
-  insight: [{ label: 'key_point', suggested: 0.4, confident: 0.5 }],
-  quote: [{ label: 'quote', suggested: 0.1, confident: 0.25 }],
+  decision: [{ labels: ['decision'], suggested: 0.25, confident: 0.35 }],
+  followup: [{ labels: ['action'], suggested: 0.25, confident: 0.35 }],
+  question: [{ labels: ['open_question'], suggested: 0.2, confident: 0.35 }],
+  insight: [{ labels: ['key_point'], suggested: 0.4, confident: 0.5 }],
+  quote: [{ labels: ['quote'], suggested: 0.1, confident: 0.25 }],
 };
 
 /** In long, unscripted talk, most sentences that sound like a decision are someone thinking aloud. */
 const SPONTANEOUS_THRESHOLDS: ThresholdsByKind = {
   decision: [
-    { label: 'decision', suggested: 0.6, confident: 0.8 },
-    { label: 'meeting_decision', suggested: 0.125, confident: 0.45 },
+    { labels: ['decision', 'stated_decision'], suggested: 0.15, confident: 0.4 },
+    { labels: ['meeting_decision'], suggested: 0.125, confident: 0.3 },
   ],
   followup: [
-    { label: 'action', suggested: 0.6, confident: 0.85 },
-    { label: 'meeting_action', suggested: 0.15, confident: 0.2 },
+    { labels: ['action'], suggested: 0.6, confident: 0.85 },
+    { labels: ['meeting_action'], suggested: 0.15, confident: 0.2 },
   ],
-  question: [{ label: 'open_question', suggested: 0.35, confident: 0.6 }],
-  insight: [{ label: 'key_point', suggested: 0.4, confident: 0.6 }],
-  quote: [{ label: 'quote', suggested: 0.08, confident: 0.25 }],
+  question: [{ labels: ['open_question'], suggested: 0.35, confident: 0.6 }],
+  insight: [{ labels: ['key_point'], suggested: 0.4, confident: 0.6 }],
+  quote: [{ labels: ['quote'], suggested: 0.08, confident: 0.25 }],
 };
 
 const MIN_SPONTANEOUS_SENTENCE_COUNT = 40;

@@ -21,6 +21,10 @@ interface Candidate {
   confidence: number;
 }
 
+function multiplyProbabilities(sentence: ScoredSentence, { labels }: Threshold): number {
+  return labels.reduce((product, label) => product * sentence.getProbability(label), 1);
+}
+
 /** Returns 1 or more if the sentence reaches one of the thresholds of `level`. */
 function measureConfidence(
   sentence: ScoredSentence,
@@ -28,7 +32,7 @@ function measureConfidence(
   level: 'suggested' | 'confident',
 ): number {
   return Math.max(
-    ...thresholds.map((threshold) => sentence.getProbability(threshold.label) / threshold[level]),
+    ...thresholds.map((threshold) => multiplyProbabilities(sentence, threshold) / threshold[level]),
   );
 }
 

@@ -11,8 +11,16 @@ export const STATEMENT_LABELS = [
 /** Learned from recorded meetings, whose annotators marked the sentences that support each item. */
 export const MEETING_LABELS = ['meeting_decision', 'meeting_action', 'meeting_extract'] as const;
 
-/** `spontaneous` tells recorded meetings and talks from the model-labelled conversations. */
-export const LABELS = [...STATEMENT_LABELS, ...MEETING_LABELS, 'spontaneous'] as const;
+/**
+ * `stated_decision` learns from both sources to find a plainly stated decision in recorded speech.
+ * `spontaneous` tells recorded meetings and talks from the model-labelled conversations.
+ */
+export const LABELS = [
+  ...STATEMENT_LABELS,
+  ...MEETING_LABELS,
+  'stated_decision',
+  'spontaneous',
+] as const;
 
 /** The network also learns `rejected`, which teaches it to read the reply to a proposal. */
 export const NETWORK_LABELS = [...STATEMENT_LABELS, 'meeting_extract', 'rejected'] as const;
