@@ -1,1 +1,0 @@
-ALTER TABLE `conversations` ADD `is_audio_truncated` integer DEFAULT false NOT NULL;
