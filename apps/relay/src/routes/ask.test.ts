@@ -64,6 +64,18 @@ describe('the built-in engine', () => {
     expect(answer.includes('What it replaced')).toBe(isReplaced);
   });
 
+  test('quotes the decision before a task on the same topic', async () => {
+    const task = { title: 'Order the launch posters', status: 'todo' };
+    const request = {
+      ...createAskRequest(QUESTION, ['We decided to launch in March.']),
+      tasks: [task],
+    };
+
+    const { answer } = await postQuestion(builtInRelay, request);
+
+    expect(answer).toMatch(/launch in March.*launch posters/s);
+  });
+
   test('gives the not-found answer to a near miss', async () => {
     const request = createAskRequest('Who is catering the launch party?', LAUNCH_TEXTS);
 

@@ -20,6 +20,25 @@ const MAX_RELEVANT_TASK_COUNT = 5;
 interface Selection {
   sentences: CandidateSentence[];
   tasks: AskTask[];
+  /** Tasks that only share a topic with the question follow what was said about it. */
+  areTasksFirst: boolean;
+}
+
+function sortChronologically(sentences: CandidateSentence[]): CandidateSentence[] {
+  return sentences.toSorted(
+    (first, second) =>
+      compareLatestFirst(second.segment, first.segment) || first.index - second.index,
+  );
+}
+
+/** Puts the latest conversation first, and keeps the order of each one's sentences. */
+function groupByConversation(sentences: CandidateSentence[]): CandidateSentence[] {
+  const conversationIds = new Set(
+    sortChronologically(sentences).map(({ segment }) => segment.conversationId),
+  );
+  return [...conversationIds]
+    .reverse()
+    .flatMap((id) => sentences.filter(({ segment }) => segment.conversationId === id));
 }
 
 function selectByTopic(request: AskRequest, matcher: TopicMatcher, speakers: string[]): Selection {
@@ -36,6 +55,7 @@ function selectByTopic(request: AskRequest, matcher: TopicMatcher, speakers: str
   return {
     sentences: pickRelevantSentences(sentences),
     tasks: relevantTasks.slice(0, MAX_RELEVANT_TASK_COUNT),
+    areTasksFirst: false,
   };
 }
 
@@ -43,7 +63,11 @@ function selectByTopic(request: AskRequest, matcher: TopicMatcher, speakers: str
 function selectOverview({ segments, tasks = [] }: AskRequest, question: string): Selection {
   const otherSegments = segments.filter(({ id }) => !tasks.some((task) => task.segmentId === id));
   const candidates = refersToSpeech(question) ? listCandidateSentences(otherSegments) : [];
-  return { sentences: pickOverviewSentences(candidates, question), tasks };
+  return {
+    sentences: sortChronologically(pickOverviewSentences(candidates, question)),
+    tasks,
+    areTasksFirst: true,
+  };
 }
 
 async function selectSources(request: AskRequest): Promise<Selection> {
@@ -57,39 +81,31 @@ async function selectSources(request: AskRequest): Promise<Selection> {
     : selectOverview(request, question);
 }
 
-/** Puts the latest conversation first, and keeps each one's sentences in spoken order. */
-function orderForReading(sentences: CandidateSentence[]): CandidateSentence[] {
-  const spoken = sentences.toSorted(
-    (first, second) =>
-      compareLatestFirst(second.segment, first.segment) || first.index - second.index,
-  );
-  const conversationIds = [...new Set(spoken.map(({ segment }) => segment.conversationId))];
-  return conversationIds
-    .reverse()
-    .flatMap((id) => spoken.filter(({ segment }) => segment.conversationId === id));
-}
-
 /** Answers by quoting sentences and listing tasks. It writes no claim of its own. */
 export const extractiveAnswerer: Answerer = {
   engine: { kind: 'extractive', model: 'sentence-picker' },
 
   async draftAnswer(request, { emitEvent }) {
     const { currentDate, omittedTaskCount = 0 } = request;
-    const { sentences: pickedSentences, tasks } = await selectSources(request);
-    const sentences = orderForReading(pickedSentences);
-    const blocks = [
-      ...renderTasks(tasks, omittedTaskCount, currentDate),
-      ...renderQuotations(sentences, currentDate),
-    ];
+    const { sentences: pickedSentences, tasks, areTasksFirst } = await selectSources(request);
+    const sentences = groupByConversation(pickedSentences);
+    const quotationSection = {
+      blocks: renderQuotations(sentences, currentDate),
+      segments: sentences.map(({ segment }) => segment),
+    };
+    const taskSection = {
+      blocks: renderTasks(tasks, omittedTaskCount, currentDate),
+      segments: tasks.flatMap(({ segmentId }) =>
+        request.segments.filter(({ id }) => id === segmentId),
+      ),
+    };
+    const sections = areTasksFirst
+      ? [taskSection, quotationSection]
+      : [quotationSection, taskSection];
+    const blocks = sections.flatMap((section) => section.blocks);
     if (blocks.length === 0) return null;
     const markdown = joinBlocks(blocks);
     emitEvent({ event: 'text', delta: markdown });
-    const taskSegments = tasks.flatMap(({ segmentId }) =>
-      request.segments.filter(({ id }) => id === segmentId),
-    );
-    return {
-      markdown,
-      citedSegments: [...taskSegments, ...sentences.map(({ segment }) => segment)],
-    };
+    return { markdown, citedSegments: sections.flatMap((section) => section.segments) };
   },
 };
