@@ -1,3 +1,4 @@
+import { SAMPLE_RATE } from '../../../speech/audio/sample-format';
 import type { WindowTranscript } from './moonshine-tasks';
 
 // Surprisal is the negative log-probability, in nats.
@@ -7,6 +8,7 @@ const BASE_ALLOWANCE = 2;
 /** Accepted speech excuses a noisy minute later on, but not a minute of another language. */
 const ALLOWANCE_PER_PRECEDING_SECOND = 0.5;
 const MAX_ALLOWANCE = 30;
+const MIN_DETECTION_SECONDS = 3;
 
 /** Counts distinct trigrams, because the model is confident in a loop but recognizes nothing. */
 function countNovelTokens(tokens: number[]): number {
@@ -26,4 +28,10 @@ export function isEnglishSpeech(
   }
   const allowance = BASE_ALLOWANCE + ALLOWANCE_PER_PRECEDING_SECOND * precedingSpeechSeconds;
   return excessSurprisal <= Math.min(allowance, MAX_ALLOWANCE);
+}
+
+/** Improbable text from so little audio is more often a noise than another language. */
+export function isTooShortForDetection(windows: Float32Array[]): boolean {
+  const sampleCount = windows.reduce((sum, samples) => sum + samples.length, 0);
+  return sampleCount < MIN_DETECTION_SECONDS * SAMPLE_RATE;
 }

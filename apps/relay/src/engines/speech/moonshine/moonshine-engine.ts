@@ -3,7 +3,7 @@ import type { PoolLoader } from '../../workers/pool-loader';
 import { recognizeWindows } from '../recognize-windows';
 import type { SpeechEngine } from '../speech-engine';
 import type { SpeechTasks } from '../speech-worker';
-import { isEnglishSpeech } from './detect-english';
+import { isEnglishSpeech, isTooShortForDetection } from './detect-english';
 import { removeInventedTexts } from './remove-invented-texts';
 
 const MODEL_NAME = 'moonshine-tiny-en';
@@ -25,6 +25,8 @@ export function createMoonshineEngine(loader: PoolLoader<SpeechTasks>): SpeechEn
       // A live chunk is too short to judge.
       const shouldDetect = language === undefined && priority === 'file';
       if (shouldDetect && !isEnglishSpeech(transcripts, options.precedingSpeechSeconds)) {
+        if (isTooShortForDetection(windows))
+          return { language: 'en', texts: windows.map(() => '') };
         throw new RelayError(
           'unsupported_language',
           `the speech does not appear to be English, the only language of ${MODEL_NAME}; ` +
