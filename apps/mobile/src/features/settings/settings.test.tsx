@@ -69,7 +69,10 @@ test('with no relay, the Hub leads to connecting one', async () => {
 });
 
 test('with no relay, a pending conversation explains the next step', async () => {
-  const { services, renderRoute } = await startTestApp();
+  const getHealth = jest
+    .fn()
+    .mockRejectedValue(new AppError('relay_not_configured', 'No relay is stored'));
+  const { services, renderRoute } = await startTestApp({ agent: { getHealth } });
   await services.stores.conversations.insertConversation({
     id: 'pending',
     title: 'Planning',
@@ -80,6 +83,8 @@ test('with no relay, a pending conversation explains the next step', async () =>
     status: 'pending',
     noteStyle: 'general',
   });
+  services.queue.resumeProcessing();
+  await services.queue.waitUntilIdle();
 
   await renderRoute('/conversations/pending');
 
