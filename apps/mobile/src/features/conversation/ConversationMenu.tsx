@@ -15,25 +15,23 @@ import { IconButton } from '../../components/IconButton';
 import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
 import { useDeletionConfirmation } from '../../providers/useDeletionConfirmation';
 import { EmailAddressSheet } from '../export/EmailAddressSheet';
-import { useEmailDocumentMutation, useShareDocumentMutation } from '../export/export-queries';
 import { ExportIndicator } from '../export/ExportIndicator';
+import { useDocumentExport } from '../export/useDocumentExport';
 import { ConversationShareSheet } from '../notes/ConversationShareSheet';
 import { NoteStyleSheet } from '../notes/NoteStyleSheet';
 import { useNotesDocumentLoader } from '../notes/useNotesDocumentLoader';
 import { useDeleteMutation } from './conversation-queries';
 import { RenameSheet } from './RenameSheet';
 
-type SheetName = 'menu' | 'rename' | 'style' | 'share' | 'emailAddress';
+type SheetName = 'menu' | 'rename' | 'style' | 'share';
 
 export function ConversationMenu({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation(['conversation', 'common', 'notes', 'share']);
   const { id, summary, isTranscribed, status } = conversation;
   const [activeSheet, setActiveSheet] = useState<SheetName | null>(null);
   const loadDocument = useNotesDocumentLoader(id);
-  const shareMutation = useShareDocumentMutation(loadDocument);
-  const emailMutation = useEmailDocumentMutation(loadDocument, () =>
-    setActiveSheet('emailAddress'),
-  );
+  const { isExporting, shareDocument, emailDocument, addressSheetProps } =
+    useDocumentExport(loadDocument);
   const deleteMutation = useDeleteMutation(id);
   const closeSheet = (): void => setActiveSheet(null);
 
@@ -52,7 +50,7 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
     hasNotes && {
       icon: FileDown,
       label: t('share:exportPdf'),
-      onPress: () => shareMutation.mutate('pdf'),
+      onPress: () => shareDocument('pdf'),
     },
     hasTranscript && {
       icon: Share,
@@ -62,7 +60,7 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
     hasNotes && {
       icon: Mail,
       label: t('share:email.action'),
-      onPress: () => emailMutation.mutate({}),
+      onPress: emailDocument,
     },
     hasTranscript && {
       icon: MessageCircle,
@@ -79,7 +77,7 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
 
   return (
     <>
-      {(shareMutation.isPending || emailMutation.isPending) && <ExportIndicator />}
+      {isExporting && <ExportIndicator />}
       <IconButton icon={Ellipsis} label={t('menu')} onPress={() => setActiveSheet('menu')} />
       <MenuSheet
         isOpen={activeSheet === 'menu'}
@@ -96,17 +94,10 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
       <ConversationShareSheet
         conversation={conversation}
         isOpen={activeSheet === 'share'}
-        onSelect={shareMutation.mutate}
+        onSelect={shareDocument}
         onClose={closeSheet}
       />
-      {activeSheet === 'emailAddress' && (
-        <EmailAddressSheet
-          isSaving={emailMutation.isPending}
-          // The sheet outlives the composer, because iOS cannot present from a closing modal.
-          onSave={(newAddress) => emailMutation.mutate({ newAddress }, { onSuccess: closeSheet })}
-          onClose={closeSheet}
-        />
-      )}
+      {addressSheetProps && <EmailAddressSheet {...addressSheetProps} />}
     </>
   );
 }

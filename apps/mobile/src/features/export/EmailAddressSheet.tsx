@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TextEditSheet } from '../../components/TextEditSheet';
 
-interface EmailAddressSheetProps {
+export interface EmailAddressSheetProps {
   isSaving: boolean;
   onSave: (address: string) => void;
   onClose: () => void;

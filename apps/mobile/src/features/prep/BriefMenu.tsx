@@ -19,13 +19,10 @@ import { navigateBack } from '../../components/navigate-back';
 import { useServices } from '../../providers/services-context';
 import { useDeletionConfirmation } from '../../providers/useDeletionConfirmation';
 import { EmailAddressSheet } from '../export/EmailAddressSheet';
-import {
-  type DocumentLoader,
-  useEmailDocumentMutation,
-  useShareDocumentMutation,
-} from '../export/export-queries';
+import type { DocumentLoader } from '../export/export-queries';
 import { ExportIndicator } from '../export/ExportIndicator';
 import { ShareFormatSheet } from '../export/ShareFormatSheet';
+import { useDocumentExport } from '../export/useDocumentExport';
 import { describeSource } from './brief-labels';
 import { openBriefEditor } from './brief-route';
 
@@ -39,7 +36,7 @@ export function BriefMenu({ brief, version }: BriefMenuProps): ReactNode {
   const { t } = useTranslation(['prep', 'common', 'share']);
   const services = useServices();
   const { clock } = services.device;
-  const [activeSheet, setActiveSheet] = useState<'menu' | 'share' | 'emailAddress' | null>(null);
+  const [activeSheet, setActiveSheet] = useState<'menu' | 'share' | null>(null);
   const closeSheet = (): void => setActiveSheet(null);
 
   const loadDocument: DocumentLoader = async () => {
@@ -54,10 +51,8 @@ export function BriefMenu({ brief, version }: BriefMenuProps): ReactNode {
         describeSource(source, await resolveMoment(services.stores, source)),
     });
   };
-  const shareMutation = useShareDocumentMutation(loadDocument);
-  const emailMutation = useEmailDocumentMutation(loadDocument, () =>
-    setActiveSheet('emailAddress'),
-  );
+  const { isExporting, shareDocument, emailDocument, addressSheetProps } =
+    useDocumentExport(loadDocument);
   const deleteMutation = useMutation({
     mutationFn: () => deleteBrief(services, brief.id),
     onSuccess: navigateBack,
@@ -66,9 +61,9 @@ export function BriefMenu({ brief, version }: BriefMenuProps): ReactNode {
   const confirmDeletion = useDeletionConfirmation(t('deletion.title'), t('deletion.message'));
 
   const exportItems: MenuItem[] = [
-    { icon: FileDown, label: t('share:exportPdf'), onPress: () => shareMutation.mutate('pdf') },
+    { icon: FileDown, label: t('share:exportPdf'), onPress: () => shareDocument('pdf') },
     { icon: Share, label: t('share:share'), onPress: () => setActiveSheet('share') },
-    { icon: Mail, label: t('brief.email'), onPress: () => emailMutation.mutate({}) },
+    { icon: Mail, label: t('brief.email'), onPress: emailDocument },
   ];
   const items: MenuItem[] = [
     { icon: Pencil, label: t('form.editTitle'), onPress: () => openBriefEditor(brief.id) },
@@ -83,7 +78,7 @@ export function BriefMenu({ brief, version }: BriefMenuProps): ReactNode {
 
   return (
     <>
-      {(shareMutation.isPending || emailMutation.isPending) && <ExportIndicator />}
+      {isExporting && <ExportIndicator />}
       <IconButton icon={Ellipsis} label={t('brief.menu')} onPress={() => setActiveSheet('menu')} />
       <MenuSheet
         isOpen={activeSheet === 'menu'}
@@ -93,16 +88,10 @@ export function BriefMenu({ brief, version }: BriefMenuProps): ReactNode {
       />
       <ShareFormatSheet
         isOpen={activeSheet === 'share'}
-        onSelect={shareMutation.mutate}
+        onSelect={shareDocument}
         onClose={closeSheet}
       />
-      {activeSheet === 'emailAddress' && (
-        <EmailAddressSheet
-          isSaving={emailMutation.isPending}
-          onSave={(newAddress) => emailMutation.mutate({ newAddress }, { onSuccess: closeSheet })}
-          onClose={closeSheet}
-        />
-      )}
+      {addressSheetProps && <EmailAddressSheet {...addressSheetProps} />}
     </>
   );
 }
