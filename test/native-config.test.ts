@@ -22,6 +22,20 @@ test('iOS can record and process in the background', () => {
   expect(ios.infoPlist.UIBackgroundModes).toEqual(expect.arrayContaining(['audio', 'processing']));
 });
 
+test('iOS uses the scene life cycle, without which a build from Xcode 27 crashes at launch', () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
+});
+
+test('iOS maps audio/ogg to a type, because its picker filters by type', () => {
+  expect(ios.infoPlist.UTImportedTypeDeclarations).toMatchObject([
+    { UTTypeTagSpecification: { 'public.mime-type': ['audio/ogg'] } },
+  ]);
+});
+
 test('iOS has no push entitlement', () => {
   expect(ios.entitlements).not.toHaveProperty('aps-environment');
 });
