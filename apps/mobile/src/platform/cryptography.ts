@@ -1,4 +1,4 @@
-import type { Cryptography } from '@saidso/core/ports/cryptography';
+import { CIPHER_OVERHEAD_BYTES, type Cryptography } from '@saidso/core/ports/cryptography';
 import {
   aesDecryptAsync,
   aesEncryptAsync,
@@ -22,8 +22,13 @@ export const cryptography: Cryptography = {
         const ciphertext = await aesEncryptAsync(plaintext, key, { additionalData });
         return ciphertext.combined();
       },
-      decryptBytes: (ciphertext, additionalData) =>
-        aesDecryptAsync(AESSealedData.fromCombined(ciphertext), key, { additionalData }),
+      async decryptBytes(ciphertext, additionalData) {
+        const plaintext = await aesDecryptAsync(AESSealedData.fromCombined(ciphertext), key, {
+          additionalData,
+        });
+        // Before Android 10, the module's output buffer ends with a zero for each byte of the tag.
+        return plaintext.subarray(0, ciphertext.length - CIPHER_OVERHEAD_BYTES);
+      },
     };
   },
 };
