@@ -1,3 +1,5 @@
+import { cpSync } from 'node:fs';
+
 import { createServices } from '@saidso/adapters/create-services';
 import type { AgentService } from '@saidso/core/agent/agent-service';
 import { importAudioFile } from '@saidso/core/import/import-audio-file';
@@ -20,6 +22,14 @@ interface TestServiceOptions {
 export function createScopedTestDevice() {
   const device = createTestDevice();
   onTestFinished(device.deleteStorage);
+  return device;
+}
+
+/** Copies the storage as it is now, which is what a killed process leaves. */
+export function copyKilledDevice(killedDevice: TestDevice) {
+  const device = { ...createScopedTestDevice(), secureStore: killedDevice.secureStore };
+  device.microphone.signal = killedDevice.microphone.signal;
+  cpSync(killedDevice.rootDirectory, device.rootDirectory, { recursive: true });
   return device;
 }
 

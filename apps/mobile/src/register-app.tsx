@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import './theme/theme.css';
 import type { ServiceOptions } from '@saidso/adapters/create-services';
+import { runBackgroundWork } from '@saidso/core/queue/run-background-work';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
@@ -22,13 +23,7 @@ export function registerApp({ platform, Wrapper = Fragment, ...options }: AppOpt
   void preventAutoHideAsync();
   const host = new ServiceHost({ ...options, device: platform.device });
 
-  platform.registerBackgroundWork(async () => {
-    const { bots, queue, reminders } = await host.getServices();
-    await reminders.updateReminders();
-    await bots.syncBots();
-    queue.resumeProcessing();
-    await queue.waitUntilIdle();
-  });
+  platform.registerBackgroundWork(async () => runBackgroundWork(await host.getServices()));
 
   registerRootComponent(() => (
     <ProviderStack platform={platform} host={host}>

@@ -1,23 +1,17 @@
-import { cpSync } from 'node:fs';
-
 import { describe, expect, test } from 'vitest';
 
 import { createCaptureSignal } from '../../../../test/support/device/capture-signals';
 import type { TestDevice } from '../../../../test/support/device/test-device';
 import { listPlaintextParts, recordAudio } from '../../../../test/support/recording';
 import {
-  createScopedTestDevice,
+  copyKilledDevice,
   startTestServices,
   waitForProcessing,
 } from '../../../../test/support/test-services';
 import { AudioCapture } from './capture/audio-capture';
 
-/** Launches on a copy of the storage as it is now, which is what a killed process leaves. */
 async function launchAfterKill(killedDevice: TestDevice) {
-  const device = { ...createScopedTestDevice(), secureStore: killedDevice.secureStore };
-  device.microphone.signal = killedDevice.microphone.signal;
-  cpSync(killedDevice.rootDirectory, device.rootDirectory, { recursive: true });
-  const services = await startTestServices({ device });
+  const services = await startTestServices({ device: copyKilledDevice(killedDevice) });
   await services.recorder.waitUntilIdle();
   return services;
 }
