@@ -1,12 +1,17 @@
 import Database from 'better-sqlite3-multiple-ciphers';
 
+/** The native module returns a blob as an `ArrayBuffer`. */
+function convertBlobs(row: unknown[]) {
+  return row.map((value) => (Buffer.isBuffer(value) ? new Uint8Array(value).buffer : value));
+}
+
 class NativeStatement {
   statement!: Database.Statement;
   private rows: unknown[] = [];
 
   async runAsync(_database, primitiveParameters, blobParameters) {
     const parameters = Object.values({ ...primitiveParameters, ...blobParameters });
-    if (this.statement.reader) this.rows = this.statement.raw().all(parameters);
+    if (this.statement.reader) this.rows = this.statement.raw().all(parameters).map(convertBlobs);
     else this.statement.run(parameters);
     return { lastInsertRowId: 0, changes: 0, firstRowValues: this.rows.shift() ?? [] };
   }

@@ -1,26 +1,14 @@
-import { setAudioModeAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 
+import { fakeAudioModule } from '../../../../test/support/native-modules/fake-audio-module';
 import { audioPlayback } from './audio-playback';
 
-const mockListeners = new Set<(status: object) => void>();
-const mockPlayer = {
-  seekTo: jest.fn(async () => {}),
-  play: jest.fn(),
-  pause: jest.fn(),
-  remove: jest.fn(),
-  release: jest.fn(),
-  addListener(_name: string, listener: (status: object) => void) {
-    mockListeners.add(listener);
-    return { remove: () => mockListeners.delete(listener) };
-  },
-};
+jest.mock(
+  'expo-audio/build/AudioModule',
+  () => require('../../../../test/support/native-modules/fake-audio-module').fakeAudioModule,
+);
 
-jest.mock('expo-audio', () => ({
-  createAudioPlayer: () => mockPlayer,
-  setAudioModeAsync: jest.fn(),
-}));
-
+const { players, setAudioModeAsync } = fakeAudioModule;
 const listener = { onStatusChange: jest.fn(), onEnd: jest.fn(), onError: jest.fn() };
 
 function createPlayer() {
@@ -28,12 +16,12 @@ function createPlayer() {
 }
 
 function emitStatus(status: object) {
-  for (const nativeListener of mockListeners) nativeListener(status);
+  players[0].emit('playbackStatusUpdate', status);
 }
 
 beforeEach(() => {
   jest.clearAllMocks();
-  mockListeners.clear();
+  players.length = 0;
 });
 
 test('plays with the silent switch on', async () => {
@@ -47,7 +35,7 @@ test('plays with the silent switch on', async () => {
 test('seeks exactly, relative to the clip', async () => {
   await (await createPlayer()).playFrom(60_250);
 
-  expect(mockPlayer.seekTo).toHaveBeenCalledWith(0.25, 0, 0);
+  expect(players[0].seekTo).toHaveBeenCalledWith(0.25, 0, 0);
 });
 
 test('reports conversation positions once playback has started', async () => {
@@ -68,6 +56,14 @@ test('reports the end once', async () => {
   expect(listener.onEnd).toHaveBeenCalledTimes(1);
 });
 
+test('reports a native error', async () => {
+  await createPlayer();
+
+  emitStatus({ error: 'Source error' });
+
+  expect(listener.onError).toHaveBeenCalledWith('Source error');
+});
+
 test('a player released during its seek does not start', async () => {
   const player = await createPlayer();
 
@@ -75,7 +71,7 @@ test('a player released during its seek does not start', async () => {
   player.release();
   await startPromise;
 
-  expect(mockPlayer.play).not.toHaveBeenCalled();
+  expect(players[0].playing).toBe(false);
 });
 
 test('only Android plays Ogg', () => {

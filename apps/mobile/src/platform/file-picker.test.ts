@@ -7,7 +7,9 @@ const OPTIONS = { mimeTypes: ['audio/mpeg'], multiple: false };
 
 const mockGetDocument = jest.fn();
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-crypto/build/ExpoCrypto', () => ({
+  randomUUID: () => require('node:crypto').randomUUID(),
+}));
 jest.mock('expo-document-picker/build/ExpoDocumentPicker', () => ({
   getDocumentAsync: (options) => mockGetDocument(options),
 }));

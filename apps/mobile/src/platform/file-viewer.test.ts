@@ -1,32 +1,40 @@
-import { startActivityAsync } from 'expo-intent-launcher';
-import { shareAsync } from 'expo-sharing';
+import { File } from 'expo-file-system';
+import nativeIntentLauncher from 'expo-intent-launcher/build/ExpoIntentLauncher';
+import nativeSharing from 'expo-sharing/build/SharingNativeModule';
 import { Platform } from 'react-native';
 
 import { fileViewer } from './file-viewer';
 
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({ startActivity: jest.fn() }));
+jest.mock('expo-sharing/build/SharingNativeModule', () => ({ shareAsync: jest.fn() }));
 
 const FILE = { uri: 'file:///cache/plan.pdf', name: 'plan.pdf', mimeType: 'application/pdf' };
+const CONTENT_URI = 'content://provider/cache/plan.pdf';
 
 if (Platform.OS === 'ios') {
   test('offers the file in the share sheet', async () => {
     await fileViewer.openFile(FILE);
 
-    expect(shareAsync).toHaveBeenCalledWith(FILE.uri, expect.anything());
+    expect(nativeSharing.shareAsync).toHaveBeenCalledWith(FILE.uri, {
+      dialogTitle: FILE.name,
+      mimeType: FILE.mimeType,
+    });
   });
 } else {
-  test('starts a VIEW intent with read permission', async () => {
+  test('starts a VIEW intent that may read the content URI', async () => {
+    jest.spyOn(File.prototype, 'contentUri', 'get').mockReturnValue(CONTENT_URI);
+
     await fileViewer.openFile(FILE);
 
-    expect(startActivityAsync).toHaveBeenCalledWith(
-      'android.intent.action.VIEW',
-      expect.objectContaining({ type: FILE.mimeType, flags: 1 }),
-    );
+    expect(nativeIntentLauncher.startActivity).toHaveBeenCalledWith('android.intent.action.VIEW', {
+      data: CONTENT_URI,
+      type: FILE.mimeType,
+      flags: 1,
+    });
   });
 
   test('rejects with no_file_viewer when no activity handles the intent', async () => {
-    jest.mocked(startActivityAsync).mockRejectedValueOnce(new Error('No Activity found'));
+    nativeIntentLauncher.startActivity.mockRejectedValueOnce(new Error('No Activity found'));
 
     await expect(fileViewer.openFile(FILE)).rejects.toMatchObject({ code: 'no_file_viewer' });
   });

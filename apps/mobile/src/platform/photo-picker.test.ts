@@ -4,7 +4,19 @@ import { photoPicker } from './photo-picker';
 
 const mockLaunchImageLibrary = jest.fn();
 
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: () => mockLaunchImageLibrary() }));
+jest.mock('expo-image-picker/src/ExponentImagePicker', () => ({
+  launchImageLibraryAsync: (options) => mockLaunchImageLibrary(options),
+}));
+
+test('offers images, those stored only in iCloud included', async () => {
+  mockLaunchImageLibrary.mockResolvedValue({ canceled: true, assets: null });
+
+  await photoPicker.pickPhotos();
+
+  expect(mockLaunchImageLibrary).toHaveBeenCalledWith(
+    expect.objectContaining({ mediaTypes: ['images'], shouldDownloadFromNetwork: true }),
+  );
+});
 
 test('returns no photos when the user cancels', async () => {
   mockLaunchImageLibrary.mockResolvedValue({ canceled: true, assets: null });

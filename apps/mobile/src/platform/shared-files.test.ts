@@ -1,13 +1,15 @@
 import { File, Paths } from 'expo-file-system';
-import { getResolvedSharedPayloadsAsync } from 'expo-sharing';
+import nativeSharing from 'expo-sharing/build/SharingNativeModule';
 
 import { takeSharedFiles } from './shared-files';
 
 const mockPayloads: object[] = [];
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-crypto/build/ExpoCrypto', () => ({
+  randomUUID: () => require('node:crypto').randomUUID(),
+}));
 
-jest.mock('expo-sharing', () => ({
+jest.mock('expo-sharing/build/SharingNativeModule', () => ({
   getSharedPayloads: () => [...mockPayloads],
   getResolvedSharedPayloadsAsync: jest.fn(async () => [...mockPayloads]),
   clearSharedPayloads: () => mockPayloads.splice(0),
@@ -30,9 +32,16 @@ beforeEach(() => jest.clearAllMocks());
 test('a shared file leaves the directory that the module clears', async () => {
   const sharedCopy = shareVoiceNote();
 
-  const [file] = await takeSharedFiles();
+  await takeSharedFiles();
 
   expect(sharedCopy.exists).toBe(false);
+});
+
+test('a shared file keeps its content', async () => {
+  shareVoiceNote();
+
+  const [file] = await takeSharedFiles();
+
   expect(await file?.source.readRange(0, 3)).toEqual(Uint8Array.of(1, 2, 3));
 });
 
@@ -55,5 +64,5 @@ test('a shared link is never requested', async () => {
 
   await takeSharedFiles();
 
-  expect(getResolvedSharedPayloadsAsync).not.toHaveBeenCalled();
+  expect(nativeSharing.getResolvedSharedPayloadsAsync).not.toHaveBeenCalled();
 });

@@ -1,19 +1,28 @@
-import { speak } from 'expo-speech';
+import nativeSpeech from 'expo-speech/build/ExponentSpeech';
 
 import { speechSynthesizer } from './speech-synthesizer';
 
-jest.mock('expo-speech', () => ({ speak: jest.fn() }));
+jest.mock('expo-speech/build/ExponentSpeech', () =>
+  Object.assign(new globalThis.expo.NativeModule(), { speak: jest.fn() }),
+);
 
-test.each(['onDone', 'onStopped'] as const)('speakText resolves at %s', async (callbackName) => {
-  jest.mocked(speak).mockImplementation((_text, options) => void options?.[callbackName]?.());
+function emitUtteranceEvent(eventName: string) {
+  const [id] = nativeSpeech.speak.mock.lastCall;
+  nativeSpeech.emit(`Exponent.${eventName}`, { id });
+}
 
-  await expect(speechSynthesizer.speakText('Why?', 'en')).resolves.toBeUndefined();
+test.each(['speakingDone', 'speakingStopped'])('speakText resolves at %s', async (eventName) => {
+  const speechPromise = speechSynthesizer.speakText('Why?', 'en');
+
+  emitUtteranceEvent(eventName);
+
+  await expect(speechPromise).resolves.toBeUndefined();
 });
 
 test('speakText rejects if the device has no speech engine', async () => {
-  jest.mocked(speak).mockImplementation((_text, options) => void options?.onError?.(new Error()));
+  const speechPromise = speechSynthesizer.speakText('Why?');
 
-  await expect(speechSynthesizer.speakText('Why?')).rejects.toMatchObject({
-    code: 'speech_unavailable',
-  });
+  emitUtteranceEvent('speakingError');
+
+  await expect(speechPromise).rejects.toMatchObject({ code: 'speech_unavailable' });
 });
