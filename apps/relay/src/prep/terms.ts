@@ -3,7 +3,7 @@ import { stemmer } from 'stemmer';
 
 import { STOP_WORDS } from '../engines/glove/stop-words';
 import { splitWords } from '../text/split-words';
-import { isFigureWord } from './parse-numbers';
+import { isFigureWord } from '../text/parse-numbers';
 
 const IGNORED_WORDS = new Set([...STOP_WORDS].map((word) => word.replace("'", '')));
 

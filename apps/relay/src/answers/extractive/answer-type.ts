@@ -1,4 +1,4 @@
-import { parseNumbers } from '../../prep/parse-numbers';
+import { parseNumbers } from '../../text/parse-numbers';
 import { splitWords } from '../../text/split-words';
 import { TIME_WORDS } from '../../text/time-words';
 

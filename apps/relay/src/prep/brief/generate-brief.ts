@@ -2,7 +2,7 @@ import type { BriefContent, BriefPoint, BriefRequest } from '@saidso/contracts/b
 import { collapseWhitespace } from '@saidso/contracts/plain-text';
 
 import { estimateTokenCount } from '../../engines/language-model';
-import { parseNumbers } from '../parse-numbers';
+import { parseNumbers } from '../../text/parse-numbers';
 import type { PrepEngines } from '../prep-engines';
 import {
   BRIEF_PROMPT,

@@ -1,6 +1,6 @@
 import type { BriefRequest } from '@saidso/contracts/brief';
 
-import { parseNumbers } from '../parse-numbers';
+import { parseNumbers } from '../../text/parse-numbers';
 import type { PrepEngines } from '../prep-engines';
 import { extractTerms } from '../terms';
 import {

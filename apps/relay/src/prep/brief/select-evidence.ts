@@ -1,5 +1,5 @@
 import { countSharedTerms } from '../../analysis/insights/claim-terms';
-import { parseNumbers } from '../parse-numbers';
+import { parseNumbers } from '../../text/parse-numbers';
 import type { RankedEvidence } from './evidence';
 
 const MIN_DUPLICATE_OVERLAP = 0.8;

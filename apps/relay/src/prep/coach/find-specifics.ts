@@ -1,5 +1,5 @@
 import { splitSentences } from '../../text/split-sentences';
-import { parseNumbers } from '../parse-numbers';
+import { parseNumbers } from '../../text/parse-numbers';
 
 const DATE_PATTERN =
   /\b(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|january|february|march|april|june|july|august|september|october|november|december|tomorrow|tonight|this afternoon)\b/gi;
