@@ -12,11 +12,9 @@ test('lines are intact wherever the bytes are split', async () => {
       fc.array(lineArbitrary),
       fc.integer({ min: 1, max: 20 }),
       async (expectedLines, chunkSize) => {
-        const stream = ReadableStream.from(
-          splitIntoBlocks([Buffer.from(expectedLines.join('\n'))], chunkSize),
-        );
+        const stream = splitIntoBlocks([Buffer.from(expectedLines.join('\n'))], chunkSize);
         const lines = [];
-        for await (const line of readLines(stream, () => {})) lines.push(line);
+        for await (const line of readLines(stream)) lines.push(line);
         expect(lines).toEqual(expectedLines);
       },
     ),

@@ -2,12 +2,15 @@ import { errorResponseSchema } from '@saidso/contracts/errors';
 import { streamEventSchema } from '@saidso/contracts/stream';
 import type { CallOptions } from '@saidso/core/agent/agent-service';
 import { AppError } from '@saidso/core/errors/app-error';
+import type { ByteStream } from '@saidso/core/files/byte-source';
 import { z } from 'zod';
+
+import { readLines } from './read-lines';
 
 export interface RelayResponse {
   status: number;
   retryAfterSeconds: number | undefined;
-  lines: AsyncIterable<string>;
+  content: ByteStream;
 }
 
 /** Returns undefined for invalid JSON, which no schema accepts. */
@@ -19,16 +22,17 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** Dispatches the stream events and returns the rest of the body. */
-async function readBody(lines: AsyncIterable<string>, options: CallOptions): Promise<unknown> {
-  let body = '';
-  for await (const line of lines) {
-    const { data: event } = streamEventSchema.safeParse(parseJson(line));
-    if (!event) body += line;
+/** Dispatches the stream events, and returns the JSON value of the last other line. */
+async function readBody(content: ByteStream, options: CallOptions): Promise<unknown> {
+  let body: unknown;
+  for await (const line of readLines(content)) {
+    const value = parseJson(line);
+    const { data: event } = streamEventSchema.safeParse(value);
+    if (!event) body = value;
     else if (event.event === 'progress') options.onProgress?.(event.fraction);
     else if (event.event === 'text') options.onText?.(event.delta);
   }
-  return parseJson(body);
+  return body;
 }
 
 export async function readRelayResponse<Result>(
@@ -36,7 +40,7 @@ export async function readRelayResponse<Result>(
   schema: z.ZodType<Result>,
   options: CallOptions,
 ): Promise<Result> {
-  const body = await readBody(response.lines, options);
+  const body = await readBody(response.content, options);
 
   const error = errorResponseSchema.safeParse(body).data?.error;
   if (error || response.status >= 300) {

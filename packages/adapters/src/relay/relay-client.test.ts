@@ -96,3 +96,25 @@ test('reports a relay that stops during the response as unreachable', async () =
     client.sendRequest(REQUEST, { onProgress: () => server.close() }),
   ).rejects.toMatchObject({ code: 'relay_unreachable' });
 });
+
+async function failToSave() {
+  throw new Error('ENOSPC');
+}
+
+test('does not report a download that cannot be saved as a network failure', async () => {
+  const { client } = await startClient(createStalledResponse);
+
+  await expect(client.downloadFile(REQUEST, failToSave)).rejects.toEqual(new Error('ENOSPC'));
+});
+
+test('closes the connection of a download that cannot be saved', async () => {
+  const onClose = vi.fn();
+  const { client } = await startClient((request) => {
+    request.signal.addEventListener('abort', onClose);
+    return createStalledResponse();
+  });
+
+  await client.downloadFile(REQUEST, failToSave).catch(() => {});
+
+  await vi.waitFor(() => expect(onClose).toHaveBeenCalled(), 20_000);
+});

@@ -4,10 +4,10 @@ import { AppError, assertNotAborted } from '@saidso/core/errors/app-error';
 import type { ByteStream } from '@saidso/core/files/byte-source';
 import type { Device } from '@saidso/core/ports/device';
 import type { RelayConnection } from '@saidso/core/settings/relay-connection';
-import { create as createAxios } from 'axios';
+import { type AxiosRequestConfig, create as createAxios } from 'axios';
 import { z } from 'zod';
 
-import { readChunks, readLines } from './read-lines';
+import { readChunks } from '../files/web-streams';
 import { readRelayResponse, type RelayResponse } from './read-relay-response';
 
 export const INACTIVITY_TIMEOUT_MS = 60_000;
@@ -54,6 +54,25 @@ function getExactBuffer(bytes: Uint8Array): ArrayBufferLike {
   return bytes.length === bytes.buffer.byteLength ? bytes.buffer : new Uint8Array(bytes).buffer;
 }
 
+function createRequestConfig(
+  { method, path, query, headers, body }: RelayCall,
+  connection: RelayConnection,
+): AxiosRequestConfig {
+  return {
+    method,
+    baseURL: connection.url,
+    url: path,
+    params: query,
+    headers: {
+      ...headers,
+      Accept: NDJSON_MEDIA_TYPE,
+      Authorization: `Bearer ${connection.key}`,
+      'Content-Type': body?.mimeType,
+    },
+    data: body && getExactBuffer(body.bytes),
+  };
+}
+
 export function createRelayClient(
   device: Pick<Device, 'clock' | 'fetch' | 'network'>,
   getConnection: (call: RelayCall) => Promise<RelayConnection | null>,
@@ -72,7 +91,7 @@ export function createRelayClient(
   async function executeCall<Result>(
     request: RelayCall,
     options: CallOptions,
-    readResponse: (response: RelayResponse, content: ByteStream) => Promise<Result>,
+    readResponse: (response: RelayResponse) => Promise<Result>,
   ): Promise<Result> {
     const connection = await getConnection(request);
     if (!connection) throw new AppError('relay_not_configured', 'No relay URL and key are stored');
@@ -89,38 +108,42 @@ export function createRelayClient(
       cancelTimeout();
       cancelTimeout = device.clock.scheduleCallback(INACTIVITY_TIMEOUT_MS, abortRequest);
     }
-    options.signal?.addEventListener('abort', abortRequest);
 
-    try {
-      const response = await http.request<ReadableStream<Uint8Array>>({
-        method: request.method,
-        baseURL: connection.url,
-        url: request.path,
-        params: request.query,
-        headers: {
-          ...request.headers,
-          Accept: NDJSON_MEDIA_TYPE,
-          Authorization: `Bearer ${connection.key}`,
-          'Content-Type': request.body?.mimeType,
-        },
-        data: request.body && getExactBuffer(request.body.bytes),
-        signal: controller.signal,
-      });
-      const retryAfterSeconds = Number(response.headers['retry-after']) || undefined;
-      const lines = readLines(response.data, resetTimeout);
-      return await readResponse(
-        { status: response.status, retryAfterSeconds, lines },
-        readChunks(response.data, resetTimeout),
-      );
-    } catch (cause) {
+    async function throwTransportError(cause: unknown): Promise<never> {
       assertNotAborted(options.signal);
       const call = `${request.method} ${request.path}`;
       if (controller.signal.aborted) {
         throw new AppError('timeout', `${call} received no data for ${INACTIVITY_TIMEOUT_MS} ms`);
       }
-      if (cause instanceof AppError) throw cause;
       const code = (await device.network.isOnline()) ? 'relay_unreachable' : 'offline';
       throw new AppError(code, `${call} failed: ${String(cause)}`, { cause });
+    }
+
+    async function* readContent(body: ReadableStream<Uint8Array>): AsyncGenerator<Uint8Array> {
+      try {
+        for await (const chunk of readChunks(body)) {
+          resetTimeout();
+          yield chunk;
+        }
+      } catch (cause) {
+        await throwTransportError(cause);
+      }
+    }
+
+    options.signal?.addEventListener('abort', abortRequest);
+    try {
+      const { status, headers, data } = await http
+        .request<ReadableStream<Uint8Array>>({
+          ...createRequestConfig(request, connection),
+          signal: controller.signal,
+        })
+        .catch(throwTransportError);
+      const retryAfterSeconds = Number(headers['retry-after']) || undefined;
+      return await readResponse({ status, retryAfterSeconds, content: readContent(data) });
+    } catch (error) {
+      // `readResponse` can fail before the body ends, which would leave the connection open.
+      abortRequest();
+      throw error;
     } finally {
       cancelTimeout();
       options.signal?.removeEventListener('abort', abortRequest);
@@ -133,9 +156,9 @@ export function createRelayClient(
         readRelayResponse(response, request.responseSchema, options),
       ),
     downloadFile: (request, saveFile, options = {}) =>
-      executeCall(request, options, (response, content) =>
+      executeCall(request, options, (response) =>
         response.status === 200
-          ? saveFile(content)
+          ? saveFile(response.content)
           : readRelayResponse(response, z.never(), options),
       ),
   };
