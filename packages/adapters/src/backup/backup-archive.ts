@@ -2,8 +2,7 @@ import { AppError, normalizeError } from '@saidso/core/errors/app-error';
 import type { ByteSource } from '@saidso/core/files/byte-source';
 import { createTarDecoder, createTarPacker, type ParsedTarEntry } from 'modern-tar';
 
-import { readChunks } from '../relay/read-lines';
-import { createReadableStream } from './create-readable-stream';
+import { createReadableStream, readChunks } from '../files/web-streams';
 
 /**
  * A backup is a tar archive of this age file, then the stored files. Those are already encrypted,
@@ -25,7 +24,7 @@ export async function* packArchive(
 
   const writing = writeMembers().catch((error: unknown) => controller.error(error));
   try {
-    yield* readChunks(readable, () => {});
+    yield* readChunks(readable);
   } finally {
     // Ends `writeMembers` if the consumer stopped early.
     controller.error(new Error('The archive is no longer being read'));
@@ -68,7 +67,7 @@ export async function assertArchiveEnd(archive: ArchiveReader): Promise<void> {
 
 export async function* readBody(body: ReadableStream<Uint8Array>): AsyncGenerator<Uint8Array> {
   try {
-    yield* readChunks(body, () => {});
+    yield* readChunks(body);
   } catch (error) {
     throwDamagedBackup(error);
   }

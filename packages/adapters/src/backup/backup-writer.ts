@@ -4,11 +4,11 @@ import { streamBytes } from '@saidso/core/files/byte-source';
 import type { Device } from '@saidso/core/ports/device';
 import type { ProcessingServices } from '@saidso/core/services';
 
+import { createReadableStream } from '../files/web-streams';
 import type { Database, Transaction } from '../persistence/database';
 import { assertFreeSpace } from './assert-free-space';
 import { type ArchiveMember, LIBRARY_MEMBER_NAME, packArchive } from './backup-archive';
 import { createManifest } from './create-manifest';
-import { createReadableStream } from './create-readable-stream';
 import { type Manifest, sumTableBytes } from './manifest';
 import type { PassphraseEncrypter } from './passphrase-encryption';
 import { createProgressTracker } from './progress-tracker';

@@ -1,3 +1,6 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
+import { BYTES_PER_MEGABYTE } from '@saidso/contracts/limits';
 import { shareBackup } from '@saidso/core/backup/share-backup';
 import { createByteSource } from '@saidso/core/files/byte-source';
 import { readPreferences, updatePreferences } from '@saidso/core/settings/preferences';
@@ -136,6 +139,58 @@ test('a database whose key is lost is replaced', async () => {
   await restoreBackup(device);
 
   expect(await takeStorageSnapshot(device)).toMatchObject(expectedSnapshot);
+});
+
+test('an unavailable secure store changes nothing', async () => {
+  const { device, snapshot } = await createDeviceWithLibrary();
+  vi.spyOn(device.secureStore, 'getItem').mockRejectedValueOnce(new Error('Keystore is busy'));
+
+  await expect(restoreBackup(device)).rejects.toThrow('Keystore is busy');
+
+  expect(await takeStorageSnapshot(device)).toEqual(snapshot);
+});
+
+async function createDeviceWithDamagedFile() {
+  const device = createScopedTestDevice();
+  await restoreBackup(device);
+  const path = await device.fileSystem.getFileUri(members[1].header.name);
+  writeFileSync(path, readFileSync(path).fill(0, 0, 16));
+  return device;
+}
+
+test('a file that was damaged after the backup is repaired', async () => {
+  const device = await createDeviceWithDamagedFile();
+
+  await restoreBackup(device);
+
+  expect(await takeStorageSnapshot(device)).toEqual(expectedSnapshot);
+});
+
+test('a refused backup leaves a damaged file as it was', async () => {
+  const device = await createDeviceWithDamagedFile();
+  await device.fileSystem.appendBytes(members[1].header.name, Uint8Array.of(0));
+  const snapshot = await takeStorageSnapshot(device);
+
+  await expect(restoreBackup(device, backup.subarray(0, -1))).rejects.toMatchObject({
+    code: 'damaged_backup',
+  });
+
+  expect(await takeStorageSnapshot(device)).toEqual(snapshot);
+});
+
+test('an age header without an end is refused before it is read whole', async () => {
+  const data = Buffer.alloc(32 * BYTES_PER_MEGABYTE, 'a');
+  const archive = await packTar([{ header: { ...members[0].header, size: data.length }, data }]);
+  const onProgress = vi.fn();
+
+  await expect(
+    stageBackup(createScopedTestDevice(), createByteSource(archive), {
+      passphrase: PASSPHRASE,
+      onProgress,
+    }),
+  ).rejects.toMatchObject({ code: 'damaged_backup' });
+
+  expect(onProgress.mock.lastCall[0]).toBeLessThan(0.5);
 });
 
 test('a backup from an older version is migrated', async ({ onTestFinished }) => {

@@ -8,10 +8,16 @@ import { openDatabase } from '../persistence/open-database';
 import { replaceTables } from './replace-tables';
 import { deleteFiles, type StagedBackup } from './stage-backup';
 
-async function recreateDatabase(device: Device): Promise<Database> {
-  await device.sqlDriver.deleteDatabase();
-  await device.secureStore.removeItem(SECURE_STORE_KEYS.databaseKey);
-  return openDatabase(device);
+async function openOrRecreateDatabase(device: Device): Promise<Database> {
+  // If the secure store is unavailable, this rejects before an intact database is deleted.
+  await device.secureStore.getItem(SECURE_STORE_KEYS.databaseKey);
+  try {
+    return await openDatabase(device);
+  } catch {
+    await device.sqlDriver.deleteDatabase();
+    await device.secureStore.removeItem(SECURE_STORE_KEYS.databaseKey);
+    return openDatabase(device);
+  }
 }
 
 /**
@@ -19,8 +25,9 @@ async function recreateDatabase(device: Device): Promise<Database> {
  * services are closed; their next start deletes the files of the replaced library.
  */
 export async function commitBackup(device: Device, backup: StagedBackup): Promise<void> {
-  const database = await openDatabase(device).catch(() => recreateDatabase(device));
+  let database: Database | undefined;
   try {
+    database = await openOrRecreateDatabase(device);
     // This lasts only as long as the connection, and has no effect inside a transaction.
     await database.reader.values(sql`PRAGMA foreign_keys = OFF`);
     await database.runTransaction([], (transaction) => replaceTables(transaction, backup));
@@ -28,7 +35,7 @@ export async function commitBackup(device: Device, backup: StagedBackup): Promis
     await deleteFiles(device.fileSystem, backup.addedPaths);
     throw error;
   } finally {
-    await database.close();
+    await database?.close();
   }
   await device.notifications.cancelAllNotifications();
   await updatePreferences(device.preferences, backup.manifest.preferences);

@@ -1,5 +1,4 @@
 import { type ByteSource, streamBytes } from '@saidso/core/files/byte-source';
-import type { FileEntry } from '@saidso/core/ports/file-system';
 import { preferencesSchema } from '@saidso/core/settings/preferences';
 import { z } from 'zod';
 
@@ -9,14 +8,14 @@ const LINE_FEED = 0x0a;
 
 const byteCountSchema = z.int().nonnegative();
 
-const tableEntrySchema = z.object({
+const manifestTableSchema = z.object({
   name: z.string(),
   columns: z.array(z.string()),
   /** The size of each batch of rows, in bytes. */
   batchSizes: z.array(byteCountSchema),
 });
 
-const fileEntrySchema = z.object({
+const manifestFileSchema = z.object({
   path: z.string().regex(new RegExp(`^${ENCRYPTED_DIRECTORY}/[\\w-]+$`)),
   /** Of the ciphertext. */
   sizeBytes: byteCountSchema,
@@ -29,12 +28,13 @@ const fileEntrySchema = z.object({
 const manifestSchema = z.object({
   schemaVersion: z.int().positive(),
   preferences: preferencesSchema,
-  tables: z.array(tableEntrySchema),
-  files: z.array(fileEntrySchema),
+  tables: z.array(manifestTableSchema),
+  files: z.array(manifestFileSchema),
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;
-export type TableEntry = z.infer<typeof tableEntrySchema>;
+export type ManifestFile = z.infer<typeof manifestFileSchema>;
+export type ManifestTable = z.infer<typeof manifestTableSchema>;
 
 export async function readManifest(
   library: ByteSource,
@@ -49,10 +49,10 @@ export async function readManifest(
   return { manifest: manifestSchema.parse(JSON.parse(json)), rowsOffset };
 }
 
-export function sumTableBytes(tables: TableEntry[]): number {
+export function sumTableBytes(tables: ManifestTable[]): number {
   return tables.flatMap((table) => table.batchSizes).reduce((sum, size) => sum + size, 0);
 }
 
-export function sumFileBytes(files: FileEntry[]): number {
+export function sumFileBytes(files: ManifestFile[]): number {
   return files.reduce((sum, file) => sum + file.sizeBytes, 0);
 }

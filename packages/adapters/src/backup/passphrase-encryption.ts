@@ -1,16 +1,34 @@
 import { AppError } from '@saidso/core/errors/app-error';
+import type { ByteStream } from '@saidso/core/files/byte-source';
 import { Decrypter, Encrypter, type Identity, type ReadableStreamWithSize } from 'age-encryption';
 
+import { splitIntoBlocks } from '../files/split-into-blocks';
+import { createReadableStream } from '../files/web-streams';
 import { SCRYPT_WORK_FACTOR } from './scrypt-work-factor';
 
-/** Runs before the passphrase is tried: an altered work factor could exhaust a phone's memory. */
-const workFactorGuard: Identity = {
-  unwrapFileKey([stanza]) {
-    const workFactor = stanza?.args[2];
-    if (workFactor === String(SCRYPT_WORK_FACTOR)) return null;
-    throw new Error(`The scrypt work factor is ${workFactor}; expected ${SCRYPT_WORK_FACTOR}`);
-  },
-};
+/** The version, one scrypt stanza with its salt and wrapped key, and the header's MAC. */
+const HEADER_PATTERN = new RegExp(
+  `^age-encryption\\.org/v1\n-> scrypt .{22} ${SCRYPT_WORK_FACTOR}\n.{43}\n--- .{43}\n`,
+);
+const MAX_HEADER_BYTES = 256;
+const BLOCK_BYTES = 64 * 1024;
+
+/** age reads a header of any size and work factor, and either could exhaust a phone's memory. */
+async function* validateHeader(ciphertext: ByteStream): AsyncGenerator<Uint8Array> {
+  let isFirstBlock = true;
+  for await (const block of splitIntoBlocks(ciphertext, BLOCK_BYTES)) {
+    if (
+      isFirstBlock &&
+      !HEADER_PATTERN.test(String.fromCharCode(...block.subarray(0, MAX_HEADER_BYTES)))
+    ) {
+      throw new Error(
+        `The age header is not one scrypt stanza of work factor ${SCRYPT_WORK_FACTOR}`,
+      );
+    }
+    isFirstBlock = false;
+    yield block;
+  }
+}
 
 /** Runs only if the passphrase did not match, which age reports with no error type of its own. */
 const mismatchGuard: Identity = {
@@ -35,12 +53,11 @@ export async function createPassphraseEncrypter(passphrase: string): Promise<Pas
 }
 
 export async function decryptWithPassphrase(
-  ciphertext: ReadableStream<Uint8Array>,
+  ciphertext: ByteStream,
   passphrase: string,
 ): Promise<ReadableStream<Uint8Array>> {
   const decrypter = new Decrypter();
-  decrypter.addIdentity(workFactorGuard);
   decrypter.addPassphrase(passphrase.normalize());
   decrypter.addIdentity(mismatchGuard);
-  return decrypter.decrypt(ciphertext);
+  return decrypter.decrypt(createReadableStream(validateHeader(ciphertext)));
 }

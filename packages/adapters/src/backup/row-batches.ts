@@ -2,7 +2,7 @@ import { BYTES_PER_MEGABYTE } from '@saidso/contracts/limits';
 import { type SQL, sql } from 'drizzle-orm';
 
 import type { Transaction } from '../persistence/database';
-import type { TableEntry } from './manifest';
+import type { ManifestTable } from './manifest';
 
 // A batch is one line of UTF-8: a JSON array of rows. SQLite encodes and parses it, which is much
 // faster than Hermes would be.
@@ -12,7 +12,7 @@ const MAX_BATCH_ROW_COUNT = 2_000;
 /** The last row of a batch may exceed this. */
 const MAX_BATCH_BYTES = BYTES_PER_MEGABYTE / 2;
 
-type TableSchema = Omit<TableEntry, 'batchSizes'>;
+type TableSchema = Omit<ManifestTable, 'batchSizes'>;
 
 /** Reads the database's own schema, so that a new table needs no change here. */
 export async function listTables(transaction: Transaction): Promise<TableSchema[]> {

@@ -2,7 +2,7 @@ import type { BackupOptions } from '@saidso/core/backup/backup';
 import { AppError } from '@saidso/core/errors/app-error';
 import { type ByteSource, streamBytes } from '@saidso/core/files/byte-source';
 import type { Device } from '@saidso/core/ports/device';
-import type { FileEntry, FileSystem } from '@saidso/core/ports/file-system';
+import type { FileSystem } from '@saidso/core/ports/file-system';
 
 import { createEncryptedFileStore, ENCRYPTED_DIRECTORY } from '../files/encrypted-file-store';
 import migrations from '../persistence/migrations/statements.json';
@@ -19,6 +19,7 @@ import {
 import { extractFiles } from './extract-files';
 import { type Manifest, readManifest, sumFileBytes } from './manifest';
 import { createProgressTracker } from './progress-tracker';
+import { repairFiles } from './repair-files';
 
 /** Restored rows are written to the database and its write-ahead log, with their indexes. */
 const DATABASE_SPACE_FACTOR = 3;
@@ -34,18 +35,11 @@ export interface StagedBackup {
   addedPaths: Set<string>;
 }
 
-/** A stored file never changes, so one that has the same path and size is the same file. */
-async function listMissingFiles(fileSystem: FileSystem, files: FileEntry[]): Promise<FileEntry[]> {
-  const storedFiles = await fileSystem.listFiles(ENCRYPTED_DIRECTORY);
-  const sizeByPath = new Map(storedFiles.map(({ path, sizeBytes }) => [path, sizeBytes]));
-  return files.filter(({ path, sizeBytes }) => sizeByPath.get(path) !== sizeBytes);
-}
-
 export async function deleteFiles(fileSystem: FileSystem, paths: Set<string>): Promise<void> {
   for (const path of paths) await fileSystem.deleteFile(path);
 }
 
-/** Leaves the library as it is, so it can run while the services do. */
+/** Changes no row, so it can run while the services do. */
 export async function stageBackup(
   device: Device,
   source: ByteSource,
@@ -59,7 +53,9 @@ export async function stageBackup(
   const archive = openArchive(trackProgress(streamBytes(source)));
 
   const { header, body } = await readMember(archive, LIBRARY_MEMBER_NAME);
-  const plaintext = await decryptWithPassphrase(body, options.passphrase).catch(throwDamagedBackup);
+  const plaintext = await decryptWithPassphrase(readBody(body), options.passphrase).catch(
+    throwDamagedBackup,
+  );
   await assertFreeSpace(fileSystem, header.size);
   const libraryFile = await fileStore.writeFile(readBody(plaintext));
   const addedPaths = new Set([libraryFile.path]);
@@ -72,12 +68,17 @@ export async function stageBackup(
         `schemaVersion is ${manifest.schemaVersion}; this build supports up to ${migrations.length}`,
       );
     }
-    const missingFiles = await listMissingFiles(fileSystem, manifest.files);
+    const storedEntries = await fileSystem.listFiles(ENCRYPTED_DIRECTORY);
+    const storedPaths = new Set(storedEntries.map(({ path }) => path));
+    // Paths are random and a stored file never changes, so the same path means the same file.
+    const storedFiles = manifest.files.filter(({ path }) => storedPaths.has(path));
+    const missingFiles = manifest.files.filter(({ path }) => !storedPaths.has(path));
     const requiredBytes = sumFileBytes(missingFiles) + library.sizeBytes * DATABASE_SPACE_FACTOR;
     await assertFreeSpace(fileSystem, requiredBytes);
     for (const { path } of missingFiles) addedPaths.add(path);
     await extractFiles(device, archive, manifest, addedPaths);
     await assertArchiveEnd(archive);
+    await repairFiles(device, source, manifest, storedFiles);
     return { manifest, library, libraryPath: libraryFile.path, rowsOffset, addedPaths };
   } catch (error) {
     await deleteFiles(fileSystem, addedPaths);
