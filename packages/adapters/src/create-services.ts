@@ -16,6 +16,7 @@ import { createBackupWriter } from './backup/backup-writer';
 import { docxEncoder } from './export/docx-encoder';
 import { createEncryptedFileStore } from './files/encrypted-file-store';
 import { createStores } from './persistence/create-stores';
+import type { Database } from './persistence/database';
 import { openDatabase } from './persistence/open-database';
 import { createLoggingRelayClient } from './relay/logging-relay-client';
 import type { RelayClient } from './relay/relay-client';
@@ -28,14 +29,10 @@ export interface ServiceOptions {
   defaultRelay?: RelayConnection;
 }
 
-/** Opens storage, removes what an earlier process left behind, and starts background work. */
-export async function createServices({
-  device,
-  createAgentService,
-  defaultRelay,
-}: ServiceOptions): Promise<Services> {
-  await device.fileSystem.deleteTemporaryFiles();
-  const database = await openDatabase(device);
+async function startServices(
+  { device, createAgentService, defaultRelay }: ServiceOptions,
+  database: Database,
+): Promise<Services> {
   const stores = createStores(database);
   const files = createEncryptedFileStore(device);
 
@@ -101,4 +98,17 @@ export async function createServices({
       await database.close();
     },
   };
+}
+
+/** Opens storage, removes what an earlier process left behind, and starts background work. */
+export async function createServices(options: ServiceOptions): Promise<Services> {
+  await options.device.fileSystem.deleteTemporaryFiles();
+  const database = await openDatabase(options.device);
+  try {
+    return await startServices(options, database);
+  } catch (error) {
+    // An open connection would prevent erasing or restoring the database.
+    await database.close();
+    throw error;
+  }
 }
