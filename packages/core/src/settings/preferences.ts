@@ -1,4 +1,5 @@
 import { noteStyleSchema } from '@saidso/contracts/analyse';
+import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
 import type { KeyValueStore } from '../ports/key-value-store';
@@ -17,15 +18,20 @@ export const preferencesSchema = z.object({
 
 export type Preferences = z.infer<typeof preferencesSchema>;
 
+/** All fields share one item, so overlapping updates would overwrite each other. */
+const updateMutex = new Mutex();
+
 export async function readPreferences(store: KeyValueStore): Promise<Preferences> {
   return preferencesSchema.parse(JSON.parse((await store.getItem(PREFERENCES_KEY)) ?? '{}'));
 }
 
-export async function updatePreferences(
+export function updatePreferences(
   store: KeyValueStore,
   changes: Partial<Preferences>,
 ): Promise<Preferences> {
-  const preferences = { ...(await readPreferences(store)), ...changes };
-  await store.setItem(PREFERENCES_KEY, JSON.stringify(preferences));
-  return preferences;
+  return updateMutex.runExclusive(async () => {
+    const preferences = { ...(await readPreferences(store)), ...changes };
+    await store.setItem(PREFERENCES_KEY, JSON.stringify(preferences));
+    return preferences;
+  });
 }
