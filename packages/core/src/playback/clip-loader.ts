@@ -42,12 +42,17 @@ export class ClipLoader {
     const { device, stores } = this.services;
     const reader = await this.getReader();
     const minEndMs = startMs + minDurationMs;
-    const borderMs = await stores.segments.findNextStartMs(this.conversationId, minEndMs);
-    const endMs = Math.min(borderMs ?? Infinity, minEndMs + MAX_EXTENSION_MS);
+    const nextSegmentMs = await stores.segments.findNextStartMs(this.conversationId, minEndMs);
+    const endMs = Math.min(nextSegmentMs ?? Infinity, minEndMs + MAX_EXTENSION_MS);
     const chunk = await reader.readChunk(startMs, CLIP_LIMITS, endMs);
     const file = await writeTemporaryFile(device, `clip.${chunk.format}`, [chunk.bytes]);
     const clip = { uri: file.uri, startMs: chunk.startMs };
-    const player = await device.audioPlayback.createPlayer(clip, listener);
+    const player = await device.audioPlayback
+      .createPlayer(clip, listener)
+      .catch(async (error: unknown) => {
+        await file.deleteFile();
+        throw error;
+      });
     return {
       player,
       endMs: chunk.startMs + chunk.durationMs,

@@ -85,6 +85,15 @@ test('a player error stops playback and is reported', async () => {
   expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: 'playback_failed' }));
 });
 
+test('a player that cannot be created leaves no plaintext', async () => {
+  const { session, audioPlayback, listPlaintextFiles } = await createSession();
+  vi.spyOn(audioPlayback, 'createPlayer').mockRejectedValue(new Error('No audio session'));
+
+  await session.playFrom(0);
+
+  expect(listPlaintextFiles()).toEqual([]);
+});
+
 test('after any overlapping commands, the last one holds and a pause leaves no plaintext', async () => {
   const { session, audioPlayback, onError, listPlaintextFiles } = await createSession();
   const command = fc.record({
