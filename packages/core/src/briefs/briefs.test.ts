@@ -11,6 +11,7 @@ import {
   createGeneratedBrief,
   createPickedDocument,
 } from '../../../../test/support/prep/brief-fixtures';
+import { addTask } from '../../../../test/support/task-fixtures';
 import { startTestServices } from '../../../../test/support/test-services';
 import { deleteConversation } from '../conversations/delete-conversation';
 import { AppError } from '../errors/app-error';
@@ -100,6 +101,17 @@ describe('versions', () => {
     ]);
   });
 
+  test("the request has the date of the device's current time zone", async () => {
+    const services = await startTestServices();
+    const writeBrief = vi.spyOn(services.agent, 'writeBrief');
+    services.device.clock.setCurrentTime(new Date('2030-03-06T10:30Z'));
+    services.device.clock.timeZoneName = 'Pacific/Kiritimati';
+
+    await createGeneratedBrief(services);
+
+    expect(writeBrief.mock.lastCall[0].currentDate).toBe('2030-03-07');
+  });
+
   test('a failed refinement leaves the versions as they were', async () => {
     const services = await startTestServices();
     const { brief, version } = await createGeneratedBrief(services);
@@ -159,6 +171,19 @@ describe('linked conversations', () => {
       ).toEqual(expectedTexts);
     },
   );
+
+  test('a task without a segment does not hide the key points without one', async () => {
+    const services = await startTestServices();
+    const conversationId = await loadSampleConversation(services, LAUNCH_PLANNING);
+    await services.stores.conversations.updateConversation(conversationId, {
+      keyPoints: [{ text: 'The beta went well.', segmentId: null }],
+    });
+    await addTask(services, {}, { conversationId });
+
+    const [{ items }] = await gatherConversationItems(services.stores, [conversationId]);
+
+    expect(items.map(({ text }) => text)).toContain('The beta went well.');
+  });
 
   test('suggests only the conversations that are about the meeting', async () => {
     const services = await startTestServices();

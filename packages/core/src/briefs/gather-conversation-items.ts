@@ -31,7 +31,7 @@ async function listItems(stores: Stores, conversation: Conversation): Promise<Co
     ),
   );
   const keyPoints = conversation.keyPoints.filter(
-    ({ segmentId }) => !citedSegmentIds.has(segmentId),
+    ({ segmentId }) => segmentId === null || !citedSegmentIds.has(segmentId),
   );
 
   return [

@@ -3,7 +3,7 @@ import { MAX_INSTRUCTION_COUNT } from '@saidso/contracts/brief';
 import { retryOnInvalidOutput } from '../agent/retry-invalid-output';
 import { assertNotAborted } from '../errors/app-error';
 import type { Services } from '../services';
-import { getCalendarDate } from '../time/calendar-date';
+import { getToday } from '../time/local-time';
 import type { Brief, BriefVersion } from './brief';
 import { loadDocumentTexts } from './brief-documents';
 import { gatherConversationItems } from './gather-conversation-items';
@@ -30,7 +30,7 @@ export async function generateVersion(
     meetingTitle: brief.meetingTitle,
     goal: brief.goal,
     attendeesNote: brief.attendeesNote,
-    currentDate: getCalendarDate(device.clock.getCurrentTime()),
+    currentDate: getToday(device.clock),
     documents: await loadDocumentTexts(services, brief.documents, signal),
     conversations: await gatherConversationItems(stores, brief.linkedConversationIds),
     refinement,
