@@ -59,6 +59,8 @@ export interface Conversation {
   isTranscribed: boolean;
   /** The transcription in progress is to replace an existing transcript. */
   isRetranscribing: boolean;
+  /** The existing transcript's fields, which a retranscription overwrites with its first chunk. */
+  previousTranscription: Pick<Conversation, 'language' | 'speechModel'> | null;
   /** The language that the user chose, which disables detection. */
   requestedLanguage: string | null;
   /** The language of the transcript. */

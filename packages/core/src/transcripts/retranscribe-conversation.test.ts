@@ -103,3 +103,24 @@ test('cancelling makes the conversation ready again', async () => {
     isTranscribed: true,
   });
 });
+
+test('cancelling after a chunk restores the language and model of the old transcript', async () => {
+  const { services, id, transcribeAudio, rerunTranscription } =
+    await createTranscribedConversation();
+  const health = await services.agent.getHealth();
+  services.agent.getHealth = async () => ({
+    ...health,
+    limits: { ...health.limits, maxChunkSeconds: 4 },
+  });
+  transcribeAudio
+    .mockResolvedValueOnce({ language: 'de', model: 'other', durationMs: 3500, segments: [] })
+    .mockRejectedValueOnce(new AppError('timeout', 'test error'));
+  await rerunTranscription();
+
+  await cancelRetranscription(services, id);
+
+  expect(await waitForProcessing(services, id)).toMatchObject({
+    language: 'en',
+    speechModel: 'scripted',
+  });
+});

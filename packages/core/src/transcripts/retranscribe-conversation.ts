@@ -1,4 +1,19 @@
+import type { Conversation, ConversationChanges } from '../conversations/conversation';
 import type { Services } from '../services';
+
+function getRestartChanges(conversation: Conversation): ConversationChanges {
+  const { isRetranscribing, isTranscribed, language, speechModel } = conversation;
+  // An unfinished first transcription has no draft: it resumes in the new language.
+  if (!isTranscribed && !isRetranscribing) return {};
+  return {
+    isRetranscribing: true,
+    transcribedMs: 0,
+    speakerState: null,
+    previousTranscription: isRetranscribing
+      ? conversation.previousTranscription
+      : { language, speechModel },
+  };
+}
 
 /**
  * Transcribes the kept audio from its start. An existing transcript stays until the new one is
@@ -12,11 +27,8 @@ export async function retranscribeConversation(
   await queue.interruptJob(id, async () => {
     const conversation = await stores.conversations.getConversation(id);
     if (!conversation) return;
-    const hasTranscript = conversation.isTranscribed || conversation.isRetranscribing;
-    // An unfinished first transcription has no draft: it resumes in the new language.
-    const restart = { isRetranscribing: true, transcribedMs: 0, speakerState: null };
     await stores.segments.deleteDraftSegments(id, {
-      ...(hasTranscript && restart),
+      ...getRestartChanges(conversation),
       isTranscribed: false,
       requestedLanguage: language,
       status: 'pending',
@@ -35,6 +47,7 @@ export async function cancelRetranscription(
     const conversation = await stores.conversations.getConversation(id);
     if (!conversation?.isRetranscribing) return;
     await stores.segments.deleteDraftSegments(id, {
+      ...conversation.previousTranscription,
       isRetranscribing: false,
       isTranscribed: true,
       transcribedMs: conversation.durationSec * 1000,

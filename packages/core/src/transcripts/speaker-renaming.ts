@@ -12,6 +12,8 @@ export class SpeakerRenaming {
   private readonly newName: string;
   /** The text of the segments in which the old name is spoken. */
   private readonly spokenText: string;
+  /** The other names that contain the old one, such as "Ann Lee" for "Ann". */
+  private readonly longerNames: string[];
 
   constructor(oldName: string, newName: string, segments: Segment[]) {
     this.oldName = oldName;
@@ -20,13 +22,16 @@ export class SpeakerRenaming {
       .map((segment) => segment.text)
       .filter((text) => text.includes(oldName))
       .join('\n');
+    const names = new Set([newName, ...segments.flatMap(({ speaker }) => speaker ?? [])]);
+    this.longerNames = [...names].filter((name) => name !== oldName && name.includes(oldName));
   }
 
   /** Quoted speech stays as it was said, so renaming Will leaves "Will we ship?" alone. */
   replaceInText(text: string): string {
     return text.split(this.oldName).reduce((before, after) => {
       const isPartOfWord = WORD_CHARACTER_PATTERN.test(before.slice(-1) + after.slice(0, 1));
-      const isKept = isPartOfWord || this.wasSpoken(before, after);
+      const isKept =
+        isPartOfWord || this.isPartOfLongerName(before, after) || this.wasSpoken(before, after);
       return before + (isKept ? this.oldName : this.newName) + after;
     });
   }
@@ -78,6 +83,13 @@ export class SpeakerRenaming {
     return Object.fromEntries(
       entries.map(([label, name]) => [label, name === this.oldName ? this.newName : name]),
     );
+  }
+
+  private isPartOfLongerName(before: string, after: string): boolean {
+    return this.longerNames.some((name) => {
+      const [prefix = '', suffix = ''] = name.split(this.oldName);
+      return before.endsWith(prefix) && after.startsWith(suffix);
+    });
   }
 
   /** An occurrence was spoken if the transcript has it together with a neighbouring word. */

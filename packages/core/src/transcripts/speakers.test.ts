@@ -77,9 +77,18 @@ test('speaking times are summed for each speaker', async () => {
 
 test.each([
   ['a longer label', 'Speaker 1', 'Speaker 10 asked Speaker 1.', 'Speaker 10 asked Bo.'],
+  ["another speaker's longer name", 'Ann', 'Ann asked Ann Lee.', 'Bo asked Ann Lee.'],
   ['quoted speech', 'Will', 'Will: Will we ship on time?', 'Bo: Will we ship on time?'],
 ])('renaming leaves %s alone', (_case, oldName, text, expectedText) => {
-  const renaming = new SpeakerRenaming(oldName, 'Bo', [{ text: 'Will we ship on time?' }]);
+  const renaming = new SpeakerRenaming(oldName, 'Bo', [
+    { speaker: 'Ann Lee', text: 'Will we ship on time?' },
+  ]);
 
   expect(renaming.replaceInText(text)).toBe(expectedText);
+});
+
+test('adding a surname does not repeat it where the text already has it', () => {
+  const renaming = new SpeakerRenaming('Ann', 'Ann Lee', []);
+
+  expect(renaming.replaceInText('Ann signs as Ann Lee.')).toBe('Ann Lee signs as Ann Lee.');
 });

@@ -31,6 +31,7 @@ export const conversations = sqliteTable(
     transcribedMs: integer().notNull().default(0),
     isTranscribed: integer({ mode: 'boolean' }).notNull().default(false),
     isRetranscribing: integer({ mode: 'boolean' }).notNull().default(false),
+    previousTranscription: text({ mode: 'json' }).$type<Conversation['previousTranscription']>(),
     requestedLanguage: text(),
     language: text(),
     speakerState: text(),
