@@ -62,6 +62,29 @@ test('processing resumes on reconnection', async () => {
   expect((await waitForProcessing(services, id)).status).toBe('ready');
 });
 
+test('reconnection clears the offline wait reason of an empty queue', async () => {
+  const { device, queue } = await startTestServices();
+  device.network.setOnline(false);
+  await queue.waitUntilIdle();
+
+  device.network.setOnline(true);
+  await queue.waitUntilIdle();
+
+  expect(queue.state.getState().waitReason).toBeNull();
+});
+
+test('a job does not restart until the last of two interruptions ends', async () => {
+  const services = await startTestServices();
+  services.device.network.setOnline(false);
+  const id = await importSilentWav(services);
+  void services.queue.interruptJob(id, () => createDeferred().promise);
+  services.device.network.setOnline(true);
+
+  await services.queue.interruptJob(id, async () => {});
+
+  expect((await waitForProcessing(services, id)).status).toBe('pending');
+});
+
 test('processing resumes after a relaunch', async () => {
   const device = createScopedTestDevice();
   const firstLaunch = await startTestServices({ device });

@@ -23,7 +23,8 @@ export class ProcessingQueue {
 
   private readonly services: ProcessingServices;
   private readonly controllersById = new Map<string, AbortController>();
-  private readonly interruptedIds = new Set<string>();
+  /** Has one entry for each running `interruptJob` call, so an id can occur more than once. */
+  private readonly interruptedIds: string[] = [];
   private readonly activePromises = new Set<Promise<void>>();
   private cancelRetry: (() => void) | undefined;
   private retryCount = 0;
@@ -45,12 +46,12 @@ export class ProcessingQueue {
 
   /** Aborts the conversation's job and keeps it from restarting until `operation` ends. */
   async interruptJob(id: string, operation: () => Promise<void>): Promise<void> {
-    this.interruptedIds.add(id);
+    this.interruptedIds.push(id);
     this.controllersById.get(id)?.abort();
     try {
       await operation();
     } finally {
-      this.interruptedIds.delete(id);
+      this.interruptedIds.splice(this.interruptedIds.indexOf(id), 1);
       this.resumeProcessing();
     }
   }
@@ -76,10 +77,11 @@ export class ProcessingQueue {
       this.state.setState({ waitReason: 'offline' });
       return;
     }
+    if (this.state.getState().waitReason === 'offline') this.state.setState({ waitReason: null });
     for (const id of await this.services.stores.conversations.listQueuedIds()) {
       if (this.isStopped || this.isRateLimited || this.controllersById.size >= MAX_JOB_COUNT)
         return;
-      if (this.controllersById.has(id) || this.interruptedIds.has(id)) continue;
+      if (this.controllersById.has(id) || this.interruptedIds.includes(id)) continue;
       this.trackPromise(this.runJob(id));
     }
   }
