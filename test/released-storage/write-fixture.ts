@@ -94,7 +94,8 @@ writeFileSync(join(outputDirectory, 'backup.tar'), device.shareSheet.files[0].by
 
 // An update kills the app, so the storage is copied during a recording.
 const interruptedRecordingId = await startBookmarkedRecording();
-await stores.storage.truncateWriteAheadLog();
+// This also moves the write-ahead log into the database file.
+await stores.textSearch.purgeDeletedTerms();
 cpSync(device.rootDirectory, join(outputDirectory, 'sandbox'), {
   recursive: true,
   filter: (path) => !/(temporary|-wal|-shm)$/.test(path),

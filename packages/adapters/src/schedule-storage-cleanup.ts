@@ -16,7 +16,6 @@ export function scheduleStorageCleanup(
   async function cleanUpStorage(): Promise<void> {
     await files.deleteFilesExcept(await listReferencedFiles(reader));
     await stores.textSearch.purgeDeletedTerms();
-    await stores.storage.truncateWriteAheadLog();
   }
 
   const cancelTimer = device.clock.scheduleCallback(CLEANUP_DELAY_MS, () => {

@@ -2,6 +2,7 @@ import type { ChangeFeed, ChangeListener, ChangeTopic } from '@saidso/core/chang
 import type { SqlConnection } from '@saidso/core/ports/sql-driver';
 import type { Unsubscribe } from '@saidso/core/ports/unsubscribe';
 import { Mutex } from 'async-mutex';
+import { sql } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 export type Transaction = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
@@ -10,10 +11,10 @@ export type Reader = Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct' | 'v
 
 function createDrizzle(executeStatement: SqlConnection['executeStatement']): SqliteRemoteDatabase {
   return drizzle(
-    async (sql, parameters, method) => {
+    async (statement, parameters, method) => {
       if (method === 'get')
         throw new Error('method "get" is unsupported; destructure the first row');
-      return { rows: await executeStatement(sql, parameters) };
+      return { rows: await executeStatement(statement, parameters) };
     },
     undefined,
     { casing: 'snake_case' },
@@ -35,11 +36,11 @@ export class Database implements ChangeFeed {
 
   constructor(connection: SqlConnection) {
     this.connection = connection;
-    this.transaction = createDrizzle((sql, parameters) =>
-      connection.executeStatement(sql, parameters),
+    this.transaction = createDrizzle((statement, parameters) =>
+      connection.executeStatement(statement, parameters),
     );
-    this.reader = createDrizzle((sql, parameters) =>
-      this.mutex.runExclusive(() => connection.executeStatement(sql, parameters)),
+    this.reader = createDrizzle((statement, parameters) =>
+      this.mutex.runExclusive(() => connection.executeStatement(statement, parameters)),
     );
   }
 
@@ -50,6 +51,17 @@ export class Database implements ChangeFeed {
   ): Promise<Result> {
     const result = await this.mutex.runExclusive(() => this.commitOrRollBack(work));
     for (const listener of this.listeners) listener(topics);
+    return result;
+  }
+
+  /** Like `runTransaction`, and leaves no copy of the rows that `work` deletes. */
+  async runDeletion<Result>(
+    topics: readonly ChangeTopic[],
+    work: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    const result = await this.runTransaction(topics, work);
+    // The write-ahead log keeps earlier versions of pages. A checkpoint cannot run in a transaction.
+    await this.reader.values(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
     return result;
   }
 

@@ -12,5 +12,4 @@ export async function deleteConversation(
   });
   await device.fileSystem.deleteDirectory(EXPORT_DIRECTORY);
   await stores.textSearch.purgeDeletedTerms();
-  await stores.storage.truncateWriteAheadLog();
 }

@@ -7,6 +7,4 @@ export interface StorageUsage {
 
 export interface StorageStore {
   getUsage(): Promise<StorageUsage>;
-  /** The write-ahead log keeps earlier versions of pages, deleted rows included. */
-  truncateWriteAheadLog(): Promise<void>;
 }

@@ -12,7 +12,7 @@ export interface TextMatch {
 export interface TextSearchStore {
   /** Returns one match for each of the newest `limit` matching conversations. */
   findMatches(terms: SearchTerms, limit: number): Promise<TextMatch[]>;
-  /** Rewrites the index if any part of a deleted word remains in it. */
+  /** Removes whatever remains of deleted words, in the index and in the write-ahead log. */
   purgeDeletedTerms(): Promise<void>;
   /** Newest first. */
   listTitles(): Promise<Pick<ConversationListItem, 'id' | 'title'>[]>;

@@ -116,13 +116,10 @@ export function createBriefStore(database: Database): BriefStore {
     },
 
     deleteBrief(id) {
-      return database.runTransaction(
-        ['briefs', 'attachments', 'rehearsals'],
-        async (transaction) => {
-          await transaction.delete(briefs).where(eq(briefs.id, id));
-          return replaceAttachments(transaction, { ownerType: 'brief', ownerId: id }, []);
-        },
-      );
+      return database.runDeletion(['briefs', 'attachments', 'rehearsals'], async (transaction) => {
+        await transaction.delete(briefs).where(eq(briefs.id, id));
+        return replaceAttachments(transaction, { ownerType: 'brief', ownerId: id }, []);
+      });
     },
 
     async getDocumentText(attachmentId) {

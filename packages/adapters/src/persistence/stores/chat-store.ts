@@ -89,7 +89,7 @@ export function createChatStore(database: Database): ChatStore {
     },
 
     async deleteTurns(conversationId) {
-      await database.runTransaction(['chat'], (transaction) =>
+      await database.runDeletion(['chat'], (transaction) =>
         transaction.delete(chatMessages).where(isQuestionOf(conversationId)),
       );
     },

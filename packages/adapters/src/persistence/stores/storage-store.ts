@@ -14,10 +14,5 @@ export function createStorageStore({ reader }: Database): StorageStore {
       const totalBytes = audioBytes + attachmentBytes + databaseBytes;
       return { audioBytes, attachmentBytes, databaseBytes, totalBytes };
     },
-
-    async truncateWriteAheadLog() {
-      // A checkpoint cannot run inside a transaction.
-      await reader.values(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
-    },
   };
 }

@@ -138,7 +138,7 @@ export function createTaskStore(database: Database): TaskStore {
     },
 
     deleteTask(id) {
-      return database.runTransaction(['tasks', 'attachments'], async (transaction) => {
+      return database.runDeletion(['tasks', 'attachments'], async (transaction) => {
         await transaction.delete(tasks).where(eq(tasks.id, id));
         return replaceAttachments(transaction, { ownerType: 'task', ownerId: id }, []);
       });

@@ -79,7 +79,7 @@ export function createTextSearchStore(database: Database): TextSearchStore {
       }));
     },
 
-    purgeDeletedTerms: () => database.runTransaction([], purgeDeletedTerms),
+    purgeDeletedTerms: () => database.runDeletion([], purgeDeletedTerms),
 
     async listTitles() {
       const rows = await reader.values<[string, string]>(
