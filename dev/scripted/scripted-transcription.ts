@@ -1,8 +1,8 @@
-import { audioSplitter } from '@saidso/adapters/audio/audio-splitter';
+import { withDemuxedAudio } from '@saidso/adapters/audio/demux-audio';
 import type { TranscribeResponse, TranscriptSegment } from '@saidso/contracts/transcribe';
 import type { TranscribeRequest } from '@saidso/core/agent/agent-service';
-import { createByteSource } from '@saidso/core/files/byte-source';
 
+import { createByteSource } from '../samples/create-byte-source';
 import { LAUNCH_PLANNING, type SampleUtterance } from '../samples/sample-conversations';
 
 const LIVE_UTTERANCE_MS = 3_000;
@@ -47,9 +47,11 @@ function transcribeLiveChunk(
 }
 
 export async function transcribeScripted(request: TranscribeRequest): Promise<TranscribeResponse> {
-  const reader = await audioSplitter.openAudio(createByteSource(request.audio.bytes));
-  const durationMs = Math.round(await reader.getDurationMs());
-  reader.close();
+  const durationSeconds = await withDemuxedAudio(
+    createByteSource(request.audio.bytes),
+    ({ track }) => track.computeDuration(),
+  );
+  const durationMs = Math.round(durationSeconds * 1000);
   const transcript = request.live
     ? transcribeLiveChunk(durationMs, request.speakerState)
     : { segments: createScriptedSegments(LAUNCH_PLANNING.utterances, durationMs) };

@@ -1,5 +1,7 @@
-import { type ByteSource, createByteSource } from '@saidso/core/files/byte-source';
+import type { ByteSource } from '@saidso/core/files/byte-source';
 import type { FilePicker, PickedFile } from '@saidso/core/ports/file-picker';
+
+import { createByteSource } from '../../../dev/samples/create-byte-source';
 
 export function createFakePickedFile(
   name: string,

@@ -12,7 +12,6 @@ export const audioSplitter: AudioSplitter = {
   async openAudio(source, seekPoints = []) {
     const audio = await demuxAudio(source);
     return {
-      getDurationMs: async () => 1000 * (await audio.track.computeDuration()),
       readChunk: (startMs, limits, endMs) =>
         seekPoints.length > 0
           ? readChunkFromSeekPoint(source, seekPoints, startMs, limits, endMs)

@@ -1,8 +1,9 @@
-import type {
-  AudioChunk,
-  AudioInspection,
-  ChunkLimits,
-  SeekPoint,
+import {
+  type AudioChunk,
+  type AudioInspection,
+  type ChunkLimits,
+  SEEK_INTERVAL_MS,
+  type SeekPoint,
 } from '@saidso/core/audio/audio-splitter';
 import type { ByteSource } from '@saidso/core/files/byte-source';
 import type { EncodedPacket } from 'mediabunny';
@@ -13,8 +14,6 @@ import { getChunkFormat, remuxChunk } from './remux-chunk';
 
 // MP3, ADTS and FLAC files are a header followed by frames, with no index. The header followed by
 // any later frame is also a valid file, so a seek point spares the demuxer all the earlier frames.
-
-const SEEK_INTERVAL_MS = 60_000;
 
 /** Allows for trailing tags and an incomplete last frame. */
 const MAX_TRAILING_BYTES = 2048;

@@ -2,12 +2,12 @@ import { readFileSync, writeFileSync } from 'node:fs';
 
 import { BYTES_PER_MEGABYTE } from '@saidso/contracts/limits';
 import { shareBackup } from '@saidso/core/backup/share-backup';
-import { createByteSource } from '@saidso/core/files/byte-source';
 import { readPreferences, updatePreferences } from '@saidso/core/settings/preferences';
 import { SECURE_STORE_KEYS } from '@saidso/core/settings/secure-store-keys';
 import { packTar, unpackTar } from 'modern-tar';
 import { beforeAll, expect, test, vi } from 'vitest';
 
+import { createByteSource } from '../../../../dev/samples/create-byte-source';
 import { LAUNCH_PLANNING } from '../../../../dev/samples/sample-conversations';
 import { createScriptedAgentService } from '../../../../dev/scripted/scripted-agent-service';
 import { createTestDevice, type TestDevice } from '../../../../test/support/device/test-device';

@@ -19,6 +19,8 @@ export interface AudioChunk extends AudioPayload {
   isLast: boolean;
 }
 
+export const SEEK_INTERVAL_MS = 60_000;
+
 /** The start of a packet in a format that has no index of its own. */
 export interface SeekPoint {
   timeMs: number;
@@ -38,7 +40,6 @@ export interface AudioInspection {
 }
 
 export interface AudioReader {
-  getDurationMs(): Promise<number>;
   /** Reads from `startMs` until `limits`, `endMs` or the end of the audio. */
   readChunk(startMs: number, limits: ChunkLimits, endMs?: number): Promise<AudioChunk>;
   close(): void;

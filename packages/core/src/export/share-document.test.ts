@@ -4,10 +4,10 @@ import { expect, test, vi } from 'vitest';
 import { startTestServices } from '../../../../test/support/test-services';
 import { createDocument } from './create-document';
 import { SHARED_FILE_LIFETIME_MS } from './share-bytes';
-import { type DocumentFormat, shareDocument } from './share-document';
+import { type ExportFormat, shareDocument } from './share-document';
 
 async function shareNotes(
-  format: DocumentFormat,
+  format: ExportFormat,
   { title = 'Launch', markdown = 'Confidential plan' } = {},
 ) {
   const services = await startTestServices();

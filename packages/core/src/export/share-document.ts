@@ -1,3 +1,5 @@
+import { MIME_TYPE_BY_DOCUMENT_FORMAT } from '@saidso/contracts/extract';
+
 import type { Services } from '../services';
 import type { ExportDocument } from './document';
 import { renderHtmlFragment, renderPrintHtml } from './render-html';
@@ -5,14 +7,14 @@ import { renderMarkdown } from './render-markdown';
 import { renderPlainText } from './render-plain-text';
 import { shareBytes } from './share-bytes';
 
-export const DOCUMENT_FORMATS = ['text', 'clipboard', 'pdf', 'docx', 'markdown'] as const;
+export const EXPORT_FORMATS = ['text', 'clipboard', 'pdf', 'docx', 'markdown'] as const;
 
-export type DocumentFormat = (typeof DOCUMENT_FORMATS)[number];
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
 export async function shareDocument(
   { device, docxEncoder }: Services,
   document: ExportDocument,
-  format: DocumentFormat,
+  format: ExportFormat,
 ): Promise<void> {
   const { title } = document;
   switch (format) {
@@ -23,13 +25,13 @@ export async function shareDocument(
     case 'pdf':
       return shareBytes(device, {
         name: `${title}.pdf`,
-        mimeType: 'application/pdf',
+        mimeType: MIME_TYPE_BY_DOCUMENT_FORMAT.pdf,
         bytes: await device.printer.printToPdf(renderPrintHtml(document)),
       });
     case 'docx':
       return shareBytes(device, {
         name: `${title}.docx`,
-        mimeType: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+        mimeType: MIME_TYPE_BY_DOCUMENT_FORMAT.docx,
         bytes: await docxEncoder.encodeDocument(document),
       });
     case 'markdown':

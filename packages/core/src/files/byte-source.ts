@@ -9,10 +9,6 @@ export type ByteStream = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
 const STREAM_CHUNK_BYTES = 1024 * 1024;
 
-export function createByteSource(bytes: Uint8Array): ByteSource {
-  return { sizeBytes: bytes.length, readRange: async (start, end) => bytes.subarray(start, end) };
-}
-
 export async function* streamBytes(source: ByteSource): AsyncGenerator<Uint8Array> {
   for (let start = 0; start < source.sizeBytes; start += STREAM_CHUNK_BYTES) {
     yield await source.readRange(start, Math.min(start + STREAM_CHUNK_BYTES, source.sizeBytes));

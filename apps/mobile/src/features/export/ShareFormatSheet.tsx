@@ -1,4 +1,4 @@
-import { DOCUMENT_FORMATS, type DocumentFormat } from '@saidso/core/export/share-document';
+import { EXPORT_FORMATS, type ExportFormat } from '@saidso/core/export/share-document';
 import type { LucideIcon } from 'lucide-react-native';
 import Copy from 'lucide-react-native/icons/copy';
 import FileDown from 'lucide-react-native/icons/file-down';
@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
 
-const ICON_BY_FORMAT: Record<DocumentFormat, LucideIcon> = {
+const ICON_BY_FORMAT: Record<ExportFormat, LucideIcon> = {
   text: MessagesSquare,
   clipboard: Copy,
   pdf: FileDown,
@@ -20,15 +20,15 @@ const ICON_BY_FORMAT: Record<DocumentFormat, LucideIcon> = {
 
 interface ShareFormatSheetProps {
   isOpen: boolean;
-  formats?: readonly DocumentFormat[];
+  formats?: readonly ExportFormat[];
   /** Listed after the document's formats. */
   extraItems?: MenuItem[];
-  onSelect: (format: DocumentFormat) => void;
+  onSelect: (format: ExportFormat) => void;
   onClose: () => void;
 }
 
 export function ShareFormatSheet({
-  formats = DOCUMENT_FORMATS,
+  formats = EXPORT_FORMATS,
   extraItems,
   onSelect,
   ...sheetProps

@@ -1,6 +1,6 @@
 import type { ExportDocument } from '@saidso/core/export/document';
 import { emailDocument } from '@saidso/core/export/email-document';
-import { type DocumentFormat, shareDocument } from '@saidso/core/export/share-document';
+import { type ExportFormat, shareDocument } from '@saidso/core/export/share-document';
 import { saveNotesEmail } from '@saidso/core/notes/notes-email';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ export type DocumentLoader = () => Promise<ExportDocument | null>;
 
 export function useShareDocumentMutation(
   loadDocument: DocumentLoader,
-): UseMutationResult<void, Error, DocumentFormat> {
+): UseMutationResult<void, Error, ExportFormat> {
   const { t } = useTranslation('share');
   const services = useServices();
   return useMutation({

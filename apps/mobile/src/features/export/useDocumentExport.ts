@@ -1,4 +1,4 @@
-import type { DocumentFormat } from '@saidso/core/export/share-document';
+import type { ExportFormat } from '@saidso/core/export/share-document';
 import { useState } from 'react';
 
 import type { EmailAddressSheetProps } from './EmailAddressSheet';
@@ -10,7 +10,7 @@ import {
 
 interface DocumentExport {
   isExporting: boolean;
-  shareDocument: (format: DocumentFormat) => void;
+  shareDocument: (format: ExportFormat) => void;
   emailDocument: () => void;
   /** Set while the email waits for an address. */
   addressSheetProps: EmailAddressSheetProps | null;

@@ -1,7 +1,7 @@
 import { MAX_AUDIO_FILE_BYTES } from '@saidso/contracts/limits';
-import { createByteSource } from '@saidso/core/files/byte-source';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { createByteSource } from '../../../../../dev/samples/create-byte-source';
 import { encodeNoise, truncateToHalf } from '../../../../../test/support/audio-fixtures';
 import { createDeferred } from '../../../../../test/support/deferred';
 import { createFakePickedFile } from '../../../../../test/support/device/fake-file-picker';

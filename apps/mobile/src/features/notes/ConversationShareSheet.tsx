@@ -1,5 +1,5 @@
 import type { Conversation } from '@saidso/core/conversations/conversation';
-import { DOCUMENT_FORMATS, type DocumentFormat } from '@saidso/core/export/share-document';
+import { EXPORT_FORMATS, type ExportFormat } from '@saidso/core/export/share-document';
 import { SUBTITLE_FORMATS } from '@saidso/core/export/share-transcript';
 import Captions from 'lucide-react-native/icons/captions';
 import type { ReactNode } from 'react';
@@ -11,7 +11,7 @@ import { useShareTranscriptMutation } from './notes-queries';
 interface ConversationShareSheetProps {
   conversation: Conversation;
   isOpen: boolean;
-  onSelect: (format: DocumentFormat) => void;
+  onSelect: (format: ExportFormat) => void;
   onClose: () => void;
 }
 
@@ -25,7 +25,7 @@ export function ConversationShareSheet({
   return (
     <ShareFormatSheet
       {...sheetProps}
-      formats={conversation.summary === null ? [] : DOCUMENT_FORMATS}
+      formats={conversation.summary === null ? [] : EXPORT_FORMATS}
       extraItems={SUBTITLE_FORMATS.map((format) => ({
         icon: Captions,
         label: t(`formats.${format}.label`),

@@ -2,9 +2,9 @@ import { audioSplitter } from '@saidso/adapters/audio/audio-splitter';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
+import { createByteSource } from '../../../../../dev/samples/create-byte-source';
 import { createCaptureSignal } from '../../../../../test/support/device/capture-signals';
 import { createScopedTestDevice } from '../../../../../test/support/test-services';
-import { createByteSource } from '../../files/byte-source';
 import { CapturedAudio } from './captured-audio';
 
 const PCM = Uint8Array.from({ length: 200_000 }, (_, index) => (index * index) % 251);

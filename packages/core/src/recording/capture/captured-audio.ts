@@ -1,14 +1,13 @@
 import { Mutex } from 'async-mutex';
 
 import { MIME_TYPES_BY_AUDIO_FORMAT } from '../../audio/audio-format';
-import type { AudioPayload, SeekPoint } from '../../audio/audio-splitter';
+import { type AudioPayload, SEEK_INTERVAL_MS, type SeekPoint } from '../../audio/audio-splitter';
 import { streamBytes } from '../../files/byte-source';
 import type { Device } from '../../ports/device';
 import { adtsContainer } from './adts-container';
 import type { CaptureContainer, FrameIndex } from './capture-container';
 import { wavContainer } from './wav-container';
 
-const SEEK_INTERVAL_MS = 60_000;
 const CONTAINER_BY_CAPTURE_FORMAT = { wav: wavContainer, aac: adtsContainer };
 
 type CaptureDevice = Pick<Device, 'fileSystem' | 'microphone'>;
