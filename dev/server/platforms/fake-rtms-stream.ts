@@ -46,6 +46,8 @@ export class FakeRtmsStream {
   readonly meetingUuid = btoa(randomUUID());
   readonly sockets = new Map<Channel, WebSocket>();
   readonly unansweredKeepAlives = { signaling: 0, media: 0 };
+  /** Increases at each failover. Only the latest server accepts connections. */
+  serverNumber = 1;
   isReady = false;
   stopReason: number | undefined;
 
@@ -61,7 +63,7 @@ export class FakeRtmsStream {
   }
 
   getSocketUrl(channel: Channel): string {
-    return `${this.socketOrigin}/rtms/${this.id}/${channel}`;
+    return `${this.socketOrigin}/rtms/${this.id}/${channel}/${this.serverNumber}`;
   }
 
   acceptSocket(channel: Channel, socket: WebSocket): void {

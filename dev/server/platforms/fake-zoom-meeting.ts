@@ -31,13 +31,15 @@ export class FakeZoomMeeting implements FakeMeeting {
   async admitBot(operatorId = TEST_ACCOUNT.id): Promise<void> {
     this.isStreamRequested = false;
     this.stream = this.backend.createStream();
-    await this.backend.sendWebhook('meeting.rtms_started', {
-      meeting_id: this.id,
-      meeting_uuid: this.stream.meetingUuid,
-      operator_id: operatorId,
-      rtms_stream_id: this.stream.id,
-      server_urls: this.stream.getSocketUrl('signaling'),
-    });
+    await this.announceStream(this.stream, operatorId);
+  }
+
+  /** Moves the stream to a new server, as Zoom does after a server failure. */
+  async failOverStream(): Promise<void> {
+    if (!this.stream) return;
+    this.stream.serverNumber += 1;
+    this.stream.dropConnection('signaling');
+    await this.announceStream(this.stream, TEST_ACCOUNT.id);
   }
 
   async denyBot(): Promise<void> {
@@ -71,6 +73,16 @@ export class FakeZoomMeeting implements FakeMeeting {
       meeting_uuid: this.stream.meetingUuid,
       rtms_stream_id: this.stream.id,
       stop_reason: reason,
+    });
+  }
+
+  private announceStream(stream: FakeRtmsStream, operatorId: string): Promise<void> {
+    return this.backend.sendWebhook('meeting.rtms_started', {
+      meeting_id: this.id,
+      meeting_uuid: stream.meetingUuid,
+      operator_id: operatorId,
+      rtms_stream_id: stream.id,
+      server_urls: stream.getSocketUrl('signaling'),
     });
   }
 }

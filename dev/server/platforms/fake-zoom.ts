@@ -65,8 +65,11 @@ export class FakeZoom {
     return new FakeRtmsStream(ZOOM_CREDENTIALS, this.socketOrigin);
   }
 
-  acceptSocket(streamId: string, channel: Channel, socket: WebSocket): void {
-    const meeting = [...this.meetings.values()].find(({ stream }) => stream?.id === streamId);
+  acceptSocket(path: string, socket: WebSocket): void {
+    const channel: Channel = path.includes('/media/') ? 'media' : 'signaling';
+    const meeting = [...this.meetings.values()].find(({ stream }) =>
+      stream?.getSocketUrl(channel).endsWith(path),
+    );
     if (meeting?.stream) meeting.stream.acceptSocket(channel, socket);
     else socket.close();
   }

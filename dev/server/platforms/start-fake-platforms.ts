@@ -85,9 +85,10 @@ export async function startFakePlatforms({
   app.route('/', meet.siteRoutes);
 
   const socketServer = new WebSocketServer({ server }).on('connection', (socket, { url = '' }) => {
-    const [, service, id = '', parameter = ''] = url.split('/');
-    if (service === 'guest') meet.getMeeting(id).acceptGuest(decodeURIComponent(parameter), socket);
-    else zoom.acceptSocket(id, parameter === 'media' ? 'media' : 'signaling', socket);
+    const [, service, code = '', guestName = ''] = url.split('/');
+    if (service === 'guest')
+      meet.getMeeting(code).acceptGuest(decodeURIComponent(guestName), socket);
+    else zoom.acceptSocket(url, socket);
   });
 
   return {

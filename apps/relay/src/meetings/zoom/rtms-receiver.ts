@@ -47,6 +47,7 @@ export class RtmsReceiver {
   private readonly options: ReceiverOptions;
   private readonly mixer: AudioMixer;
   private readonly sockets: Partial<Record<Channel, RtmsSocket>> = {};
+  private signalingUrl: string;
   /** Defined while the signaling handshake is in effect. */
   private mediaUrl: string | undefined;
   private disconnectedAtMs: number | undefined;
@@ -55,6 +56,7 @@ export class RtmsReceiver {
   constructor(call: Call, options: ReceiverOptions) {
     this.call = call;
     this.options = options;
+    this.signalingUrl = options.signalingUrl;
     this.mixer = new AudioMixer((packet) => call.writeAudio(packet));
     this.disconnectedAtMs = getTimeMs(call.clock);
   }
@@ -65,7 +67,8 @@ export class RtmsReceiver {
       while (!this.endReason) {
         const nowMs = getTimeMs(clock);
         if (nowMs - (this.disconnectedAtMs ?? nowMs) > RECONNECT_TIMEOUT_MS) return 'interrupted';
-        if (!this.sockets.signaling) this.openSocket('signaling', this.options.signalingUrl);
+        this.applyFailover();
+        if (!this.sockets.signaling) this.openSocket('signaling', this.signalingUrl);
         if (!this.sockets.media && this.mediaUrl) this.openSocket('media', this.mediaUrl);
         await delay(POLL_INTERVAL_MS, undefined, { signal });
       }
@@ -74,6 +77,15 @@ export class RtmsReceiver {
       await this.closeSockets();
       this.mixer.flushFrames();
     }
+  }
+
+  /** Leaves the current server if a webhook has moved the stream to another. */
+  private applyFailover(): void {
+    const { stream } = this.call.bot.record;
+    if (!stream || stream.signalingUrl === this.signalingUrl) return;
+    this.signalingUrl = stream.signalingUrl;
+    this.disconnectedAtMs = getTimeMs(this.call.clock);
+    void this.sockets.signaling?.close();
   }
 
   private openSocket(channel: Channel, url: string): void {
@@ -135,9 +147,8 @@ export class RtmsReceiver {
 
   private handleRejection(channel: Channel, { status_code: status }: RtmsMessage): void {
     if (RETRYABLE_STATUSES.has(status)) void this.sockets[channel]?.close();
-    else
-      this.endReason ??=
-        status === HANDSHAKE_STATUS.invalidStreamId ? 'interrupted' : 'platform_refused';
+    else if (status === HANDSHAKE_STATUS.invalidStreamId) this.endReason ??= 'interrupted';
+    else this.endReason ??= 'platform_refused';
   }
 
   private sendCommand(messageType: number): void {

@@ -129,6 +129,16 @@ test.each(['signaling', 'media'])('reconnects after the %s socket drops', async 
   expect(await fixture.waitForConversation()).toMatchObject({ durationSec: 3 });
 });
 
+test('follows the stream to a new server after a failover', async () => {
+  const { fixture, meeting, stream } = await startZoomCall();
+
+  await meeting.failOverStream();
+  await stream.sendAudio(createTonePcm(3), 'Dana');
+  await meeting.endMeeting();
+
+  expect(await fixture.waitForConversation()).toMatchObject({ durationSec: 3 });
+});
+
 test.each([
   [STOP_REASON.host, 'removed'],
   [STOP_REASON.userLeft, 'alone'],

@@ -20,7 +20,7 @@ export function createZoomClient(
   const { apiUrl, streamOriginPattern } = endpoints;
   const { clientId } = credentials;
 
-  /** Resolves with a reason only if Zoom refuses for good. */
+  /** Resolves with a reason only if Zoom refuses permanently. */
   async function sendStreamRequest({ bot }: Call, accessToken: string): Promise<EndReason | null> {
     const { meetingId } = bot.record;
     const outcome = await requestStream({ apiUrl, clientId, meetingId, accessToken });

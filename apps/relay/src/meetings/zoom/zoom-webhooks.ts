@@ -117,17 +117,22 @@ export class ZoomWebhooks {
       .sort((first, second) => first.record.joinAtMs - second.record.joinAtMs);
   }
 
+  private findScheduledBot(fields: WebhookFields): Bot | undefined {
+    if (!fields.meeting_id) return undefined;
+    const latestJoinAtMs = getTimeMs(this.clock) + MAX_EARLY_START_MS;
+    return this.listWaitingBots(fields).find(({ record }) => record.joinAtMs <= latestJoinAtMs);
+  }
+
   private handleStart(fields: WebhookFields): void {
     const {
       rtms_stream_id: streamId,
       meeting_uuid: meetingUuid,
       server_urls: signalingUrl,
     } = fields;
-    if (!fields.meeting_id || !streamId || !meetingUuid || !signalingUrl) return;
-    // Zoom repeats a webhook whose response it missed.
-    if (this.findBotByStream(fields)) return;
-    const [bot] = this.listWaitingBots(fields);
-    if (bot && bot.record.joinAtMs - getTimeMs(this.clock) <= MAX_EARLY_START_MS) {
+    if (!streamId || !meetingUuid || !signalingUrl) return;
+    // After a server failure, Zoom announces the same stream again with a new address.
+    const bot = this.findBotByStream(fields) ?? this.findScheduledBot(fields);
+    if (bot && !bot.record.endReason) {
       void bot.updateRecord({ stream: { streamId, meetingUuid, signalingUrl } });
     }
   }
