@@ -58,7 +58,7 @@ function createPlatforms(config: RelayConfig, endpoints: PlatformEndpoints): Pla
   if (config.GOOGLE_CLIENT_ID && config.GOOGLE_CLIENT_SECRET) {
     const executablePath = findChromium(config.CHROMIUM_PATH);
     if (!executablePath)
-      throw new ConfigError('GOOGLE_CLIENT_ID needs Chromium on PATH or in CHROMIUM_PATH');
+      throw new ConfigError('GOOGLE_CLIENT_ID needs Chromium: on PATH, or at CHROMIUM_PATH if set');
     const credentials = {
       clientId: config.GOOGLE_CLIENT_ID,
       clientSecret: config.GOOGLE_CLIENT_SECRET,
