@@ -32,6 +32,8 @@ async function launchBrowser(
       '--auto-accept-this-tab-capture',
       '--autoplay-policy=no-user-gesture-required',
       '--disable-background-networking',
+      // The proxy does not carry WebRTC's UDP. This keeps a public page from local addresses.
+      '--enable-features=LocalNetworkAccessChecksWebRTC',
       '--lang=en-US',
       `--proxy-server=127.0.0.1:${proxyPort}`,
       // `<-loopback>` removes Chromium's implicit exception for local addresses.
