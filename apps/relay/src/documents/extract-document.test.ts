@@ -28,8 +28,15 @@ describe('TXT', () => {
     expect(decodePlainText(file)).toBe(cleanText);
   });
 
-  test('rejects a legacy code page instead of corrupting its letters', () => {
-    expect(() => decodePlainText(Buffer.from('Zoë signs', 'latin1'))).toThrow('not UTF-8');
+  test('accepts valid UTF-8 that contains a replacement character', () => {
+    expect(decodePlainText(Buffer.from('Zo\uFFFD signs'))).toBe('Zo\uFFFD signs');
+  });
+
+  test.each([
+    ['a legacy code page', Buffer.from('Zoë signs', 'latin1')],
+    ['UTF-16 without a BOM', Buffer.from('Zoe signs', 'utf16le')],
+  ])('rejects %s instead of corrupting its letters', (_name, file) => {
+    expect(() => decodePlainText(file)).toThrow('not UTF-8');
   });
 });
 
