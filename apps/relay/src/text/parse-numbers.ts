@@ -27,8 +27,13 @@ const NUMERAL = String.raw`\d{1,15}(?:,\d{3}){0,5}(?:\.\d{1,6})?`;
 const UNIT = SMALL_NUMBER_WORDS.slice(0, 10).join('|');
 const WORD_GROUP = String.raw`(?:(?:${TENS_WORDS.replaceAll(' ', '|')})(?:[ -](?:${UNIT})\b)?|${SMALL_NUMBER_WORDS.join('|')})\b`;
 const SCALE = String.raw`(?: ?(?:${[...SCALE_BY_WORD.keys()].join('|')})\b){1,2}`;
+/** The article of "a hundred", but not of "half a million" or "a quarter of a million". */
+const ARTICLE = String.raw`(?<!(?:half|quarter of|third of) )a(?= (?:hundred|thousand|million|billion)\b)`;
+const SPOKEN_INTEGER = String.raw`(?:${WORD_GROUP}|${ARTICLE})(?:${SCALE}(?: and)? ${WORD_GROUP}){0,3}`;
+const SPOKEN_FRACTION = String.raw` point(?: (?:${UNIT})\b){1,3}`;
+const SUFFIX = String.raw`%| per ?cent\b|(?:st|nd|rd|th)\b`;
 const NUMBER_PATTERN = new RegExp(
-  String.raw`\p{Sc}?\b(?:${NUMERAL}|${WORD_GROUP}(?:${SCALE}(?: and)? ${WORD_GROUP}){0,3}(?: point(?: (?:${UNIT})\b){1,3})?)(?:${SCALE})?(?:%| per ?cent\b|(?:st|nd|rd|th)\b)?`,
+  String.raw`\p{Sc}?\b(?:${NUMERAL}|${SPOKEN_INTEGER}(?:${SPOKEN_FRACTION})?)(?:${SCALE})?(?:${SUFFIX})?`,
   'giu',
 );
 
@@ -45,11 +50,19 @@ function parseValue(text: string): number {
   for (const token of text.toLowerCase().match(/[\d,.]+|[a-z]+/g) ?? []) {
     const scale = SCALE_BY_WORD.get(token);
     const value = VALUE_BY_WORD.get(token) ?? Number(token.replaceAll(',', ''));
-    if (token === 'point') decimalPlace = 0;
-    else if (scale === 100) group *= scale;
-    else if (scale !== undefined) [total, group] = [total + group * scale, 0];
-    else if (Number.isNaN(value)) continue;
-    else group += decimalPlace === undefined ? value : value / 10 ** ++decimalPlace;
+    if (token === 'a') {
+      group = 1;
+    } else if (token === 'point') {
+      decimalPlace = 0;
+    } else if (scale === 100) {
+      group *= scale;
+    } else if (scale !== undefined) {
+      total += group * scale;
+      group = 0;
+    } else if (!Number.isNaN(value)) {
+      if (decimalPlace !== undefined) decimalPlace += 1;
+      group += value / 10 ** (decimalPlace ?? 0);
+    }
   }
   return Number((total + group).toPrecision(12));
 }
