@@ -2,7 +2,6 @@ import type { BriefContent, BriefPoint, BriefRequest } from '@saidso/contracts/b
 import { collapseWhitespace } from '@saidso/contracts/plain-text';
 
 import { estimateTokenCount } from '../../engines/language-model';
-import { parseNumbers } from '../../text/parse-numbers';
 import type { PrepEngines } from '../prep-engines';
 import {
   BRIEF_PROMPT,
@@ -11,6 +10,7 @@ import {
   formatTaskLines,
 } from './brief-prompt';
 import { type Evidence, listFormEvidence } from './evidence';
+import { hasInventedFigure } from './has-invented-figure';
 import { rankEvidence } from './rank-evidence';
 import { selectEvidence } from './select-evidence';
 
@@ -22,17 +22,6 @@ function takeWithinBudget(candidates: Evidence[], tokenBudget: number): Evidence
     tokenCount += estimateTokenCount(formatEvidenceLine(evidence, index)) + 1;
     return index === 0 || tokenCount <= tokenBudget;
   });
-}
-
-/** Compares digits as well as values, because a translation changes the separators. */
-function hasInventedFigure(text: string, sourceText: string): boolean {
-  const sourceValues = new Set(parseNumbers(sourceText).map(({ value }) => value));
-  const sourceDigits = new Set(sourceText.match(/\d+/g));
-  return parseNumbers(text).some(
-    (figure) =>
-      !sourceValues.has(figure.value) &&
-      figure.text.match(/\d+/g)?.some((digits) => !sourceDigits.has(digits)),
-  );
 }
 
 /** A point with a figure that its source lacks is replaced by the source's own words. */
