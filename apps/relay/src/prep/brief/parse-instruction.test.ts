@@ -10,6 +10,7 @@ test.each([
   ['more detail on security', [{ kind: 'focus', topic: 'security' }]],
   ['Don’t mention the outage', [{ kind: 'exclude', topic: 'the outage' }]],
   ['leave the part about pricing out', [{ kind: 'exclude', topic: 'pricing' }]],
+  ['leave out $96,000', [{ kind: 'exclude', topic: '$96,000' }]],
   ['shorter, and focus on pricing', [{ kind: 'shorten' }, { kind: 'focus', topic: 'pricing' }]],
   [
     'focus on pricing and security',

@@ -16,6 +16,7 @@ const FOCUS_PATTERN =
   /^(?:(?:focus|concentrate)(?: more| only| it)? on|(?:add |tell me |say )?more(?: details?)? (?:on|about)|expand on|emphasi[sz]e|prioriti[sz]e) (.+)$/;
 const EXCLUDE_PATTERN =
   /^(?:(?:leave|take|cut) out|remove|drop|omit|skip|exclude|without|nothing (?:on|about)|(?:don't|do not) (?:mention|include)) (.+)$|^(?:leave|take) (.+) out$/;
+const TOPIC_PATTERN = /^(?:the )?\S+(?: (?!it$)\S+)?$/;
 const TOPIC_FRAME_PATTERN =
   /^(?:(?:the (?:part|bit|stuff|points?)|anything|everything) (?:about|on) )|(?: (?:section|part|stuff|details|points))$/g;
 
@@ -28,6 +29,12 @@ function parseClause(clause: string): Operation | undefined {
   return topic ? { kind: focusMatch ? 'focus' : 'exclude', topic } : undefined;
 }
 
+/** In "focus on pricing and data security", the second clause is a further topic. */
+function parseFurtherTopic(clause: string, previous: Operation | undefined): Operation | undefined {
+  const isTopic = TOPIC_PATTERN.test(clause) && !clause.match(COURTESY_PATTERN);
+  return isTopic && previous && 'topic' in previous ? { ...previous, topic: clause } : undefined;
+}
+
 /**
  * Parses the English instructions that the built-in engine can carry out. Returns `undefined` if
  * any clause is something else, so that an instruction is never followed in part.
@@ -37,19 +44,11 @@ export function parseInstruction(instruction: string): Operation[] | undefined {
   const rawClauses = instruction
     .toLowerCase()
     .replaceAll('’', "'")
-    .split(/[,;!?]|\.(?!\S)|\b(?:and|but|then|or)\b/);
+    .split(/,(?!\d{3})|[;!?]|\.(?!\S)|\b(?:and|but|then|or)\b/);
   for (const rawClause of rawClauses) {
     const clause = rawClause.replace(COURTESY_PATTERN, '').replace(/\s+/g, ' ').trim();
     if (clause === '') continue;
-    const previous = operations.at(-1);
-    // In "focus on pricing and data security", the second clause is a further topic.
-    const isFurtherTopic =
-      clause === rawClause.trim() && /^(?:the )?\S+(?: (?!it$)\S+)?$/.test(clause);
-    const operation =
-      parseClause(clause) ??
-      (previous && 'topic' in previous && isFurtherTopic
-        ? { ...previous, topic: clause }
-        : undefined);
+    const operation = parseClause(clause) ?? parseFurtherTopic(rawClause.trim(), operations.at(-1));
     if (!operation) return undefined;
     operations.push(operation);
   }
