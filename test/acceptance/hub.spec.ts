@@ -7,6 +7,7 @@ import {
   loadSampleLibrary,
   selectTab,
 } from '../support/browser/app-actions';
+import { selectMenuItem } from '../support/browser/notes-actions';
 
 test('check 1: a fresh install shows the empty prompt of every tab', async ({ page }) => {
   await page.goto('/');
@@ -26,8 +27,7 @@ test('a renamed conversation keeps its title after a reload', async ({ page }) =
   await loadSampleLibrary(page);
   await getButton(page, /Launch planning/).click();
 
-  await getButton(page, 'Conversation options').click();
-  await getButton(page, 'Rename').click();
+  await selectMenuItem(page, 'Rename');
   await page.getByRole('textbox', { name: 'Title' }).fill('Spring launch');
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Save')).toBeHidden();
@@ -40,8 +40,7 @@ test('a deleted conversation leaves the Hub', async ({ page }) => {
   await loadSampleLibrary(page);
   await getButton(page, /Launch planning/).click();
 
-  await getButton(page, 'Conversation options').click();
-  await getButton(page, 'Delete').click();
+  await selectMenuItem(page, 'Delete');
   await confirmDialog(page, 'Delete');
 
   await expect(getButton(page, /Roadmap review/)).toBeVisible();

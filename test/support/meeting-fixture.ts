@@ -17,7 +17,7 @@ import {
   FAKE_PLATFORM_ENVIRONMENT,
   startFakePlatforms,
 } from '../../dev/server/platforms/start-fake-platforms';
-import { createRelayClient, TEST_RELAY_KEY } from './start-relay';
+import { createTestRelayClient, TEST_RELAY_KEY } from './start-relay';
 import { createTestDirectory } from './test-directory';
 import { createScopedTestDevice } from './test-services';
 
@@ -90,7 +90,7 @@ export async function startMeetingFixture(environment: Record<string, string> = 
     spoolDirectory,
     zoom: platforms.zoom,
     meet: platforms.meet,
-    relayClient: createRelayClient(url),
+    relayClient: createTestRelayClient(url),
     services: await launchApp(),
 
     listSpoolFiles: (suffix = '') =>

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
 
 interface SpeechOptions {
@@ -21,12 +21,33 @@ export async function executeFfmpeg(ffmpegArguments: string[], cwd?: string) {
   });
 }
 
-/** Writes `text` as speech. The extension of `outputPath` selects the format. */
-export async function synthesizeSpeech(
-  text: string,
-  outputPath: string,
-  options: SpeechOptions = {},
+/**
+ * Returns the output of an ffmpeg filter graph, which can read `textByFileName`. The extension of
+ * `fileName` selects the format.
+ */
+export async function generateAudio(
+  filterGraph: string,
+  fileName = 'audio.wav',
+  outputArguments: string[] = [],
+  textByFileName: Record<string, string> = {},
 ) {
+  const directory = await mkdtemp(join(tmpdir(), 'saidso-fixture-'));
+  try {
+    for (const [name, text] of Object.entries(textByFileName)) {
+      await writeFile(join(directory, name), text);
+    }
+    await executeFfmpeg(
+      ['-f', 'lavfi', '-i', filterGraph, ...outputArguments, fileName],
+      directory,
+    );
+    return await readFile(join(directory, fileName));
+  } finally {
+    await rm(directory, { recursive: true });
+  }
+}
+
+/** Returns `text` as speech. The extension of `fileName` selects the format. */
+export function generateSpeech(text: string, fileName: string, options: SpeechOptions = {}) {
   const {
     voice = 'slt',
     sampleRate = 16_000,
@@ -41,34 +62,15 @@ export async function synthesizeSpeech(
     `adelay=${leadingSilenceSeconds * 1000}`,
     ...(trailingSilenceSeconds > 0 ? [`apad=pad_dur=${trailingSilenceSeconds}`] : []),
   ];
-  const input = ['-f', 'lavfi', '-i', filters.join(',')];
-  const format = ['-ar', String(sampleRate), '-ac', String(channelCount)];
-
-  const directory = await mkdtemp(join(tmpdir(), 'saidso-flite-'));
-  try {
-    await writeFile(join(directory, 'text.txt'), `${text}\0`);
-    await executeFfmpeg([...input, ...format, ...outputArguments, resolve(outputPath)], directory);
-  } finally {
-    await rm(directory, { recursive: true });
-  }
+  const formatArguments = ['-ar', String(sampleRate), '-ac', String(channelCount)];
+  return generateAudio(filters.join(','), fileName, [...formatArguments, ...outputArguments], {
+    'text.txt': `${text}\0`,
+  });
 }
 
-/** Returns the output of an ffmpeg filter graph. The extension of `fileName` selects the format. */
-export async function generateAudio(
-  filterGraph: string,
-  fileName = 'audio.wav',
-  outputArguments: string[] = [],
-) {
-  const directory = await mkdtemp(join(tmpdir(), 'saidso-fixture-'));
-  try {
-    await executeFfmpeg(
-      ['-f', 'lavfi', '-i', filterGraph, ...outputArguments, fileName],
-      directory,
-    );
-    return await readFile(join(directory, fileName));
-  } finally {
-    await rm(directory, { recursive: true });
-  }
+/** Writes `text` as speech. The extension of `outputPath` selects the format. */
+export async function synthesizeSpeech(text: string, outputPath: string, options?: SpeechOptions) {
+  await writeFile(outputPath, await generateSpeech(text, basename(outputPath), options));
 }
 
 /** Returns a filter chain that speaks `text`, which must contain no apostrophe or colon. */

@@ -41,7 +41,7 @@ interface PostOptions {
   signal?: AbortSignal;
 }
 
-export function createRelayClient(url: string) {
+export function createTestRelayClient(url: string) {
   const postBody = (path: string, body: BodyInit, { headers, signal }: PostOptions = {}) =>
     fetch(`${url}${path}`, {
       method: 'POST',
@@ -70,5 +70,5 @@ export async function startTestRelay({ environment, withSpeechModels }: TestRela
     engines: createEngines(config, logger, withSpeechModels ? undefined : STUB_SPEECH_ENGINES),
   });
   const url = `http://127.0.0.1:${relay.port}`;
-  return { ...relay, ...createRelayClient(url), logLines, health: await waitForEngines(url) };
+  return { ...relay, ...createTestRelayClient(url), logLines, health: await waitForEngines(url) };
 }

@@ -16,7 +16,7 @@ declare global {
   }
 }
 
-/** An access handle locks its file, so operations take turns. */
+/** An access handle locks its file, so operations are serialized. */
 function runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
   return navigator.locks.request('files', operation);
 }

@@ -14,7 +14,7 @@ export const GOOGLE_CREDENTIALS = {
   clientSecret: 'fake-google-secret',
 };
 
-/** This meeting turns away a browser that shows signs of automation. */
+/** This meeting rejects a browser that shows signs of automation. */
 export const BOT_CHECK_MEETING_CODE = 'bot-sban-ned';
 
 const SCOPE = 'https://www.googleapis.com/auth/meetings.space.readonly';

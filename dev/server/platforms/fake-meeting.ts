@@ -1,8 +1,4 @@
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
-import { synthesizeSpeech } from '../../../test/support/speech-audio';
+import { generateSpeech } from '../../../test/support/speech-audio';
 
 /** What the host of a meeting can see and do, on either platform. */
 export interface FakeMeeting {
@@ -17,16 +13,9 @@ export interface FakeMeeting {
 }
 
 /** Returns 16 kHz mono 16-bit PCM. */
-export async function synthesizePcm(text: string): Promise<Buffer> {
-  const directory = await mkdtemp(join(tmpdir(), 'saidso-speech-'));
-  try {
-    const path = join(directory, 'speech.pcm');
-    await synthesizeSpeech(text, path, {
-      trailingSilenceSeconds: 1,
-      outputArguments: ['-f', 's16le'],
-    });
-    return await readFile(path);
-  } finally {
-    await rm(directory, { recursive: true });
-  }
+export function synthesizePcm(text: string): Promise<Buffer> {
+  return generateSpeech(text, 'speech.pcm', {
+    trailingSilenceSeconds: 1,
+    outputArguments: ['-f', 's16le'],
+  });
 }

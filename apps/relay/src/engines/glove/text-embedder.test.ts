@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { computeDotProduct } from '../vector-math';
 import { loadWordVectors } from './load-word-vectors';
 import { TextEmbedder } from './text-embedder';
 
@@ -8,10 +9,7 @@ const wordVectors = await loadWordVectors(20_000);
 const embedder = new TextEmbedder(wordVectors);
 
 function computeSimilarity(firstText, secondText) {
-  const secondVector = embedder.embedText(secondText);
-  return embedder
-    .embedText(firstText)
-    .reduce((sum, value, index) => sum + value * secondVector[index], 0);
+  return computeDotProduct(embedder.embedText(firstText), embedder.embedText(secondText));
 }
 
 test('loads the published vector of a word', () => {

@@ -3,6 +3,7 @@ import { cp, rm } from 'node:fs/promises';
 
 import { expect, test } from 'vitest';
 
+import { STOP_REASON } from '../../../../../dev/server/platforms/fake-rtms-stream';
 import {
   createTonePcm,
   DAY_MS,
@@ -138,7 +139,7 @@ test('a crash while in a call keeps every chunk that was written', async () => {
   await cp(fixture.spoolDirectory, snapshotDirectory, { recursive: true });
 
   await fixture.restartRelay(async () => {
-    meeting.stream.stopStream(6);
+    meeting.stream.stopStream(STOP_REASON.ended);
     await rm(fixture.spoolDirectory, { recursive: true });
     await cp(snapshotDirectory, fixture.spoolDirectory, { recursive: true });
   });

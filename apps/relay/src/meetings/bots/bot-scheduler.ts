@@ -28,7 +28,7 @@ export class BotScheduler {
     this.dependencies = dependencies;
   }
 
-  /** A replica without platform credentials must leave another replica's spool alone. */
+  /** A replica without platform credentials must not modify another replica's spool. */
   private get isEnabled(): boolean {
     return Object.keys(this.dependencies.platforms).length > 0;
   }

@@ -52,7 +52,7 @@ export function formatEvidenceLine(
   return collapseWhitespace(`[${index}] ${origin}: ${text}`);
 }
 
-/** Each value is collapsed to one line, so that content cannot pose as the instruction. */
+/** Each value is collapsed to one line, so that content cannot inject an instruction line. */
 export function formatTaskLines({ meetingTitle, currentDate, refinement }: BriefRequest): string[] {
   const lines = [`Meeting: ${meetingTitle}`, `Today: ${currentDate}`];
   if (refinement) {

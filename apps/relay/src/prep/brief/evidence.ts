@@ -7,7 +7,7 @@ import { extractTerms } from '../terms';
 
 export const MAX_EVIDENCE_LENGTH = 400;
 
-/** Low, so that a shortened brief gives up the user's own notes before its open items. */
+/** Low, so that a shortened brief drops the user's own notes before its open items. */
 const FORM_EVIDENCE_SCORE = 0.3;
 
 export type EvidenceKind = 'goal' | 'attendees' | 'passage' | ConversationItem['kind'];

@@ -14,7 +14,7 @@ function getSearchText({ text, heading }: Evidence): string {
 }
 
 /** "Leave out the tasks" names a section, and not a word in its points. */
-function namesSection(topicTerms: string[], { kind }: Evidence): boolean {
+function isSectionName(topicTerms: string[], { kind }: Evidence): boolean {
   const sectionTerms = extractTerms(`${kind} ${HEADING_BY_KIND[kind]}`);
   return topicTerms.every((term) => sectionTerms.has(term));
 }
@@ -42,7 +42,7 @@ export async function filterByTopic<Candidate extends Evidence>(
   return candidates.filter((candidate) => {
     const terms = extractTerms(getSearchText(candidate));
     return (
-      namesSection(topicWords.map(stemmer), candidate) ||
+      isSectionName(topicWords.map(stemmer), candidate) ||
       alternativeTerms.every((alternatives) => alternatives.some((term) => terms.has(term)))
     );
   });

@@ -21,7 +21,7 @@ function phraseTaskQuestion(item: Item, currentDate: string): string {
 
 /**
  * Words a question as the other side would ask it. A question on a fact or decision names only its
- * topic, so that it does not give the answer away. Returns `undefined` if there is no clear topic.
+ * topic, so that it does not reveal the answer. Returns `undefined` if there is no clear topic.
  */
 export function phraseQuestion(
   { kind, text, item }: RankedEvidence,

@@ -30,7 +30,7 @@ const BONUS_BY_KIND: Partial<Record<EvidenceKind, number>> = {
 /** They describe any meeting, so they would match arbitrary passages. */
 const MEETING_TERMS = extractTerms('meeting call discuss prepare want need make sure talk go');
 
-/** A name of several words, such as the client's, would outvote the goal's subject. */
+/** A name of several words, such as the client's, would match more terms than the goal's subject. */
 const LONG_NAME_PATTERN = /(?<=\p{Ll} )\p{Lu}\p{Ll}+(?: \p{Lu}\p{Ll}+)+/gu;
 
 /** A term takes the weight of its last entry. */

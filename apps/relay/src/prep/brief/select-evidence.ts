@@ -7,7 +7,7 @@ const MIN_DUPLICATE_OVERLAP = 0.8;
 /** Subtracted for each point already taken from the same file or of the same kind. */
 const REPETITION_PENALTY = 0.06;
 
-/** Added until a file or kind has a point, so that a long file cannot crowd out an open task. */
+/** Added until a file or kind has a point, so that a long file cannot displace an open task. */
 const FIRST_POINT_BONUS = 0.4;
 
 function getGroupKey({ kind, source }: RankedEvidence): string {

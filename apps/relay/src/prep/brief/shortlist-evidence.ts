@@ -64,7 +64,8 @@ async function matchTerms(
   const matchesByText = new Map<string, TermMatches>();
   let entryCount = 0;
   for (const evidence of entries) {
-    if (++entryCount % ENTRIES_PER_YIELD === 0) await yieldControl();
+    entryCount += 1;
+    if (entryCount % ENTRIES_PER_YIELD === 0) await yieldControl();
     const { text, heading = '' } = evidence;
     if (matchesByText.has(text)) continue;
     matchesByText.set(text, {
@@ -105,12 +106,15 @@ export async function shortlistEvidence(
   { documents, items, query }: ShortlistInput,
   yieldControl: YieldControl,
 ): Promise<KeywordMatch[]> {
-  const groups = [await matchTerms(items, query, yieldControl)];
-  for (const document of documents)
-    groups.push(await matchTerms(splitPassages(document), query, yieldControl));
-  const scoreKeywords = createKeywordScorer(groups, query);
-  return groups.flatMap((group, groupIndex) =>
-    group
+  const itemGroup = await matchTerms(items, query, yieldControl);
+  const documentGroups: TermMatches[][] = [];
+  for (const document of documents) {
+    documentGroups.push(await matchTerms(splitPassages(document), query, yieldControl));
+  }
+  const scoreKeywords = createKeywordScorer([itemGroup, ...documentGroups], query);
+
+  function selectBestMatches(group: TermMatches[], maxCount: number): KeywordMatch[] {
+    return group
       .map((matches) => {
         const { evidence } = matches;
         const keywordScore = scoreKeywords(matches);
@@ -121,11 +125,18 @@ export async function shortlistEvidence(
         };
       })
       .sort((first, second) => second.priority - first.priority)
-      .slice(0, groupIndex === 0 ? SHORTLIST_SIZE : SHORTLIST_SIZE / documents.length)
+      .slice(0, maxCount)
       .map(({ evidence, keywordScore }) => ({
         evidence,
         terms: extractTerms(evidence.text),
         keywordScore,
-      })),
-  );
+      }));
+  }
+
+  return [
+    ...selectBestMatches(itemGroup, SHORTLIST_SIZE),
+    ...documentGroups.flatMap((group) =>
+      selectBestMatches(group, SHORTLIST_SIZE / documents.length),
+    ),
+  ];
 }

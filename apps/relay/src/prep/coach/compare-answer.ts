@@ -41,18 +41,18 @@ function rateTermOverlap(expectedTerms: Set<string>, answerTerms: Set<string>): 
   return Math.min(1, countSharedTerms(expectedTerms, answerTerms) / Math.max(1, requiredCount));
 }
 
-/** A figure of the same kind and a similar size is more likely a slip than a further fact. */
+/** A figure of the same kind and a similar size is more likely a mistake than a further fact. */
 function findConflictingFigure(missing: Specific[], unsupported: Specific[]): Specific | undefined {
-  return unsupported.find((said) =>
+  return unsupported.find((stated) =>
     missing.some(({ kind, key }) => {
-      const ratio = Number(said.key) / Number(key);
+      const ratio = Number(stated.key) / Number(key);
       const isAmount = kind === 'percentage' || Number(key) > MAX_DAY_OF_MONTH;
-      return kind === said.kind && isAmount && ratio >= 0.5 && ratio <= 2;
+      return kind === stated.kind && isAmount && ratio >= 0.5 && ratio <= 2;
     }),
   );
 }
 
-/** Compares words and figures. What the question itself says earns nothing when it is repeated. */
+/** Compares words and figures. Those that the answer repeats from the question do not count. */
 export function compareAnswer(request: CoachRequest): AnswerComparison {
   const { goal, question, expectedPoints, transcript, language } = request;
   const questionTerms = extractTerms(question);
@@ -81,7 +81,6 @@ export function compareAnswer(request: CoachRequest): AnswerComparison {
       return { text, isQuoted: true, missingFigures, coverage: commitment * topicality };
     }
     const termRating = rateTermOverlap(newTerms.size > 0 ? newTerms : terms, answerTerms);
-    const requiredFigureCount = Math.min(MAX_REQUIRED_FIGURE_COUNT, figures.length);
     const conflictingFigure = findConflictingFigure(missingFigures, unsupported);
     if (conflictingFigure) {
       return {
@@ -92,6 +91,7 @@ export function compareAnswer(request: CoachRequest): AnswerComparison {
         coverage: MIN_COVERAGE * termRating,
       };
     }
+    const requiredFigureCount = Math.min(MAX_REQUIRED_FIGURE_COUNT, figures.length);
     const statedFigureCount = figures.length - missingFigures.length;
     const figureRating = Math.min(1, statedFigureCount / requiredFigureCount);
     const coverage = figures.length === 0 ? termRating : (termRating + figureRating) / 2;
@@ -99,7 +99,6 @@ export function compareAnswer(request: CoachRequest): AnswerComparison {
       text,
       isQuoted: false,
       missingFigures,
-      conflictingFigure,
       coverage: coverage < MIN_COVERAGE ? 0 : coverage,
     };
   }

@@ -1,10 +1,10 @@
 /** Matches whole words in any script. */
-function matchWords(alternatives: string): string {
+function createWordPattern(alternatives: string): string {
   return String.raw`(?<![\p{L}\p{N}'’-])(?:${alternatives})(?![\p{L}\p{N}'’-])`;
 }
 
 /** Matches a phrase only between pauses: "it was, like, fine", and not "I like it". */
-function matchParenthetical(alternatives: string): string {
+function createParentheticalPattern(alternatives: string): string {
   return String.raw`(?<=^|[,.!?…] )(?:${alternatives})(?=[,.?…]|$)`;
 }
 
@@ -12,21 +12,36 @@ const PATTERNS_BY_LANGUAGE = new Map([
   [
     'en',
     [
-      matchWords(String.raw`u+h+m*|u+m+|erm|(?<!the )er|ah|hm+|basically`),
-      matchParenthetical('like|you know|i mean|sort of|kind of|i guess'),
+      createWordPattern(String.raw`u+h+m*|u+m+|erm|(?<!the )er|ah|hm+|basically`),
+      createParentheticalPattern('like|you know|i mean|sort of|kind of|i guess'),
     ],
   ],
   // German "um" and "er", and Portuguese "um", are ordinary words.
   [
     'de',
-    [matchWords('ä+h+m*|öh+m*|ehm|hm+|sozusagen|quasi'), matchParenthetical('also|na ja|halt')],
+    [
+      createWordPattern('ä+h+m*|öh+m*|ehm|hm+|sozusagen|quasi'),
+      createParentheticalPattern('also|na ja|halt'),
+    ],
   ],
-  ['es', [matchWords('e+h+m*|em+'), matchParenthetical('este|o sea|pues|bueno|en plan')]],
-  ['fr', [matchWords('h?eu+h+|heu|bah|hum'), matchParenthetical('ben|genre|du coup|tu vois|quoi')]],
-  ['it', [matchWords('e+h+m*|uhm'), matchParenthetical('cioè|tipo|insomma|diciamo')]],
-  ['nl', [matchWords('e+h+m*|u+h+m*'), matchParenthetical('zeg maar|nou|weet je')]],
-  ['pt', [matchWords('h?ã+h*|ahn|hum+'), matchParenthetical('tipo|né|sabe')]],
-  ['ru', [matchWords('э+(?:-э+)*м*'), matchParenthetical('ну|типа|как бы|короче')]],
+  [
+    'es',
+    [createWordPattern('e+h+m*|em+'), createParentheticalPattern('este|o sea|pues|bueno|en plan')],
+  ],
+  [
+    'fr',
+    [
+      createWordPattern('h?eu+h+|heu|bah|hum'),
+      createParentheticalPattern('ben|genre|du coup|tu vois|quoi'),
+    ],
+  ],
+  [
+    'it',
+    [createWordPattern('e+h+m*|uhm'), createParentheticalPattern('cioè|tipo|insomma|diciamo')],
+  ],
+  ['nl', [createWordPattern('e+h+m*|u+h+m*'), createParentheticalPattern('zeg maar|nou|weet je')]],
+  ['pt', [createWordPattern('h?ã+h*|ahn|hum+'), createParentheticalPattern('tipo|né|sabe')]],
+  ['ru', [createWordPattern('э+(?:-э+)*м*'), createParentheticalPattern('ну|типа|как бы|короче')]],
   ['ja', ['え[ーえっ]+と|えー+|あのー+|そのー+']],
   ['zh', ['[嗯呃]+']],
 ]);

@@ -18,8 +18,8 @@ function describeCoverage({ points }: AnswerComparison): string | false {
   return `You made ${points.length === 1 ? 'the point' : 'every point'} that your brief has on this.`;
 }
 
-/** Widens "six" to "six hours", and "fifteenth" to "March fifteenth". */
-function widenFigure(figure: string, transcript: string): string {
+/** Expands "six" to "six hours", and "fifteenth" to "March fifteenth". */
+function expandFigure(figure: string, transcript: string): string {
   const escapedFigure = figure.replace(/[$.]/g, String.raw`\$&`);
   const pattern = String.raw`(?:(\p{L}+) )?(?<![\p{L}\p{N}])${escapedFigure}(?![\p{L}\p{N}])(?: (\p{L}+))?`;
   const [, wordBefore = '', wordAfter = ''] = new RegExp(pattern, 'u').exec(transcript) ?? [];
@@ -33,7 +33,7 @@ function describeSpecifics({ specifics }: AnswerComparison, transcript: string):
   for (const { kind, text } of specifics) {
     if (phrases.length === MAX_QUOTED_SPECIFIC_COUNT) break;
     if (phrases.some((phrase) => phrase.includes(text))) continue;
-    phrases.push(kind === 'number' ? widenFigure(text, transcript) : text);
+    phrases.push(kind === 'number' ? expandFigure(text, transcript) : text);
   }
   return `You were concrete: ${quoteList(phrases)}.`;
 }
