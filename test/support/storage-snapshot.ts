@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { ENCRYPTED_DIRECTORY } from '@saidso/adapters/files/encrypted-file-store';
+import { SHARD_NAMES } from '@saidso/adapters/persistence/full-text-index';
 import { streamBytes } from '@saidso/core/files/byte-source';
 import type { Device } from '@saidso/core/ports/device';
 import { SECURE_STORE_KEYS } from '@saidso/core/settings/secure-store-keys';
@@ -25,12 +26,14 @@ async function hashFile({ fileSystem }: Device, path: string) {
 export async function takeStorageSnapshot(device: Device) {
   const snapshot: Record<string, unknown> = {
     schema: await executeStatements(device, 'SELECT name, sql FROM sqlite_schema ORDER BY name'),
-    terms: await executeStatements(
-      device,
-      'CREATE VIRTUAL TABLE temp.terms USING fts5vocab(main, search_text, instance)',
-      'SELECT term, group_concat(doc) FROM terms GROUP BY term',
-    ),
   };
+  for (const name of SHARD_NAMES) {
+    snapshot[name] = await executeStatements(
+      device,
+      `CREATE VIRTUAL TABLE temp.terms USING fts5vocab(main, ${name}, instance)`,
+      'SELECT term, group_concat(doc) FROM terms GROUP BY term',
+    );
+  }
   const tableNames = await executeStatements(
     device,
     "SELECT name FROM pragma_table_list WHERE type = 'table' AND name NOT GLOB 'sqlite_*schema'",

@@ -19,6 +19,7 @@ import {
   startTestServices,
 } from '../../../../test/support/test-services';
 import { createServices } from '../create-services';
+import { SHARD_NAMES } from '../persistence/full-text-index';
 import migrations from '../persistence/migrations/statements.json';
 import { commitBackup } from './commit-backup';
 import { SCRYPT_WORK_FACTOR } from './scrypt-work-factor';
@@ -317,10 +318,13 @@ test('a backup is refused while it would omit a recording', async () => {
   });
 });
 
-test('search_text is the only virtual table, which is all that a restore rebuilds', async () => {
+test('the full-text shards are the only virtual tables, because a restore rebuilds no other', async () => {
   const { device } = await startTestServices();
 
   expect(
-    await executeStatements(device, "SELECT name FROM pragma_table_list WHERE type = 'virtual'"),
-  ).toEqual([['search_text']]);
+    await executeStatements(
+      device,
+      "SELECT name FROM pragma_table_list WHERE type = 'virtual' ORDER BY name",
+    ),
+  ).toEqual(SHARD_NAMES.map((name) => [name]));
 });

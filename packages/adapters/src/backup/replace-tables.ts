@@ -1,17 +1,21 @@
-import { KEYS_PER_CONVERSATION } from '@saidso/core/search/search-key';
 import { sql } from 'drizzle-orm';
 
 import type { Transaction } from '../persistence/database';
+import { populateFullTextIndex } from '../persistence/full-text-index';
 import migrations from '../persistence/migrations/statements.json';
 import { insertBatch } from './row-batches';
 import type { StagedBackup } from './stage-backup';
 
 /** Dropping a table also drops its indexes and triggers, and an FTS5 table its shadow tables. */
 async function recreateSchema(transaction: Transaction, schemaVersion: number): Promise<void> {
-  const tableNames = await transaction.values<[string]>(sql`
-    SELECT name FROM pragma_table_list
-    WHERE schema = 'main' AND type IN ('table', 'virtual') AND name NOT GLOB 'sqlite_*'`);
-  for (const [name] of tableNames) await transaction.run(sql`DROP TABLE ${sql.identifier(name)}`);
+  const objects = await transaction.values<[string, string]>(sql`
+    SELECT name, type FROM pragma_table_list
+    WHERE schema = 'main' AND type != 'shadow' AND name NOT GLOB 'sqlite_*'`);
+  for (const [name, type] of objects) {
+    await transaction.run(
+      sql`DROP ${type === 'view' ? sql`VIEW` : sql`TABLE`} ${sql.identifier(name)}`,
+    );
+  }
   for (const statement of migrations.slice(0, schemaVersion).flat()) {
     await transaction.run(sql.raw(statement));
   }
@@ -33,17 +37,6 @@ async function insertTables(
   }
 }
 
-/** `search_text` is contentless, so it has no rows that a backup could copy. */
-async function rebuildFullTextIndex(transaction: Transaction): Promise<void> {
-  await transaction.run(sql`
-    INSERT INTO search_text (rowid, text)
-    SELECT key * ${KEYS_PER_CONVERSATION}, summary
-    FROM indexed_conversations JOIN conversations ON conversations.id = conversation_id`);
-  await transaction.run(sql`
-    INSERT INTO search_text (rowid, text)
-    SELECT key, text FROM indexed_segments JOIN segments ON segments.id = segment_id ORDER BY key`);
-}
-
 /** Requires that foreign keys are off. The next `openDatabase` migrates an older backup's schema. */
 export async function replaceTables(transaction: Transaction, backup: StagedBackup): Promise<void> {
   await recreateSchema(transaction, backup.manifest.schemaVersion);
@@ -53,6 +46,7 @@ export async function replaceTables(transaction: Transaction, backup: StagedBack
   );
   for (const [name] of triggers) await transaction.run(sql`DROP TRIGGER ${sql.identifier(name)}`);
   await insertTables(transaction, backup);
-  await rebuildFullTextIndex(transaction);
   for (const [, definition] of triggers) await transaction.run(sql.raw(definition));
+  // The index is contentless, so it has no rows that a backup could copy.
+  await populateFullTextIndex(transaction);
 }

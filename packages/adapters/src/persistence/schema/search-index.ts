@@ -4,8 +4,7 @@ import { bytes } from './columns';
 import { conversations } from './conversations';
 import { segments } from './segments';
 
-// These tables are derived, so a backup omits them. The triggers of the `search_triggers`
-// migration maintain the first three, and the FTS5 table `search_text`.
+// Triggers maintain the `indexed_*` tables, `unpurged_shards` and the full-text index.
 
 export const indexedConversations = sqliteTable('indexed_conversations', {
   key: integer().primaryKey({ autoIncrement: true }),
@@ -55,4 +54,9 @@ export const signatureBlocks = sqliteTable('signature_blocks', {
   model: text().notNull(),
   ordinals: bytes().notNull(),
   codes: bytes().notNull(),
+});
+
+/** The full-text shards that still store the words of deleted or replaced text. */
+export const unpurgedShards = sqliteTable('unpurged_shards', {
+  shardIndex: integer().primaryKey(),
 });

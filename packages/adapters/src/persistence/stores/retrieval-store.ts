@@ -4,6 +4,7 @@ import type { RetrievalStore, RetrievedSegment } from '@saidso/core/search/retri
 import { eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database, Reader } from '../database';
+import { selectFullTextMatches } from '../full-text-index';
 import { conversations } from '../schema/conversations';
 import { indexedSegments, indexedSpeakers } from '../schema/search-index';
 import { segments } from '../schema/segments';
@@ -92,10 +93,9 @@ export function createRetrievalStore({ reader }: Database): RetrievalStore {
       // One JSON array crosses the native boundary faster than thousands of rows.
       const [row] = await reader.values<[string]>(sql`
         SELECT json_group_array(key) FROM (
-          SELECT rowid AS key FROM search_text
-          WHERE search_text MATCH ${listInflectionTerms(word).join(' OR ')}
-            AND rowid % ${KEY_STRIDE} > 0 AND ${isInScope(sql`rowid / ${KEY_STRIDE}`, scope)}
-          ORDER BY rowid DESC LIMIT ${limit}
+          SELECT key FROM (${selectFullTextMatches(listInflectionTerms(word).join(' OR '))})
+          WHERE key % ${KEY_STRIDE} > 0 AND ${isInScope(sql`key / ${KEY_STRIDE}`, scope)}
+          ORDER BY key DESC LIMIT ${limit}
         )`);
       return JSON.parse(row?.[0] ?? '[]');
     },

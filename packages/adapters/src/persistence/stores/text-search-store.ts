@@ -3,7 +3,7 @@ import type { TextSearchStore } from '@saidso/core/search/text-search-store';
 import { type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../database';
-import { purgeDeletedTerms } from '../purge-deleted-terms';
+import { purgeDeletedTerms, selectFullTextMatches } from '../full-text-index';
 import { conversations } from '../schema/conversations';
 import { LIST_ITEM_COLUMNS } from './conversation-store';
 import { isInList, KEY_STRIDE, quoteSearchTerm } from './search-sql';
@@ -23,7 +23,7 @@ function selectWordKeys(words: string[]): SQL {
   const expression = words
     .map((word) => quoteSearchTerm(word) + (word.length < MIN_PREFIX_LENGTH ? '' : '*'))
     .join(' AND ');
-  return sql`SELECT rowid AS key FROM search_text WHERE search_text MATCH ${expression}`;
+  return selectFullTextMatches(expression);
 }
 
 function selectLiteralKeys(literals: string[]): SQL {
