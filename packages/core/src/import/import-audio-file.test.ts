@@ -219,3 +219,16 @@ test('a file with any corrupted header is imported or rejected with its cause', 
     { seed: 13, numRuns: 200 },
   );
 });
+
+test.each([
+  ['New Recording 14.wav', false],
+  ['WhatsApp Audio 2027-01-08 at 14.31.05.wav', false],
+  ['GMT20270108-143100_Recording.wav', false],
+  ['Recording with Dana.wav', true],
+  ['Budget 2027.wav', true],
+  ['017.wav', true],
+])('%s is imported with hasCustomTitle %s', async (name, expectedValue) => {
+  const conversation = await importFile(await startOfflineServices(), name, FILE_BY_FORMAT.wav);
+
+  expect(conversation.hasCustomTitle).toBe(expectedValue);
+});

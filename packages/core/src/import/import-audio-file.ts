@@ -19,6 +19,10 @@ export type ImportServices = ProcessingServices & Pick<Services, 'queue'>;
 /** An import reads the file twice: to encrypt it, then to inspect it. */
 const PASS_COUNT = 2;
 
+/** The words of the names that recorder and messaging apps generate. */
+const GENERATED_NAME_WORD_PATTERN =
+  /^(?:new|my|untitled|recording|record|rec|voice|memo|note|audio|aud|only|whatsapp|wa|ptt|gmt|at|am|pm)$/i;
+
 function trackReads(
   source: ByteSource,
   passIndex: number,
@@ -40,6 +44,12 @@ function trackReads(
 function createTitle(fileName: string): string {
   const title = fileName.replace(AUDIO_EXTENSION_PATTERN, '').normalize().trim() || fileName;
   return Array.from(title).slice(0, MAX_CONVERSATION_TITLE_LENGTH).join('');
+}
+
+/** A name such as "New Recording 14" says nothing, so the analysis may replace it. */
+function isGeneratedName(title: string): boolean {
+  const words = title.match(/\p{L}+/gu) ?? [];
+  return words.length > 0 && words.every((word) => GENERATED_NAME_WORD_PATTERN.test(word));
 }
 
 export function createAudioFields(
@@ -70,11 +80,12 @@ async function saveAudioFile(
     const storedAudio = trackReads(await files.openFile(audioFile), 1, options);
     const inspection = await audioSplitter.inspectAudio(storedAudio);
     const id = device.cryptography.generateUuid();
+    const title = createTitle(file.name);
     await stores.conversations.insertConversation({
       ...createAudioFields(inspection, device.audioPlayback),
       id,
-      title: createTitle(file.name),
-      hasCustomTitle: true,
+      title,
+      hasCustomTitle: !isGeneratedName(title),
       createdAt: device.clock.getCurrentTime(),
       source: 'import',
       audioFile,

@@ -46,18 +46,18 @@ test('cancelling saves nothing and deletes every copy', async () => {
 
 test('a file shared before launch is imported', async () => {
   const device = createScopedTestDevice();
-  device.filePicker.sharedFiles = [createFakePickedFile('Voice note.wav', AUDIO)];
+  device.filePicker.sharedFiles = [createFakePickedFile('Site visit.wav', AUDIO)];
 
   const services = await startTestServices({ device });
 
-  await vi.waitFor(async () => expect(await listTitles(services)).toEqual(['Voice note']), 20_000);
+  await vi.waitFor(async () => expect(await listTitles(services)).toEqual(['Site visit']), 20_000);
 });
 
 test('a file shared with the running app is imported', async () => {
   const services = await startTestServices();
-  services.device.filePicker.sharedFiles = [createFakePickedFile('Voice note.wav', AUDIO)];
+  services.device.filePicker.sharedFiles = [createFakePickedFile('Site visit.wav', AUDIO)];
 
   services.device.lifecycle.enterForeground();
 
-  await vi.waitFor(async () => expect(await listTitles(services)).toEqual(['Voice note']), 20_000);
+  await vi.waitFor(async () => expect(await listTitles(services)).toEqual(['Site visit']), 20_000);
 });
