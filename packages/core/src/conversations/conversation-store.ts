@@ -4,7 +4,7 @@ import type { Conversation, ConversationChanges, NewConversation } from './conve
 
 export interface ConversationListItem extends Pick<
   Conversation,
-  'id' | 'title' | 'createdAt' | 'durationSec' | 'source' | 'status'
+  'id' | 'title' | 'createdAt' | 'durationSec' | 'source' | 'status' | 'errorCode'
 > {
   /** Excludes dismissed and suggested insights. */
   insightCounts: Partial<Record<InsightKind, number>>;
@@ -14,7 +14,7 @@ export interface ConversationStore {
   /** Newest first. */
   listConversations(limit: number): Promise<ConversationListItem[]>;
   /** Ordered by the audio left to transcribe, so that a long import delays nothing short. */
-  listQueuedIds(): Promise<string[]>;
+  listQueuedConversations(): Promise<Pick<Conversation, 'id' | 'source'>[]>;
   getConversation(id: string): Promise<Conversation | null>;
   insertConversation(conversation: NewConversation): Promise<void>;
   /** Does nothing if the conversation was deleted. */

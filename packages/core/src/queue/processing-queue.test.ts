@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 
+import { loadSampleConversation } from '../../../../dev/samples/load-sample-library';
+import { LAUNCH_PLANNING } from '../../../../dev/samples/sample-conversations';
 import { createScriptedAgentService } from '../../../../dev/scripted/scripted-agent-service';
 import { createDeferred } from '../../../../test/support/deferred';
 import {
@@ -252,4 +254,23 @@ test('any sequence of failures gives the same transcript as none', async () => {
     }),
     { seed: 1, numRuns: 12 },
   );
+});
+
+test('a recording is processed while two imports are running', async () => {
+  const response = createDeferred();
+  const transcribeAudio = vi.fn((request) =>
+    response.promise.then(() => scriptedAgent.transcribeAudio(request)),
+  );
+  const services = await startTestServices({ agent: { transcribeAudio } });
+  const recordingId = await loadSampleConversation(services, LAUNCH_PLANNING);
+  await importSilentWav(services);
+  await importSilentWav(services);
+  await vi.waitUntil(() => transcribeAudio.mock.calls.length === 2, { timeout: 30_000 });
+
+  await retryConversation(services, recordingId);
+
+  await expect
+    .poll(() => services.stores.conversations.getConversation(recordingId), { timeout: 30_000 })
+    .toMatchObject({ status: 'ready' });
+  response.resolve();
 });

@@ -5,8 +5,11 @@ import type { ProcessingServices } from '../services';
 import { processConversation } from './process-conversation';
 import { getBackoffDelayMs, getWaitReason, type WaitReason } from './wait-reason';
 
-/** The second job lets a new recording finish while a long import is running. */
+/** The second job lets a short import finish while a long one is running. */
 const MAX_JOB_COUNT = 2;
+
+/** The user waits for a recording that was just stopped, so imports cannot take its slot. */
+const MAX_JOB_COUNT_WITH_RECORDING = 3;
 
 interface QueueState {
   /** Why pending conversations are not being processed. */
@@ -78,9 +81,11 @@ export class ProcessingQueue {
       return;
     }
     if (this.state.getState().waitReason === 'offline') this.state.setState({ waitReason: null });
-    for (const id of await this.services.stores.conversations.listQueuedIds()) {
-      if (this.isStopped || this.isRateLimited || this.controllersById.size >= MAX_JOB_COUNT)
-        return;
+    const queuedConversations = await this.services.stores.conversations.listQueuedConversations();
+    if (this.isStopped || this.isRateLimited) return;
+    for (const { id, source } of queuedConversations) {
+      const maxJobCount = source === 'live' ? MAX_JOB_COUNT_WITH_RECORDING : MAX_JOB_COUNT;
+      if (this.controllersById.size >= maxJobCount) continue;
       if (this.controllersById.has(id) || this.interruptedIds.includes(id)) continue;
       this.trackPromise(this.runJob(id));
     }

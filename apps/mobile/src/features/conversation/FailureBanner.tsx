@@ -9,6 +9,7 @@ import { RelaySettingsButton } from '../settings/RelaySettingsButton';
 import { KeepTranscriptButton } from '../transcript/KeepTranscriptButton';
 import { useRetranscribeMutation } from '../transcript/transcript-queries';
 import { useRetryMutation } from './conversation-queries';
+import { LanguageSetupButton } from './LanguageSetupButton';
 
 export function FailureBanner({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation(['transcript', 'common']);
@@ -31,6 +32,9 @@ export function FailureBanner({ conversation }: { conversation: Conversation }):
           isLoading={retranscribeMutation.isPending}
           onPress={() => retranscribeMutation.mutate('en')}
         />
+      )}
+      {(errorCode === 'unsupported_language' || errorCode === 'language_model_required') && (
+        <LanguageSetupButton />
       )}
       {errorCode === 'invalid_relay_key' && <RelaySettingsButton />}
       {conversation.isRetranscribing && <KeepTranscriptButton conversationId={id} />}

@@ -2,18 +2,17 @@ import type { Conversation } from '@saidso/core/conversations/conversation';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
-import { ProgressBar } from '../../components/ProgressBar';
 import { describeErrorCode } from '../../providers/describe-error';
 import { useServices } from '../../providers/services-context';
 import { RelaySettingsButton } from '../settings/RelaySettingsButton';
 import { KeepTranscriptButton } from '../transcript/KeepTranscriptButton';
 import { DamagedAudioBanner } from './DamagedAudioBanner';
 import { FailureBanner } from './FailureBanner';
+import { ProcessingProgress } from './ProcessingProgress';
 
 interface StatusProps {
   conversation: Conversation;
@@ -24,7 +23,6 @@ function QueueStatus({ conversation }: StatusProps): ReactNode {
   const { id, status } = conversation;
   const { queue } = useServices();
   const waitReason = useStore(queue.state, (state) => state.waitReason);
-  const progress = useStore(queue.state, (state) => state.progressByConversationId[id] ?? 0);
 
   if (status === 'failed') return <FailureBanner conversation={conversation} />;
   if (status === 'pending' && waitReason) {
@@ -46,15 +44,20 @@ function QueueStatus({ conversation }: StatusProps): ReactNode {
       </Banner>
     );
   }
-  if (status !== 'transcribing' && status !== 'analysing') return null;
-  const step = conversation.conversion === 'required' ? 'converting' : status;
-  return (
-    <View className="gap-1.5">
-      <AppText aria-hidden variant="caption" color="secondary" className="tabular-nums">
-        {t(`transcript:progress.${step}`, { percent: Math.round(progress * 100) })}
+  if (status === 'pending') {
+    return (
+      <AppText variant="caption" color="secondary">
+        {t('queued')}
       </AppText>
-      <ProgressBar fraction={progress} label={t(`status.${status}`)} />
-    </View>
+    );
+  }
+  if (status !== 'transcribing' && status !== 'analysing') return null;
+  return (
+    <ProcessingProgress
+      conversationId={id}
+      status={status}
+      isConverting={conversation.conversion === 'required'}
+    />
   );
 }
 

@@ -2,6 +2,7 @@ import type { SearchResult } from '@saidso/core/search/search-conversations';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
+import { useToday } from '../../providers/useToday';
 import { ConversationRow } from './ConversationRow';
 
 /** The bottom padding clears the floating buttons. */
@@ -19,11 +20,12 @@ export function ConversationList({
   searchText = '',
   onEndReached,
 }: ConversationListProps): ReactNode {
+  const today = useToday();
   return (
     <FlashList
       data={results}
       keyExtractor={({ conversation }) => conversation.id}
-      renderItem={({ item }) => <ConversationRow {...item} searchText={searchText} />}
+      renderItem={({ item }) => <ConversationRow {...item} searchText={searchText} today={today} />}
       contentContainerStyle={CONTENT_STYLE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

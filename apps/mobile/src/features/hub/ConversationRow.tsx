@@ -1,13 +1,11 @@
-import { formatDateTime } from '@saidso/adapters/presenters/format-time';
 import { INSIGHT_KINDS } from '@saidso/contracts/analyse';
-import { formatTimestamp } from '@saidso/contracts/timestamp';
 import type { SearchResult } from '@saidso/core/search/search-conversations';
+import type { CalendarDate } from '@saidso/core/time/calendar-date';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { PressableCard } from '../../components/Card';
 import { useServices } from '../../providers/services-context';
@@ -16,18 +14,24 @@ import { StatusBadge } from '../conversation/StatusBadge';
 import { ICON_BY_INSIGHT_KIND } from '../insights/insight-icons';
 import { HighlightedText } from './HighlightedText';
 import { MatchSnippet } from './MatchSnippet';
+import { RowCaption } from './RowCaption';
+import { RowStatus } from './RowStatus';
+
+interface ConversationRowProps extends SearchResult {
+  searchText: string;
+  today: CalendarDate;
+}
 
 export function ConversationRow({
   conversation,
   match,
   searchText,
-}: SearchResult & { searchText: string }): ReactNode {
+  today,
+}: ConversationRowProps): ReactNode {
   const { t } = useTranslation('hub');
-  const { device, recorder } = useServices();
-  const now = device.clock.getCurrentTime();
-  const { id, title, createdAt, durationSec, status, insightCounts } = conversation;
+  const { recorder } = useServices();
+  const { id, title, status, insightCounts } = conversation;
   const insightKinds = INSIGHT_KINDS.filter((kind) => insightCounts[kind]);
-  const isRecording = status === 'recording';
 
   function openRow(): void {
     if (match?.segment) openSegment(id, match.segment.id);
@@ -47,10 +51,8 @@ export function ConversationRow({
         />
         <StatusBadge status={status} />
       </View>
-      <AppText variant="caption" color="muted">
-        {formatDateTime(createdAt, now)}
-        {!isRecording && ` · ${formatTimestamp(durationSec * 1000)}`}
-      </AppText>
+      <RowCaption conversation={conversation} today={today} />
+      <RowStatus conversation={conversation} />
       {match && <MatchSnippet match={match} searchText={searchText} />}
       {!match && insightKinds.length > 0 && (
         <View className="mt-2 flex-row flex-wrap gap-1.5">

@@ -1,6 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { AppError } from '@saidso/core/errors/app-error';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { loadSampleLibrary } from '../../../../../dev/samples/load-sample-library';
+import {
+  loadSampleConversation,
+  loadSampleLibrary,
+} from '../../../../../dev/samples/load-sample-library';
+import { LAUNCH_PLANNING } from '../../../../../dev/samples/sample-conversations';
 import { pressButton, startTestApp } from '../../../../../test/support/screens/render-app';
 
 test.each([
@@ -48,4 +53,48 @@ test('a search result opens the transcript', async () => {
   await pressButton(/Frankfurt region/);
 
   expect(await screen.findByRole('tab', { name: 'Transcript', selected: true })).toBeOnTheScreen();
+});
+
+test("a row dates today's conversation as Today", async () => {
+  const { services, renderRoute } = await startTestApp();
+  await loadSampleConversation(services, { ...LAUNCH_PLANNING, ageDays: 0 });
+
+  await renderRoute('/');
+
+  expect(await screen.findByText(/^Today, .* · 42 sec$/)).toBeOnTheScreen();
+});
+
+test('a row shows the progress of its transcription', async () => {
+  const { services, renderRoute } = await startTestApp();
+  const id = await loadSampleConversation(services, LAUNCH_PLANNING);
+  await services.stores.conversations.updateConversation(id, { status: 'transcribing' });
+  await renderRoute('/');
+
+  act(() => services.queue.state.setState({ progressByConversationId: { [id]: 0.57 } }));
+
+  expect(await screen.findByRole('progressbar')).toHaveAccessibilityValue({ now: 57 });
+});
+
+test('a pending row says why it waits', async () => {
+  const { device, services, renderRoute } = await startTestApp();
+  device.network.setOnline(false);
+  await loadSampleConversation(services, LAUNCH_PLANNING);
+
+  await renderRoute('/');
+
+  expect(await screen.findByRole('button', { name: /You're offline/ })).toBeOnTheScreen();
+});
+
+test('a row that failed for its language leads to the relay setting', async () => {
+  const error = new AppError('language_model_required', 'language is de');
+  const { services, renderRoute } = await startTestApp({
+    agent: { analyseTranscript: () => Promise.reject(error) },
+  });
+  await loadSampleConversation(services, LAUNCH_PLANNING);
+  await renderRoute('/');
+
+  await pressButton(/can only write notes in English/);
+  await pressButton('Set up other languages');
+
+  expect(await screen.findByText(/^LANGUAGE_MODEL=/)).toBeOnTheScreen();
 });

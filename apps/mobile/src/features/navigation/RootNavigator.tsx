@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { usePalette } from '../../theme/ThemeProvider';
+import { ProcessingWakeLock } from '../conversation/ProcessingWakeLock';
 import { RecordingOverlay } from '../recorder/RecordingOverlay';
 import { useNotificationRouting } from './useNotificationRouting';
 
@@ -10,6 +11,7 @@ export function RootNavigator(): ReactNode {
   useNotificationRouting();
   return (
     <RecordingOverlay>
+      <ProcessingWakeLock />
       <Stack
         screenOptions={{
           headerShown: false,

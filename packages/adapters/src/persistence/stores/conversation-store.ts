@@ -16,6 +16,7 @@ export const LIST_ITEM_COLUMNS = {
   durationSec: conversations.durationSec,
   source: conversations.source,
   status: conversations.status,
+  errorCode: conversations.errorCode,
   insightCounts: sql`(
     SELECT json_group_object(kind, insight_count) FROM (
       SELECT kind, count(*) AS insight_count FROM insights
@@ -36,13 +37,12 @@ export function createConversationStore(database: Database): ConversationStore {
         .limit(limit);
     },
 
-    async listQueuedIds() {
-      const rows = await reader
-        .select({ id: conversations.id })
+    async listQueuedConversations() {
+      return reader
+        .select({ id: conversations.id, source: conversations.source })
         .from(conversations)
         .where(inArray(conversations.status, QUEUED_STATUSES))
         .orderBy(sql`${conversations.durationSec} * 1000 - ${conversations.transcribedMs}`);
-      return rows.map((row) => row.id);
     },
 
     async getConversation(id) {
