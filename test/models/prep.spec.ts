@@ -1,11 +1,7 @@
-import { rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import { expect, test } from '@playwright/test';
 
 import { getButton, getVisibleText, selectTab } from '../support/browser/app-actions';
-import { LAUNCH_OPTIONS } from '../support/browser/playwright-config';
+import { configureMicrophoneFile } from '../support/browser/microphone-file';
 import {
   attachPdf,
   fillBriefForm,
@@ -17,16 +13,7 @@ import { createPdf } from '../support/prep/create-pdf';
 import { RENEWAL_GOAL } from '../support/prep/renewal-scenario';
 import { synthesizeSpeech } from '../support/speech-audio';
 
-const ANSWER_PATH = join(tmpdir(), `saidso-answer-${process.pid}.wav`);
-
-test.use({
-  launchOptions: {
-    ...LAUNCH_OPTIONS,
-    args: [...LAUNCH_OPTIONS.args, `--use-file-for-fake-audio-capture=${ANSWER_PATH}`],
-  },
-});
-
-test.afterAll(() => rm(ANSWER_PATH, { force: true }));
+const ANSWER_PATH = configureMicrophoneFile();
 
 test('check 12: a brief with a PDF is refined, and a rehearsal answer is scored', async ({
   page,

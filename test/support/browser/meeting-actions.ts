@@ -23,6 +23,37 @@ export async function sendAgent(page: Page, invitation: string, buttonName = 'Se
   await getButton(page, buttonName).click();
 }
 
+/** Signs in through the fake platform's consent page, and returns the dev relay's origin. */
+export async function connectPlatform(page: Page, name: string) {
+  const [consentPage] = await Promise.all([
+    page.waitForEvent('popup'),
+    getButton(page, `Connect ${name}`).click(),
+  ]);
+  const { origin } = new URL(consentPage.url());
+  await getButton(consentPage, 'Allow').click({ noWaitAfter: true });
+  await expect(getButton(page, `Disconnect ${name}`)).toBeVisible();
+  return origin;
+}
+
+/** Admits the agent, speaks and ends the call, in a separate browser context. */
+export async function hostMeeting(
+  page: Page,
+  { relayOrigin, meetingId, text }: Record<'relayOrigin' | 'meetingId' | 'text', string>,
+) {
+  const hostPage = await page.context().browser()!.newPage();
+  const meeting = hostPage.getByRole('form', { name: meetingId });
+  await expect(async () => {
+    await hostPage.goto(`${relayOrigin}/fake/host`);
+    await expect(meeting).toContainText('The agent is waiting', { timeout: 500 });
+  }).toPass();
+  await meeting.getByRole('button', { name: 'Admit' }).click();
+  await expect(getVisibleText(page, 'In call')).toBeVisible();
+  await meeting.getByLabel('Words').fill(text);
+  await meeting.getByRole('button', { name: 'Speak' }).click();
+  await meeting.getByRole('button', { name: 'End call' }).click();
+  await hostPage.close();
+}
+
 export async function expectDecisionFromAgent(page: Page, decision: RegExp) {
   await getButton(page, 'Open conversation').click();
   await selectTab(page, 'Insights');
