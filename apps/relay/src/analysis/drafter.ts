@@ -38,7 +38,7 @@ export interface Drafter {
   readonly engine: EngineInfo;
   draftAnalysis(): Promise<AnalysisDraft>;
   draftHeadings(): Promise<NoteHeadings>;
-  draftStudyNotes(): Promise<StudyNotes>;
-  draftChapters(): Promise<Chapter[]>;
+  draftStudyNotes(analysis: NotesRequest): Promise<StudyNotes>;
+  draftChapters(analysis: NotesRequest): Promise<Chapter[]>;
   draftFollowUpMessage(analysis: NotesRequest): Promise<FollowUpMessage>;
 }

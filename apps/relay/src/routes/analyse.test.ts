@@ -26,6 +26,14 @@ const LECTURE = [
   'Central banks raised interest rates eleven times in two years to slow inflation.',
   "Let's look at an example.",
 ];
+const CALL = [
+  'Ana: Hello, thank you for calling Northside Dental. How can I help you today?',
+  'Ben: Hi, my name is Ben Cole, and I would like to move my appointment.',
+  'Ana: Can you repeat the surname?',
+  'Ben: Cole. When is the surgery open on Saturdays?',
+  'Ana: The surgery is open from nine thirty a m to one p m, is there anything else I can do?',
+  'Ben: No, thank you so much. Have a great day.',
+];
 const SPANISH =
   'Buenos días a todos. Decidimos aplazar el lanzamiento hasta marzo porque no tenemos presupuesto, y Lucía enviará el plan el viernes.';
 
@@ -48,7 +56,7 @@ test('a one-sentence recording gives its decision', async () => {
   expect((await analyseLines([text])).insights).toEqual([
     {
       kind: 'decision',
-      text,
+      text: 'We decided to move the launch to March 14th.',
       evidence: text,
       segmentId: getSegmentId(0),
       owner: null,
@@ -86,8 +94,8 @@ test('a changed decision appears only as it ended', async () => {
 
 test('follow-ups are worded as tasks, with owners and deadlines', async () => {
   expect(await listConfident('followup', MEETING)).toMatchObject([
-    { text: 'Send the budget by Friday.', owner: 'Dana', deadline: '2027-03-05' },
-    { text: 'Call the agency tomorrow.', owner: 'Ben', deadline: '2027-03-04' },
+    { text: 'Send the budget.', owner: 'Dana', deadline: '2027-03-05' },
+    { text: 'Call the agency.', owner: 'Ben', deadline: '2027-03-04' },
   ]);
 });
 
@@ -119,6 +127,24 @@ test('lists an unanswered question', async () => {
 
 test('the title is made of key phrases', async () => {
   expect((await analyseLines(MEETING)).title).toMatch(/checkout|launch/i);
+});
+
+test('the title is the subject that a speaker announces', async () => {
+  expect((await analyseLines(LECTURE)).title).toBe('Inflation');
+});
+
+test('the summary of a call has written figures and no courtesies', async () => {
+  const { summary } = await analyseLines(CALL);
+  expect(summary).toMatch(/^(?:I would like [^.]+\. )?The surgery is open from 9:30 am to 1 pm\.$/);
+});
+
+test('a request that is met during the call is no confident task', async () => {
+  expect(await listConfident('followup', CALL)).toEqual([]);
+});
+
+test('a recording with only a task is summarised by that task', async () => {
+  const { summary } = await analyseLines(["Ben: I'll call the agency tomorrow."]);
+  expect(summary).toBe('Call the agency.');
 });
 
 test('small talk gives no tasks', async () => {
@@ -173,6 +199,14 @@ test.each(NOTE_STYLES)('markup in a transcript stays text in %s notes', async (n
   expect(marked.parse(styledNotes)).toContain('![logo](logo.png) &lt;img src=logo.png&gt;');
   expect(marked.parse(styledNotes)).not.toContain('<img');
 });
+
+test.each(['Checkout errors', 'move the launch', 'the budget', 'extra testing'])(
+  'follow-up notes mention "%s" once',
+  async (phrase) => {
+    const { styledNotes } = await analyseLines(MEETING, { noteStyle: 'followup' });
+    expect(styledNotes.split(phrase)).toHaveLength(2);
+  },
+);
 
 test("/notes renders another style with the user's edits", async () => {
   const analysis = await analyseLines(MEETING);

@@ -45,8 +45,13 @@ export function removeFillers(text: string): string {
     .replace(/ (?=[,.?!](?: |$))|^(?:[,.?!](?: |$))+/g, '');
 }
 
+/** Adds a sentence's capital letter and full stop, where they are missing. */
+export function punctuateSentence(text: string): string {
+  return capitalizeText(text).replace(UNTERMINATED_END_PATTERN, '.');
+}
+
 /** Turns a spoken sentence into a written one: no fillers, no opening "okay, so", a full stop. */
 export function cleanSentence(sentence: string): string {
-  const text = capitalizeText(removeFillers(sentence).replace(LEADING_MARKER_PATTERN, ''));
-  return text.replace(TRAILING_CONJUNCTION_PATTERN, '').replace(UNTERMINATED_END_PATTERN, '.');
+  const text = removeFillers(sentence).replace(LEADING_MARKER_PATTERN, '');
+  return punctuateSentence(text.replace(TRAILING_CONJUNCTION_PATTERN, ''));
 }

@@ -4,36 +4,29 @@ import { capitalizeText, removeFillers } from '../../text/remove-fillers';
 import { TIME_WORDS } from '../../text/time-words';
 import type { InsightDraft } from '../drafter';
 import { announcesRevision } from '../insights/compare-insights';
-import { type Commitment, parseCommitments } from '../insights/parse-commitments';
+import { parseCommitments } from '../insights/parse-commitments';
+import { formatTask, shortenFollowUp } from './format-task';
+import { isAcceptance } from './replies';
 import { createClaim, type ScoredSentence } from './scored-sentence';
 import { isTopicToken } from './topic-words';
 
 const PRONOUNS = new Set(['it', 'that', 'this', 'them', 'those']);
 const MAX_ANTECEDENT_DISTANCE = 2;
+const PROPOSAL_PATTERN =
+  /^(?:Why don't|Shall|Should|Could|Can|How about) we (?:just )?(?!.* or )(.+)\?$/;
 
 type Claim = Omit<InsightDraft, 'kind' | 'suggested'>;
 
 /** Returns the earlier sentence without which one such as "I'll do it" means nothing. */
 function findAntecedent(
-  { tokens, index }: ScoredSentence,
+  { cleanTokens, index }: ScoredSentence,
   sentences: readonly ScoredSentence[],
 ): ScoredSentence | undefined {
-  if (tokens.some(isTopicToken) || !tokens.some((token) => PRONOUNS.has(token.normal)))
+  if (cleanTokens.some(isTopicToken) || !cleanTokens.some((token) => PRONOUNS.has(token.normal)))
     return undefined;
   return sentences
     .slice(Math.max(0, index - MAX_ANTECEDENT_DISTANCE), index)
-    .findLast((candidate) => candidate.tokens.some(isTopicToken));
-}
-
-/** "Dana, could you send the deck, please?" becomes "Send the deck." */
-function formatTask({ cleanText, action, name }: Commitment): string {
-  if (action === undefined || action.startsWith('be ')) return cleanText;
-  const task = action
-    .replace(/[.?!]+$/, '')
-    .split(', ')
-    .filter((phrase) => phrase !== name && phrase !== 'please')
-    .join(', ');
-  return `${capitalizeText(task)}.`;
+    .findLast((candidate) => candidate.cleanTokens.some(isTopicToken));
 }
 
 function composeFollowUps(
@@ -52,12 +45,22 @@ function composeFollowUps(
     ];
   }
   const commitments = parseCommitments(sentence.text);
-  if (commitments.length === 0) return [claim];
+  if (commitments.length === 0) return [{ ...claim, text: shortenFollowUp(claim.text) }];
   return commitments.map((commitment) => ({
     ...claim,
     text: formatTask(commitment),
     evidence: commitment.clause,
   }));
+}
+
+/** An accepted "Why don't we start?" becomes "Let's start." Any other question keeps its reply. */
+function formatDecision({ cleanText }: ScoredSentence, reply: ScoredSentence | undefined): string {
+  if (!reply || !cleanText.endsWith('?')) return cleanText;
+  const replyText = capitalizeText(removeFillers(reply.text));
+  const proposedAction = PROPOSAL_PATTERN.exec(cleanText)?.[1];
+  return proposedAction && isAcceptance(replyText)
+    ? `Let's ${proposedAction}.`
+    : `${cleanText} ${replyText}`;
 }
 
 /** Words a picked sentence so that it can be read without the transcript. */
@@ -73,12 +76,11 @@ export function composeClaims(
     : findAntecedent(sentence, sentences);
   if (kind === 'followup') return composeFollowUps(sentence, antecedent);
 
-  const isProposal = kind === 'decision' && sentence.cleanText.endsWith('?');
-  const reply = isProposal ? sentences[sentence.index + 1] : undefined;
-  const texts = [
-    antecedent?.cleanText,
-    sentence.cleanText,
-    reply && capitalizeText(removeFillers(reply.text)),
+  const text =
+    kind === 'decision'
+      ? formatDecision(sentence, sentences[sentence.index + 1])
+      : sentence.cleanText;
+  return [
+    { ...createClaim(sentence), text: antecedent ? `${antecedent.cleanText} ${text}` : text },
   ];
-  return [{ ...createClaim(sentence), text: texts.filter(Boolean).join(' ') }];
 }

@@ -12,12 +12,14 @@ import {
   type NoteHeadings,
   type StudyNotes,
 } from '../notes/note-schemas';
+import { findAnnouncedTopic } from './announced-topic';
+import { composeChapters } from './chapters';
 import { composeFollowUpMessage } from './follow-up-message';
 import { formatTitle } from './format-title';
 import { scoreKeyPhrases } from './key-phrases';
 import { pickInsights } from './pick-insights';
-import { pickSummary, rankImportantSentences } from './pick-summary';
-import { createClaim, type ScoredSentence, scoreSentences } from './scored-sentence';
+import { pickSummary } from './pick-summary';
+import { type ScoredSentence, scoreSentences } from './scored-sentence';
 import { splitTopics } from './split-topics';
 import { composeStudyNotes } from './study-notes';
 
@@ -33,34 +35,26 @@ export class ExtractiveDrafter implements Drafter {
   }
 
   async draftAnalysis(): Promise<AnalysisDraft> {
-    const { summary, keyPoints } = pickSummary(this.sentences);
-    return {
-      title: formatTitle(scoreKeyPhrases(this.sentences, this.wordVectors).values()),
-      summary: summary.map((sentence) => sentence.cleanText).join(' '),
-      keyPoints: keyPoints.map(createClaim),
-      insights: pickInsights(this.sentences),
-    };
+    const insights = pickInsights(this.sentences);
+    const title =
+      findAnnouncedTopic(this.sentences) ??
+      formatTitle(scoreKeyPhrases(this.sentences, this.wordVectors).values());
+    return { title, ...pickSummary(this.sentences, insights), insights };
   }
 
   async draftHeadings(): Promise<NoteHeadings> {
     return ENGLISH_HEADINGS;
   }
 
-  async draftStudyNotes(): Promise<StudyNotes> {
-    return composeStudyNotes(splitTopics(this.sentences, this.wordVectors));
+  async draftStudyNotes({ summary }: NotesRequest): Promise<StudyNotes> {
+    return composeStudyNotes(splitTopics(this.sentences, this.wordVectors), summary);
   }
 
-  async draftChapters(): Promise<Chapter[]> {
-    return splitTopics(this.sentences, this.wordVectors).flatMap(({ title, sentences }) =>
-      rankImportantSentences(sentences, 1).map(({ cleanText }) => ({
-        segmentIndex: sentences[0]?.segmentIndex ?? 0,
-        title,
-        summary: cleanText,
-      })),
-    );
+  async draftChapters(analysis: NotesRequest): Promise<Chapter[]> {
+    return composeChapters(splitTopics(this.sentences, this.wordVectors), analysis);
   }
 
   async draftFollowUpMessage(analysis: NotesRequest): Promise<FollowUpMessage> {
-    return composeFollowUpMessage(analysis);
+    return composeFollowUpMessage(analysis, this.sentences);
   }
 }

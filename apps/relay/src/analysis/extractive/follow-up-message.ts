@@ -1,18 +1,55 @@
 import type { InsightKind, NotesRequest } from '@saidso/contracts/analyse';
 
+import { splitSentences } from '../../text/split-sentences';
 import { listConfidentInsights } from '../notes/list-confident-insights';
 import type { FollowUpMessage } from '../notes/note-schemas';
+import type { EditedSentence } from './edited-sentence';
 
-const MAX_KEY_POINT_COUNT = 3;
+const MAX_MAIN_POINT_COUNT = 5;
+const PARTICIPANT_PATTERN = /\b(?:I|me|my|we|our|you|your)\b/i;
+
+/** Returns the summary's sentences and the key points, except those in `listedTexts`. */
+function listMainPoints(analysis: NotesRequest, listedTexts: readonly string[]): string[] {
+  const remainingSummary = listedTexts.reduce(
+    (summary, text) => summary.replace(text, ''),
+    analysis.summary,
+  );
+  // A question stays with its answer.
+  const summaryPoints = splitSentences(remainingSummary)
+    .join('\n')
+    .replaceAll('?\n', '? ')
+    .split('\n');
+  return [...new Set([...summaryPoints, ...analysis.keyPoints])]
+    .filter((text) => text !== '' && !listedTexts.includes(text))
+    .slice(0, MAX_MAIN_POINT_COUNT);
+}
+
+/** Without its speaker, a client's "We have 12 clinics" would read as the sender's statement. */
+function attributeText(text: string, sentences: readonly EditedSentence[]): string {
+  const speaker = sentences.find(({ cleanText }) => cleanText === text)?.speaker;
+  const hasOtherSpeaker = sentences.some((sentence) => sentence.speaker !== speaker);
+  return speaker && hasOtherSpeaker && PARTICIPANT_PATTERN.test(text)
+    ? `${speaker}: ${text}`
+    : text;
+}
 
 /** The frame of the message is fixed, and every statement in it comes from `analysis`. */
-export function composeFollowUpMessage(analysis: NotesRequest): FollowUpMessage {
+export function composeFollowUpMessage(
+  analysis: NotesRequest,
+  sentences: readonly EditedSentence[],
+): FollowUpMessage {
   const listTexts = (kind: InsightKind): string[] =>
     listConfidentInsights(analysis, kind).map((insight) => insight.text);
+  const [decisions, questions] = [listTexts('decision'), listTexts('question')];
+  const mainPoints = listMainPoints(analysis, [
+    ...decisions,
+    ...questions,
+    ...listTexts('followup'),
+  ]);
   const lists = [
-    { text: 'The main points:', items: analysis.keyPoints.slice(0, MAX_KEY_POINT_COUNT) },
-    { text: 'What we agreed:', items: listTexts('decision') },
-    { text: 'Still open:', items: listTexts('question') },
+    { text: 'The main points:', items: mainPoints.map((text) => attributeText(text, sentences)) },
+    { text: 'What we agreed:', items: decisions },
+    { text: 'Still open:', items: questions },
   ];
   const nextStepsNote = listTexts('followup').length > 0 ? 'The next steps are below. ' : '';
   return {

@@ -6,7 +6,11 @@ import { isTopicToken } from './topic-words';
 
 const MAX_PHRASE_TOKEN_COUNT = 3;
 const UNKNOWN_WORD_RANK = 10_000;
+const BASE_SENTENCE_WEIGHT = 0.4;
 const MIN_ACTION_PROBABILITY = 0.2;
+
+/** These are too generic alone, but complete a compound: "branch hours", "corner case". */
+const COMPOUND_HEADS = new Set(['case', 'hour', 'time', 'name']);
 
 /** "My name is Ana Ruiz", or "What do you think, Ana?" */
 const NAMED_PERSON_PATTERN =
@@ -23,7 +27,9 @@ export interface KeyPhrase {
 function* listNounPhrases(tokens: readonly Token[]): Generator<Token[]> {
   let run: Token[] = [];
   for (const token of tokens) {
-    run = isTopicToken(token) ? [...run, token].slice(-MAX_PHRASE_TOKEN_COUNT) : [];
+    const isCompoundHead = COMPOUND_HEADS.has(token.lemma) && run.at(-1)?.tag === 'NOUN';
+    run =
+      isTopicToken(token) || isCompoundHead ? [...run, token].slice(-MAX_PHRASE_TOKEN_COUNT) : [];
     if (isNounToken(token)) yield* run.map((_, startIndex) => run.slice(startIndex));
   }
 }
@@ -53,12 +59,15 @@ export function scoreKeyPhrases(
 ): Map<string, KeyPhrase> {
   const personWords = listPersonWords(sentences);
   const phraseByKey = new Map<string, KeyPhrase>();
-  for (const { tokens, getProbability, cleanText } of sentences) {
-    const weight = 0.5 + Math.max(getProbability('decision'), getProbability('key_point'));
+  for (const { cleanTokens, getProbability, cleanText, readability } of sentences) {
+    // Greetings and garbled speech say little about the subject.
+    const weight =
+      Math.sqrt(readability) *
+      (BASE_SENTENCE_WEIGHT + Math.max(getProbability('decision'), getProbability('key_point')));
     const paddedText = ` ${cleanText.toLowerCase().replace(/[^\p{L}\p{N} -]/gu, ' | ')} `;
-    for (const phraseTokens of listNounPhrases(tokens)) {
+    for (const phraseTokens of listNounPhrases(cleanTokens)) {
       const text = phraseTokens.map((token) => token.text).join(' ');
-      // Tokens omit punctuation, so a run can cross a comma or start inside "low-level".
+      // The tagger splits words at hyphens, so a run can start inside "low-level".
       const isContiguous = paddedText.includes(` ${text.toLowerCase()} `);
       if (!isContiguous || phraseTokens.some((token) => personWords.has(token.normal))) continue;
       const lemmas = phraseTokens.map((token) => token.lemma);

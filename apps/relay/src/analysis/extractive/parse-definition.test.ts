@@ -17,6 +17,10 @@ test.each([
   expect(parseDefinition(sentence)).toEqual({ term, definition });
 });
 
+test('a consequence is not a definition', () => {
+  expect(parseDefinition('Yeast makes alcohol and gas, which is why bread rises.')).toBeUndefined();
+});
+
 test('a pronoun is not a term', () => {
   expect(parseDefinition('It is a tax on imports.')).toBeUndefined();
 });

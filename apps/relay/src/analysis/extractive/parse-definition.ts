@@ -1,5 +1,6 @@
 import { STOP_WORDS } from '../../engines/glove/stop-words';
 import { capitalizeText } from '../../text/remove-fillers';
+import { tagTokens } from '../../text/tag-tokens';
 
 const TERM = String.raw`(?:an? |the )?["“]?(?<term>[\p{L}\p{N}'-]+(?: [\p{L}\p{N}'-]+){0,3}?)["”]?`;
 const TERM_END = String.raw`(?=[,.;:]| -| (?:and|which|where|because)\b)`;
@@ -11,7 +12,7 @@ const DEFINITION_PATTERNS = [
   String.raw`\b(?:called|known as|referred to as|calls?(?: this| that| it| these| them)?) ${TERM}${TERM_END}`,
   `^${TERM},? (?:is defined as|refers to|(?:just |simply )?means(?: that)?|stands for) (?<definition>.+)`,
   `^${TERM}(?:, [^,]+,)? (?:is|are) (?:just |simply |basically |essentially )?(?<definition>(?:an?|the|any\\w*|one|when|where|how|what) .+)`,
-  String.raw`\b(?:is|and) ${TERM}, which (?:is|means),? (?<definition>.+)`,
+  String.raw`\b(?:is|and) ${TERM}, which (?:is|means),? (?!why )(?<definition>.+)`,
 ].map((pattern) => new RegExp(pattern, 'iu'));
 
 /** "The main reason is a lack of time" has the form of a definition, but defines nothing. */
@@ -23,6 +24,16 @@ export interface Definition {
   definition: string;
 }
 
+function isTerm(text: string): boolean {
+  const hasStopWord = text
+    .toLowerCase()
+    .split(/[ ']/)
+    .some((word) => word !== 'of' && STOP_WORDS.has(word));
+  const lastToken = tagTokens(`the ${text}`).at(-1);
+  const isNounPhrase = lastToken?.tag !== 'ADV' && !/ \w{3,}[^e]ed$/.test(text);
+  return isNounPhrase && !hasStopWord && !NON_TERM_PATTERN.test(text);
+}
+
 /** Finds the term in a sentence that the classifier has labelled as a definition. */
 export function parseDefinition(sentence: string): Definition | undefined {
   for (const pattern of DEFINITION_PATTERNS) {
@@ -32,12 +43,7 @@ export function parseDefinition(sentence: string): Definition | undefined {
     const isExplainedAfter = /^(?:This|That|These|We|It)\b/.test(sentence);
     const { term, definition = isExplainedAfter ? sentence : sentenceUpToTerm } =
       match.groups ?? {};
-    const hasStopWord = term
-      ?.toLowerCase()
-      .split(/[ ']/)
-      .some((word) => word !== 'of' && STOP_WORDS.has(word));
-    if (term && !hasStopWord && !NON_TERM_PATTERN.test(term))
-      return { term, definition: capitalizeText(definition) };
+    if (term && isTerm(term)) return { term, definition: capitalizeText(definition) };
   }
   return undefined;
 }

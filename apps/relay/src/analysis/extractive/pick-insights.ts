@@ -1,15 +1,12 @@
 import { INSIGHT_KINDS, type InsightKind } from '@saidso/contracts/analyse';
 
 import { isClassifiable } from '../../engines/classifier/tagged-sentence';
-import { removeFillers } from '../../text/remove-fillers';
 import type { InsightDraft } from '../drafter';
 import { announcesRevision } from '../insights/compare-insights';
 import { composeClaims } from './compose-claims';
 import { selectThresholds, type Threshold } from './insight-thresholds';
-import { scoreReadability } from './readability';
+import { hasExpectedForm, isWorthReading } from './review-insights';
 import type { ScoredSentence } from './scored-sentence';
-
-const MIN_READABILITY: Partial<Record<InsightKind, number>> = { insight: 0.4, quote: 0.7 };
 
 const MAX_REVISION_DISTANCE = 5;
 const REVISION_THRESHOLD = 0.1;
@@ -36,11 +33,6 @@ function measureConfidence(
   );
 }
 
-/** A quote stays verbatim, so it must lie in one segment, be fluent, and quote nobody else. */
-function isQuotable({ text, spansSegments }: ScoredSentence): boolean {
-  return !spansSegments && removeFillers(text).length === text.length && !/["“”]/.test(text);
-}
-
 function listCandidates(
   kind: InsightKind,
   sentences: readonly ScoredSentence[],
@@ -60,8 +52,7 @@ function listCandidates(
 
   // Of the other kinds, only the best few are worth reading.
   return candidates
-    .filter(({ sentence }) => scoreReadability(sentence) >= (MIN_READABILITY[kind] ?? 0))
-    .filter(({ sentence }) => kind !== 'quote' || isQuotable(sentence))
+    .filter(({ sentence }) => isWorthReading(kind, sentence))
     .sort((first, second) => second.confidence - first.confidence)
     .slice(0, Math.ceil(Math.log(sentences.length + 1)));
 }
@@ -89,8 +80,8 @@ export function pickInsights(sentences: readonly ScoredSentence[]): InsightDraft
     candidates.filter(({ confidence }) => confidence >= 1).map(({ sentence }) => sentence),
   );
   return candidates.flatMap(({ kind, sentence, confidence }) => {
-    const suggested = confidence < 1;
-    if (suggested && confidentSentences.has(sentence)) return [];
+    if (confidence < 1 && confidentSentences.has(sentence)) return [];
+    const suggested = confidence < 1 || !hasExpectedForm(kind, sentence, sentences);
     return composeClaims(kind, sentence, sentences).map((claim) => ({ ...claim, kind, suggested }));
   });
 }

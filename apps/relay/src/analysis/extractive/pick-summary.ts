@@ -1,88 +1,54 @@
-import { isContentToken } from '../../text/tag-tokens';
-import { scoreReadability } from './readability';
-import { type ScoredSentence, sortInSpokenOrder } from './scored-sentence';
-import { isTopicToken } from './topic-words';
+import type { InsightKind } from '@saidso/contracts/analyse';
 
-/** A sentence is skipped if better ones contain more than this fraction of its content words. */
-const MAX_COVERED_FRACTION = 0.5;
-
-/** A sentence that scores below this fraction of the best would only pad the notes. */
-const MIN_RELATIVE_IMPORTANCE = 0.15;
-
-/** The speaker marks the sentence as a conclusion, or as the purpose of a call. */
-const EMPHASIS_PATTERN =
-  /\b(?:takeaway|bottom line|in (?:summary|short)|to sum|main (?:point|finding)|we found|I would like to|I'm calling|(?:research|studies) (?:has |have )?show)/i;
-const EMPHASIS_WEIGHT = 2;
-
-/** Above 1, so that a fluent but trivial sentence ranks below an awkward fact. */
-const RELEVANCE_EXPONENT = 1.5;
+import type { AnalysisDraft, ClaimDraft, InsightDraft } from '../drafter';
+import { rankImportantSentences } from './rank-sentences';
+import { createClaim, type ScoredSentence, sortInSpokenOrder } from './scored-sentence';
 
 const SUMMARY_SENTENCE_COUNT = 3;
+const MAX_KEY_POINT_COUNT = 6;
 
-function listTopicLemmas({ tokens }: ScoredSentence): string[] {
-  return tokens.filter(isTopicToken).map((token) => token.lemma);
-}
+type Overview = Pick<AnalysisDraft, 'summary' | 'keyPoints'>;
 
-function scoreImportance(
-  sentence: ScoredSentence,
-  countByLemma: ReadonlyMap<string, number>,
-): number {
-  const { getProbability } = sentence;
-  const relevance =
-    getProbability('meeting_extract') +
-    getProbability('key_point') +
-    getProbability('decision') +
-    getProbability('quote');
-  // Words that the conversation returns to mark its subject.
-  const recurrence = [...new Set(listTopicLemmas(sentence))].reduce(
-    (sum, lemma) => sum + Math.log1p(countByLemma.get(lemma) ?? 0),
-    0,
-  );
-  const emphasis = EMPHASIS_PATTERN.test(sentence.cleanText) ? EMPHASIS_WEIGHT : 1;
-  return (
-    emphasis * relevance ** RELEVANCE_EXPONENT * Math.log1p(recurrence) * scoreReadability(sentence)
-  );
-}
-
-/** Returns up to `count` important sentences that do not repeat each other, the best first. */
-export function rankImportantSentences(
+/** Drops the sentences that the notes already list as insights of `kind`. */
+function excludeInsights(
   sentences: readonly ScoredSentence[],
-  count: number,
+  insights: readonly InsightDraft[],
+  kind: InsightKind,
 ): ScoredSentence[] {
-  const countByLemma = new Map<string, number>();
-  for (const lemma of sentences.flatMap(listTopicLemmas))
-    countByLemma.set(lemma, (countByLemma.get(lemma) ?? 0) + 1);
-  const candidates = sentences
-    .map((sentence) => ({ sentence, importance: scoreImportance(sentence, countByLemma) }))
-    .sort((first, second) => second.importance - first.importance);
-  const minImportance = (candidates[0]?.importance ?? 0) * MIN_RELATIVE_IMPORTANCE;
-
-  const coveredLemmas = new Set<string>();
-  const rankedSentences: ScoredSentence[] = [];
-  for (const { sentence, importance } of candidates) {
-    if (rankedSentences.length >= count || importance <= minImportance) break;
-    const lemmas = sentence.tokens.filter(isContentToken).map((token) => token.lemma);
-    const coveredCount = lemmas.filter((lemma) => coveredLemmas.has(lemma)).length;
-    if (coveredCount > lemmas.length * MAX_COVERED_FRACTION) continue;
-    rankedSentences.push(sentence);
-    for (const lemma of lemmas) coveredLemmas.add(lemma);
-  }
-  return rankedSentences;
+  const evidenceBySegment = new Map<number, string[]>();
+  for (const { segmentIndex, evidence } of insights.filter((insight) => insight.kind === kind))
+    evidenceBySegment.set(segmentIndex, [...(evidenceBySegment.get(segmentIndex) ?? []), evidence]);
+  return sentences.filter(
+    ({ segmentIndex, text }) =>
+      !evidenceBySegment.get(segmentIndex)?.some((evidence) => text.includes(evidence)),
+  );
 }
 
-/** Key points repeat the summary only if the conversation is too short to have others. */
+function createOverview(summaryClaims: ClaimDraft[], keyPoints: ClaimDraft[]): Overview {
+  return {
+    summary: [...new Set(summaryClaims.map(({ text }) => text))].join(' '),
+    // Only key points can be played, so a conversation that has no others offers its summary's.
+    keyPoints: keyPoints.length > 0 ? keyPoints : summaryClaims,
+  };
+}
+
+/** The summary may state a decision. Otherwise no sentence appears in two sections of the notes. */
 export function pickSummary(
   sentences: readonly ScoredSentence[],
-): Record<'summary' | 'keyPoints', ScoredSentence[]> {
-  const keyPointCount = Math.ceil(Math.log(sentences.length + 1)) + 1;
-  const rankedSentences = rankImportantSentences(sentences, SUMMARY_SENTENCE_COUNT + keyPointCount);
-  const summaryCount = Math.min(SUMMARY_SENTENCE_COUNT, Math.ceil(rankedSentences.length / 2));
-  const keyPoints =
-    rankedSentences.length > SUMMARY_SENTENCE_COUNT
-      ? rankedSentences.slice(summaryCount)
-      : rankedSentences;
-  return {
-    summary: sortInSpokenOrder(rankedSentences.slice(0, summaryCount)),
-    keyPoints: sortInSpokenOrder(keyPoints),
-  };
+  insights: readonly InsightDraft[],
+): Overview {
+  const confidentInsights = insights.filter(({ suggested }) => !suggested);
+  const keyPointCount = Math.min(Math.ceil(Math.log(sentences.length + 1)), MAX_KEY_POINT_COUNT);
+  const rankedSentences = rankImportantSentences(
+    excludeInsights(sentences, confidentInsights, 'followup'),
+    SUMMARY_SENTENCE_COUNT + keyPointCount,
+  );
+  if (rankedSentences.length === 0)
+    return createOverview(confidentInsights.slice(0, SUMMARY_SENTENCE_COUNT), []);
+
+  const otherSentences = rankedSentences.slice(SUMMARY_SENTENCE_COUNT);
+  return createOverview(
+    sortInSpokenOrder(rankedSentences.slice(0, SUMMARY_SENTENCE_COUNT)).map(createClaim),
+    excludeInsights(otherSentences, confidentInsights, 'decision').map(createClaim),
+  );
 }

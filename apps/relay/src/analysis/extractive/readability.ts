@@ -1,32 +1,51 @@
+import type { WordVectors } from '../../engines/glove/word-vectors';
 import { countWords } from '../../text/split-words';
-import type { ScoredSentence } from './scored-sentence';
+import type { Token } from '../../text/tag-tokens';
+import { countMatches } from './count-matches';
+import { countDisfluencies } from './disfluencies';
+import { isCourtesy } from './remove-courtesies';
+import { countUnresolvedReferences, hasMainClause, isQuestion } from './sentence-grammar';
 
-const MIN_READABLE_WORD_COUNT = 7;
-const MAX_READABLE_WORD_COUNT = 28;
+/** A sentence below this score is left out of the notes. */
+export const MIN_READABILITY = 0.5;
 
-/** Each match multiplies the score by its factor. */
-const PENALTIES: [RegExp, number][] = [
-  // It refers to something outside the sentence.
-  [/^(?:It|That|They|Those|These|He|She|Which|Because|Or|This(?= (?:is|was|means)))\b/g, 0.45],
-  // It is a question, unfinished, or restarted.
-  [/\?$|\.\.\.| --? |—|\b(?:a|the|of|to|in|for|with|like|I|we|that)\.$/g, 0.5],
-  // It is a greeting or an introduction.
-  [/^(?:I'm \p{Lu}|(?:My name|Welcome|Thanks?|Hello|Hi|Sorry)\b)/gu, 0.3],
-  // It is vague.
-  [
-    /\b(?:(?:kind|sort) of|I (?:think|guess|mean|reckon)|you know|or something|whatever|maybe|like|stuff|things?|yeah|okay)\b/gi,
-    0.8,
-  ],
-];
+const MIN_READABLE_WORD_COUNT = 6;
+const MAX_READABLE_WORD_COUNT = 26;
 
-/** Returns how well a sentence reads outside the transcript, from 0 to 1. */
-export function scoreReadability({ cleanText, tokens }: ScoredSentence): number {
-  const wordCount = countWords(cleanText);
-  let score =
-    Math.min(1, wordCount / MIN_READABLE_WORD_COUNT, MAX_READABLE_WORD_COUNT / wordCount) ** 2;
-  for (const [pattern, factor] of PENALTIES)
-    score *= factor ** (cleanText.match(pattern)?.length ?? 0);
-  const hasVerb = tokens.some(({ tag }) => tag === 'VERB' || tag === 'AUX');
-  const hasUnclosedQuote = cleanText.split('"').length % 2 === 0;
-  return hasVerb && !hasUnclosedQuote ? score : score / 2;
+/** Each fault multiplies the score by a factor. One major fault excludes a sentence. */
+const MAJOR_FAULT_FACTOR = 0.4;
+const MINOR_FAULT_FACTOR = 0.78;
+
+/** It points at something that the reader cannot see, or only steers the conversation. */
+const SITUATIONAL_PATTERN =
+  /\b(?:slides?|as (?:you|we) (?:can )?see|th(?:is|ese) (?:graph|chart|image|picture)|(?:I|we|let)(?:'\w+)? (?:\w+ ){0,3}(?:talk about|tell you|show you|discuss|start (?:off|by)|come (?:back )?to|thank|acknowledge|hear))|\bthank you|^(?:Here|Tell me)\b/gi;
+
+/** It is vague, trails off or is interrupted. */
+const HEDGE_PATTERN =
+  /\b(?:(?:kind|sort) of|kinda|sorta|I (?:think|guess|reckon|don't know)|or something|whatever|maybe|(?<!would |'d )like|stuff|things?|here)\b|\.\.\.| --? |—/gi;
+
+/** Returns how close an edited sentence is to written English, from 0 to 1. */
+export function scoreFluency(text: string, wordVectors: WordVectors): number {
+  // A lowercase word outside the vocabulary is either jargon or a recognition error.
+  const unknownWords = (text.match(/(?<= )[a-z]+(?=[ ,.])/g) ?? []).filter(
+    (word) => wordVectors.getRank(word) === undefined,
+  );
+  return (
+    Math.min(1, MAX_READABLE_WORD_COUNT / countWords(text)) ** 2 *
+    MAJOR_FAULT_FACTOR ** countDisfluencies(text) *
+    MINOR_FAULT_FACTOR ** (countMatches(text, HEDGE_PATTERN) + unknownWords.length)
+  );
+}
+
+/** Returns how much of an edited sentence's meaning survives without its context, from 0 to 1. */
+export function scoreIndependence(text: string, tokens: readonly Token[]): number {
+  if (isCourtesy(text)) return 0;
+  const isStatement = hasMainClause(tokens) && !isQuestion(text);
+  const faultCount =
+    countUnresolvedReferences(tokens) +
+    countMatches(text, SITUATIONAL_PATTERN) +
+    (isStatement ? 0 : 1);
+  return (
+    Math.min(1, countWords(text) / MIN_READABLE_WORD_COUNT) ** 2 * MAJOR_FAULT_FACTOR ** faultCount
+  );
 }

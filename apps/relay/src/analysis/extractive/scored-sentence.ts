@@ -1,24 +1,17 @@
 import type { Prediction, SentenceClassifier } from '../../engines/classifier/sentence-classifier';
 import { type TaggedSentence, tagSentence } from '../../engines/classifier/tagged-sentence';
-import { cleanSentence } from '../../text/remove-fillers';
 import type { ClaimDraft, Segment } from '../drafter';
-import { listSentences, type TranscriptSentence } from './transcript-sentences';
+import { type EditedSentence, editSentences } from './edited-sentence';
+import { listSentences } from './transcript-sentences';
 
-export interface ScoredSentence extends TranscriptSentence, TaggedSentence, Prediction {
-  /** Its position among the conversation's sentences. */
-  index: number;
-  /** The sentence as notes show it, without fillers. */
-  cleanText: string;
-}
+export type ScoredSentence = EditedSentence & TaggedSentence & Prediction;
 
 export function scoreSentences(
   segments: readonly Segment[],
   classifier: SentenceClassifier,
 ): ScoredSentence[] {
-  const sentences = listSentences(segments).map((sentence, index) =>
-    tagSentence({ ...sentence, index, cleanText: cleanSentence(sentence.text) }),
-  );
-  return classifier.classifySentences(sentences);
+  const sentences = editSentences(listSentences(segments), classifier.wordVectors);
+  return classifier.classifySentences(sentences.map(tagSentence));
 }
 
 export function createClaim({ cleanText, text, segmentIndex }: ScoredSentence): ClaimDraft {

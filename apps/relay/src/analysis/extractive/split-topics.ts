@@ -2,7 +2,7 @@ import type { WordVectors } from '../../engines/glove/word-vectors';
 import { formatTitle } from './format-title';
 import { type KeyPhrase, scoreKeyPhrases } from './key-phrases';
 import type { ScoredSentence } from './scored-sentence';
-import { isTopicToken } from './topic-words';
+import { listTopicLemmas } from './topic-words';
 
 const MAX_TOPIC_COUNT = 16;
 
@@ -30,9 +30,7 @@ function measureCohesion(lemmasBefore: string[], lemmasAfter: string[]): number 
 function findStartIndices(sentences: readonly ScoredSentence[], topicCount: number): number[] {
   const minLength = Math.ceil((MIN_LENGTH_FRACTION * sentences.length) / topicCount);
   const windowLength = Math.min(minLength, MAX_WINDOW_SENTENCE_COUNT);
-  const lemmas = sentences.map(({ tokens }) =>
-    tokens.filter(isTopicToken).map((token) => token.lemma),
-  );
+  const lemmas = sentences.map(({ cleanTokens }) => listTopicLemmas(cleanTokens));
   const candidates = sentences.slice(minLength, -minLength).map(({ index }) => ({
     index,
     cohesion: measureCohesion(

@@ -1,73 +1,80 @@
+import { deduplicateBy } from '../../text/deduplicate-by-text';
 import { capitalizeText } from '../../text/remove-fillers';
+import { countWords } from '../../text/split-words';
 import type { StudyNotes } from '../notes/note-schemas';
+import { createClozeQuestion, type ReviewQuestion } from './cloze-question';
+import { countDisfluencies } from './disfluencies';
 import type { KeyPhrase } from './key-phrases';
 import { type Definition, parseDefinition } from './parse-definition';
-import { rankImportantSentences } from './pick-summary';
+import { rankImportantSentences } from './rank-sentences';
 import { type ScoredSentence, sortInSpokenOrder } from './scored-sentence';
 import type { Topic } from './split-topics';
 
 const DEFINITION_THRESHOLD = 0.1;
-const POINTS_PER_TOPIC = 3;
+const MAX_DEFINITION_WORD_COUNT = 24;
 const MAX_DEFINITION_QUESTION_COUNT = 8;
-const BLANK = '(…)';
-
-type ReviewQuestion = StudyNotes['reviewQuestions'][number];
+const MIN_POINTS_PER_TOPIC = 3;
+const MIN_TOTAL_POINT_COUNT = 6;
+const MIN_POINT_IMPORTANCE = 0.5;
 
 function findDefinition({ getProbability, cleanText }: ScoredSentence): Definition | undefined {
-  return getProbability('definition') >= DEFINITION_THRESHOLD
-    ? parseDefinition(cleanText)
-    : undefined;
+  if (getProbability('definition') < DEFINITION_THRESHOLD) return undefined;
+  const result = parseDefinition(cleanText);
+  if (!result) return undefined;
+  const isConcise = countWords(result.definition) <= MAX_DEFINITION_WORD_COUNT;
+  return isConcise && countDisfluencies(result.definition) === 0 ? result : undefined;
 }
 
-/** Blanks out a key phrase in one of the points, if possible a term of several words. */
-function createClozeQuestion(
-  points: readonly string[],
-  keyPhrases: readonly KeyPhrase[],
-): ReviewQuestion | undefined {
-  const terms = keyPhrases.filter(({ lemmas }) => lemmas.length > 1);
-  for (const { text } of [...terms, ...keyPhrases]) {
-    // A key phrase holds only letters, digits, hyphens and spaces, so it needs no escaping.
-    const pattern = new RegExp(String.raw`(?<!\p{L})${text}(?!\p{L})`, 'giu');
-    const point = points.find((candidate) => candidate.search(pattern) !== -1);
-    if (point)
-      return {
-        question: `What is missing? “${point.replace(pattern, BLANK)}”`,
-        answer: capitalizeText(text),
-      };
-  }
-  return undefined;
-}
-
-export function composeStudyNotes(topics: readonly Topic[]): StudyNotes {
-  const definitionByTerm = new Map<string, Definition>();
-  for (const definition of topics
+/** Keeps the first definition of each term. */
+function listDefinitions(topics: readonly Topic[]): Definition[] {
+  const definitions = topics
     .flatMap((topic) => topic.sentences)
-    .flatMap((sentence) => findDefinition(sentence) ?? [])) {
-    const key = definition.term.toLowerCase();
-    if (!definitionByTerm.has(key)) definitionByTerm.set(key, definition);
-  }
-  const definitions = [...definitionByTerm.values()];
+    .flatMap((sentence) => findDefinition(sentence) ?? [])
+    .map(({ term, definition }) => ({ term: capitalizeText(term), definition }));
+  return deduplicateBy(definitions, ({ term }) => term.toLowerCase());
+}
 
-  const sections = topics.map(({ title, sentences, keyPhrases }) => {
-    const otherSentences = sentences.filter((sentence) => !findDefinition(sentence));
-    const points = sortInSpokenOrder(rankImportantSentences(otherSentences, POINTS_PER_TOPIC)).map(
-      (sentence) => sentence.cleanText,
-    );
-    return { heading: title, points, clozeQuestion: createClozeQuestion(points, keyPhrases) };
+function listTexts(sentences: readonly ScoredSentence[]): string[] {
+  return sentences.map(({ cleanText }) => cleanText);
+}
+
+function rankPoints(sentences: readonly ScoredSentence[], count: number): ScoredSentence[] {
+  const statements = sentences.filter((sentence) => !findDefinition(sentence));
+  return rankImportantSentences(statements, count, MIN_POINT_IMPORTANCE);
+}
+
+/** Several words that recur together are a term worth remembering. */
+function isTechnicalTerm({ lemmas, occurrenceCount }: KeyPhrase): boolean {
+  return lemmas.length > 1 && occurrenceCount > 1;
+}
+
+function listClozeQuestions(
+  topics: readonly Topic[],
+  isAnswer: (phrase: KeyPhrase) => boolean,
+): ReviewQuestion[] {
+  return topics.flatMap(({ sentences, keyPhrases }) => {
+    const terms = keyPhrases.filter(isAnswer).map(({ text }) => text);
+    return createClozeQuestion(listTexts(rankPoints(sentences, MIN_POINTS_PER_TOPIC)), terms) ?? [];
+  });
+}
+
+/** The sections leave out the sentences of `summary`, which stands above them. */
+export function composeStudyNotes(topics: readonly Topic[], summary: string): StudyNotes {
+  const pointCount = Math.max(MIN_POINTS_PER_TOPIC, MIN_TOTAL_POINT_COUNT / topics.length);
+  const sections = topics.map(({ title, sentences }) => {
+    const unusedSentences = sentences.filter(({ cleanText }) => !summary.includes(cleanText));
+    const points = sortInSpokenOrder(rankPoints(unusedSentences, pointCount));
+    return { heading: title, points: listTexts(points) };
   });
 
-  return {
-    sections,
-    definitions: definitions.map(({ term, definition }) => ({
-      term: capitalizeText(term),
-      definition,
+  const definitions = listDefinitions(topics);
+  const questions = [
+    ...definitions.slice(0, MAX_DEFINITION_QUESTION_COUNT).map(({ term, definition }) => ({
+      question: `What is meant by “${term}”?`,
+      answer: definition,
     })),
-    reviewQuestions: [
-      ...definitions.slice(0, MAX_DEFINITION_QUESTION_COUNT).map(({ term, definition }) => ({
-        question: `What is meant by “${term}”?`,
-        answer: definition,
-      })),
-      ...sections.flatMap((section) => section.clozeQuestion ?? []),
-    ],
-  };
+    ...listClozeQuestions(topics, isTechnicalTerm),
+  ];
+  const reviewQuestions = questions.length > 0 ? questions : listClozeQuestions(topics, () => true);
+  return { sections, definitions, reviewQuestions };
 }

@@ -4,10 +4,10 @@ import { TIME_WORDS } from '../../text/time-words';
 
 /** Frequent in speech but not in written text, so their GloVe rank overstates their specificity. */
 const GENERIC_WORDS = new Set(
-  `able anybody anyone anything bad big bit bye case cool couple day different dollar end euro everybody everyone
+  `able anybody anyone anything bad big bit bye case cent cetera cool couple day different dollar dunno end euro everybody everyone
   everything example fact few fine first folk good goodbye great guy half hello hey hi hour idea last little
-  lot many meeting minute moment name new next nice nobody nothing one part people percent person point pound quid
-  question real reason second somebody someone sorry stuff sure takeaway talk thank thanks time tip way whole wow year`.split(
+  lot many meeting minute moment name new next nice nobody nothing one part people percent person pm point pound quid
+  question real reason second slide somebody someone sorry sorta stuff sure takeaway talk thank thanks time tip way whole wow year`.split(
     /\s+/,
   ),
 );
@@ -20,4 +20,8 @@ export function isTopicToken(token: Token): boolean {
     !TIME_WORDS.has(token.lemma) &&
     !isNumberWord(token.lemma)
   );
+}
+
+export function listTopicLemmas(tokens: readonly Token[]): string[] {
+  return tokens.filter(isTopicToken).map((token) => token.lemma);
 }

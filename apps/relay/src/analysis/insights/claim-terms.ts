@@ -28,9 +28,13 @@ export interface ClaimTerms {
   isNegated: boolean;
 }
 
-export function stemWord(word: string): string {
+function stemWord(word: string): string {
   if (isNumberWord(word) || isDateWord(word)) return word.replace(/(?<=\d)\D+$/, '');
   return removeInflection(word).slice(0, STEM_LENGTH);
+}
+
+export function listStems(text: string): string[] {
+  return splitWords(text).map((word) => stemWord(word.normal));
 }
 
 /** A number between a noun and the end of its phrase is a name: "phase 2 of", "room 12." */

@@ -17,7 +17,7 @@ export interface MatchedInsight {
 }
 
 export interface MergedInsight extends MatchedInsight {
-  /** The earlier wordings of a decision that has changed. */
+  /** Its earlier wordings, such as those of a decision that has changed. */
   outdatedTexts: string[];
 }
 

@@ -1,4 +1,5 @@
 import { cleanSentence } from '../../text/remove-fillers';
+import { countWords } from '../../text/split-words';
 import { parseName } from './parse-name';
 
 /** Who is to do what, as one English clause states it. */
@@ -10,7 +11,7 @@ export interface Commitment {
   agent: 'speaker' | 'listener' | 'other';
   /** The agent's name, if it was spoken. */
   name?: string;
-  /** The verb phrase, if nothing but the agent precedes it: "send the deck by Friday." */
+  /** The verb phrase, if it can be read without what precedes it: "send the deck by Friday." */
   action?: string;
 }
 
@@ -28,11 +29,15 @@ const AGENT_PATTERNS: [Commitment['agent'], RegExp][] = [
     ),
   ],
   ['other', new RegExp(`${NAME}(?:${MODAL}| can) (?!be )`, 'u')],
-  ['other', new RegExp(String.raw`\b(?:(?:[Ww]e|[Ss]ome(?:one|body))${MODAL}|[Ll]et's) `, 'u')],
+  ['other', new RegExp(String.raw`\b(?:(?:[Ww]e|[Ss]ome ?(?:one|body))${MODAL}|[Ll]et's) `, 'u')],
 ];
 const SELF_ASSIGNMENT_PATTERN =
-  /^I'm (?!going|hoping|asking)\w+ing\b|^Leave .* with me\b|^You'll (?:get|hear|receive|have(?! to))\b|(?: is|'s) (?:mine|on me)\b/;
-const PRONOUN_PATTERN = /\b(?:it|that|them|those)\b/;
+  /^I'm (?!going|hoping|asking)\w+ing\b|^Leave .* with me\b|^You(?:'ll| will) (?:get|hear|see|receive|have(?! to))\b|(?: is|'s) (?:mine|on me)\b/;
+const PRONOUN_PATTERN =
+  /\b(?:it|(?<!so )that(?! (?:I|we|you|they|the)\b)|them|those|him|her|their|ones?)\b/;
+const CONDITION_PATTERN = /\b(?:if|unless|when|once|after|before|until|as soon as|otherwise)\b/i;
+const CLAUSE_END_PATTERN = /(?:[,;:]| and| so| but)(?: then)? $/;
+const MIN_INDEPENDENT_WORD_COUNT = 5;
 const OPENING_NAME_PATTERN = new RegExp(`^${NAME}, `, 'u');
 const CLOSING_NAME_PATTERN = new RegExp(`, ${NAME}[.?]$`, 'u');
 const CLAUSE_BOUNDARY_PATTERN = new RegExp(
@@ -54,6 +59,17 @@ function findAgent(
   }).sort((first, second) => first.match.index - second.match.index)[0];
 }
 
+/** "Agreed, I'll send the deck" needs no "Agreed", but "If it's late, I'll call" needs its condition. */
+function isIndependentOf(action: string, preamble: string): boolean {
+  if (/^(?:\w+, )?(?:then )?$/i.test(preamble) && !CONDITION_PATTERN.test(preamble)) return true;
+  return (
+    CLAUSE_END_PATTERN.test(preamble) &&
+    !CONDITION_PATTERN.test(preamble) &&
+    !PRONOUN_PATTERN.test(action) &&
+    countWords(action) >= MIN_INDEPENDENT_WORD_COUNT
+  );
+}
+
 function parseClause(clause: string): Commitment | undefined {
   const cleanText = cleanSentence(clause);
   if (SELF_ASSIGNMENT_PATTERN.test(cleanText)) return { clause, cleanText, agent: 'speaker' };
@@ -69,15 +85,14 @@ function parseClause(clause: string): Commitment | undefined {
   const subject = match.groups?.name;
   const name = parseName(subject);
   const addressee = openingName ?? parseName(CLOSING_NAME_PATTERN.exec(cleanText)?.[1]);
-  const isAgentFirst = /^(?:Then )?$/.test(cleanText.slice(0, match.index)) && subject === name;
+  const action = cleanText.slice(match.index + match[0].length).replace(ADVERB_PATTERN, '');
+  const preamble = cleanText.slice(0, match.index);
   return {
     clause,
     cleanText,
     agent,
     name: agent === 'listener' ? (name ?? addressee) : name,
-    action: isAgentFirst
-      ? cleanText.slice(match.index + match[0].length).replace(ADVERB_PATTERN, '')
-      : undefined,
+    action: subject === name && isIndependentOf(action, preamble) ? action : undefined,
   };
 }
 
@@ -87,7 +102,7 @@ export function parseCommitments(sentence: string): Commitment[] {
     .split(CLAUSE_BOUNDARY_PATTERN)
     .flatMap((clause) => parseClause(clause) ?? []);
   const agentCount = new Set(commitments.map(({ agent, name }) => name ?? agent)).size;
-  const isSelfContained =
-    commitments.length === 1 && !commitments.some(({ clause }) => PRONOUN_PATTERN.test(clause));
-  return agentCount > 1 || isSelfContained ? commitments : [parseClause(sentence) ?? []].flat();
+  const areSelfContained =
+    commitments.length > 0 && !commitments.some(({ clause }) => PRONOUN_PATTERN.test(clause));
+  return agentCount > 1 || areSelfContained ? commitments : [parseClause(sentence) ?? []].flat();
 }

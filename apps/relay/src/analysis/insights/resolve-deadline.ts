@@ -17,6 +17,7 @@ import {
 import { addWeeks, formatISO, isSameDay, parseISO } from 'date-fns';
 
 import { removeFillers } from '../../text/remove-fillers';
+import { convertToWrittenForm } from '../../text/written-form';
 import { createEnglishDeadlineParser } from './english-deadline-parser';
 
 const PARSER_BY_LANGUAGE = new Map<string, Pick<Chrono, 'parse'>>(
@@ -30,7 +31,15 @@ const DESCRIPTIVE_PREFIX_PATTERN = /\b(?:from|since|every|each|last|about) (?:th
 const NON_DATE_PATTERN =
   /^(?:for |now$|(?:an?|the) (?:second|minute|hour|day|week|month|year)$|(?:sat|sun|wed)$)| (?:after|before)$/i;
 
-function hasDeadlinePrefix(text: string, result: ParsedResult): boolean {
+export type DeadlineContext = Pick<AnalyseRequest, 'recordingDate' | 'language'>;
+
+interface DeadlinePhrase {
+  deadline: string;
+  /** The words that state it, and their index. */
+  result: ParsedResult;
+}
+
+export function hasDeadlinePrefix(text: string, result: ParsedResult): boolean {
   return DEADLINE_PREFIX_PATTERN.test(text.slice(0, result.index));
 }
 
@@ -42,12 +51,10 @@ function isDeadline(text: string, result: ParsedResult): boolean {
   return namesDay && !isPossessive && !DESCRIPTIVE_PREFIX_PATTERN.test(text.slice(0, result.index));
 }
 
-/** Returns the calendar date that `spokenText` sets as a deadline, counted from the recording. */
-export function resolveDeadline(
-  spokenText: string,
-  { recordingDate, language = 'en' }: Pick<AnalyseRequest, 'recordingDate' | 'language'>,
-): string | null {
-  const text = language === 'en' ? removeFillers(spokenText) : spokenText;
+export function findDeadlinePhrase(
+  text: string,
+  { recordingDate, language = 'en' }: DeadlineContext,
+): DeadlinePhrase | undefined {
   // Early in the day, so that "by 9 a.m." falls on it, and after any clock change.
   const referenceDate = parseISO(`${recordingDate}T05:00`);
   const results = PARSER_BY_LANGUAGE.get(language)?.parse(text, referenceDate, {
@@ -56,11 +63,19 @@ export function resolveDeadline(
   const candidates = results?.filter((result) => isDeadline(text, result)) ?? [];
   const result =
     candidates.find((candidate) => hasDeadlinePrefix(text, candidate)) ?? candidates[0];
-  if (!result) return null;
+  if (!result) return undefined;
   const due = result.end ?? result.start;
   // On a Friday, people say "today" for today, so "Friday" is the next one.
   const isNextWeek =
     due.isCertain('weekday') && !due.isCertain('day') && isSameDay(due.date(), referenceDate);
   const deadline = formatISO(addWeeks(due.date(), isNextWeek ? 1 : 0), { representation: 'date' });
-  return deadline.length === recordingDate.length && deadline >= recordingDate ? deadline : null;
+  const isValid = deadline.length === recordingDate.length && deadline >= recordingDate;
+  return isValid ? { deadline, result } : undefined;
+}
+
+/** Returns the calendar date that `spokenText` sets as a deadline, counted from the recording. */
+export function resolveDeadline(spokenText: string, context: DeadlineContext): string | null {
+  const { language = 'en' } = context;
+  const text = language === 'en' ? convertToWrittenForm(removeFillers(spokenText)) : spokenText;
+  return findDeadlinePhrase(text, context)?.deadline ?? null;
 }

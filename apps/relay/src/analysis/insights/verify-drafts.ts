@@ -1,11 +1,14 @@
 import type { AnalysedInsight, AnalyseRequest } from '@saidso/contracts/analyse';
 
-import { countWords, splitWords } from '../../text/split-words';
+import { removeFillers } from '../../text/remove-fillers';
+import { countWords } from '../../text/split-words';
+import { convertToWrittenForm } from '../../text/written-form';
 import type { ClaimDraft, InsightDraft } from '../drafter';
-import { countSharedTerms, extractClaimTerms, stemWord } from './claim-terms';
+import { countSharedTerms, extractClaimTerms, listStems } from './claim-terms';
 import type { MergedInsight } from './compare-insights';
 import { type EvidenceIndex, type EvidenceMatch, isSpokenNearby } from './evidence-index';
 import { mergeInsights } from './merge-insights';
+import { removeDeadlinePhrase } from './remove-deadline-phrase';
 import { resolveDeadline } from './resolve-deadline';
 import { resolveOwner } from './resolve-owner';
 
@@ -21,6 +24,19 @@ interface VerifiedClaim<Draft> {
   match: EvidenceMatch;
 }
 
+/** Includes the written forms of figures, so that "thirty five" supports "35". */
+function listSpokenTerms(match: EvidenceMatch): Set<string> {
+  const context = match.contextWords.join(' ');
+  const texts = [
+    context,
+    convertToWrittenForm(context),
+    convertToWrittenForm(removeFillers(match.passage)),
+    match.segment.speaker,
+    ...match.otherSpeakers,
+  ];
+  return new Set(listStems(texts.join(' ')));
+}
+
 function verifyClaim<Draft extends ClaimDraft>(
   draft: Draft,
   evidenceIndex: EvidenceIndex,
@@ -29,10 +45,7 @@ function verifyClaim<Draft extends ClaimDraft>(
   const match = evidenceIndex.findEvidence(draft.evidence, draft.segmentIndex);
   if (!match || countWords(draft.text) === 0) return undefined;
 
-  const speakerWords = splitWords([match.segment.speaker, ...match.otherSpeakers].join(' '));
-  const spokenTerms = new Set(
-    [...match.contextWords, ...speakerWords.map((word) => word.normal)].map(stemWord),
-  );
+  const spokenTerms = listSpokenTerms(match);
   const { subjectTerms, valueTerms } = extractClaimTerms(draft.text);
   if (countSharedTerms(subjectTerms, spokenTerms) < subjectTerms.size * MIN_SUPPORTED_FRACTION) {
     return undefined;
@@ -80,6 +93,18 @@ function findDeadline(
   return hintedDeadline ?? resolveDeadline(match.passage, request);
 }
 
+/** Runs after merging, which tells two tasks apart by the dates in their texts. */
+function removeDeadlineFromText(entry: MergedInsight, request: AnalyseRequest): MergedInsight {
+  const { insight, outdatedTexts } = entry;
+  const text = removeDeadlinePhrase(insight, request);
+  if (text === insight.text) return entry;
+  return {
+    ...entry,
+    insight: { ...insight, text },
+    outdatedTexts: [...outdatedTexts, insight.text],
+  };
+}
+
 export function verifyInsights(
   drafts: readonly InsightDraft[],
   evidenceIndex: EvidenceIndex,
@@ -99,5 +124,5 @@ export function verifyInsights(
     };
     return { insight, match };
   });
-  return mergeInsights(insights);
+  return mergeInsights(insights).map((entry) => removeDeadlineFromText(entry, request));
 }

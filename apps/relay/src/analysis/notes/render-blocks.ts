@@ -34,7 +34,8 @@ export function renderChapters(chapters: readonly Chapter[], segments: readonly 
     .flatMap(({ segmentIndex, title, summary }, index, sortedChapters) => {
       const segment = segments[segmentIndex];
       if (!segment || segmentIndex === sortedChapters[index - 1]?.segmentIndex) return [];
-      return `${formatPaddedTimestamp(segment.startMs)} **${escapeMarkdown(title)}**: ${escapeMarkdown(summary)}`;
+      const heading = `${formatPaddedTimestamp(segment.startMs)} **${escapeMarkdown(title)}**`;
+      return summary === '' ? heading : `${heading}: ${escapeMarkdown(summary)}`;
     });
   return formatBulletList(items);
 }

@@ -16,6 +16,11 @@ function renderInsightList(analysis: NotesRequest, kind: InsightKind): string {
   return renderTextList(listConfidentInsights(analysis, kind).map((insight) => insight.text));
 }
 
+/** The summary of a very short conversation consists of its key points. */
+function renderKeyPoints({ summary, keyPoints }: NotesRequest): string {
+  return keyPoints.every((text) => summary.includes(text)) ? '' : renderTextList(keyPoints);
+}
+
 /** Returns the notes in `analysis.noteStyle` as Markdown, without a title or empty sections. */
 export async function renderNotes(analysis: NotesRequest, drafter: Drafter): Promise<string> {
   const headings = await drafter.draftHeadings();
@@ -25,7 +30,7 @@ export async function renderNotes(analysis: NotesRequest, drafter: Drafter): Pro
     case 'general':
       return joinBlocks([
         summary,
-        formatSection(headings.keyPoints, renderTextList(analysis.keyPoints)),
+        formatSection(headings.keyPoints, renderKeyPoints(analysis)),
         formatSection(headings.decisions, renderInsightList(analysis, 'decision')),
         nextSteps,
         formatSection(headings.openQuestions, renderInsightList(analysis, 'question')),
@@ -33,7 +38,11 @@ export async function renderNotes(analysis: NotesRequest, drafter: Drafter): Pro
     case 'study':
       return joinBlocks([
         summary,
-        ...renderStudySections(await drafter.draftStudyNotes(), headings, analysis.segments),
+        ...renderStudySections(
+          await drafter.draftStudyNotes(analysis),
+          headings,
+          analysis.segments,
+        ),
         nextSteps,
       ]);
     case 'show':
@@ -41,7 +50,7 @@ export async function renderNotes(analysis: NotesRequest, drafter: Drafter): Pro
         summary,
         formatSection(
           headings.chapters,
-          renderChapters(await drafter.draftChapters(), analysis.segments),
+          renderChapters(await drafter.draftChapters(analysis), analysis.segments),
         ),
         formatSection(headings.quotes, renderQuotes(analysis)),
       ]);

@@ -1,13 +1,9 @@
-import { splitWords } from '../../text/split-words';
+import { deduplicateBy } from '../../text/deduplicate-by-text';
 import type { Segment } from '../drafter';
-import { stemWord } from '../insights/claim-terms';
+import { listStems } from '../insights/claim-terms';
 import { escapeMarkdown, formatBulletList, formatNumberedList, formatSection } from './markdown';
 import type { NoteHeadings, StudyNotes } from './note-schemas';
 import { renderTextList } from './render-blocks';
-
-function listStems(text: string): string[] {
-  return splitWords(text).map((word) => stemWord(word.normal));
-}
 
 /** Keeps the first definition of each term that was spoken. */
 function verifyDefinitions(
@@ -15,11 +11,8 @@ function verifyDefinitions(
   segments: readonly Segment[],
 ): StudyNotes['definitions'] {
   const spokenStems = new Set(segments.flatMap((segment) => listStems(segment.text)));
-  const terms = definitions.map(({ term }) => term.toLowerCase());
-  return definitions.filter(
-    ({ term }, index) =>
-      terms.indexOf(term.toLowerCase()) === index &&
-      listStems(term).every((stem) => spokenStems.has(stem)),
+  return deduplicateBy(definitions, ({ term }) => term.toLowerCase()).filter(({ term }) =>
+    listStems(term).every((stem) => spokenStems.has(stem)),
   );
 }
 

@@ -1,0 +1,77 @@
+import type { InsightKind } from '@saidso/contracts/analyse';
+
+import { isFigureWord } from '../../text/parse-numbers';
+import { TIME_WORDS } from '../../text/time-words';
+import { parseCommitments } from '../insights/parse-commitments';
+import { countDisfluencies } from './disfluencies';
+import { MIN_READABILITY } from './readability';
+import { isCourtesy } from './remove-courtesies';
+import { isAnswered } from './replies';
+import type { ScoredSentence } from './scored-sentence';
+import { isPastTense } from './sentence-grammar';
+
+const MIN_QUOTE_READABILITY = 0.7;
+
+/** A shorter sentence is still clear despite a false start or a recognition error. */
+const MIN_RAMBLING_TOKEN_COUNT = 25;
+
+const RESOLUTION_PATTERN =
+  /\b(?:decid|decision|agree|approv|settl|resolv|conclud|confirm|cho[os]|pick|select|vote|opt|accept|reject|cancel|sign|okayed|yes|said|went (?:with|for)|so\b)/i;
+const UNIT_PATTERN = /^(?:a|and|dollars|euros|pounds|percent)$/;
+
+/** What a listener does at once ("Can you repeat that?"), and states, which nobody can carry out. */
+const NON_TASK_PATTERN =
+  /^(?:repeat|spell|hear|hold on|hang on|bear with|speak up|have an? (?!look|go|think|word|chat|call|draft))/;
+
+/** A quote stays verbatim, so it must be a whole sentence in one segment that needs no editing. */
+function isQuotable({ text, cleanText, spansSegments, readability }: ScoredSentence): boolean {
+  const spokenText = text.replaceAll('’', "'").replace(/^(?:And|But|So) /, '');
+  return (
+    readability >= MIN_QUOTE_READABILITY &&
+    !spansSegments &&
+    spokenText.toLowerCase() === cleanText.toLowerCase() &&
+    /^\p{Lu}[^"“”]*$/u.test(text)
+  );
+}
+
+/** Whether a question, insight or quote can be understood without the transcript. */
+export function isWorthReading(kind: InsightKind, sentence: ScoredSentence): boolean {
+  if (kind === 'quote') return isQuotable(sentence);
+  if (kind === 'question') return countDisfluencies(sentence.cleanText) === 0;
+  return sentence.readability >= MIN_READABILITY;
+}
+
+/** "Churn dropped to 3%" reports an event, whereas "We agreed on 3%" reports a decision. */
+function canBeDecision({ text, cleanText, tokens }: ScoredSentence): boolean {
+  const isReport = isPastTense(tokens) && !RESOLUTION_PATTERN.test(text);
+  const isBareFigure = tokens.every(
+    ({ normal }) => isFigureWord(normal) || UNIT_PATTERN.test(normal),
+  );
+  const isRambling = tokens.length >= MIN_RAMBLING_TOKEN_COUNT && countDisfluencies(cleanText) > 0;
+  return !isReport && !isBareFigure && !isRambling;
+}
+
+function canBeTask({ text, cleanText, tokens }: ScoredSentence): boolean {
+  if (isCourtesy(cleanText)) return false;
+  const action = parseCommitments(text)[0]?.action ?? '';
+  return tokens.some(({ normal }) => TIME_WORDS.has(normal)) || !NON_TASK_PATTERN.test(action);
+}
+
+/** Checks the classifier against the sentence's grammar. An insight that fails is only suggested. */
+export function hasExpectedForm(
+  kind: InsightKind,
+  sentence: ScoredSentence,
+  sentences: readonly ScoredSentence[],
+): boolean {
+  switch (kind) {
+    case 'decision':
+      return canBeDecision(sentence);
+    case 'followup':
+      return canBeTask(sentence);
+    case 'question':
+      return !isAnswered(sentence, sentences);
+    case 'insight':
+    case 'quote':
+      return true;
+  }
+}

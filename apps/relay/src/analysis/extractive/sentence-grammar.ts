@@ -1,0 +1,90 @@
+import type { Token } from '../../text/tag-tokens';
+import { TIME_WORDS } from '../../text/time-words';
+import { isTopicToken } from './topic-words';
+
+const MAX_SUBJECT_TOKEN_COUNT = 9;
+
+const ANAPHORS = new Set('it its they them their he him his she her same ones'.split(' '));
+const DEMONSTRATIVES = new Set(['this', 'that', 'these', 'those']);
+const SUBORDINATORS = new Set(['because', 'that', 'which', 'who', 'how', 'where', 'if', 'when']);
+const DEPENDENT_OPENERS = new Set(['which', 'or', 'nor', 'neither', 'not', 'just', 'whereas']);
+
+/** Speech recognition often omits the question mark. */
+const QUESTION_PATTERN =
+  /\?|^(?:(?:Wh(?:at|o|y|en|ere)|How) )?(?:is|are|does|did|can|could|should|would|do(?:n't)? (?:I|you|we|they))\b/i;
+
+export function isQuestion(text: string): boolean {
+  return QUESTION_PATTERN.test(text);
+}
+
+function isVerbToken({ tag }: Token): boolean {
+  return tag === 'VERB' || tag === 'AUX';
+}
+
+/** "That" also opens a clause, and "this week" needs no antecedent. */
+function isDemonstrative(token: Token, index: number, tokens: readonly Token[]): boolean {
+  const next = tokens[index + 1];
+  if (!DEMONSTRATIVES.has(token.normal)) return false;
+  if (next && (TIME_WORDS.has(next.normal) || next.normal === 'year')) return false;
+  return (
+    token.normal !== 'that' ||
+    index === 0 ||
+    tokens[index - 1]?.tag === 'ADP' ||
+    ['PUNCT', 'ADP', 'CCONJ'].includes(next?.tag ?? 'PUNCT')
+  );
+}
+
+/** Counts the pronouns and demonstratives that come before any noun that they could refer to. */
+export function countUnresolvedReferences(tokens: readonly Token[]): number {
+  const nounIndex = tokens.findIndex((token) => isTopicToken(token) && token.tag !== 'ADJ');
+  const verbIndex = tokens.findIndex(isVerbToken);
+  return tokens.filter((token, index) => {
+    const precedesNouns = nounIndex === -1 || index < nounIndex;
+    if (ANAPHORS.has(token.normal)) return precedesNouns;
+    // In "The scope of this is wide", "this" cannot mean the scope.
+    return isDemonstrative(token, index, tokens) && (precedesNouns || index < verbIndex);
+  }).length;
+}
+
+/** Returns the tokens before the first verb. */
+function listSubjectTokens(tokens: readonly Token[]): Token[] {
+  return tokens.slice(0, Math.max(0, tokens.findIndex(isVerbToken)));
+}
+
+/** Whether the sentence names its subject, instead of starting from "I", "we" or "it". */
+export function hasNounSubject(tokens: readonly Token[]): boolean {
+  return listSubjectTokens(tokens).some(isTopicToken);
+}
+
+/** Counts "has not been paid" as one verb. */
+function countVerbGroups(tokens: readonly Token[]): number {
+  const words = tokens.filter(({ tag }) => tag !== 'ADV' && tag !== 'PART');
+  const areVerbs = words.map(isVerbToken);
+  return areVerbs.filter((isVerb, index) => isVerb && !areVerbs[index - 1]).length;
+}
+
+/** Whether the sentence has a verb of its own: "The evening dose, because I fall asleep" has none. */
+export function hasMainClause(tokens: readonly Token[]): boolean {
+  if (DEPENDENT_OPENERS.has(tokens[0]?.normal ?? '')) return false;
+  const isFirstVerbSubordinate = listSubjectTokens(tokens).some(({ normal }) =>
+    SUBORDINATORS.has(normal),
+  );
+  // The tagger often reads a verb as a noun, so a long subject may hide the main one.
+  const needsSecondVerb =
+    isFirstVerbSubordinate && listSubjectTokens(tokens).length <= MAX_SUBJECT_TOKEN_COUNT;
+  return countVerbGroups(tokens) >= (needsSecondVerb ? 2 : 1);
+}
+
+function isPastVerb({ tag, normal, lemma }: Token): boolean {
+  if (tag === 'AUX') return /^(?:was|were|had|did)$/.test(normal);
+  return normal !== lemma && !normal.endsWith('s');
+}
+
+/** Whether the sentence has a subject, and all its verbs are in the past: "We lost a client". */
+export function isPastTense(tokens: readonly Token[]): boolean {
+  // The tagger reads the "'s" of "the date's fixed" as a possessive.
+  const verbs = tokens.filter((token) => isVerbToken(token) || token.normal === "'s");
+  const [mainVerb] = verbs;
+  if (!mainVerb || mainVerb === tokens[0] || mainVerb.normal.endsWith('ing')) return false;
+  return verbs.every(isPastVerb);
+}
