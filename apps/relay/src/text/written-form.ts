@@ -39,19 +39,18 @@ function formatTwoDigits(words: string): string {
 
 /** Returns `undefined` unless `words` are exactly one number: "two seventeen" is two. */
 function formatNumeral(words: string, minValue: number): string | undefined {
-  const text = words.replace(/^a /i, 'one ');
-  const [number] = parseNumbers(text);
+  const [number] = parseNumbers(words);
   // "A thirty second video" is no ordinal, and a figure that has digits needs no conversion.
-  if (number?.text !== text || number.value < minValue || /second$|\d/i.test(text))
+  if (number?.text !== words || number.value < minValue || /second$|\d/i.test(words))
     return undefined;
   const numeral = number.value.toLocaleString('en', {
-    notation: text.endsWith('illion') ? 'compact' : 'standard',
+    notation: words.endsWith('illion') ? 'compact' : 'standard',
     compactDisplay: 'long',
     maximumSignificantDigits: 15,
     // Four digits may be a year.
     useGrouping: 'min2',
   });
-  return numeral + (/(?:st|rd|th)$/.exec(text)?.[0] ?? '');
+  return numeral + (/(?:st|rd|th)$/.exec(words)?.[0] ?? '');
 }
 
 function formatFigure(words: string, minValue: number): string | undefined {
