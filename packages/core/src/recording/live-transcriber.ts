@@ -7,7 +7,7 @@ import type { CapturedAudio, CapturedChunk } from './capture/captured-audio';
 import { startPolling, type StopPolling } from './start-polling';
 
 /** From the start of one request to the start of the next. */
-export const LIVE_INTERVAL_MS = 500;
+const LIVE_INTERVAL_MS = 500;
 export const LIVE_RETRY_DELAY_MS = 2_000;
 const MAX_LIVE_CHUNK_MS = 30_000;
 const MIN_NEW_AUDIO_MS = 100;
