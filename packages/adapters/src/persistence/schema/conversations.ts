@@ -53,7 +53,15 @@ export const conversations = sqliteTable(
     analysisEngine: text({ mode: 'json' }).$type<EngineInfo>(),
   },
   (table) => [
-    index('conversations_created_at').on(table.createdAt),
+    // Covers the Hub's list and the list of titles, which would otherwise read the notes too.
+    index('conversations_list').on(
+      table.createdAt,
+      table.title,
+      table.id,
+      table.durationSec,
+      table.source,
+      table.status,
+    ),
     index('conversations_status').on(table.status),
   ],
 );

@@ -23,7 +23,13 @@ export const insights = sqliteTable(
     edited: integer({ mode: 'boolean' }).notNull(),
   },
   (table) => [
-    index('insights_conversation').on(table.conversationId),
+    // Covers the Hub's counts.
+    index('insights_conversation').on(
+      table.conversationId,
+      table.kind,
+      table.dismissed,
+      table.suggested,
+    ),
     index('insights_segment').on(table.segmentId),
   ],
 );

@@ -25,7 +25,7 @@ export async function selectInsights(
     .from(insights)
     .leftJoin(segments, eq(segments.id, insights.segmentId))
     .where(eq(insights.conversationId, conversationId))
-    .orderBy(segments.startMs);
+    .orderBy(segments.startMs, sql`insights.rowid`);
 }
 
 export function createInsightStore(database: Database): InsightStore {
