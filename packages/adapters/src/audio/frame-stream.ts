@@ -13,7 +13,7 @@ import { type DemuxedAudio, getHeaderDurationMs, withDemuxedAudio } from './demu
 import { getChunkFormat, remuxChunk } from './remux-chunk';
 
 // MP3, ADTS and FLAC files are a header followed by frames, with no index. The header followed by
-// any later frame is also a valid file, so a seek point spares the demuxer all the earlier frames.
+// any later frame is also a valid file, so the demuxer can start at a seek point.
 
 /** Allows for trailing tags and an incomplete last frame. */
 const MAX_TRAILING_BYTES = 2048;

@@ -75,7 +75,8 @@ export async function remuxChunk(
   output.addAudioTrack(outputTrack);
   await output.start();
 
-  const startPacket = (startMs > 0 && (await packets.getPacket(startMs / 1000))) || firstPacket;
+  const seekPacket = startMs > 0 ? await packets.getPacket(startMs / 1000) : null;
+  const startPacket = seekPacket ?? firstPacket;
   const maxDurationSeconds = Math.min(
     limits.maxChunkSeconds - DURATION_MARGIN_SECONDS,
     endMs / 1000 - startPacket.timestamp,

@@ -130,6 +130,13 @@ test('an existing library is replaced', async () => {
   await restoreBackup(device);
 
   expect(await takeStorageSnapshot(device)).toMatchObject(expectedSnapshot);
+});
+
+test('the preferences are restored', async () => {
+  const device = createScopedTestDevice();
+
+  await restoreBackup(device);
+
   expect(await readPreferences(device.preferences)).toMatchObject({ defaultNoteStyle: 'study' });
 });
 

@@ -1,16 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 
-import { CIPHER_OVERHEAD_BYTES } from '@saidso/core/ports/cryptography';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { createScopedTestDevice } from '../../../../test/support/test-services';
-import { PLAINTEXT_BLOCK_BYTES } from './block-encryption';
+import { CIPHERTEXT_BLOCK_BYTES, PLAINTEXT_BLOCK_BYTES } from './block-encryption';
 import { createEncryptedFileStore, ENCRYPTED_DIRECTORY } from './encrypted-file-store';
 
 const PLAINTEXT = randomBytes(PLAINTEXT_BLOCK_BYTES * 2.5);
-const BLOCK_BYTES = PLAINTEXT_BLOCK_BYTES + CIPHER_OVERHEAD_BYTES;
 
 function createStore() {
   const device = createScopedTestDevice();
@@ -56,8 +54,11 @@ test('no plaintext reaches the disk', async () => {
 
 test.each([
   ['an altered byte', (bytes) => bytes.map((byte, index) => (index === 100 ? byte ^ 1 : byte))],
-  ['truncation at a block boundary', (bytes) => bytes.subarray(0, BLOCK_BYTES)],
-  ['a repeated block', (bytes) => bytes.copyWithin(BLOCK_BYTES, 0, BLOCK_BYTES)],
+  ['truncation at a block boundary', (bytes) => bytes.subarray(0, CIPHERTEXT_BLOCK_BYTES)],
+  [
+    'a repeated block',
+    (bytes) => bytes.copyWithin(CIPHERTEXT_BLOCK_BYTES, 0, CIPHERTEXT_BLOCK_BYTES),
+  ],
 ])('%s is detected', async (_name, corruptBytes) => {
   const { device, store } = createStore();
   const file = await store.writeFile([PLAINTEXT]);

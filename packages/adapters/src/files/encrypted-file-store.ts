@@ -43,8 +43,9 @@ export function createEncryptedFileStore({
     async deleteFilesExcept(referencedFiles) {
       const referencedPaths = new Set(referencedFiles.map((file) => file.path));
       for (const { path } of await fileSystem.listFiles(ENCRYPTED_DIRECTORY)) {
-        if (!referencedPaths.has(path) && !writtenPaths.has(path))
+        if (!referencedPaths.has(path) && !writtenPaths.has(path)) {
           await fileSystem.deleteFile(path);
+        }
       }
     },
   };

@@ -1,20 +1,20 @@
 import type { Stores } from '@saidso/core/stores';
 
 import type { Database } from './database';
+import { createAttachmentStore } from './stores/attachment-store';
+import { createBriefStore } from './stores/brief-store';
+import { createBriefVersionStore } from './stores/brief-version-store';
 import { createChatStore } from './stores/chat-store';
-import { createRetrievalStore } from './stores/retrieval-store';
 import { createConversationStore } from './stores/conversation-store';
 import { createInsightStore } from './stores/insight-store';
 import { createMarkStore } from './stores/mark-store';
 import { createMeetingStore } from './stores/meeting-store';
 import { createRecordingStore } from './stores/recording-store';
-import { createSegmentStore } from './stores/segment-store';
-import { createSettingsStore } from './stores/settings-store';
-import { createAttachmentStore } from './stores/attachment-store';
-import { createBriefStore } from './stores/brief-store';
-import { createBriefVersionStore } from './stores/brief-version-store';
 import { createRehearsalStore } from './stores/rehearsal-store';
 import { createRequestLogStore } from './stores/request-log-store';
+import { createRetrievalStore } from './stores/retrieval-store';
+import { createSegmentStore } from './stores/segment-store';
+import { createSettingsStore } from './stores/settings-store';
 import { createStorageStore } from './stores/storage-store';
 import { createTaskStore } from './stores/task-store';
 import { createTextSearchStore } from './stores/text-search-store';

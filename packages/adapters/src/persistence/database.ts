@@ -12,8 +12,9 @@ export type Reader = Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct' | 'v
 function createDrizzle(executeStatement: SqlConnection['executeStatement']): SqliteRemoteDatabase {
   return drizzle(
     async (statement, parameters, method) => {
-      if (method === 'get')
+      if (method === 'get') {
         throw new Error('method "get" is unsupported; destructure the first row');
+      }
       return { rows: await executeStatement(statement, parameters) };
     },
     undefined,

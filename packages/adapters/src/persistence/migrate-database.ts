@@ -15,8 +15,9 @@ export async function migrateDatabase(database: Database, migrations: string[][]
         `user_version is ${version}; this build supports up to ${migrations.length}`,
       );
     }
-    for (const statement of migrations.slice(version).flat())
+    for (const statement of migrations.slice(version).flat()) {
       await transaction.run(sql.raw(statement));
+    }
     await transaction.run(sql.raw(`PRAGMA user_version = ${migrations.length}`));
   });
 }

@@ -1,11 +1,11 @@
 import { type BotState, isTerminalState } from '@saidso/contracts/bots';
 import { isCancelledBeforeSubmission, type MeetingBot } from '@saidso/core/meetings/meeting-bot';
+import { millisecondsInHour } from 'date-fns/constants';
 
-const HOUR_MS = 60 * 60_000;
-const RECENT_SUCCESS_MS = 6 * HOUR_MS;
+const RECENT_SUCCESS_MS = 6 * millisecondsInHour;
 
 /** Long enough for a user who returns on the next day to see the failure. */
-const RECENT_FAILURE_MS = 48 * HOUR_MS;
+const RECENT_FAILURE_MS = 48 * millisecondsInHour;
 
 export interface BotGroups {
   /** Active bots, soonest first, then those that finished recently. */

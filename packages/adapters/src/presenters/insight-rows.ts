@@ -35,7 +35,7 @@ function normalizeText(text: string): string {
   return text.toLowerCase().replace(/[\p{P}\s]+/gu, '');
 }
 
-/** Shows only the evidence if the text merely repeats it, give or take a filler word. */
+/** Shows only the evidence if the text is a substring of it and nearly as long. */
 export function formatInsightText({ text, evidence, originalText }: Insight): {
   headline: string;
   quotation: string | null;

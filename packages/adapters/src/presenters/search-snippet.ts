@@ -1,16 +1,10 @@
 import { findTermRanges, parseSearchTerms } from '@saidso/core/search/search-terms';
+import type { TextPart } from '@saidso/core/transcripts/find-in-transcript';
 
 const LEADING_LENGTH = 36;
 
 /** More than a row displays. */
 const HIGHLIGHTED_LENGTH = 400;
-
-interface SnippetPart {
-  /** The offset in the source text. */
-  start: number;
-  text: string;
-  isMatch: boolean;
-}
 
 /** Returns the start of a word shortly before `matchStart`, or that index if there is none. */
 function findSnippetStart(text: string, matchStart: number): number {
@@ -20,11 +14,11 @@ function findSnippetStart(text: string, matchStart: number): number {
 }
 
 /** Splits the part of `text` around the first match of `query` into matched and plain parts. */
-export function createSearchSnippet(text: string, query: string): SnippetPart[] {
+export function createSearchSnippet(text: string, query: string): TextPart[] {
   const ranges = findTermRanges(text, parseSearchTerms(query));
   let offset = findSnippetStart(text, ranges[0]?.start ?? 0);
   const highlightEnd = offset + HIGHLIGHTED_LENGTH;
-  const parts: SnippetPart[] = offset > 0 ? [{ start: 0, text: '…', isMatch: false }] : [];
+  const parts: TextPart[] = offset > 0 ? [{ start: 0, text: '…', isMatch: false }] : [];
 
   function appendPart(end: number, isMatch: boolean): void {
     if (end <= offset) return;

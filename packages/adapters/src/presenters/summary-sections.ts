@@ -72,7 +72,8 @@ export function arrangeSummarySections(
   // Where the style contains the summary or the key points, the user's version replaces them.
   const styleHasSummary = noteStyle !== 'followup';
   const styleHasKeyPoints = noteStyle === 'general';
-  const splitIndex = keyPointsIndex === -1 ? Number(styleHasSummary) : keyPointsIndex;
+  const summarySectionCount = styleHasSummary ? 1 : 0;
+  const splitIndex = keyPointsIndex === -1 ? summarySectionCount : keyPointsIndex;
   const otherSections = sections.filter((_section, index) => index !== keyPointsIndex);
   return {
     hasSummary: summary !== '' && !styleHasSummary,

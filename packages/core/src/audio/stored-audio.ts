@@ -1,8 +1,9 @@
-import type { Conversation } from '../conversations/conversation';
+import type { Conversation, ConversationChanges } from '../conversations/conversation';
 import { AppError } from '../errors/app-error';
 import type { EncryptedFile } from '../files/file-store';
+import type { AudioPlayback } from '../ports/audio-playback';
 import type { ProcessingServices } from '../services';
-import type { AudioReader } from './audio-splitter';
+import type { AudioInspection, AudioReader } from './audio-splitter';
 
 /** Encoder padding and headers account for differences up to this size. */
 const DURATION_TOLERANCE_MS = 500;
@@ -13,6 +14,21 @@ export function isAudioMissing(durationMs: number, expectedDurationMs: number): 
 
 export function roundDurationToSeconds(durationMs: number): number {
   return Math.max(1, Math.round(durationMs / 1000));
+}
+
+export function createAudioFields(
+  { chunkFormat, durationMs, expectedDurationMs, isTruncated, seekPoints }: AudioInspection,
+  audioPlayback: AudioPlayback,
+): ConversationChanges {
+  const needsConversion = chunkFormat === null || !audioPlayback.canPlayFormat(chunkFormat);
+  const isComplete = !needsConversion && !isAudioMissing(durationMs, expectedDurationMs);
+  return {
+    seekPoints,
+    conversion: needsConversion ? 'required' : null,
+    durationSec: roundDurationToSeconds(needsConversion ? expectedDurationMs : durationMs),
+    expectedDurationMs: isComplete ? null : Math.round(expectedDurationMs),
+    isAudioTruncated: isTruncated,
+  };
 }
 
 export function getAudioFile({ id, audioFile }: Conversation): EncryptedFile {

@@ -20,7 +20,7 @@ export const BRIEF_DOCUMENT_LIMITS: AttachmentLimits = {
 /** About 8,000 pages. It leaves room for JSON escapes within the relay's body limit. */
 const MAX_TOTAL_TEXT_BYTES = 24 * BYTES_PER_MEGABYTE;
 
-/** The file itself is at fault, so another attempt would fail too. */
+/** Caused by the file's content, so a retry would fail too. */
 const DOCUMENT_ERROR_CODES = new Set([
   'damaged_document',
   'document_too_complex',
@@ -31,7 +31,7 @@ const DOCUMENT_ERROR_CODES = new Set([
   'unsupported_text_encoding',
 ]);
 
-/** Goes by the extension, because pickers report many documents as `application/octet-stream`. */
+/** Prefers the extension, because pickers report many documents as `application/octet-stream`. */
 function getMimeType({ name, mime }: Attachment): string {
   const format =
     DOCUMENT_FORMATS.find((extension) => name.toLowerCase().endsWith(`.${extension}`)) ??
@@ -103,7 +103,7 @@ async function loadDocumentText(
   return text;
 }
 
-/** An error that is the fault of one file has its name in `details.fileName`. */
+/** An error that one file causes has its name in `details.fileName`. */
 export async function loadDocumentTexts(
   services: Services,
   documents: Attachment[],

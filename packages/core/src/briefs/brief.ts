@@ -16,7 +16,7 @@ export interface Brief {
   attendeesNote: string;
   linkedConversationIds: string[];
   documents: BriefDocument[];
-  /** Increases with each edit that calls for a new version. */
+  /** Increases with each edit that requires a new version. */
   revision: number;
   createdAt: Date;
 }

@@ -2,6 +2,7 @@ import type { InsightKind } from '@saidso/contracts/analyse';
 import type { BriefRequest, ConversationItem } from '@saidso/contracts/brief';
 
 import type { Conversation } from '../conversations/conversation';
+import { type Insight, isConfirmedInsight } from '../insights/insight';
 import type { Stores } from '../stores';
 import { isTaskOpen } from '../tasks/task';
 import { getCalendarDate } from '../time/calendar-date';
@@ -20,10 +21,11 @@ async function listItems(stores: Stores, conversation: Conversation): Promise<Co
 
   // Once a follow-up or question has a task, the task says whether it is still open.
   const trackedInsightIds = new Set(tasks.map((task) => task.insightId));
-  const currentInsights = insights.filter(({ id, kind, dismissed, suggested }) => {
-    const isTracked = (kind === 'followup' || kind === 'question') && trackedInsightIds.has(id);
-    return !dismissed && !suggested && !isTracked;
-  });
+  const isTracked = ({ id, kind }: Insight): boolean =>
+    (kind === 'followup' || kind === 'question') && trackedInsightIds.has(id);
+  const currentInsights = insights.filter(
+    (insight) => isConfirmedInsight(insight) && !isTracked(insight),
+  );
   // A key point would repeat the insight on its segment, even a dismissed or completed one.
   const citedSegmentIds = new Set(
     [...tasks, ...insights.filter(({ suggested, dismissed }) => dismissed || !suggested)].map(

@@ -30,8 +30,9 @@ export async function suggestConversations(
     const sharesWord = listStems([title, speaker, text].join(' ')).some((stem) =>
       meetingStems.has(stem),
     );
-    if (sharesWord && !segmentByConversationId.has(conversationId))
+    if (sharesWord && !segmentByConversationId.has(conversationId)) {
       segmentByConversationId.set(conversationId, segment);
+    }
   }
   return [...segmentByConversationId.values()].slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 
 import { loadSampleLibrary } from '../../../../dev/samples/load-sample-library';
 import { askQuestion } from '../../../../test/support/ask-library';
+import { addTask } from '../../../../test/support/task-fixtures';
 import { startTestServices } from '../../../../test/support/test-services';
 import { suggestQuestions } from './suggest-questions';
 
@@ -13,7 +14,7 @@ const JOB = { signal: new AbortController().signal, emitEvent() {} };
 /** The test clock's date is Wednesday 2030-03-06. */
 const TASKS = [
   { title: 'Book the venue', owner: 'Dana', deadline: '2030-03-05', status: 'todo' },
-  { title: 'Renew the domain', owner: null, deadline: '2030-03-12', status: 'in_progress' },
+  { title: 'Renew the domain', owner: '', deadline: '2030-03-12', status: 'in_progress' },
   { title: 'Print badges', owner: 'Dana', deadline: '2030-03-01', status: 'done' },
 ];
 
@@ -25,18 +26,7 @@ async function startWithSampleLibrary() {
     },
   });
   await loadSampleLibrary(services);
-  for (const task of TASKS) {
-    const source = { conversationId: null, insightId: null, segmentId: null };
-    const createdAt = services.device.clock.getCurrentTime();
-    await services.stores.tasks.saveTask({
-      ...task,
-      ...source,
-      id: crypto.randomUUID(),
-      priority: 'medium',
-      createdAt,
-      completedAt: null,
-    });
-  }
+  for (const task of TASKS) await addTask(services, task);
   return services;
 }
 

@@ -12,7 +12,7 @@ export interface ChatQuestion {
 export interface Citation {
   conversationId: string;
   title: string;
-  /** Null after the conversation is transcribed again. */
+  /** Null if no segment was cited, or a retranscription merged it into another. */
   segment: { id: string; startMs: number } | null;
 }
 

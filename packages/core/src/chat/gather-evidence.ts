@@ -17,7 +17,7 @@ import type {
 } from '../search/retrieval-store';
 import { retrieveSegments } from '../search/retrieve-segments';
 import type { CalendarDate } from '../time/calendar-date';
-import { listSpeakerConversations } from './match-person';
+import { listSpeakerConversationKeys } from './match-person';
 import type { ParsedQuestion } from './parse-question';
 import { selectOverviewSegments } from './select-overview';
 import { selectTasks } from './select-tasks';
@@ -122,18 +122,24 @@ export async function gatherEvidence(
   }
 
   // A client or project is often named in a conversation's title, and never spoken.
-  const titled = filterByTitle(conversations, topicWords);
+  const titleMatches = filterByTitle(conversations, topicWords);
   const preferredKeys = [
-    ...titled.map(({ key }) => key),
-    ...listSpeakerConversations(speakers, (name) => question.names.includes(name)),
+    ...titleMatches.map(({ key }) => key),
+    ...listSpeakerConversationKeys(speakers, (name) => question.names.includes(name)),
   ];
   const retrievalQuery = { text: topicText, scope: scope?.map(({ key }) => key), preferredKeys };
-  const retrieved = await retrieveSegments(services, retrievalQuery, signal);
-  const overview = await selectOverviewSegments(stores, titled.slice(0, 1), question, speakers);
-  retrieved.splice(
-    MAX_ASK_SEGMENT_COUNT - TITLE_SEGMENT_COUNT,
-    0,
-    ...overview.slice(0, TITLE_SEGMENT_COUNT),
+  const retrievedSegments = await retrieveSegments(services, retrievalQuery, signal);
+  const overview = await selectOverviewSegments(
+    stores,
+    titleMatches.slice(0, 1),
+    question,
+    speakers,
   );
-  return { resolvedQuestion: question.text, segments: limitSegments(retrieved), tasks: sentTasks };
+  const leadingCount = MAX_ASK_SEGMENT_COUNT - TITLE_SEGMENT_COUNT;
+  const segments = limitSegments([
+    ...retrievedSegments.slice(0, leadingCount),
+    ...overview.slice(0, TITLE_SEGMENT_COUNT),
+    ...retrievedSegments.slice(leadingCount),
+  ]);
+  return { resolvedQuestion: question.text, segments, tasks: sentTasks };
 }

@@ -17,7 +17,7 @@ export function includesPerson({ names }: ParsedQuestion, person: string | null)
 }
 
 /** Returns the keys of the conversations in which a matching speaker speaks. */
-export function listSpeakerConversations(
+export function listSpeakerConversationKeys(
   speakers: IndexedSpeaker[],
   matchesName: (name: string) => boolean,
 ): number[] {

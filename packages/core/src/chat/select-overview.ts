@@ -2,13 +2,19 @@ import type { InsightKind } from '@saidso/contracts/analyse';
 import { MAX_ASK_SEGMENT_COUNT } from '@saidso/contracts/ask';
 import { detectInsightKind } from '@saidso/contracts/question-terms';
 
+import { isConfirmedInsight } from '../insights/insight';
 import type {
   IndexedConversation,
   IndexedSpeaker,
   RetrievedSegment,
 } from '../search/retrieval-store';
 import type { Stores } from '../stores';
-import { includesPerson, isAboutUser, isUserName, listSpeakerConversations } from './match-person';
+import {
+  includesPerson,
+  isAboutUser,
+  isUserName,
+  listSpeakerConversationKeys,
+} from './match-person';
 import type { ParsedQuestion } from './parse-question';
 
 const MAX_INSIGHT_CONVERSATION_COUNT = 100;
@@ -23,7 +29,7 @@ async function listInsightSegments(
   hasUserSpeaker: boolean,
 ): Promise<RetrievedSegment[]> {
   const insights = (await stores.insights.listInsights(conversationId)).filter(
-    (insight) => insight.kind === kind && !insight.dismissed && !insight.suggested,
+    (insight) => insight.kind === kind && isConfirmedInsight(insight),
   );
   const segmentIds = insights.flatMap((insight) => insight.segmentId ?? []);
   return (await stores.retrieval.listSegmentsById(segmentIds)).filter(({ id, speaker, text }) => {
@@ -74,7 +80,7 @@ export async function selectOverviewSegments(
   const kind = detectInsightKind(question.text);
   if (!kind) {
     const speakerKeys = new Set(
-      listSpeakerConversations(speakers, (name) => question.names.includes(name)),
+      listSpeakerConversationKeys(speakers, (name) => question.names.includes(name)),
     );
     const idLists = await Promise.all(
       conversations
@@ -84,7 +90,7 @@ export async function selectOverviewSegments(
     );
     return stores.retrieval.listSegmentsById(interleaveLists(idLists, MAX_ASK_SEGMENT_COUNT));
   }
-  const userConversationKeys = listSpeakerConversations(speakers, isUserName);
+  const userConversationKeys = listSpeakerConversationKeys(speakers, isUserName);
   const segments: RetrievedSegment[] = [];
   for (const { id, key } of conversations.slice(0, MAX_INSIGHT_CONVERSATION_COUNT)) {
     const hasUserSpeaker = userConversationKeys.includes(key);

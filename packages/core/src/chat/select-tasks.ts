@@ -16,8 +16,9 @@ function matchesState(task: RetrievedTask, question: ParsedQuestion, today: Cale
   if (asksForDoneTasks(question)) return task.status === 'done';
   if (taskWords.includes('urgent') && task.priority !== 'urgent') return false;
   if (taskWords.includes('in progress')) return task.status === 'in_progress';
-  if (taskWords.includes('overdue') || taskWords.includes('late'))
+  if (taskWords.includes('overdue') || taskWords.includes('late')) {
     return isTaskOverdue(task, today);
+  }
   return isTaskOpen(task);
 }
 

@@ -1,3 +1,4 @@
+import { isConfirmedInsight } from '../insights/insight';
 import type { Stores } from '../stores';
 import { isTaskOpen, isTaskOverdue } from '../tasks/task';
 import type { CalendarDate } from '../time/calendar-date';
@@ -17,7 +18,7 @@ async function suggestForConversation(stores: Stores, id: string): Promise<Quest
   if (!conversation?.summary) return [];
   const subject = conversation.title;
   const suggestions = (await stores.insights.listInsights(id))
-    .filter((insight) => !insight.dismissed && !insight.suggested && insight.segmentId !== null)
+    .filter((insight) => isConfirmedInsight(insight) && insight.segmentId !== null)
     .flatMap(({ kind, owner }): QuestionSuggestion[] => {
       if (kind === 'decision') return [{ kind: 'decisions', subject }];
       if (kind === 'question') return [{ kind: 'openQuestions', subject }];
@@ -49,8 +50,9 @@ export async function suggestQuestions(
   // Each round takes one from every conversation, so that the suggestions span several.
   for (let round = 0; round < MAX_SUGGESTION_COUNT; round++) {
     for (const candidates of candidateLists) {
-      const next = candidates.find(({ kind }) => !suggestions.some((taken) => taken.kind === kind));
-      if (next) suggestions.push(next);
+      const usedKinds = new Set(suggestions.map(({ kind }) => kind));
+      const candidate = candidates.find(({ kind }) => !usedKinds.has(kind));
+      if (candidate) suggestions.push(candidate);
     }
   }
   return suggestions.slice(0, MAX_SUGGESTION_COUNT);

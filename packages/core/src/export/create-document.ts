@@ -1,3 +1,4 @@
+import { collapseWhitespace } from '@saidso/contracts/plain-text';
 import { Lexer, type MarkedToken, type Token } from 'marked';
 
 import type { Block, ExportDocument, Span } from './document';
@@ -16,7 +17,7 @@ function removeControlCharacters(text: string): string {
 }
 
 function normalizeLine(text: string): string {
-  return removeControlCharacters(text).replace(/\s+/g, ' ').trim();
+  return collapseWhitespace(removeControlCharacters(text));
 }
 
 function narrowTokens(tokens: Token[]): MarkedToken[] {

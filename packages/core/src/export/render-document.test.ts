@@ -29,7 +29,9 @@ const MARKUP_FRAGMENTS = [
   '会議',
 ];
 
-const markupText = fc.array(fc.constantFrom(...MARKUP_FRAGMENTS)).map((parts) => parts.join(''));
+const markupArbitrary = fc
+  .array(fc.constantFrom(...MARKUP_FRAGMENTS))
+  .map((parts) => parts.join(''));
 
 function createNotes(markdown: string, title = 'Launch') {
   return createDocument({ title, subtitle: 'March 6', markdown });
@@ -72,7 +74,7 @@ describe('renderMarkdown', () => {
 
   test('any literal text parses back to itself', () => {
     fc.assert(
-      fc.property(markupText, (text) => {
+      fc.property(markupArbitrary, (text) => {
         const blocks: Block[] = [{ type: 'paragraph', spans: [{ text: `${text}.`.trim() }] }];
 
         expect(parseMarkdown(renderMarkdownBlocks(blocks))).toEqual(blocks);
@@ -97,7 +99,7 @@ describe('HTML', () => {
 
   test('no title or notes can add an image, script, link or comment', () => {
     fc.assert(
-      fc.property(markupText, markupText, (markdown, title) => {
+      fc.property(markupArbitrary, markupArbitrary, (markdown, title) => {
         expect(renderPrintHtml(createNotes(markdown, title))).not.toMatch(/<(img|script|a |!--)/);
       }),
       { seed: 1, numRuns: 500 },

@@ -60,8 +60,8 @@ test.each([
   });
 });
 
-test('speech across the ten-minute border is transcribed once, at its time', async () => {
-  const { words, segments } = await importSpeech('border.flac', { leadingSilenceSeconds: 598 });
+test('speech across the ten-minute chunk boundary is transcribed once, at its time', async () => {
+  const { words, segments } = await importSpeech('boundary.flac', { leadingSilenceSeconds: 598 });
 
   expect(words).toBe(SENTENCE);
   expect(segments[0].startMs).toBeCloseTo(598_000, -3);

@@ -1,13 +1,8 @@
 import { AUDIO_EXTENSION_PATTERN } from '../audio/audio-format';
-import type { AudioInspection } from '../audio/audio-splitter';
-import { isAudioMissing, roundDurationToSeconds } from '../audio/stored-audio';
-import {
-  type ConversationChanges,
-  MAX_CONVERSATION_TITLE_LENGTH,
-} from '../conversations/conversation';
+import { createAudioFields } from '../audio/stored-audio';
+import { MAX_CONVERSATION_TITLE_LENGTH } from '../conversations/conversation';
 import { assertNotAborted } from '../errors/app-error';
 import { type ByteSource, streamBytes } from '../files/byte-source';
-import type { AudioPlayback } from '../ports/audio-playback';
 import type { PickedFile } from '../ports/file-picker';
 import type { JobOptions } from '../queue/process-conversation';
 import type { ProcessingServices, Services } from '../services';
@@ -50,21 +45,6 @@ function createTitle(fileName: string): string {
 function isGeneratedName(title: string): boolean {
   const words = title.match(/\p{L}+/gu) ?? [];
   return words.length > 0 && words.every((word) => GENERATED_NAME_WORD_PATTERN.test(word));
-}
-
-export function createAudioFields(
-  { chunkFormat, durationMs, expectedDurationMs, isTruncated, seekPoints }: AudioInspection,
-  audioPlayback: AudioPlayback,
-): ConversationChanges {
-  const needsConversion = chunkFormat === null || !audioPlayback.canPlayFormat(chunkFormat);
-  const isComplete = !needsConversion && !isAudioMissing(durationMs, expectedDurationMs);
-  return {
-    seekPoints,
-    conversion: needsConversion ? 'required' : null,
-    durationSec: roundDurationToSeconds(needsConversion ? expectedDurationMs : durationMs),
-    expectedDurationMs: isComplete ? null : Math.round(expectedDurationMs),
-    isAudioTruncated: isTruncated,
-  };
 }
 
 async function saveAudioFile(

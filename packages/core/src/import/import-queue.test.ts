@@ -24,7 +24,9 @@ test('a rejected file does not stop the others', async () => {
 test('progress rises in steps while a file is imported', async () => {
   const { imports } = await startTestServices();
   const percents = [];
-  imports.state.subscribe(({ pendingFiles, percent }) => pendingFiles[0] && percents.push(percent));
+  imports.state.subscribe(({ pendingFiles, percent }) => {
+    if (pendingFiles.length > 0) percents.push(percent);
+  });
 
   await imports.importFiles([createFakePickedFile('Call.wav', AUDIO)]);
 
@@ -32,15 +34,31 @@ test('progress rises in steps while a file is imported', async () => {
   expect(percents).toEqual(percents.toSorted((first, second) => first - second));
 });
 
-test('cancelling saves nothing and deletes every copy', async () => {
+async function cancelDuringFirstImport() {
   const { imports, device } = await startTestServices();
   const files = ['First.wav', 'Second.wav'].map((name) => createFakePickedFile(name, AUDIO));
-  imports.state.subscribe(({ percent }) => percent > 0 && void imports.cancelImports());
-
+  imports.state.subscribe(({ percent }) => {
+    if (percent > 0) void imports.cancelImports();
+  });
   await imports.importFiles(files);
+  return { imports, device, files };
+}
+
+test('cancelling saves no file', async () => {
+  const { device } = await cancelDuringFirstImport();
 
   expect(await device.fileSystem.listFiles('encrypted')).toEqual([]);
+});
+
+test("cancelling deletes the picker's copy of every file", async () => {
+  const { files } = await cancelDuringFirstImport();
+
   expect(files.map((file) => file.isCopyDeleted)).toEqual([true, true]);
+});
+
+test('cancelling empties the queue without a failure', async () => {
+  const { imports } = await cancelDuringFirstImport();
+
   expect(imports.state.getState()).toMatchObject({ pendingFiles: [], failures: [] });
 });
 

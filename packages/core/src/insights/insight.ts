@@ -29,3 +29,7 @@ export interface InsightListItem extends Insight {
 }
 
 export type InsightChanges = Partial<Omit<Insight, 'id' | 'conversationId'>>;
+
+export function isConfirmedInsight({ dismissed, suggested }: Insight): boolean {
+  return !dismissed && !suggested;
+}

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { startWithAnalysedConversation } from '../../../../test/support/analysed-conversation';
+import { addTask } from '../../../../test/support/task-fixtures';
 import { quoteSegment } from './quote-segment';
 import { dismissInsight, editInsight } from './review-insight';
 
@@ -61,24 +62,12 @@ describe('analysing again', () => {
   });
 
   test('keeps a task link', async () => {
-    const { services, id, decision, listInsights, rerunAnalysis } =
+    const { services, decision, listInsights, rerunAnalysis } =
       await startWithAnalysedConversation();
-    await services.stores.tasks.saveTask({
-      id: 'task-1',
-      conversationId: id,
-      insightId: decision.id,
-      segmentId: decision.segmentId,
-      title: 'Announce the date',
-      owner: null,
-      deadline: null,
-      priority: 'medium',
-      status: 'todo',
-      createdAt: new Date(),
-      completedAt: null,
-    });
+    const task = await addTask(services, {}, { insightId: decision.id });
 
     await rerunAnalysis();
 
-    expect(await listInsights('decision')).toMatchObject([{ taskId: 'task-1' }]);
+    expect(await listInsights('decision')).toMatchObject([{ taskId: task.id }]);
   });
 });

@@ -7,17 +7,17 @@ import { base64urlnopad } from '@scure/base';
 import { AppError } from '../errors/app-error';
 import type { ProcessingServices } from '../services';
 
-const RANDOM_VALUE_BYTES = 32;
+const NONCE_BYTES = 32;
 
 /** Runs the OAuth code flow with PKCE. Resolves with null if the user cancels or declines. */
 export async function authorizePlatform(
   { agent, device }: ProcessingServices,
   platform: MeetingPlatform,
 ): Promise<TokenResponse | null> {
-  const generateValue = (): string =>
-    base64urlnopad.encode(device.cryptography.generateRandomBytes(RANDOM_VALUE_BYTES));
-  const state = generateValue();
-  const codeVerifier = generateValue();
+  const generateNonce = (): string =>
+    base64urlnopad.encode(device.cryptography.generateRandomBytes(NONCE_BYTES));
+  const state = generateNonce();
+  const codeVerifier = generateNonce();
   const codeChallenge = base64urlnopad.encode(sha256(utf8ToBytes(codeVerifier)));
 
   const { authorizationUrl } = await agent.startSignIn(platform, { state, codeChallenge });

@@ -1,8 +1,8 @@
 import type { BotStatus } from '@saidso/contracts/bots';
 import type { RecordingChunk, SpeakerTurn } from '@saidso/contracts/bots-chunk';
 
+import { createAudioFields } from '../audio/stored-audio';
 import { AppError } from '../errors/app-error';
-import { createAudioFields } from '../import/import-audio-file';
 import type { ProcessingServices } from '../services';
 import { createBotConversation } from './bot-conversation';
 import { createChunkDecryptor } from './chunk-decryption';
@@ -10,7 +10,7 @@ import type { MeetingBot } from './meeting-bot';
 
 const PARALLEL_DOWNLOAD_COUNT = 4;
 
-interface Collection {
+interface DownloadRequest {
   bot: MeetingBot;
   status: BotStatus;
   signal: AbortSignal;
@@ -18,7 +18,7 @@ interface Collection {
 
 async function* downloadChunks(
   { agent, device }: ProcessingServices,
-  { bot, status: { chunkCount }, signal }: Collection,
+  { bot, status: { chunkCount }, signal }: DownloadRequest,
 ): AsyncGenerator<RecordingChunk> {
   const decryptChunk = createChunkDecryptor(device.cryptography, bot);
   const readChunk = async (index: number): Promise<RecordingChunk> =>
@@ -37,14 +37,14 @@ async function* downloadChunks(
 /** Saves a finished bot's recording as a pending conversation. */
 export async function collectRecording(
   services: ProcessingServices,
-  collection: Collection,
+  request: DownloadRequest,
 ): Promise<void> {
   const { audioSplitter, device, files, stores } = services;
-  const { bot, status } = collection;
+  const { bot, status } = request;
   const speakerTurns: SpeakerTurn[] = [];
   async function* streamAudio(): AsyncGenerator<Uint8Array> {
     let offsetMs = 0;
-    for await (const chunk of downloadChunks(services, collection)) {
+    for await (const chunk of downloadChunks(services, request)) {
       for (const { name, startMs, endMs } of chunk.speakerTurns) {
         speakerTurns.push({ name, startMs: offsetMs + startMs, endMs: offsetMs + endMs });
       }

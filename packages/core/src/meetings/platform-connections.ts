@@ -59,7 +59,10 @@ export class PlatformConnections {
     const { agent, device } = this.services;
     const isRevoked = await this.callWithToken(platform, (token) =>
       agent.revokeTokens(platform, token),
-    ).then(() => true, isTokenError);
+    )
+      .then(() => true)
+      // A token that the platform rejects is already invalid.
+      .catch(isTokenError);
     await this.mutex.runExclusive(() => device.secureStore.removeItem(KEY_BY_PLATFORM[platform]));
     this.state.setState({ [platform]: 'disconnected' });
     return isRevoked;

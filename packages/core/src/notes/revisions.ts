@@ -1,4 +1,4 @@
-import type { Insight } from '../insights/insight';
+import { type Insight, isConfirmedInsight } from '../insights/insight';
 
 /** A dismissed or reworded insight. */
 interface Revision {
@@ -9,11 +9,9 @@ interface Revision {
   replacement: string;
 }
 
-/** Omits a revision whose original text is still the text of another, confident insight. */
+/** Omits a revision whose original text is still the text of another, confirmed insight. */
 export function listRevisions(insights: Insight[]): Revision[] {
-  const activeTexts = new Set(
-    insights.filter(({ dismissed, suggested }) => !dismissed && !suggested).map(({ text }) => text),
-  );
+  const activeTexts = new Set(insights.filter(isConfirmedInsight).map(({ text }) => text));
   return insights
     .map(({ text, originalText, segmentId, evidence, dismissed }) => ({
       originalText: originalText ?? text,

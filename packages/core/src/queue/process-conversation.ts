@@ -1,8 +1,8 @@
 import { QUEUED_STATUSES } from '../conversations/conversation';
 import { AppError, assertNotAborted } from '../errors/app-error';
 import { analyseConversation } from '../insights/analyse-conversation';
-import { indexConversation } from '../search/index-conversation';
 import { saveRecording } from '../recording/save-recording';
+import { indexConversation } from '../search/index-conversation';
 import type { ProcessingServices } from '../services';
 import { transcribeConversation } from '../transcripts/transcribe-conversation';
 

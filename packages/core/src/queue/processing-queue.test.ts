@@ -237,8 +237,9 @@ async function listStartTimesAfterFailures(errorCodes) {
     },
   });
   const id = await importSilentWav(services, 100);
-  while ((await waitForProcessing(services, id)).status !== 'ready')
+  while ((await waitForProcessing(services, id)).status !== 'ready') {
     await retryConversation(services, id);
+  }
   return (await services.stores.segments.listSegments(id)).map((segment) => segment.startMs);
 }
 

@@ -22,7 +22,7 @@ interface SpokenAnswer {
   audio: CapturedChunk;
 }
 
-/** Whether the answer itself was at fault, so that sending it again cannot help. */
+/** Whether the recorded answer caused the error, so that a retry would fail too. */
 export function isAnswerRejection({ code }: AppError): boolean {
   return [...ANSWER_CODE_BY_TRANSCRIPTION_CODE.values()].includes(code);
 }
@@ -60,6 +60,6 @@ export async function scoreAnswer(
     durationMs,
     speechDurationMs,
   };
-  const coaching = await retryOnInvalidOutput(() => agent.coachAnswer(request, { signal }));
-  return { ...coaching, transcript: request.transcript };
+  const response = await retryOnInvalidOutput(() => agent.coachAnswer(request, { signal }));
+  return { ...response, transcript: request.transcript };
 }

@@ -6,7 +6,7 @@ const NEIGHBOUR_DECAY = 0.85;
 /** The number of matches at which a conversation gets half of a term's weight. */
 const HALF_WEIGHT_MATCH_COUNT = 2;
 
-/** The segments that match one word of a question, or its meaning. Scores are from 0 to 1. */
+/** The segments that match one word of a question, or its embedding. Scores are from 0 to 1. */
 export interface TermMatches {
   weight: number;
   matches: ScoredKey[];
@@ -60,8 +60,9 @@ export function scorePassages(terms: TermMatches[], orderedKeys: number[]): Scor
         addScore(densityByKey, key, match.score * NEIGHBOUR_DECAY ** Math.abs(offset));
       }
     }
-    for (const [key, density] of densityByKey)
+    for (const [key, density] of densityByKey) {
       addScore(scoreByKey, key, weight * (1 - Math.exp(-density)));
+    }
   }
   return listScores(scoreByKey);
 }

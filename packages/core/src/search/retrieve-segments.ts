@@ -2,7 +2,7 @@ import { MAX_ASK_SEGMENT_COUNT } from '@saidso/contracts/ask';
 import { extractTopicWords } from '@saidso/contracts/question-terms';
 
 import type { SearchServices } from './index-conversation';
-import { matchMeaning, matchWords } from './match-terms';
+import { matchEmbedding, matchWords } from './match-terms';
 import {
   scoreConversations,
   scorePassages,
@@ -21,10 +21,10 @@ const MAX_TOPIC_WORD_COUNT = 16;
 const PREFERRED_BOOST = 2;
 const PASSAGE_CONVERSATION_COUNT = 6;
 
-// These results go to single segments, so that long discussions do not outrank a brief remark.
+// This many results are reserved for single segments, so that long discussions do not outrank a brief remark.
 const DECISION_RESULT_COUNT = 3;
 const KEYWORD_RESULT_COUNT = 3;
-const MEANING_RESULT_COUNT = 6;
+const SEMANTIC_RESULT_COUNT = 6;
 
 const MIN_DECISION_SCORE_FRACTION = 0.7;
 const KEYWORD_CANDIDATE_COUNT = 300;
@@ -66,7 +66,7 @@ async function selectByKeywords(
   return [...decisionKeys, ...listKeys(matches.slice(0, KEYWORD_RESULT_COUNT))];
 }
 
-async function selectByMeaning(
+async function selectBySimilarity(
   store: RetrievalStore,
   { matches }: TermMatches,
   getBoost: GetBoost,
@@ -79,7 +79,7 @@ async function selectByMeaning(
     ).length;
     return { key, score: score * Math.cbrt(Math.min(wordCount, FULL_SEGMENT_WORD_COUNT)) };
   });
-  return listKeys(selectTopScores(rescored, MEANING_RESULT_COUNT));
+  return listKeys(selectTopScores(rescored, SEMANTIC_RESULT_COUNT));
 }
 
 async function selectPassages(
@@ -110,16 +110,16 @@ export async function retrieveSegments(
   const store = services.stores.retrieval;
   const words = extractTopicWords(text);
   if (words.length === 0) return [];
-  const [meaningTerm, wordTerms] = await Promise.all([
-    matchMeaning(services, words.join(' '), scope, signal),
+  const [semanticTerm, wordTerms] = await Promise.all([
+    matchEmbedding(services, words.join(' '), scope, signal),
     matchWords(store, words.slice(0, MAX_TOPIC_WORD_COUNT), scope),
   ]);
-  const terms = [...wordTerms, meaningTerm];
+  const terms = [...wordTerms, semanticTerm];
   const boostedKeys = new Set(preferredKeys);
   const getBoost: GetBoost = (key) => (boostedKeys.has(key) ? PREFERRED_BOOST : 1);
   const keys = new Set([
     ...(await selectByKeywords(store, terms, getBoost)),
-    ...(await selectByMeaning(store, meaningTerm, getBoost)),
+    ...(await selectBySimilarity(store, semanticTerm, getBoost)),
     ...(await selectPassages(store, terms, getBoost)),
   ]);
   return (await store.listSegmentsByKey([...keys]))

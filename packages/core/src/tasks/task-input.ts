@@ -1,3 +1,4 @@
+import { collapseWhitespace } from '@saidso/contracts/plain-text';
 import { z } from 'zod';
 
 import type { Attachment, AttachmentLimits } from '../attachments/attachment';
@@ -7,10 +8,7 @@ export const MAX_TASK_TITLE_LENGTH = 200;
 export const MAX_TASK_OWNER_LENGTH = 100;
 export const TASK_ATTACHMENT_LIMITS: AttachmentLimits = { maxCount: 10, maxMegabytes: 20 };
 
-const singleLineSchema = z
-  .string()
-  .overwrite((text) => text.replace(/\s+/g, ' '))
-  .trim();
+const singleLineSchema = z.string().overwrite(collapseWhitespace);
 
 /** The fields that the user edits. An empty `owner` means that the task has none. */
 export const taskInputSchema = z.object({

@@ -36,7 +36,7 @@ export interface TaskStore {
    * Inserts or updates the task and replaces its attachments. An update leaves the source links
    * unchanged. Returns the attachments that it removed.
    */
-  saveTask(task: Task, attachments?: Attachment[]): Promise<Attachment[]>;
+  saveTask(task: Task, attachments: Attachment[]): Promise<Attachment[]>;
   /** Does nothing if the task was deleted. */
   updateTaskProgress(id: string, progress: TaskProgress): Promise<void>;
   /** Returns the attachments that it removed. */

@@ -1,3 +1,4 @@
+import { collapseWhitespace } from '@saidso/contracts/plain-text';
 import { z } from 'zod';
 
 import { retryConversation } from '../conversations/retry-conversation';
@@ -12,11 +13,12 @@ export async function correctSegment(services: Services, id: string, text: strin
   const { queue, stores } = services;
   const segment = await stores.segments.getSegment(id);
   if (!segment) return;
-  await stores.segments.updateSegmentText(id, segmentTextSchema.parse(text).replace(/\s+/g, ' '));
+  await stores.segments.updateSegmentText(id, collapseWhitespace(segmentTextSchema.parse(text)));
 
   const { conversationId } = segment;
   const conversation = await stores.conversations.getConversation(conversationId);
   // An unfinished transcription is followed by an analysis anyway.
-  if (conversation?.isTranscribed)
+  if (conversation?.isTranscribed) {
     await queue.interruptJob(conversationId, () => retryConversation(services, conversationId));
+  }
 }

@@ -1,4 +1,5 @@
-interface TextPart {
+export interface TextPart {
+  /** The offset in the source text. */
   start: number;
   text: string;
   isMatch: boolean;

@@ -6,13 +6,13 @@ import {
   startTestServices,
   waitForProcessing,
 } from '../../../../test/support/test-services';
-import { saveSegmentTask } from '../../../../test/support/transcripts';
+import { addTask } from '../../../../test/support/task-fixtures';
 import { AppError } from '../errors/app-error';
 import { quoteSegment } from '../insights/quote-segment';
 import { cancelRetranscription, retranscribeConversation } from './retranscribe-conversation';
 import { renameSpeaker } from './speakers';
 
-/** The first transcript has six segments of one second. These have other borders and labels. */
+/** The first transcript has six segments of one second. These have other boundaries and labels. */
 const NEW_SEGMENTS = [
   { startMs: 0, endMs: 4000, speaker: 'Speaker 2', text: 'First part.' },
   { startMs: 4000, endMs: 5000, speaker: 'Speaker 1', text: 'Second part.' },
@@ -42,14 +42,14 @@ test('the new transcript replaces the old one', async () => {
 
 test('every task keeps its moment', async () => {
   const { services, listSegments, rerunTranscription } = await createTranscribedConversation();
-  const taskIds = await Promise.all(
-    (await listSegments()).map((segment) => saveSegmentTask(services, segment)),
+  const savedTasks = await Promise.all(
+    (await listSegments()).map(({ id }) => addTask(services, {}, { segmentId: id })),
   );
 
   await rerunTranscription();
 
   const segmentIds = (await listSegments()).map((segment) => segment.id);
-  const tasks = await Promise.all(taskIds.map((id) => services.stores.tasks.getTask(id)));
+  const tasks = await Promise.all(savedTasks.map(({ id }) => services.stores.tasks.getTask(id)));
   expect(tasks.map((task) => segmentIds.indexOf(task.segmentId))).toEqual([0, 0, 0, 0, 1, 3]);
 });
 

@@ -6,7 +6,7 @@ import {
   startTestServices,
   waitForProcessing,
 } from '../../../../test/support/test-services';
-import { saveSegmentTask } from '../../../../test/support/transcripts';
+import { addTask } from '../../../../test/support/task-fixtures';
 import { getNotes } from '../notes/notes';
 import { SpeakerRenaming } from './speaker-renaming';
 import { computeSpeakingTimes, renameSpeaker } from './speakers';
@@ -26,10 +26,11 @@ async function createConversation() {
 
 test('a new name replaces the label in the transcript, notes, insights and tasks', async () => {
   const { services, id, listSegments } = await createConversation();
-  await saveSegmentTask(services, (await listSegments())[0], {
-    title: 'Remind Speaker 1',
-    owner: 'Speaker 1',
-  });
+  await addTask(
+    services,
+    { title: 'Remind Speaker 1', owner: 'Speaker 1' },
+    { conversationId: id },
+  );
   async function readShownText() {
     const { summary, keyPoints, styledNotes } = await waitForProcessing(services, id);
     const insights = await services.stores.insights.listInsights(id);
@@ -41,7 +42,17 @@ test('a new name replaces the label in the transcript, notes, insights and tasks
   await renameSpeaker(services, id, 'Speaker 1', 'Inès');
 
   expect(await readShownText()).toBe(expectedText);
-  expect(await services.stores.tasks.listTasks({ owner: 'Inès' }, 9)).toHaveLength(1);
+});
+
+test('the owner filter finds a task by the new name', async () => {
+  const { services, id } = await createConversation();
+  const task = await addTask(services, { owner: 'Speaker 1' }, { conversationId: id });
+
+  await renameSpeaker(services, id, 'Speaker 1', 'Inès');
+
+  expect(await services.stores.tasks.listTasks({ owner: 'Inès' }, 9)).toMatchObject([
+    { id: task.id },
+  ]);
 });
 
 test('renaming does not make the notes stale', async () => {

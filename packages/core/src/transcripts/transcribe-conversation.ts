@@ -68,9 +68,11 @@ async function transcribeChunks(
     isTranscribed = chunk.isLast;
     const status = isTranscribed ? 'analysing' : 'transcribing';
     const changes = { ...progress, isTranscribed, status } as const;
-    if (conversation.isRetranscribing)
+    if (conversation.isRetranscribing) {
       await stores.segments.appendDraftSegments(id, segments, changes);
-    else await stores.segments.appendSegments(id, segments, changes);
+    } else {
+      await stores.segments.appendSegments(id, segments, changes);
+    }
   }
 }
 

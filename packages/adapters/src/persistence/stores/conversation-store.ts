@@ -8,6 +8,7 @@ import { desc, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Database } from '../database';
 import { conversations } from '../schema/conversations';
+import { selectConversation, updateConversation } from './transcripts/statements';
 
 export const LIST_ITEM_COLUMNS = {
   id: conversations.id,
@@ -45,13 +46,7 @@ export function createConversationStore(database: Database): ConversationStore {
         .orderBy(sql`${conversations.durationSec} * 1000 - ${conversations.transcribedMs}`);
     },
 
-    async getConversation(id) {
-      const [conversation] = await reader
-        .select()
-        .from(conversations)
-        .where(eq(conversations.id, id));
-      return conversation ?? null;
-    },
+    getConversation: (id) => selectConversation(reader, id),
 
     async insertConversation(conversation) {
       await database.runTransaction(['conversations'], (transaction) =>
@@ -59,11 +54,10 @@ export function createConversationStore(database: Database): ConversationStore {
       );
     },
 
-    async updateConversation(id, changes) {
-      await database.runTransaction(['conversations'], (transaction) =>
-        transaction.update(conversations).set(changes).where(eq(conversations.id, id)),
-      );
-    },
+    updateConversation: (id, changes) =>
+      database.runTransaction(['conversations'], (transaction) =>
+        updateConversation(transaction, id, changes),
+      ),
 
     async deleteConversation(id) {
       const [conversation] = await database.runTransaction(CHANGE_TOPICS, (transaction) =>

@@ -38,10 +38,8 @@ export function createRehearsalStore(database: Database): RehearsalStore {
 
     saveAnswer(briefId, answer) {
       return database.runTransaction(['rehearsals'], async (transaction) => {
-        if (
-          (await transaction.$count(briefQuestions, eq(briefQuestions.id, answer.questionId))) === 0
-        )
-          return;
+        const isQuestion = eq(briefQuestions.id, answer.questionId);
+        if ((await transaction.$count(briefQuestions, isQuestion)) === 0) return;
         await transaction
           .insert(rehearsalAnswers)
           .values({ ...answer, briefId })

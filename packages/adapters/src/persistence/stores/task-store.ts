@@ -114,7 +114,7 @@ export function createTaskStore(database: Database): TaskStore {
       return task?.id ?? null;
     },
 
-    saveTask({ conversationId, insightId, segmentId, ...task }, newAttachments = []) {
+    saveTask({ conversationId, insightId, segmentId, ...task }, newAttachments) {
       const row = { ...task, ownerKey: task.owner === null ? null : getOwnerKey(task.owner) };
       const sourceLinks = {
         conversationId: selectExistingId(conversations, conversationId),

@@ -123,8 +123,9 @@ test('after any concurrent actions, a stop releases the microphone and keeps all
         record: () => recordAudio(device, RESTART_INTERVAL_MS),
       };
 
-      for (const name of [...actionNames, 'stop', 'record', 'record'] as const)
+      for (const name of [...actionNames, 'stop', 'record', 'record'] as const) {
         await actions[name]();
+      }
 
       expect(device.microphone.isRecording).toBe(false);
       expect((await capture.audio.scanParts()).durationMs).toBe(device.microphone.capturedMs);

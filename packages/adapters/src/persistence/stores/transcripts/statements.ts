@@ -18,12 +18,9 @@ export async function selectSegments(
     .orderBy(table.startMs);
 }
 
-export async function selectConversation(
-  reader: Reader,
-  id: string,
-): Promise<Conversation | undefined> {
+export async function selectConversation(reader: Reader, id: string): Promise<Conversation | null> {
   const [conversation] = await reader.select().from(conversations).where(eq(conversations.id, id));
-  return conversation;
+  return conversation ?? null;
 }
 
 export async function updateConversation(
