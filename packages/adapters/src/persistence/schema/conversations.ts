@@ -61,6 +61,7 @@ export const conversations = sqliteTable(
       table.durationSec,
       table.source,
       table.status,
+      table.errorCode,
     ),
     index('conversations_status').on(table.status),
   ],
