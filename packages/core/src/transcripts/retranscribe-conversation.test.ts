@@ -124,3 +124,16 @@ test('cancelling after a chunk restores the language and model of the old transc
     speechModel: 'scripted',
   });
 });
+
+test('cancelling just after the last response keeps the old transcript', async () => {
+  const { services, id, listSegments, rerunTranscription } = await createTranscribedConversation();
+  const oldSegments = await listSegments();
+  services.stores.meetings.listSpeakerTurns = async () => {
+    await cancelRetranscription(services, id);
+    return [];
+  };
+
+  await rerunTranscription();
+
+  expect(await listSegments()).toEqual(oldSegments);
+});

@@ -56,6 +56,7 @@ async function transcribeChunks(
         onProgress: (fraction) => onProgress((startMs + fraction * chunk.durationMs) / durationMs),
       },
     );
+    assertNotAborted(signal);
     if (conversation.conversion === null && hasDamagedPackets(chunk, decodedDurationMs)) {
       const expectedDurationMs = conversation.expectedDurationMs ?? durationMs;
       await stores.conversations.updateConversation(id, {
