@@ -3,15 +3,24 @@ import { Platform } from 'react-native';
 
 import { mailComposer } from './mail-composer';
 import { printer } from './printer';
+import { shareSheet } from './share-sheet';
 
 const mockCompose = jest.fn();
 const mockPrintToFile = jest.fn();
+const mockShare = jest.fn(async () => ({ action: 'sharedAction' }));
 
 jest.mock('expo-mail-composer/build/ExpoMailComposer', () => ({
   composeAsync: (options) => mockCompose(options),
 }));
 jest.mock('expo-print/build/ExponentPrint', () => ({
   printToFileAsync: (options) => mockPrintToFile(options),
+}));
+jest.mock('react-native/Libraries/Share/NativeShareModule', () => ({
+  share: (content) => mockShare(content),
+}));
+// This calls neither callback, as iOS does after a cancelled activity.
+jest.mock('react-native/Libraries/ActionSheetIOS/NativeActionSheetManager', () => ({
+  showShareActionSheetWithOptions: (content) => void mockShare(content),
 }));
 
 function mockPrintedFile() {
@@ -53,4 +62,10 @@ test('composeMail sends HTML on iOS and text on Android', async () => {
     subject: 'Launch',
     ...expectedBody,
   });
+});
+
+test('shareText resolves once the sheet has the text', async () => {
+  await shareSheet.shareText({ title: 'Launch', text: 'Notes' });
+
+  expect(mockShare).toHaveBeenCalledWith(expect.objectContaining({ message: 'Notes' }));
 });
