@@ -24,6 +24,20 @@ test('keeps a file of short lines as list items', () => {
   expect(listPassages('Agree the budget\nPick a date')).toHaveLength(2);
 });
 
+test('keeps the short items of a numbered list that follows a sentence', () => {
+  expect(listPassages('We meet on Monday.\n1. Agree the budget\n2. Pick a date')).toMatchObject([
+    { text: 'We meet on Monday.' },
+    { text: 'Agree the budget' },
+    { text: 'Pick a date' },
+  ]);
+});
+
+test('reads a numbered line as a heading if the list below it starts again at 1', () => {
+  expect(listPassages('2. Pricing\n1. Seats cost $380 each.')).toMatchObject([
+    { heading: 'Pricing' },
+  ]);
+});
+
 test('numbers the pages of a PDF', () => {
   expect(listPassages('\fSeats cost $380 each.\f')).toMatchObject([{ source: { pageNumber: 2 } }]);
 });

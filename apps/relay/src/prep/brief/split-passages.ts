@@ -37,6 +37,21 @@ function isHeading(line: string): boolean {
   );
 }
 
+function parseItemNumber(line: string | undefined): number | null {
+  const match = line?.match(/^(\d+)[.)] /);
+  return match ? Number(match[1]) : null;
+}
+
+/** The items of a numbered list are adjacent, whereas numbered headings have text between them. */
+function isNumberedListItem(lines: string[], index: number): boolean {
+  const itemNumber = parseItemNumber(lines[index]);
+  if (itemNumber === null) return false;
+  return (
+    parseItemNumber(lines[index - 1]) === itemNumber - 1 ||
+    parseItemNumber(lines[index + 1]) === itemNumber + 1
+  );
+}
+
 function splitLine(line: string): string[] {
   const passages: string[] = [];
   for (const sentence of splitSentences(line)) {
@@ -68,9 +83,13 @@ export function* splitPassages(document: BriefRequest['documents'][number]): Gen
       const lines = unwrapLines(block).split('\n').map(collapseWhitespace).filter(Boolean);
       // A block of short lines alone is a list, and has no headings.
       const isList = lines.every(isHeading);
-      for (const line of lines) {
+      for (const [lineIndex, line] of lines.entries()) {
         const content = line.replace(BULLET_PATTERN, '').replace(NUMBERING_PATTERN, '');
-        const isListItem = isList || BULLET_PATTERN.test(line) || line.includes(' | ');
+        const isListItem =
+          isList ||
+          BULLET_PATTERN.test(line) ||
+          line.includes(' | ') ||
+          isNumberedListItem(lines, lineIndex);
         if (!isListItem && isHeading(content)) {
           heading = content;
           continue;
