@@ -91,10 +91,12 @@ test('find steps through the matching segments', async ({ page }) => {
 test('a renamed speaker shows in the transcript', async ({ page }) => {
   await openImportedTranscript(page, 'aac');
   await getButton(page, '2 speakers').click();
-  await getButton(page, /Speaker 2.*Spoke for 0:20/).click();
+  await getButton(page, 'Rename Speaker 2').click();
 
   await page.getByRole('textbox', { name: 'Name' }).fill('Ines');
   await getButton(page, 'Save').click();
 
+  await expect(getButton(page, 'Rename Ines')).toBeVisible();
+  await getButton(page, 'Close').click();
   await expect(getButton(page, /Ines.*Checkout errors/)).toBeVisible();
 });

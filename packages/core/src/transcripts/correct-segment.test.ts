@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { startWithAnalysedConversation } from '../../../../test/support/analysed-conversation';
 import {
@@ -7,7 +7,7 @@ import {
   waitForProcessing,
 } from '../../../../test/support/test-services';
 import { searchConversations } from '../search/search-conversations';
-import { correctSegment } from './correct-segment';
+import { changeSegmentSpeaker, correctSegment } from './correct-segment';
 
 test('search finds the corrected words and not the replaced ones', async () => {
   const services = await startTestServices();
@@ -27,4 +27,17 @@ test('the key points stop quoting the replaced text', async () => {
 
   const { keyPoints } = await waitForProcessing(services, id);
   expect(keyPoints.map(({ text }) => text)).not.toContain(decision.text);
+});
+
+test("the conversation is analysed again with a segment's new speaker", async () => {
+  const { services, id, decision } = await startWithAnalysedConversation();
+  const analyseTranscript = vi.spyOn(services.agent, 'analyseTranscript');
+
+  await changeSegmentSpeaker(services, decision.segmentId!, 'Dana');
+
+  await waitForProcessing(services, id);
+  const [{ segments }] = analyseTranscript.mock.lastCall!;
+  expect(segments.filter(({ speaker }) => speaker === 'Dana')).toMatchObject([
+    { id: decision.segmentId },
+  ]);
 });

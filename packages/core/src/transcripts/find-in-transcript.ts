@@ -13,6 +13,10 @@ export function foldCharacters(text: string): string {
     .toLowerCase();
 }
 
+export function containsText(text: string, query: string): boolean {
+  return foldCharacters(text).includes(foldCharacters(query.trim()));
+}
+
 /** Returns the indexes of the texts that contain `query`. Apply `foldCharacters` to the texts first. */
 export function findMatchingIndexes(foldedTexts: string[], query: string): number[] {
   const term = foldCharacters(query.trim());

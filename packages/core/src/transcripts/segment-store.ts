@@ -25,6 +25,7 @@ export interface SegmentStore {
   /** Deletes the draft and saves `changes` in one transaction. */
   deleteDraftSegments(conversationId: string, changes: ConversationChanges): Promise<void>;
   updateSegmentText(id: string, text: string): Promise<void>;
+  updateSegmentSpeaker(id: string, speaker: string): Promise<void>;
   /** Renames the speaker in the conversation's segments, notes, insights and tasks. */
   renameSpeaker(conversationId: string, oldName: string, newName: string): Promise<void>;
 }

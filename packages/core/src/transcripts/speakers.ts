@@ -12,6 +12,20 @@ export const speakerNameSchema = z
   .max(MAX_SPEAKER_NAME_LENGTH)
   .regex(/^[\p{L}\p{N}][^\\`*_[\]<>|~#\n]*$/u);
 
+/** Whether `speaker` is the relay's label, such as "Speaker 2", and not a person's name. */
+export function isSpeakerLabel(speaker: string): boolean {
+  return /^Speaker \d+$/.test(speaker);
+}
+
+export function containsSpeakerLabel(text: string): boolean {
+  return /\bSpeaker \d+\b/.test(text);
+}
+
+/** In order of first appearance. */
+export function listSpeakers(segments: Segment[]): string[] {
+  return [...new Set(segments.flatMap(({ speaker }) => speaker ?? []))];
+}
+
 export interface SpeakingTime {
   speaker: string;
   durationMs: number;

@@ -10,6 +10,8 @@ const routeParamsSchema = z.object({
   tab: z.enum(CONVERSATION_TABS).catch('summary'),
   /** The segment to scroll to and highlight. */
   segmentId: z.string().optional().catch(undefined),
+  /** The text with which the transcript's search opens. */
+  find: z.string().optional().catch(undefined),
 });
 
 export function useConversationParams(): z.infer<typeof routeParamsSchema> {
@@ -20,9 +22,9 @@ export function openConversation(id: string): void {
   router.navigate({ pathname: '/conversations/[id]', params: { id } });
 }
 
-export function openSegment(conversationId: string, segmentId: string): void {
+export function openSegment(conversationId: string, segmentId: string, find?: string): void {
   router.navigate({
     pathname: '/conversations/[id]',
-    params: { id: conversationId, tab: 'transcript', segmentId },
+    params: { id: conversationId, tab: 'transcript', segmentId, find },
   });
 }

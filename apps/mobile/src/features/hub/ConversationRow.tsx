@@ -1,6 +1,7 @@
 import { INSIGHT_KINDS } from '@saidso/contracts/analyse';
 import type { SearchResult } from '@saidso/core/search/search-conversations';
 import type { CalendarDate } from '@saidso/core/time/calendar-date';
+import { containsText } from '@saidso/core/transcripts/find-in-transcript';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +35,9 @@ export function ConversationRow({
   const insightKinds = INSIGHT_KINDS.filter((kind) => insightCounts[kind]);
 
   function openRow(): void {
-    if (match?.segment) openSegment(id, match.segment.id);
+    // The Hub matches separate words, but the transcript's search matches only a whole phrase.
+    const phrase = match && containsText(match.text, searchText) ? searchText : undefined;
+    if (match?.segment) openSegment(id, match.segment.id, phrase);
     else if (recorder.state.getState().session?.conversationId === id) router.navigate('/record');
     else openConversation(id);
   }

@@ -98,3 +98,14 @@ test('a row that failed for its language leads to the relay setting', async () =
 
   expect(await screen.findByText(/^LANGUAGE_MODEL=/)).toBeOnTheScreen();
 });
+
+test("a search result opens the transcript's search with the same text", async () => {
+  const { services, renderRoute } = await startTestApp();
+  await loadSampleLibrary(services);
+  await renderRoute('/');
+  fireEvent.changeText(await screen.findByLabelText('Search conversations'), 'frankf');
+
+  await pressButton(/Frankfurt region/);
+
+  expect(await screen.findByPlaceholderText('Find in transcript')).toHaveDisplayValue('frankf');
+});

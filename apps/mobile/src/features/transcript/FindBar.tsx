@@ -18,7 +18,7 @@ export function FindBar({ search }: { search: TranscriptSearch }): ReactNode {
       <View className="flex-row items-center gap-1">
         <View className="flex-1">
           <SearchField
-            autoFocus
+            autoFocus={text === ''}
             label={t('find.label')}
             value={text ?? ''}
             onChangeText={setText}

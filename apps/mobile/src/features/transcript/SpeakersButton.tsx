@@ -1,71 +1,35 @@
-import { formatTimestamp } from '@saidso/contracts/timestamp';
-import {
-  MAX_SPEAKER_NAME_LENGTH,
-  speakerNameSchema,
-  type SpeakingTime,
-} from '@saidso/core/transcripts/speakers';
-import Pencil from 'lucide-react-native/icons/pencil';
-import UserRound from 'lucide-react-native/icons/user-round';
-import { type ReactNode, useState } from 'react';
+import type { Segment } from '@saidso/core/transcripts/segment';
+import { listSpeakers } from '@saidso/core/transcripts/speakers';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/Chip';
-import { MenuSheet } from '../../components/MenuSheet';
-import { TextEditSheet } from '../../components/TextEditSheet';
-import { useRenameSpeakerMutation } from './transcript-queries';
+import { SpeakersSheet } from './SpeakersSheet';
 
 interface SpeakersButtonProps {
   conversationId: string;
-  speakingTimes: SpeakingTime[];
+  segments: Segment[];
 }
 
-/** Opens the list of who spoke for how long, in which a speaker can be renamed. */
-export function SpeakersButton({ conversationId, speakingTimes }: SpeakersButtonProps): ReactNode {
+export function SpeakersButton({ conversationId, segments }: SpeakersButtonProps): ReactNode {
   const { t } = useTranslation('transcript');
-  const [isListOpen, setIsListOpen] = useState(false);
-  const [renamedSpeaker, setRenamedSpeaker] = useState<string | null>(null);
-  const renameMutation = useRenameSpeakerMutation(conversationId);
-  const closeEditor = (): void => setRenamedSpeaker(null);
-  const invalidMessage = t('speakers.invalid', { maxLength: MAX_SPEAKER_NAME_LENGTH });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const count = useMemo(() => listSpeakers(segments).length, [segments]);
+  if (count === 0) return null;
   return (
     <>
       <Chip
-        label={t('speakers.count', { count: speakingTimes.length })}
+        icon={UsersRound}
+        label={t('speakers.count', { count })}
         className="shrink"
-        onPress={() => setIsListOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
-      <MenuSheet
-        isOpen={isListOpen}
-        title={t('speakers.title')}
-        description={t('speakers.hint')}
-        onClose={() => setIsListOpen(false)}
-        items={speakingTimes.map(({ speaker, durationMs, fraction }) => ({
-          icon: UserRound,
-          label: speaker,
-          description: t('speakers.time', {
-            duration: formatTimestamp(durationMs),
-            percent: Math.round(fraction * 100),
-          }),
-          trailingIcon: Pencil,
-          onPress: () => setRenamedSpeaker(speaker),
-        }))}
-      />
-      {renamedSpeaker !== null && (
-        <TextEditSheet
-          selectTextOnFocus
-          autoCapitalize="words"
-          title={t('speakers.rename')}
-          description={t('speakers.renameHint')}
-          label={t('speakers.name')}
-          initialText={renamedSpeaker}
-          validateText={(name) =>
-            speakerNameSchema.safeParse(name).success ? undefined : invalidMessage
-          }
-          isSaving={renameMutation.isPending}
-          onSave={(newName) =>
-            renameMutation.mutate({ oldName: renamedSpeaker, newName }, { onSuccess: closeEditor })
-          }
-          onClose={closeEditor}
+      {isSheetOpen && (
+        <SpeakersSheet
+          conversationId={conversationId}
+          segments={segments}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>

@@ -1,5 +1,6 @@
 import type { AgentService } from '@saidso/core/agent/agent-service';
 import { AppError } from '@saidso/core/errors/app-error';
+import { listSpeakers } from '@saidso/core/transcripts/speakers';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { loadSampleConversation } from '../../../../../dev/samples/load-sample-library';
@@ -109,4 +110,36 @@ test('a refused language can be transcribed as English', async () => {
   await pressButton('Transcribe as English');
 
   expect(await screen.findByText('Ready')).toBeOnTheScreen();
+});
+
+test('the speakers sheet asks for each name in turn', async () => {
+  const { id, services } = await openTranscript();
+  await pressButton('2 speakers');
+
+  await pressButton('Me');
+  await screen.findByRole('button', { name: 'Rename Me' });
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Ines');
+  await pressButton('Save');
+
+  await screen.findByRole('button', { name: 'Rename Ines' });
+  expect(listSpeakers(await services.stores.segments.listSegments(id))).toEqual(['Me', 'Ines']);
+});
+
+test('Change speaker gives one segment to another speaker', async () => {
+  await openTranscript();
+  await chooseSegmentAction('Change speaker');
+
+  await pressButton('Me');
+
+  expect(await screen.findByRole('button', { name: '3 speakers' })).toBeOnTheScreen();
+});
+
+test('a match during playback offers to follow the audio', async () => {
+  await openTranscript();
+  await pressButton(/Checkout errors/);
+  await pressButton('Find in transcript');
+
+  fireEvent.changeText(screen.getByLabelText('Find in transcript'), 'Dana');
+
+  expect(await screen.findByRole('button', { name: 'Follow the audio' })).toBeOnTheScreen();
 });

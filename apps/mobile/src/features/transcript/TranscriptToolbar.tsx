@@ -1,9 +1,8 @@
 import { type Conversation, QUEUED_STATUSES } from '@saidso/core/conversations/conversation';
 import type { Segment } from '@saidso/core/transcripts/segment';
-import { computeSpeakingTimes } from '@saidso/core/transcripts/speakers';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,7 +23,6 @@ export function TranscriptToolbar({
 }: TranscriptToolbarProps): ReactNode {
   const { t } = useTranslation('transcript');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const speakingTimes = useMemo(() => computeSpeakingTimes(segments), [segments]);
   const canRetranscribe =
     conversation.audioFile !== null &&
     conversation.isTranscribed &&
@@ -32,9 +30,7 @@ export function TranscriptToolbar({
   return (
     <View className="flex-row items-center gap-2 px-4 py-1">
       <View className="flex-1 flex-row">
-        {speakingTimes.length > 0 && (
-          <SpeakersButton conversationId={conversation.id} speakingTimes={speakingTimes} />
-        )}
+        <SpeakersButton conversationId={conversation.id} segments={segments} />
       </View>
       {canRetranscribe && (
         <IconButton

@@ -1,10 +1,11 @@
 import { quoteSegment } from '@saidso/core/insights/quote-segment';
-import { correctSegment } from '@saidso/core/transcripts/correct-segment';
+import { changeSegmentSpeaker, correctSegment } from '@saidso/core/transcripts/correct-segment';
 import {
   cancelRetranscription,
   retranscribeConversation,
 } from '@saidso/core/transcripts/retranscribe-conversation';
 import type { Segment } from '@saidso/core/transcripts/segment';
+import { listSpeakerNames } from '@saidso/core/transcripts/speaker-suggestions';
 import { renameSpeaker } from '@saidso/core/transcripts/speakers';
 import {
   useMutation,
@@ -25,6 +26,15 @@ export function useSegmentsQuery(conversationId: string): UseQueryResult<Segment
   });
 }
 
+export function useSpeakerNamesQuery(): UseQueryResult<string[]> {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['speaker-names'],
+    queryFn: () => listSpeakerNames(services),
+    meta: { topics: ['segments'] },
+  });
+}
+
 /** The language codes of the relay's speech model. `*` stands for any. */
 export function useSpeechLanguagesQuery(): UseQueryResult<string[]> {
   const { agent } = useServices();
@@ -39,6 +49,11 @@ export function useSpeechLanguagesQuery(): UseQueryResult<string[]> {
 export function useCorrectSegmentMutation(id: string): UseMutationResult<void, Error, string> {
   const services = useServices();
   return useMutation({ mutationFn: (text) => correctSegment(services, id, text) });
+}
+
+export function useChangeSpeakerMutation(id: string): UseMutationResult<void, Error, string> {
+  const services = useServices();
+  return useMutation({ mutationFn: (name) => changeSegmentSpeaker(services, id, name) });
 }
 
 export function useQuoteSegmentMutation(id: string): UseMutationResult<void, Error, void> {

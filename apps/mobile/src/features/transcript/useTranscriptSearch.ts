@@ -1,6 +1,9 @@
 import { findMatchingIndexes, foldCharacters } from '@saidso/core/transcripts/find-in-transcript';
 import type { Segment } from '@saidso/core/transcripts/segment';
+import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
+
+import { useConversationParams } from '../conversation/conversation-route';
 
 export interface TranscriptSearch {
   /** Null while the search is closed. */
@@ -15,16 +18,20 @@ export interface TranscriptSearch {
   moveMatch: (step: 1 | -1) => void;
 }
 
+/** A link can open the search, with the linked segment as its current match. */
 export function useTranscriptSearch(segments: Segment[]): TranscriptSearch {
-  const [text, setText] = useState<string | null>(null);
-  const [selectedIndex, setSelectedIndex] = useState(0);
+  const { find, segmentId } = useConversationParams();
+  const [text, setText] = useState(find ?? null);
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const isOpen = text !== null;
   const foldedTexts = useMemo(
     () => (isOpen ? segments.map((segment) => foldCharacters(segment.text)) : []),
     [isOpen, segments],
   );
   const matches = useMemo(() => findMatchingIndexes(foldedTexts, text ?? ''), [foldedTexts, text]);
-  const matchIndex = Math.min(selectedIndex, matches.length - 1);
+  const requestedIndex =
+    selectedIndex ?? matches.findIndex((index) => segments[index]?.id === segmentId);
+  const matchIndex = Math.min(Math.max(requestedIndex, 0), matches.length - 1);
   return {
     text,
     matchCount: matches.length,
@@ -33,6 +40,8 @@ export function useTranscriptSearch(segments: Segment[]): TranscriptSearch {
     setText(newText) {
       setText(newText);
       setSelectedIndex(0);
+      // Otherwise the search would open again with the tab.
+      if (find !== undefined) router.setParams({ find: undefined });
     },
     moveMatch: (step) => setSelectedIndex((matchIndex + step + matches.length) % matches.length),
   };

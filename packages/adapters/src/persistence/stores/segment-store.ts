@@ -58,6 +58,11 @@ export function createSegmentStore(database: Database): SegmentStore {
         await transaction.update(segments).set({ text }).where(eq(segments.id, id));
       }),
 
+    updateSegmentSpeaker: (id, speaker) =>
+      database.runTransaction(['segments'], async (transaction) => {
+        await transaction.update(segments).set({ speaker }).where(eq(segments.id, id));
+      }),
+
     renameSpeaker: (conversationId, oldName, newName) =>
       database.runTransaction(DEPENDENT_TOPICS, (transaction) =>
         renameSpeaker(transaction, conversationId, oldName, newName),
