@@ -10,39 +10,42 @@ const SUMMARY = '## Resumen\n\nPrecio: 5 \\* 3.\n\n';
 const KEY_POINTS = '## Puntos clave\n\n- Sube el precio.\n\n';
 const DECISIONS = '## Decisiones\n\n- Sube el precio.';
 
-test('generated notes omit the sections that repeat the summary and key points', () => {
+test('sections that repeat the summary and key points become playable', () => {
   const notes = { markdown: SUMMARY + KEY_POINTS + DECISIONS, isEdited: false };
 
-  expect(arrangeSummarySections(OVERVIEW, notes, 'general').trailingMarkdown).toBe(DECISIONS);
+  expect(arrangeSummarySections(OVERVIEW, notes, 'general')).toMatchObject([
+    { type: 'summary' },
+    { type: 'keyPoints' },
+    { type: 'notes', markdown: DECISIONS },
+  ]);
 });
 
 test('an edited summary replaces the original, above the playable key points', () => {
   const editedSummary = '## Resumen\n\nMi resumen.\n\n';
-  const notes = { markdown: editedSummary + KEY_POINTS + DECISIONS, isEdited: true };
+  const notes = { markdown: editedSummary + KEY_POINTS, isEdited: true };
 
-  expect(arrangeSummarySections(OVERVIEW, notes, 'general')).toEqual({
-    hasSummary: false,
-    leadingMarkdown: editedSummary,
-    hasKeyPoints: true,
-    trailingMarkdown: DECISIONS,
-  });
+  expect(arrangeSummarySections(OVERVIEW, notes, 'general')).toMatchObject([
+    { type: 'notes', markdown: editedSummary },
+    { type: 'keyPoints' },
+  ]);
 });
 
 test('edited key points replace the originals', () => {
   const notes = { markdown: `${SUMMARY}## Puntos clave\n\n- Mi punto.`, isEdited: true };
 
-  expect(arrangeSummarySections(OVERVIEW, notes, 'general').hasKeyPoints).toBe(false);
+  expect(arrangeSummarySections(OVERVIEW, notes, 'general')).not.toContainEqual({
+    type: 'keyPoints',
+  });
 });
 
-test('an edited follow-up message appears below the summary and key points', () => {
+test.each([false, true])('a follow-up message comes first (isEdited: %s)', (isEdited) => {
   expect(
-    arrangeSummarySections(OVERVIEW, { markdown: 'Hola', isEdited: true }, 'followup'),
-  ).toEqual({
-    hasSummary: true,
-    leadingMarkdown: '',
-    hasKeyPoints: true,
-    trailingMarkdown: 'Hola',
-  });
+    arrangeSummarySections(OVERVIEW, { markdown: 'Hola', isEdited }, 'followup'),
+  ).toMatchObject([
+    { type: 'notes', markdown: 'Hola' },
+    { type: 'summary' },
+    { type: 'keyPoints' },
+  ]);
 });
 
 test('key points that make up the whole summary are not listed again', () => {

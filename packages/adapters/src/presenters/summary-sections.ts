@@ -5,13 +5,9 @@ import { type Block, joinSpanTexts } from '@saidso/core/export/document';
 import type { Notes } from '@saidso/core/notes/notes';
 import type { Overview } from '@saidso/core/notes/notes-input';
 
-/** The Summary tab, from top to bottom. */
-interface SummarySections {
-  hasSummary: boolean;
-  leadingMarkdown: string;
-  hasKeyPoints: boolean;
-  trailingMarkdown: string;
-}
+export type SummarySection =
+  | { type: 'summary' | 'keyPoints' }
+  | { type: 'notes'; key: string; markdown: string };
 
 function listBodyTexts(blocks: Block[]): string[] {
   return blocks.flatMap((block) => {
@@ -43,44 +39,35 @@ function findSectionIndex(sections: string[], texts: string[], firstIndex: numbe
   );
 }
 
-/** Combines the summary, the playable key points and the notes, which may contain both, without repeats. */
+/**
+ * Returns the Summary tab from top to bottom: the notes in their own order, with the playable
+ * summary and key points in place of the sections that repeat them, or else after the notes.
+ */
 export function arrangeSummarySections(
   { summary, keyPoints }: Overview,
   { markdown, isEdited }: Pick<Notes, 'markdown' | 'isEdited'>,
   noteStyle: NoteStyle,
-): SummarySections {
-  const sections = markdown.split(/^(?=#{1,6} )/m);
-  const summaryIndex = findSectionIndex(sections, [summary], 0);
+): SummarySection[] {
+  const texts = markdown.split(/^(?=#{1,6} )/m);
+  const summaryIndex = findSectionIndex(texts, [summary], 0);
   const keyPointsIndex = findSectionIndex(
-    sections,
+    texts,
     keyPoints.map(({ text }) => text),
     summaryIndex + 1,
   );
-
-  if (!isEdited) {
-    const otherSections = sections.filter(
-      (_section, index) => index !== summaryIndex && index !== keyPointsIndex,
-    );
-    return {
-      hasSummary: summary !== '',
-      leadingMarkdown: '',
-      hasKeyPoints: keyPoints.length > 0,
-      trailingMarkdown: otherSections.join(''),
-    };
-  }
+  const sections = texts.map((text, index): SummarySection => {
+    if (index === summaryIndex) return { type: 'summary' };
+    return index === keyPointsIndex
+      ? { type: 'keyPoints' }
+      : { type: 'notes', key: `notes:${index}`, markdown: text };
+  });
 
   // Where the style contains the summary or the key points, the user's version replaces them.
-  const styleHasSummary = noteStyle !== 'followup';
-  const styleHasKeyPoints = noteStyle === 'general';
-  const summarySectionCount = styleHasSummary ? 1 : 0;
-  const splitIndex = keyPointsIndex === -1 ? summarySectionCount : keyPointsIndex;
-  const otherSections = sections.filter((_section, index) => index !== keyPointsIndex);
-  return {
-    hasSummary: summary !== '' && !styleHasSummary,
-    leadingMarkdown: otherSections.slice(0, splitIndex).join(''),
-    hasKeyPoints: keyPoints.length > 0 && (keyPointsIndex !== -1 || !styleHasKeyPoints),
-    trailingMarkdown: otherSections.slice(splitIndex).join(''),
-  };
+  const hasSummary = summaryIndex !== -1 || (isEdited && noteStyle !== 'followup');
+  const hasKeyPoints = keyPointsIndex !== -1 || (isEdited && noteStyle === 'general');
+  if (!hasSummary && summary !== '') sections.push({ type: 'summary' });
+  if (!hasKeyPoints && keyPoints.length > 0) sections.push({ type: 'keyPoints' });
+  return sections;
 }
 
 /**

@@ -26,6 +26,8 @@ export interface ExportDocument {
   /** A BCP 47 tag. It selects the glyph variants of Chinese, Japanese and Korean. */
   language: string | null;
   blocks: Block[];
+  /** As text or an HTML fragment, a message starts with its greeting instead of its title. */
+  isMessage?: boolean;
 }
 
 export interface DocxEncoder {

@@ -68,7 +68,10 @@ function renderBody({ title, subtitle, blocks }: ExportDocument): string {
 
 /** For the clipboard and email. It has no style sheet, which Android would paste as text. */
 export function renderHtmlFragment(document: ExportDocument): string {
-  return CHARSET_ELEMENT + renderBody(document);
+  const body = document.isMessage
+    ? document.blocks.map(renderBlock).join('')
+    : renderBody(document);
+  return CHARSET_ELEMENT + body;
 }
 
 export function renderPrintHtml(document: ExportDocument): string {

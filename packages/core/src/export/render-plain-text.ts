@@ -25,6 +25,7 @@ export function renderPlainTextBlocks(blocks: Block[]): string {
 }
 
 /** For team chat. It has no markup, because each chat service reads another dialect. */
-export function renderPlainText({ title, subtitle, blocks }: ExportDocument): string {
+export function renderPlainText({ title, subtitle, blocks, isMessage }: ExportDocument): string {
+  if (isMessage) return renderPlainTextBlocks(blocks);
   return `${title}\n${subtitle}\n\n${renderPlainTextBlocks(blocks)}`.trimEnd();
 }

@@ -1,23 +1,25 @@
 import type { Conversation } from '../conversations/conversation';
 import type { Services } from '../services';
 import { renderSrt, renderVtt } from './render-subtitles';
+import { renderTranscriptText } from './render-transcript-text';
 import { shareBytes } from './share-bytes';
 
-export const SUBTITLE_FORMATS = ['srt', 'vtt'] as const;
+export const TRANSCRIPT_FORMATS = ['txt', 'srt', 'vtt'] as const;
 
-export type SubtitleFormat = (typeof SUBTITLE_FORMATS)[number];
+export type TranscriptFormat = (typeof TRANSCRIPT_FORMATS)[number];
 
 const RENDERER_BY_FORMAT = {
-  srt: { mimeType: 'application/x-subrip', renderSubtitles: renderSrt },
-  vtt: { mimeType: 'text/vtt', renderSubtitles: renderVtt },
+  txt: { mimeType: 'text/plain', renderSegments: renderTranscriptText },
+  srt: { mimeType: 'application/x-subrip', renderSegments: renderSrt },
+  vtt: { mimeType: 'text/vtt', renderSegments: renderVtt },
 };
 
 export async function shareTranscript(
   { device, stores }: Services,
   { id, title }: Pick<Conversation, 'id' | 'title'>,
-  format: SubtitleFormat,
+  format: TranscriptFormat,
 ): Promise<void> {
-  const { mimeType, renderSubtitles } = RENDERER_BY_FORMAT[format];
-  const bytes = new TextEncoder().encode(renderSubtitles(await stores.segments.listSegments(id)));
+  const { mimeType, renderSegments } = RENDERER_BY_FORMAT[format];
+  const bytes = new TextEncoder().encode(renderSegments(await stores.segments.listSegments(id)));
   await shareBytes(device, { name: `${title}.${format}`, mimeType, bytes });
 }

@@ -1,6 +1,6 @@
 import type { Conversation } from '@saidso/core/conversations/conversation';
 import { EXPORT_FORMATS, type ExportFormat } from '@saidso/core/export/share-document';
-import { SUBTITLE_FORMATS } from '@saidso/core/export/share-transcript';
+import { TRANSCRIPT_FORMATS } from '@saidso/core/export/share-transcript';
 import Captions from 'lucide-react-native/icons/captions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,7 @@ export function ConversationShareSheet({
     <ShareFormatSheet
       {...sheetProps}
       formats={conversation.summary === null ? [] : EXPORT_FORMATS}
-      extraItems={SUBTITLE_FORMATS.map((format) => ({
+      extraItems={TRANSCRIPT_FORMATS.map((format) => ({
         icon: Captions,
         label: t(`formats.${format}.label`),
         description: t(`formats.${format}.description`),

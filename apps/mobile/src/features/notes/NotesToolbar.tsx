@@ -1,6 +1,7 @@
 import type { Conversation } from '@saidso/core/conversations/conversation';
 import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
@@ -9,19 +10,22 @@ import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
-import { useShareDocumentMutation } from '../export/export-queries';
+import { EmailAddressSheet } from '../export/EmailAddressSheet';
 import { ExportIndicator } from '../export/ExportIndicator';
+import { useDocumentExport } from '../export/useDocumentExport';
 import { ConversationShareSheet } from './ConversationShareSheet';
 import { useIsChangingNoteStyle } from './notes-queries';
 import { NoteStyleSheet } from './NoteStyleSheet';
 import { useNotesDocumentLoader } from './useNotesDocumentLoader';
 
 export function NotesToolbar({ conversation }: { conversation: Conversation }): ReactNode {
-  const { t } = useTranslation(['notes', 'common']);
+  const { t } = useTranslation(['notes', 'common', 'share']);
   const { id, noteStyle } = conversation;
   const [activeSheet, setActiveSheet] = useState<'style' | 'share' | null>(null);
-  const shareMutation = useShareDocumentMutation(useNotesDocumentLoader(id));
-  const isBusy = useIsChangingNoteStyle(id) || shareMutation.isPending;
+  const { isExporting, shareDocument, emailDocument, addressSheetProps } = useDocumentExport(
+    useNotesDocumentLoader(id),
+  );
+  const isBusy = useIsChangingNoteStyle(id) || isExporting;
   const closeSheet = (): void => setActiveSheet(null);
   const style = t(`common:noteStyles.${noteStyle}`);
   return (
@@ -41,6 +45,12 @@ export function NotesToolbar({ conversation }: { conversation: Conversation }): 
         onPress={() => router.navigate({ pathname: '/notes/[id]', params: { id } })}
       />
       <IconButton
+        icon={Mail}
+        label={t('share:email.shortcut')}
+        disabled={isBusy}
+        onPress={emailDocument}
+      />
+      <IconButton
         icon={Share}
         label={t('share')}
         disabled={isBusy}
@@ -54,9 +64,10 @@ export function NotesToolbar({ conversation }: { conversation: Conversation }): 
       <ConversationShareSheet
         conversation={conversation}
         isOpen={activeSheet === 'share'}
-        onSelect={shareMutation.mutate}
+        onSelect={shareDocument}
         onClose={closeSheet}
       />
+      {addressSheetProps && <EmailAddressSheet {...addressSheetProps} />}
     </View>
   );
 }

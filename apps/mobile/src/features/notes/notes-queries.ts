@@ -1,6 +1,6 @@
 import type { NoteStyle } from '@saidso/contracts/analyse';
 import type { Conversation } from '@saidso/core/conversations/conversation';
-import { shareTranscript, type SubtitleFormat } from '@saidso/core/export/share-transcript';
+import { shareTranscript, type TranscriptFormat } from '@saidso/core/export/share-transcript';
 import { discardEditedNotes, type NotesEdit, saveEditedNotes } from '@saidso/core/notes/edit-notes';
 import { changeNoteStyle, refreshNotes } from '@saidso/core/notes/generate-notes';
 import { getNotes, loadAnalysis, type Notes } from '@saidso/core/notes/notes';
@@ -86,7 +86,7 @@ export function useDiscardEditsMutation(
 
 export function useShareTranscriptMutation(
   conversation: Conversation,
-): UseMutationResult<void, Error, SubtitleFormat> {
+): UseMutationResult<void, Error, TranscriptFormat> {
   const services = useServices();
   return useMutation({ mutationFn: (format) => shareTranscript(services, conversation, format) });
 }

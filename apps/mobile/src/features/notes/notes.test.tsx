@@ -81,6 +81,37 @@ describe('insights', () => {
 });
 
 describe('notes', () => {
+  test('pressing a chapter plays from its time', async () => {
+    const { device, services, renderRoute } = await startTestApp();
+    const id = await loadSampleConversation(services, { ...LAUNCH_PLANNING, noteStyle: 'show' });
+    const styledNotes = '## Chapters\n\n- 00:14 **Pricing**';
+    await services.stores.conversations.updateConversation(id, { styledNotes });
+    await renderRoute(`/conversations/${id}`);
+
+    await pressButton('Play from 0:14: Pricing');
+
+    await waitFor(() =>
+      expect(device.audioPlayback.status).toEqual({ isPlaying: true, positionMs: 14_000 }),
+    );
+  });
+
+  test('notes with a speaker label offer to name the speakers', async () => {
+    await renderConversation('summary', {
+      analyseTranscript: async (request) => ({
+        ...(await analyseScripted(request)),
+        styledNotes: 'Speaker 1 sends the deck.',
+      }),
+    });
+
+    await pressButton('Name the speakers');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Ines');
+    await pressButton('Save');
+    await screen.findByRole('button', { name: 'Rename Ines' });
+    await pressButton('Close');
+
+    expect(await screen.findByText('Ines sends the deck.')).toBeOnTheScreen();
+  });
+
   test('an image is shown as its description', async () => {
     await renderConversation('summary', {
       analyseTranscript: async (request) => ({
