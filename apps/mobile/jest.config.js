@@ -16,6 +16,7 @@ const UNCOMPILED_PACKAGES = [
   'modern-tar',
   'react-native',
   'standard-navigation',
+  'stemmer',
 ];
 
 function createProject(platform) {

@@ -62,14 +62,6 @@ export function extractTopicWords(text: string): string[] {
   return [...new Set(words)].filter((word) => !IGNORED_WORDS.has(word) && !/^[a-z]$/.test(word));
 }
 
-/** Returns the prefix that the regular inflections of an English word share. */
-export function removeInflection(word: string): string {
-  return word
-    .replace(/(?<=..[^su])s$/, '')
-    .replace(/(?<=..)([bdgmnprt])\1(?:ing|ed)$/, '$1')
-    .replace(/(?<=...)(?:ied|ie|ying|y|ing|ed|e)$/, '');
-}
-
 /** Returns the kind of insight that `question` asks for, if it names one. */
 export function detectInsightKind(question: string): InsightKind | undefined {
   return PATTERN_BY_INSIGHT_KIND.find(([, pattern]) => pattern.test(question))?.[0];

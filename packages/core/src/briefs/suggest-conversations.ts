@@ -1,4 +1,5 @@
-import { extractTopicWords, removeInflection } from '@saidso/contracts/question-terms';
+import { extractTopicWords } from '@saidso/contracts/question-terms';
+import { stemmer } from 'stemmer';
 
 import type { RetrievedSegment } from '../search/retrieval-store';
 import { retrieveSegments } from '../search/retrieve-segments';
@@ -13,7 +14,7 @@ const QUANTITY_PATTERN =
 function listStems(text: string): string[] {
   return extractTopicWords(text)
     .filter((word) => !QUANTITY_PATTERN.test(word))
-    .map(removeInflection);
+    .map(stemmer);
 }
 
 /** Returns the best segment of each conversation that is about `meetingText`, the best first. */

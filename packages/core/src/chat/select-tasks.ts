@@ -1,6 +1,7 @@
-import { detectInsightKind, foldText, removeInflection } from '@saidso/contracts/question-terms';
+import { detectInsightKind, foldText } from '@saidso/contracts/question-terms';
 
 import type { RetrievedTask } from '../search/retrieval-store';
+import { getStemPrefix } from '../search/stem-prefix';
 import { isTaskOpen, isTaskOverdue } from '../tasks/task';
 import { type CalendarDate, getCalendarDate } from '../time/calendar-date';
 import { includesPerson, isAboutUser, isUserName } from './match-person';
@@ -42,11 +43,11 @@ function matchesOwner({ owner }: RetrievedTask, question: ParsedQuestion): boole
 
 /** Returns the tasks whose titles contain any of `topicWords`, those with the most first. */
 function rankByTopic(tasks: RetrievedTask[], topicWords: string[]): RetrievedTask[] {
-  const stems = topicWords.map(removeInflection);
+  const prefixes = topicWords.map(getStemPrefix);
   return tasks
     .map((task) => {
       const title = ` ${foldText(task.title)}`;
-      return { task, matchCount: stems.filter((stem) => title.includes(` ${stem}`)).length };
+      return { task, matchCount: prefixes.filter((prefix) => title.includes(` ${prefix}`)).length };
     })
     .filter(({ matchCount }) => matchCount > 0)
     .sort((first, second) => second.matchCount - first.matchCount)

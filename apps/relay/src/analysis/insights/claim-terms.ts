@@ -1,4 +1,4 @@
-import { removeInflection } from '@saidso/contracts/question-terms';
+import { stemmer } from 'stemmer';
 
 import { STOP_WORDS } from '../../engines/glove/stop-words';
 import { isNumberWord } from '../../text/number-words';
@@ -30,7 +30,7 @@ export interface ClaimTerms {
 
 function stemWord(word: string): string {
   if (isNumberWord(word) || isDateWord(word)) return word.replace(/(?<=\d)\D+$/, '');
-  return removeInflection(word).slice(0, STEM_LENGTH);
+  return stemmer(word).slice(0, STEM_LENGTH);
 }
 
 export function listStems(text: string): string[] {

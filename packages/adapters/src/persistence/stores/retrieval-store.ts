@@ -1,5 +1,4 @@
 import type { InsightKind } from '@saidso/contracts/analyse';
-import { removeInflection } from '@saidso/contracts/question-terms';
 import type { RetrievalStore, RetrievedSegment } from '@saidso/core/search/retrieval-store';
 import { eq, type SQL, sql } from 'drizzle-orm';
 
@@ -9,18 +8,8 @@ import { conversations } from '../schema/conversations';
 import { indexedSegments, indexedSpeakers } from '../schema/search-index';
 import { segments } from '../schema/segments';
 import { tasks } from '../schema/tasks';
-import { isInConversation, isInList, isInScope, KEY_STRIDE, quoteSearchTerm } from './search-sql';
-
-/** A shorter stem is the prefix of too many unrelated words. */
-const MIN_PREFIX_LENGTH = 4;
-const SUFFIXES = ['', 's', 'e', 'es', 'ed', 'ing'];
-
-/** The index holds whole words, so that the Hub can match them while they are being typed. */
-function listInflectionTerms(word: string): string[] {
-  const stem = removeInflection(word);
-  if (stem.length >= MIN_PREFIX_LENGTH) return [`${quoteSearchTerm(stem)}*`];
-  return [word, ...SUFFIXES.map((suffix) => stem + suffix)].map(quoteSearchTerm);
-}
+import { isInConversation, isInList, isInScope, KEY_STRIDE } from './search-sql';
+import { createStemExpression } from './stem-expression';
 
 function selectSegments(reader: Reader, condition: SQL): Promise<RetrievedSegment[]> {
   return reader
@@ -93,7 +82,7 @@ export function createRetrievalStore({ reader }: Database): RetrievalStore {
       // One JSON array crosses the native boundary faster than thousands of rows.
       const [row] = await reader.values<[string]>(sql`
         SELECT json_group_array(key) FROM (
-          SELECT key FROM (${selectFullTextMatches(listInflectionTerms(word).join(' OR '))})
+          SELECT key FROM (${selectFullTextMatches(createStemExpression(word))})
           WHERE key % ${KEY_STRIDE} > 0 AND ${isInScope(sql`key / ${KEY_STRIDE}`, scope)}
           ORDER BY key DESC LIMIT ${limit}
         )`);
