@@ -3,10 +3,15 @@ import { answerQuestion } from '@saidso/relay/answers/answerer';
 import { extractiveAnswerer } from '@saidso/relay/answers/extractive/extractive-answerer';
 import { expect, test } from 'vitest';
 
-import { loadSampleLibrary } from '../../../../dev/samples/load-sample-library';
+import {
+  loadSampleConversation,
+  loadSampleLibrary,
+} from '../../../../dev/samples/load-sample-library';
+import { LAUNCH_PLANNING } from '../../../../dev/samples/sample-conversations';
 import { askQuestion } from '../../../../test/support/ask-library';
 import { addTask } from '../../../../test/support/task-fixtures';
 import { startTestServices } from '../../../../test/support/test-services';
+import { listUntrackedFollowUps } from '../tasks/track-follow-ups';
 import { suggestQuestions } from './suggest-questions';
 
 const JOB = { signal: new AbortController().signal, emitEvent() {} };
@@ -59,6 +64,7 @@ test.each([
   ['What did we decide in the last meeting?', ['March 14']],
   ['Who is covering support?', ['covering support', 'not sure yet']],
   ['What is overdue?', ['Book the venue (Dana, due yesterday, **overdue**)']],
+  ['What does Dana need to do?', ['Book the venue', 'pricing sheet']],
   ['What is due next week?', ['Renew the domain']],
   ["What are Dana's tasks?", ['Book the venue']],
   ['Which tasks are done?', ['Print badges']],
@@ -104,4 +110,51 @@ test('suggestions come from the tasks and the latest conversations', async () =>
     { kind: 'openQuestions', subject: 'Northwind renewal call' },
     { kind: 'keyPoints', subject: 'Memory and learning, lecture 4' },
   ]);
+});
+
+test("a day with several decisions suggests asking for today's", async () => {
+  const services = await startWithSampleLibrary();
+  await loadSampleConversation(services, LAUNCH_PLANNING);
+
+  const [suggestion] = await suggestQuestions(services.stores, null, '2030-03-06');
+
+  expect(suggestion).toEqual({ kind: 'decisionsToday' });
+});
+
+test('a decision is quoted instead of a longer sentence in its segment', async () => {
+  const services = await startWithSampleLibrary();
+  const [{ id }] = await services.stores.conversations.listConversations(1);
+  const [segment] = await services.stores.segments.listSegments(id);
+  const longerSentence = 'I will write the long incident report for the payment team by Monday.';
+  await services.stores.segments.updateSegmentText(segment.id, `${segment.text} ${longerSentence}`);
+
+  const turn = await askQuestion(services, 'What did we decide today?');
+
+  expect(listQuotesAndTasks(turn)).toEqual([segment.text]);
+});
+
+test('a follow-up whose task is done is no longer owed', async () => {
+  const services = await startWithSampleLibrary();
+  const [followUp] = await listUntrackedFollowUps(services, null);
+  await addTask(services, { status: 'done' }, { insightId: followUp.id });
+
+  const { answer } = await askQuestion(services, 'What does Dana need to do?');
+
+  expect(answer.text).not.toContain('pricing sheet');
+});
+
+test('"my day" means today', async () => {
+  const { answer } = await askQuestion(await startWithSampleLibrary(), 'Summarize my day');
+
+  expect(new Set(answer.citations.map(({ title }) => title))).toEqual(new Set(['Launch planning']));
+});
+
+test('a speaker named Me is addressed as You', async () => {
+  const services = await startWithSampleLibrary();
+  const [{ id }] = await services.stores.conversations.listConversations(1);
+  await services.stores.segments.renameSpeaker(id, 'Speaker 1', 'Me');
+
+  const { answer } = await askQuestion(services, 'What did we decide today?');
+
+  expect(answer.text).toMatch(/^\*\*You\*\* said today/);
 });

@@ -68,6 +68,12 @@ function removeSubjectNames({ text, names, taskWords }: ParsedQuestion): string 
   return removeNames(subject, names) + topic.join('');
 }
 
+/** "What do I need to do?" also means the follow-ups that have no task yet. */
+function asksForObligations({ period, taskWords }: ParsedQuestion): boolean {
+  const words = taskWords.filter((word) => word !== 'still');
+  return !period && words.length > 0 && words.every((word) => /to do$|^owes?$/.test(word));
+}
+
 function filterByTitle(
   conversations: IndexedConversation[],
   words: string[],
@@ -107,15 +113,17 @@ export async function gatherEvidence(
     const taskSegments = await stores.retrieval.listSegmentsById(
       sentTasks.flatMap((task) => task.segmentId ?? []),
     );
-    const isAboutSpeech = question.taskWords.length === 0 && refersToSpeech(question.text);
+    const suffix = asksForObligations(question) ? ' follow-ups' : '';
+    const isAboutSpeech =
+      suffix !== '' || (question.taskWords.length === 0 && refersToSpeech(question.text));
     const overview = await selectOverviewSegments(
       stores,
       isAboutSpeech ? conversations : [],
-      question,
+      { ...question, text: question.text + suffix },
       speakers,
     );
     return {
-      resolvedQuestion: topicText,
+      resolvedQuestion: topicText + suffix,
       segments: limitSegments([...taskSegments, ...overview]),
       tasks,
     };

@@ -105,6 +105,11 @@ function parseNamedDates(text: string, today: Date, direction: TimeDirection): P
   return firstDate <= lastDate ? { text: result.text, firstDate, lastDate } : null;
 }
 
+function parseCurrentDay(text: string, today: Date): Period | null {
+  const phrase = /\bmy day\b/i.exec(text)?.[0];
+  return phrase === undefined ? null : createPeriod(phrase, today, today);
+}
+
 /** Returns the first period that the English `text` names. Weeks start on Monday. */
 export function parsePeriod(
   text: string,
@@ -115,7 +120,8 @@ export function parsePeriod(
   const period =
     parseCalendarUnit(text, today) ??
     parseRollingPeriod(text, today) ??
-    parseNamedDates(text, today, direction);
+    parseNamedDates(text, today, direction) ??
+    parseCurrentDay(text, today);
   if (!period) return null;
   const sinceText = SINCE_PATTERN.exec(text.slice(0, text.indexOf(period.text)))?.[0];
   if (sinceText === undefined || period.firstDate > currentDate) return period;

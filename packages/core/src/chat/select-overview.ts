@@ -2,7 +2,7 @@ import type { InsightKind } from '@saidso/contracts/analyse';
 import { MAX_ASK_SEGMENT_COUNT } from '@saidso/contracts/ask';
 import { detectInsightKind } from '@saidso/contracts/question-terms';
 
-import { isConfirmedInsight } from '../insights/insight';
+import { type InsightListItem, isConfirmedInsight } from '../insights/insight';
 import type {
   IndexedConversation,
   IndexedSpeaker,
@@ -21,6 +21,20 @@ const MAX_INSIGHT_CONVERSATION_COUNT = 100;
 const MAX_SUMMARY_CONVERSATION_COUNT = 8;
 const FIRST_PERSON_PATTERN = /\b(?:I|let me)\b/i;
 
+function matchesPerson(
+  insight: InsightListItem,
+  question: ParsedQuestion,
+  hasUserSpeaker: boolean,
+): boolean {
+  const owner = insight.owner ?? insight.speaker;
+  if (insight.kind !== 'followup' || !isAboutUser(question)) return includesPerson(question, owner);
+  // Until the user names a speaker "Me", any promise in the first person may be theirs.
+  return hasUserSpeaker
+    ? isUserName(owner ?? '')
+    : owner === insight.speaker && FIRST_PERSON_PATTERN.test(insight.evidence ?? insight.text);
+}
+
+/** Reduces each segment's text to its insight's evidence, so that no other sentence is quoted. */
 async function listInsightSegments(
   stores: Stores,
   conversationId: string,
@@ -29,17 +43,18 @@ async function listInsightSegments(
   hasUserSpeaker: boolean,
 ): Promise<RetrievedSegment[]> {
   const insights = (await stores.insights.listInsights(conversationId)).filter(
-    (insight) => insight.kind === kind && isConfirmedInsight(insight),
+    (insight) =>
+      insight.kind === kind &&
+      isConfirmedInsight(insight) &&
+      matchesPerson(insight, question, hasUserSpeaker) &&
+      // In a question about tasks, the status of an insight's task decides.
+      (question.taskWords.length === 0 || insight.taskId === null),
   );
   const segmentIds = insights.flatMap((insight) => insight.segmentId ?? []);
-  return (await stores.retrieval.listSegmentsById(segmentIds)).filter(({ id, speaker, text }) => {
-    const owner = insights.find((insight) => insight.segmentId === id)?.owner ?? speaker;
-    if (kind !== 'followup' || !isAboutUser(question)) return includesPerson(question, owner);
-    // Until the user names a speaker "Me", any promise in the first person may be theirs.
-    return hasUserSpeaker
-      ? isUserName(owner ?? '')
-      : owner === speaker && FIRST_PERSON_PATTERN.test(text);
-  });
+  return (await stores.retrieval.listSegmentsById(segmentIds)).map((segment) => ({
+    ...segment,
+    text: insights.find(({ segmentId }) => segmentId === segment.id)?.evidence ?? segment.text,
+  }));
 }
 
 /** Returns the segments behind the key points, then the longest of the others. */

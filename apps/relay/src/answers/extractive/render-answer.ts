@@ -49,6 +49,7 @@ export function renderTasks(tasks: AskTask[], omittedCount: number, currentDate:
 
 function renderAttribution({ segment }: CandidateSentence, currentDate: string): string {
   const occasion = `${formatDay(segment.recordingDate, currentDate)}, in “${escapeMarkdown(segment.title)}”:`;
+  if (segment.speaker?.toLowerCase() === 'me') return `**You** said ${occasion}`;
   return segment.speaker?.trim()
     ? `**${escapeMarkdown(segment.speaker)}** said ${occasion}`
     : `Someone said ${occasion}`;
