@@ -14,9 +14,17 @@ export interface Analysis extends Pick<
   insights: Insight[];
 }
 
+export interface UntrackedFollowUp extends Pick<Insight, 'id' | 'text' | 'owner' | 'deadline'> {
+  conversationTitle: string;
+}
+
 export interface InsightStore {
   /** In the order in which they were said. Includes dismissed insights. */
   listInsights(conversationId: string): Promise<InsightListItem[]>;
+  /** The confirmed follow-ups that have no task, the newest conversation's first. */
+  listUntrackedFollowUps(
+    scope: { conversationId: string } | { createdSince: Date },
+  ): Promise<UntrackedFollowUp[]>;
   getInsight(id: string): Promise<Insight | null>;
   insertInsight(insight: Insight): Promise<void>;
   updateInsight(id: string, changes: InsightChanges): Promise<void>;

@@ -1,4 +1,5 @@
 import type { Services } from '../services';
+import { listSpeakers } from '../transcripts/speakers';
 import { getOwnerKey } from './task-owner';
 
 const MAX_SUGGESTION_COUNT = 8;
@@ -9,8 +10,7 @@ export async function listOwnerCandidates(
   conversationId: string | null,
 ): Promise<string[]> {
   const segments = conversationId ? await stores.segments.listSegments(conversationId) : [];
-  const speakers = new Set(segments.flatMap(({ speaker }) => speaker ?? []));
-  const names = [...speakers, ...(await stores.tasks.listOwners())];
+  const names = [...listSpeakers(segments), ...(await stores.tasks.listOwners())];
   return [...new Map(names.map((name) => [getOwnerKey(name), name])).values()];
 }
 

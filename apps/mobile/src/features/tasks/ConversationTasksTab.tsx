@@ -13,6 +13,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { QueryContent } from '../../providers/QueryContent';
+import { FollowUpsPrompt } from './FollowUpsPrompt';
 import { useConversationTasksQuery } from './task-queries';
 import { openNewTask } from './task-route';
 import { TaskList } from './TaskList';
@@ -48,5 +49,10 @@ export function ConversationTasksTab({ conversation }: { conversation: Conversat
     );
   }
 
-  return <QueryContent query={query}>{renderTasks}</QueryContent>;
+  return (
+    <>
+      <FollowUpsPrompt conversationId={conversation.id} />
+      <QueryContent query={query}>{renderTasks}</QueryContent>
+    </>
+  );
 }

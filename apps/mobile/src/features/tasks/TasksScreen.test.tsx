@@ -24,6 +24,17 @@ async function saveForm() {
 }
 
 describe('the Tasks tab', () => {
+  test('makes a task of a follow-up without the editor', async () => {
+    const { services, renderRoute } = await startTestApp();
+    await loadFollowUpInsight(services);
+    await renderRoute('/tasks');
+
+    await pressButton('Review 1 follow-up');
+    await pressButton(/Dana will send/);
+
+    expect(await screen.findByRole('checkbox', { name: /Dana will send/ })).toBeOnTheScreen();
+  });
+
   test('flags a task as overdue when midnight passes', async () => {
     const { device, services, renderRoute } = await startTestApp();
     await addTask(services, { deadline: TODAY });

@@ -14,6 +14,7 @@ import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { QueryContent } from '../../providers/QueryContent';
+import { FollowUpsPrompt } from './FollowUpsPrompt';
 import { useTaskListQuery } from './task-queries';
 import { openNewTask } from './task-route';
 import { TaskFilterBar } from './TaskFilterBar';
@@ -69,6 +70,7 @@ export function TasksScreen(): ReactNode {
         )}
       </TabHeader>
       {hasTasks && <TaskFilterBar filter={filter} onChange={applyFilter} />}
+      {!isFiltered && <FollowUpsPrompt conversationId={null} />}
       <QueryContent query={query}>{renderTasks}</QueryContent>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type { InsightListItem } from '@saidso/core/insights/insight';
 import type { InsightStore } from '@saidso/core/insights/insight-store';
 import { reconcileInsights } from '@saidso/core/insights/reconcile-insights';
-import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, inArray, sql } from 'drizzle-orm';
 
 import type { Database, Reader } from '../database';
 import { insertRows } from '../insert-rows';
@@ -32,6 +32,26 @@ export function createInsightStore(database: Database): InsightStore {
   const { reader } = database;
   return {
     listInsights: (conversationId) => selectInsights(reader, conversationId),
+
+    async listUntrackedFollowUps(scope) {
+      const { id, text, owner, deadline } = insights;
+      return reader
+        .select({ id, text, owner, deadline, conversationTitle: conversations.title })
+        .from(conversations)
+        .crossJoin(insights)
+        .leftJoin(segments, eq(segments.id, insights.segmentId))
+        .where(
+          and(
+            'conversationId' in scope
+              ? eq(conversations.id, scope.conversationId)
+              : gte(conversations.createdAt, scope.createdSince),
+            eq(insights.conversationId, conversations.id),
+            sql`kind = 'followup' AND NOT dismissed AND NOT suggested`,
+            sql`NOT EXISTS (SELECT 1 FROM tasks WHERE insight_id = insights.id)`,
+          ),
+        )
+        .orderBy(desc(conversations.createdAt), segments.startMs);
+    },
 
     async getInsight(id) {
       const [insight] = await reader.select().from(insights).where(eq(insights.id, id));
