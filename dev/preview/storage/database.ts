@@ -10,6 +10,8 @@ declare const sqlite3InitModule: (options: {
   wasmBinary: ArrayBuffer;
 }) => Promise<Sqlite3Static & CipherApi>;
 
+const DATABASE_PATH = '/saidso.db';
+
 let runtime: { sqlite: Sqlite3Static; pool: SAHPoolUtil } | undefined;
 let database: Database | undefined;
 
@@ -23,11 +25,30 @@ async function loadRuntime(storageName: string): Promise<NonNullable<typeof runt
   return { sqlite, pool };
 }
 
+async function openDatabaseFile(storageName: string): Promise<Database> {
+  runtime ??= await loadRuntime(storageName);
+  const connection = new runtime.sqlite.oo1.DB(DATABASE_PATH, 'c', 'multipleciphers-opfs-sahpool');
+  connection.exec("PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4");
+  return connection;
+}
+
+/** Replaces the database with a plaintext SQLite file, which it encrypts under `hexKey`. */
+export async function importDatabase(
+  storageName: string,
+  bytes: Uint8Array,
+  hexKey: string,
+): Promise<void> {
+  runtime ??= await loadRuntime(storageName);
+  await runtime.pool.importDb(DATABASE_PATH, bytes);
+  const connection = await openDatabaseFile(storageName);
+  connection.exec(`PRAGMA rekey = "x'${hexKey}'"`);
+  connection.close();
+}
+
 export const databaseApi = {
   async openDatabase(storageName: string, hexKey: string): Promise<void> {
-    runtime ??= await loadRuntime(storageName);
-    database = new runtime.sqlite.oo1.DB('/saidso.db', 'c', 'multipleciphers-opfs-sahpool');
-    database.exec(`PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; PRAGMA key = "x'${hexKey}'"`);
+    database = await openDatabaseFile(storageName);
+    database.exec(`PRAGMA key = "x'${hexKey}'"`);
   },
 
   executeStatement(sql: string, parameters: SqlValue[]): unknown[][] {
