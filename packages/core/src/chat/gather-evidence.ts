@@ -33,7 +33,7 @@ interface EvidenceQuery {
   speakers: IndexedSpeaker[];
 }
 
-export interface Evidence {
+interface Evidence {
   resolvedQuestion: string;
   segments: RetrievedSegment[];
   tasks: RetrievedTask[];

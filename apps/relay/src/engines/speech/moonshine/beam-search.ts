@@ -38,7 +38,7 @@ interface SearchOptions {
   foldedTokenTexts: string[];
 }
 
-export interface SearchResult {
+interface SearchResult {
   tokens: number[];
   logProbability: number;
   /** The best hypothesis reached `maxTokenCount`, which in practice means that the model looped. */
