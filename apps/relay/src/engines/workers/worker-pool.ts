@@ -1,6 +1,5 @@
-import PQueue from 'p-queue';
-
 import { RelayError } from '../../relay-error';
+import { RoundRobinQueue } from './round-robin-queue';
 import { type WorkerOptions, WorkerProcess } from './worker-process';
 import type { TaskHandlers, TaskOptions, TaskPriority } from './worker-protocol';
 
@@ -13,7 +12,7 @@ interface WorkerSlot {
 /** Runs tasks in child processes, restarting one that exits and retrying its task once. */
 export class WorkerPool<Handlers extends TaskHandlers> {
   private readonly options: WorkerOptions;
-  private readonly queues: Record<TaskPriority, PQueue>;
+  private readonly queues: Record<TaskPriority, RoundRobinQueue>;
   /** Least recently used first, so that live tasks do not always suspend the same file task. */
   private slots: WorkerSlot[];
   private isClosed = false;
@@ -21,8 +20,8 @@ export class WorkerPool<Handlers extends TaskHandlers> {
   constructor(workerCount: number, options: WorkerOptions) {
     this.options = options;
     this.queues = {
-      live: new PQueue({ concurrency: workerCount }),
-      file: new PQueue({ concurrency: workerCount }),
+      live: new RoundRobinQueue(workerCount),
+      file: new RoundRobinQueue(workerCount),
     };
     this.slots = Array.from({ length: workerCount }, () => ({
       worker: new WorkerProcess(options),
@@ -40,7 +39,8 @@ export class WorkerPool<Handlers extends TaskHandlers> {
     options: TaskOptions,
   ): Promise<Awaited<ReturnType<Handlers[Method]>>> {
     type Output = Awaited<ReturnType<Handlers[Method]>>;
-    return this.queues[options.priority].add(async (): Promise<Output> => {
+    // All tasks of one request share its signal.
+    return this.queues[options.priority].addTask(options.signal, async (): Promise<Output> => {
       options.signal.throwIfAborted();
       const slot = this.acquireSlot(options.priority);
       const attemptTask = (): Promise<Output> =>
