@@ -35,6 +35,13 @@ export function FollowUpsSheet({ followUps, onClose }: FollowUpsSheetProps): Rea
       description={t('followUps.hint')}
       onClose={onClose}
     >
+      <Button
+        variant="outline"
+        size="compact"
+        label={t('followUps.addAll', { count: followUps.length })}
+        isLoading={trackMutation.isPending}
+        onPress={() => trackMutation.mutate(followUps)}
+      />
       <ListGroup>
         {followUps.map((followUp) => (
           <ListRow
@@ -46,11 +53,6 @@ export function FollowUpsSheet({ followUps, onClose }: FollowUpsSheetProps): Rea
           />
         ))}
       </ListGroup>
-      <Button
-        label={t('followUps.addAll', { count: followUps.length })}
-        isLoading={trackMutation.isPending}
-        onPress={() => trackMutation.mutate(followUps)}
-      />
     </BottomSheet>
   );
 }

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import { PlayMomentButton } from '../insights/PlayMomentButton';
+import { SpeakerSample } from './SpeakerSample';
 
 interface SpeakerCardProps extends SpeakingTime {
   sample: Segment | undefined;
@@ -46,18 +46,7 @@ export function SpeakerCard({
           />
         )}
       </View>
-      {sample && (
-        <PlayMomentButton
-          startMs={sample.startMs}
-          speaker={null}
-          text={sample.text}
-          className="gap-1"
-        >
-          <AppText variant="detail" color="secondary" numberOfLines={2}>
-            {sample.text}
-          </AppText>
-        </PlayMomentButton>
-      )}
+      {sample && <SpeakerSample segment={sample} />}
       {children}
     </Card>
   );

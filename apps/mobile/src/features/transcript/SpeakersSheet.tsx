@@ -24,23 +24,22 @@ export function SpeakersSheet({
   const { t } = useTranslation('transcript');
   const { data: knownNames = [] } = useSpeakerNamesQuery();
   const renameMutation = useRenameSpeakerMutation(conversationId);
-  const [selectedSpeaker, setSelectedSpeaker] = useState<string | null>(null);
-  const [name, setName] = useState('');
+  const [draft, setDraft] = useState<{ speaker: string; name: string } | null>(null);
   const speakingTimes = useMemo(() => computeSpeakingTimes(segments), [segments]);
   const speakers = speakingTimes.map(({ speaker }) => speaker);
-  const editedSpeaker = selectedSpeaker ?? speakers.find(isSpeakerLabel);
+  // A draft ends when its speaker is renamed.
+  const { speaker: editedSpeaker, name } =
+    draft && speakers.includes(draft.speaker)
+      ? draft
+      : { speaker: speakers.find(isSpeakerLabel), name: '' };
   // Two speakers with one name cannot be separated again, so a single tap must not join them.
   const candidates = [...new Set([t('speakers.user'), ...knownNames])].filter(
     (candidate) => !speakers.includes(candidate),
   );
 
-  function selectSpeaker(speaker: string | null): void {
-    setSelectedSpeaker(speaker);
-    setName('');
-  }
-
   function saveName(oldName: string, newName: string): void {
-    renameMutation.mutate({ oldName, newName }, { onSuccess: () => selectSpeaker(null) });
+    if (newName.trim() === oldName) setDraft(null);
+    else renameMutation.mutate({ oldName, newName });
   }
 
   return (
@@ -56,14 +55,14 @@ export function SpeakersSheet({
           {...speakingTime}
           speaker={speaker}
           sample={findSpeakerSample(segments, speaker)}
-          onRename={() => selectSpeaker(speaker)}
+          onRename={() => setDraft({ speaker, name: '' })}
         >
           {speaker === editedSpeaker && (
             <SpeakerNameForm
               name={name}
               candidates={candidates}
               isSaving={renameMutation.isPending}
-              onChangeName={setName}
+              onChangeName={(typedName) => setDraft({ speaker, name: typedName })}
               onSave={(newName) => saveName(speaker, newName)}
             />
           )}
