@@ -11,18 +11,20 @@ const OPENING_SENTENCE_COUNT = 8;
 /** In a long conversation, the words of its topic recur at least this often. */
 const MIN_MENTIONS_PER_SENTENCE = 0.025;
 
+const INTENTION = String.raw`(?:let's|(?:I|we)(?:'ll| will|(?:'\w+)? (?:\w+ )?(?:going|want(?:ed)?|like|here|need) to))`;
 const ANNOUNCEMENT = [
-  String.raw`(?:I|we)(?:'ll| will|(?:'\w+)? (?:\w+ )?(?:going|want(?:ed)?|like|here|need) to) (?:be )?(?:(?:talk(?:ing)?|tell you|speak|chat)(?: to you| today)? about|discuss|go (?:through|over)|sort out|figure out|review|look at|cover)`,
+  String.raw`${INTENTION} (?:be )?(?:(?:talk(?:ing)?|tell you|speak|chat)(?: to you| today)? about|discuss|go (?:through|over)|sort out|figure out|review|look at|cover)`,
   String.raw`(?:I'm|we're) (?:calling|talking) about`,
   String.raw`(?:today|(?:this|today's|my) (?:meeting|call|talk|lecture|episode)) is (?:all )?(?:about|on)`,
   String.raw`(?:the main thing|(?:the|our|my|today's) (?:topic|subject))(?: for)?(?: today)? is`,
   String.raw`(?:I would like|I'd like|I'm calling) to(?! (?:know|start|begin|thank|welcome|introduce|say|share|show|present|tell|talk|ask)\b)`,
 ].join('|');
 const ANNOUNCEMENT_PATTERN = new RegExp(
-  String.raw`\b(?:${ANNOUNCEMENT}) (?:the |our |an? |some )?(.+?)(?=[,.;:?!]| - | (?:today|because|so|which|that|by|and (?:what|how|why|then|I|we))\b)`,
+  String.raw`\b(?:${ANNOUNCEMENT}) (?:the |our |an? |some )?(.+?)(?=[,.;:?!]| - | (?:today|briefly|first|because|so|which|that|by|and (?:what|how|why|then|I|we))\b)`,
   'i',
 );
-const CONTEXT_WORD_PATTERN = /\b(?:I|we|you|it|they|them|this|these|those|bit|little|things?)\b/i;
+const CONTEXT_WORD_PATTERN =
+  /\b(?:I|we|you|it|they|them|this|these|those|bit|little|research|work|things?)\b/i;
 
 function parseAnnouncement({ cleanText }: EditedSentence): string | undefined {
   const topic = ANNOUNCEMENT_PATTERN.exec(cleanText)?.[1]?.replace(/\b(?:my|our|your) /g, '');
@@ -31,18 +33,19 @@ function parseAnnouncement({ cleanText }: EditedSentence): string | undefined {
     topic.length <= MAX_TITLE_LENGTH &&
     !CONTEXT_WORD_PATTERN.test(topic) &&
     countDisfluencies(`${topic}.`) === 0;
-  return isUsable ? capitalizeText(topic) : undefined;
+  return isUsable ? topic : undefined;
 }
 
 /** Finds the subject that a speaker names at the start: "Today we'll talk about inflation". */
 export function findAnnouncedTopic(sentences: readonly EditedSentence[]): string | undefined {
   const spokenLemmas = sentences.flatMap(({ cleanTokens }) => listTopicLemmas(cleanTokens));
-  return sentences
+  const announcedTopic = sentences
     .slice(0, OPENING_SENTENCE_COUNT)
     .flatMap((sentence) => parseAnnouncement(sentence) ?? [])
     .find((topic) => {
-      const topicLemmas = listTopicLemmas(tagTokens(topic.toLowerCase()));
-      const mentionCount = spokenLemmas.filter((lemma) => topicLemmas.includes(lemma)).length;
+      const topicLemmas = new Set(tagTokens(topic).map(({ lemma }) => lemma));
+      const mentionCount = spokenLemmas.filter((lemma) => topicLemmas.has(lemma)).length;
       return mentionCount > sentences.length * MIN_MENTIONS_PER_SENTENCE;
     });
+  return announcedTopic && capitalizeText(announcedTopic);
 }

@@ -1,27 +1,31 @@
-import type { NotesRequest } from '@saidso/contracts/analyse';
-
+import { isContentToken, tagTokens } from '../../text/tag-tokens';
 import type { Chapter } from '../notes/note-schemas';
 import { rankImportantSentences } from './rank-sentences';
+import type { ScoredSentence } from './scored-sentence';
 import type { Topic } from './split-topics';
 
 /** A bare title serves a listener better than a weak description. */
-const MIN_DESCRIPTION_IMPORTANCE = 1;
+const MIN_DESCRIPTION_IMPORTANCE = 1.2;
 
-/** Describes each topic by its best sentence that is neither in the summary nor a quote. */
+/** Describes each topic by the best of `unusedSentences` that mentions a word of its title. */
 export function composeChapters(
   topics: readonly Topic[],
-  { summary, insights }: NotesRequest,
+  unusedSentences: ReadonlySet<ScoredSentence>,
 ): Chapter[] {
-  const quotes = new Set(insights.filter(({ kind }) => kind === 'quote').map(({ text }) => text));
   return topics.map(({ title, sentences }) => {
-    const unusedSentences = sentences.filter(
-      ({ text, cleanText }) => !summary.includes(cleanText) && !quotes.has(text),
+    const titleLemmas = tagTokens(title.toLowerCase())
+      .filter(isContentToken)
+      .map(({ lemma }) => lemma);
+    const candidates = sentences.filter(
+      (sentence) =>
+        unusedSentences.has(sentence) &&
+        sentence.cleanTokens.some(({ lemma }) => titleLemmas.includes(lemma)),
     );
+    const [description] = rankImportantSentences(candidates, 1, MIN_DESCRIPTION_IMPORTANCE);
     return {
       segmentIndex: sentences[0]?.segmentIndex ?? 0,
       title,
-      summary:
-        rankImportantSentences(unusedSentences, 1, MIN_DESCRIPTION_IMPORTANCE)[0]?.cleanText ?? '',
+      summary: description?.cleanText ?? '',
     };
   });
 }

@@ -10,7 +10,7 @@ import { isAcceptance } from './replies';
 import { createClaim, type ScoredSentence } from './scored-sentence';
 import { isTopicToken } from './topic-words';
 
-const PRONOUNS = new Set(['it', 'that', 'this', 'them', 'those']);
+const PRONOUNS = new Set(['it', 'that', 'this', 'them', 'those', 'one', 'more']);
 const MAX_ANTECEDENT_DISTANCE = 2;
 const PROPOSAL_PATTERN =
   /^(?:Why don't|Shall|Should|Could|Can|How about) we (?:just )?(?!.* or )(.+)\?$/;

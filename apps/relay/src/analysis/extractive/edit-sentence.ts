@@ -4,7 +4,7 @@ import { removeCourtesies } from './remove-courtesies';
 
 /** They link a sentence to the one before it, which the notes do not show. */
 const CONNECTIVE_PATTERN =
-  /^(?:(?:then|also|again|in fact|of course|for (?:example|instance)|in other words|after all),? |(?:however|instead|meanwhile|finally|overall|remember|you see), |(?:now|however) (?=(?:the|there|if)\b)|- )+/i;
+  /^(?:(?:then|also|again|actually|on the other hand|in fact|of course|for (?:example|instance)|in other words|after all),? |(?:however|instead|meanwhile|finally|overall|remember|you see|(?:bear|keep) in mind|lastly|more specifically), |(?:now|however) (?=(?:the|there|if)\b)|- |because (?!.*, (?:I|we|you|they|it|the)\b)|because (?=remember))+/i;
 
 /** Only announces the statement that follows: "The takeaway here is that", "What we found is that". */
 const FRAMING_CLAUSE_PATTERN = new RegExp(

@@ -1,4 +1,4 @@
-import type { NotesRequest } from '@saidso/contracts/analyse';
+import type { InsightKind, NotesRequest } from '@saidso/contracts/analyse';
 import type { EngineInfo } from '@saidso/contracts/engine-info';
 
 import { CLASSIFIER_NAME } from '../../engines/classifier/classifier-name';
@@ -14,14 +14,18 @@ import {
 } from '../notes/note-schemas';
 import { findAnnouncedTopic } from './announced-topic';
 import { composeChapters } from './chapters';
+import { excludeEvidence } from './exclude-evidence';
 import { composeFollowUpMessage } from './follow-up-message';
-import { formatTitle } from './format-title';
+import { formatTitle, formatTopicList } from './format-title';
 import { scoreKeyPhrases } from './key-phrases';
 import { pickInsights } from './pick-insights';
 import { pickSummary } from './pick-summary';
 import { type ScoredSentence, scoreSentences } from './scored-sentence';
 import { splitTopics } from './split-topics';
 import { composeStudyNotes } from './study-notes';
+
+/** Three sentences cannot show the range of a conversation this long. */
+const MIN_SENTENCE_COUNT_FOR_TOPIC_LIST = 120;
 
 /** Fills the analysis and every note style with the transcript's own sentences. */
 export class ExtractiveDrafter implements Drafter {
@@ -36,25 +40,50 @@ export class ExtractiveDrafter implements Drafter {
 
   async draftAnalysis(): Promise<AnalysisDraft> {
     const insights = pickInsights(this.sentences);
-    const title =
-      findAnnouncedTopic(this.sentences) ??
-      formatTitle(scoreKeyPhrases(this.sentences, this.wordVectors).values());
-    return { title, ...pickSummary(this.sentences, insights), insights };
+    const keyPhrases = [...scoreKeyPhrases(this.sentences, this.wordVectors).values()];
+    const { summary, keyPoints } = pickSummary(this.sentences, insights);
+    const isLong = this.sentences.length >= MIN_SENTENCE_COUNT_FOR_TOPIC_LIST;
+    return {
+      title: findAnnouncedTopic(this.sentences) ?? formatTitle(keyPhrases),
+      summary: isLong ? `${formatTopicList(keyPhrases)} ${summary}`.trim() : summary,
+      keyPoints,
+      insights,
+    };
   }
 
   async draftHeadings(): Promise<NoteHeadings> {
     return ENGLISH_HEADINGS;
   }
 
-  async draftStudyNotes({ summary }: NotesRequest): Promise<StudyNotes> {
-    return composeStudyNotes(splitTopics(this.sentences, this.wordVectors), summary);
+  async draftStudyNotes(analysis: NotesRequest): Promise<StudyNotes> {
+    const topics = splitTopics(this.sentences, this.wordVectors);
+    return composeStudyNotes(topics, this.findUnusedSentences(analysis, 'followup'));
   }
 
   async draftChapters(analysis: NotesRequest): Promise<Chapter[]> {
-    return composeChapters(splitTopics(this.sentences, this.wordVectors), analysis);
+    const topics = splitTopics(this.sentences, this.wordVectors);
+    return composeChapters(topics, this.findUnusedSentences(analysis, 'quote'));
   }
 
   async draftFollowUpMessage(analysis: NotesRequest): Promise<FollowUpMessage> {
     return composeFollowUpMessage(analysis, this.sentences);
+  }
+
+  /** Returns the sentences that are neither in the summary nor an insight of `listedKind`. */
+  private findUnusedSentences(
+    { segments, summary, insights }: NotesRequest,
+    listedKind: InsightKind,
+  ): Set<ScoredSentence> {
+    const indexById = new Map(segments.map(({ id }, index) => [id, index]));
+    const claims = insights.flatMap(({ kind, segmentId, evidence }) =>
+      kind === listedKind && segmentId && evidence
+        ? { evidence, segmentIndex: indexById.get(segmentId) ?? -1 }
+        : [],
+    );
+    return new Set(
+      excludeEvidence(this.sentences, claims).filter(
+        ({ cleanText }) => !summary.includes(cleanText),
+      ),
+    );
   }
 }

@@ -1,8 +1,9 @@
 import { capitalizeText } from '../../text/remove-fillers';
-import type { KeyPhrase } from './key-phrases';
+import { isEstablished, isTerm, type KeyPhrase, sortByScore } from './key-phrases';
 
 export const MAX_TITLE_LENGTH = 50;
 const MIN_RELATIVE_SCORE = 0.3;
+const LISTED_TOPIC_COUNT = 5;
 
 /** Prefers "programming aptitude" to "aptitude". */
 function expandPhrase(phrase: KeyPhrase, rankedPhrases: readonly KeyPhrase[]): KeyPhrase {
@@ -15,20 +16,35 @@ function expandPhrase(phrase: KeyPhrase, rankedPhrases: readonly KeyPhrase[]): K
   return expansion ?? phrase;
 }
 
-/** Joins the two best phrases that share no word: "Launch date and marketing budget". */
-export function formatTitle(phrases: Iterable<KeyPhrase>): string {
-  const rankedPhrases = [...phrases].sort((first, second) => second.score - first.score);
+/** Returns up to `count` of the best phrases that share no word. */
+function pickDistinctPhrases(phrases: readonly KeyPhrase[], count: number): KeyPhrase[] {
   // A phrase that was said once may be incidental, or a recognition error.
-  const repeatedPhrases = rankedPhrases.filter(({ occurrenceCount }) => occurrenceCount > 1);
-  const bestPhrase = repeatedPhrases[0] ?? rankedPhrases[0];
-  if (!bestPhrase) return '';
-  const first = expandPhrase(bestPhrase, repeatedPhrases);
-  const others = repeatedPhrases.filter(
-    ({ lemmas }) => !lemmas.some((lemma) => first.lemmas.includes(lemma)),
-  );
-  const title =
-    others[0] && others[0].score >= first.score * MIN_RELATIVE_SCORE
-      ? `${first.text} and ${expandPhrase(others[0], others).text}`
-      : first.text;
+  let candidates = sortByScore(phrases).filter(({ occurrenceCount }) => occurrenceCount > 1);
+  const pickedPhrases: KeyPhrase[] = [];
+  while (candidates[0] && pickedPhrases.length < count) {
+    const phrase = expandPhrase(candidates[0], candidates);
+    pickedPhrases.push(phrase);
+    candidates = candidates.filter(
+      ({ lemmas }) => !lemmas.some((lemma) => phrase.lemmas.includes(lemma)),
+    );
+  }
+  return pickedPhrases;
+}
+
+/** Joins the two best phrases: "Launch date and marketing budget". */
+export function formatTitle(phrases: readonly KeyPhrase[]): string {
+  const [first = sortByScore(phrases)[0], second] = pickDistinctPhrases(phrases, 2);
+  if (!first) return '';
+  const isSecondUseful =
+    second !== undefined &&
+    second.score >= first.score * MIN_RELATIVE_SCORE &&
+    (isEstablished(second) || !isTerm(first));
+  const title = isSecondUseful ? `${first.text} and ${second.text}` : first.text;
   return capitalizeText(title.length <= MAX_TITLE_LENGTH ? title : first.text);
+}
+
+export function formatTopicList(phrases: readonly KeyPhrase[]): string {
+  const topics = pickDistinctPhrases(phrases, LISTED_TOPIC_COUNT).map(({ text }) => text);
+  if (topics.length < LISTED_TOPIC_COUNT) return '';
+  return `Topics: ${topics.join(', ')}.`;
 }

@@ -7,7 +7,13 @@ import { isTopicToken } from './topic-words';
 const MAX_PHRASE_TOKEN_COUNT = 3;
 const UNKNOWN_WORD_RANK = 10_000;
 const BASE_SENTENCE_WEIGHT = 0.4;
+const MIN_SUBJECT_OCCURRENCE_COUNT = 3;
+const MIN_PLURAL_FRACTION = 0.3;
 const MIN_ACTION_PROBABILITY = 0.2;
+
+/** One capitalized word is more often a colleague than a subject. */
+const LONE_NAME_PATTERN = /^\p{Lu}\p{Ll}+$/u;
+const LONE_NAME_FACTOR = 0.4;
 
 /** These are too generic alone, but complete a compound: "branch hours", "corner case". */
 const COMPOUND_HEADS = new Set(['case', 'hour', 'time', 'name']);
@@ -21,6 +27,12 @@ export interface KeyPhrase {
   lemmas: string[];
   occurrenceCount: number;
   score: number;
+}
+
+interface Occurrence {
+  tokens: Token[];
+  /** The importance of its sentence. */
+  weight: number;
 }
 
 /** Yields each run of up to three topic tokens that ends in a noun. */
@@ -52,42 +64,81 @@ function listPersonWords(sentences: readonly ScoredSentence[]): Set<string> {
   return new Set(names.join(' ').toLowerCase().split(' '));
 }
 
+function joinTokens(tokens: readonly Token[]): string {
+  return tokens.map((token) => token.text).join(' ');
+}
+
+function listOccurrences(sentence: ScoredSentence): Occurrence[] {
+  const { cleanText, cleanTokens, getProbability, readability } = sentence;
+  const relevance = Math.max(getProbability('decision'), getProbability('key_point'));
+  // Greetings and garbled speech say little about the subject.
+  const weight = Math.sqrt(readability) * (BASE_SENTENCE_WEIGHT + relevance);
+  const paddedText = ` ${cleanText.replace(/[^\p{L}\p{N} -]/gu, ' ')} `;
+  // The tagger splits words at hyphens, so a run can start inside "low-level".
+  return [...listNounPhrases(cleanTokens)]
+    .filter((tokens) => paddedText.includes(` ${joinTokens(tokens)} `))
+    .map((tokens) => ({ tokens, weight }));
+}
+
+/** Prefers the plural, which suits a heading, and lowercase, as a capital may only start a sentence. */
+function pickSpelling(occurrences: readonly Occurrence[]): string {
+  const texts = occurrences.map(({ tokens }) => joinTokens(tokens));
+  const plurals = texts.filter((text) => text.endsWith('s'));
+  const candidates = plurals.length >= texts.length * MIN_PLURAL_FRACTION ? plurals : texts;
+  return candidates.find((text) => text === text.toLowerCase()) ?? candidates[0] ?? '';
+}
+
+function scoreOccurrences(occurrences: readonly Occurrence[], wordVectors: WordVectors): number {
+  let score = 0;
+  for (const [index, { tokens, weight }] of occurrences.entries()) {
+    // A term says more than any one of its words.
+    const termWeight = index > 0 ? tokens.length : 1;
+    for (const token of tokens)
+      score +=
+        (termWeight * weight * getSpecificity(token, wordVectors)) / Math.sqrt(tokens.length);
+  }
+  return score;
+}
+
 /** Scores noun phrases by how often they occur, in how important sentences, and by their rarity in English. */
 export function scoreKeyPhrases(
   sentences: readonly ScoredSentence[],
   wordVectors: WordVectors,
 ): Map<string, KeyPhrase> {
   const personWords = listPersonWords(sentences);
+  const occurrencesByKey = new Map<string, Occurrence[]>();
+  for (const occurrence of sentences.flatMap(listOccurrences)) {
+    if (occurrence.tokens.some((token) => personWords.has(token.normal))) continue;
+    const key = occurrence.tokens.map((token) => token.lemma).join(' ');
+    const occurrences = occurrencesByKey.get(key) ?? [];
+    occurrences.push(occurrence);
+    occurrencesByKey.set(key, occurrences);
+  }
+
   const phraseByKey = new Map<string, KeyPhrase>();
-  for (const { cleanTokens, getProbability, cleanText, readability } of sentences) {
-    // Greetings and garbled speech say little about the subject.
-    const weight =
-      Math.sqrt(readability) *
-      (BASE_SENTENCE_WEIGHT + Math.max(getProbability('decision'), getProbability('key_point')));
-    const paddedText = ` ${cleanText.toLowerCase().replace(/[^\p{L}\p{N} -]/gu, ' | ')} `;
-    for (const phraseTokens of listNounPhrases(cleanTokens)) {
-      const text = phraseTokens.map((token) => token.text).join(' ');
-      // The tagger splits words at hyphens, so a run can start inside "low-level".
-      const isContiguous = paddedText.includes(` ${text.toLowerCase()} `);
-      if (!isContiguous || phraseTokens.some((token) => personWords.has(token.normal))) continue;
-      const lemmas = phraseTokens.map((token) => token.lemma);
-      const phrase = phraseByKey.get(lemmas.join(' ')) ?? {
-        text,
-        lemmas,
-        occurrenceCount: 0,
-        score: 0,
-      };
-      // A capital letter may only mark the start of a sentence.
-      if (text === text.toLowerCase() && phrase.text !== phrase.text.toLowerCase())
-        phrase.text = text;
-      phrase.occurrenceCount++;
-      // Words that recur together are a term, which says more than any one of them.
-      const termWeight = phrase.occurrenceCount > 1 ? lemmas.length : 1;
-      for (const token of phraseTokens)
-        phrase.score +=
-          (termWeight * weight * getSpecificity(token, wordVectors)) / Math.sqrt(lemmas.length);
-      phraseByKey.set(lemmas.join(' '), phrase);
-    }
+  for (const [key, occurrences] of occurrencesByKey) {
+    const text = pickSpelling(occurrences);
+    const factor = LONE_NAME_PATTERN.test(text) ? LONE_NAME_FACTOR : 1;
+    phraseByKey.set(key, {
+      text,
+      lemmas: key.split(' '),
+      occurrenceCount: occurrences.length,
+      score: factor * scoreOccurrences(occurrences, wordVectors),
+    });
   }
   return phraseByKey;
+}
+
+/** Several words that recur together are a technical term. */
+export function isTerm({ lemmas, occurrenceCount }: KeyPhrase): boolean {
+  return lemmas.length > 1 && occurrenceCount > 1;
+}
+
+/** Whether the phrase was said often enough to name a subject. */
+export function isEstablished(phrase: KeyPhrase): boolean {
+  return isTerm(phrase) || phrase.occurrenceCount >= MIN_SUBJECT_OCCURRENCE_COUNT;
+}
+
+export function sortByScore(phrases: readonly KeyPhrase[]): KeyPhrase[] {
+  return phrases.toSorted((first, second) => second.score - first.score);
 }

@@ -1,6 +1,7 @@
 import type { InsightKind } from '@saidso/contracts/analyse';
 
 import type { AnalysisDraft, ClaimDraft, InsightDraft } from '../drafter';
+import { excludeEvidence } from './exclude-evidence';
 import { rankImportantSentences } from './rank-sentences';
 import { createClaim, type ScoredSentence, sortInSpokenOrder } from './scored-sentence';
 
@@ -8,21 +9,6 @@ const SUMMARY_SENTENCE_COUNT = 3;
 const MAX_KEY_POINT_COUNT = 6;
 
 type Overview = Pick<AnalysisDraft, 'summary' | 'keyPoints'>;
-
-/** Drops the sentences that the notes already list as insights of `kind`. */
-function excludeInsights(
-  sentences: readonly ScoredSentence[],
-  insights: readonly InsightDraft[],
-  kind: InsightKind,
-): ScoredSentence[] {
-  const evidenceBySegment = new Map<number, string[]>();
-  for (const { segmentIndex, evidence } of insights.filter((insight) => insight.kind === kind))
-    evidenceBySegment.set(segmentIndex, [...(evidenceBySegment.get(segmentIndex) ?? []), evidence]);
-  return sentences.filter(
-    ({ segmentIndex, text }) =>
-      !evidenceBySegment.get(segmentIndex)?.some((evidence) => text.includes(evidence)),
-  );
-}
 
 function createOverview(summaryClaims: ClaimDraft[], keyPoints: ClaimDraft[]): Overview {
   return {
@@ -38,9 +24,11 @@ export function pickSummary(
   insights: readonly InsightDraft[],
 ): Overview {
   const confidentInsights = insights.filter(({ suggested }) => !suggested);
+  const listOfKind = (kind: InsightKind): InsightDraft[] =>
+    confidentInsights.filter((insight) => insight.kind === kind);
   const keyPointCount = Math.min(Math.ceil(Math.log(sentences.length + 1)), MAX_KEY_POINT_COUNT);
   const rankedSentences = rankImportantSentences(
-    excludeInsights(sentences, confidentInsights, 'followup'),
+    excludeEvidence(sentences, listOfKind('followup')),
     SUMMARY_SENTENCE_COUNT + keyPointCount,
   );
   if (rankedSentences.length === 0)
@@ -49,6 +37,6 @@ export function pickSummary(
   const otherSentences = rankedSentences.slice(SUMMARY_SENTENCE_COUNT);
   return createOverview(
     sortInSpokenOrder(rankedSentences.slice(0, SUMMARY_SENTENCE_COUNT)).map(createClaim),
-    excludeInsights(otherSentences, confidentInsights, 'decision').map(createClaim),
+    excludeEvidence(otherSentences, listOfKind('decision')).map(createClaim),
   );
 }

@@ -23,12 +23,12 @@ const COMMA_FACTOR = 0.77;
 const EMPHASIS_FACTOR = 2.2;
 const HESITATION_EXPONENT = 1.5;
 const FACTOR_BY_PATTERN = new Map([
-  [/\d\b/, 2],
+  [/\d\b(?<!100(?=%))/, 2],
   [/\b(?:should|needs?|must|have to|make sure|decided)\b/i, 2],
   [/\b(?:more|less|most|better|best|than|important|key|main)\b/i, 1.7],
   [/\b(?:I|me|my)\b/i, 0.65],
   [/\byour?\b/i, 0.7],
-  [/\b(?:this|these|those|here|that(?=[,.]))\b/i, 0.6],
+  [/\b(?:this|these|those|here|that(?=[,.]))\b/i, 0.5],
   [/\b(?:so|then)\b/i, 0.67],
 ]);
 

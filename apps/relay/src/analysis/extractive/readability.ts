@@ -18,7 +18,7 @@ const MINOR_FAULT_FACTOR = 0.78;
 
 /** It points at something that the reader cannot see, or only steers the conversation. */
 const SITUATIONAL_PATTERN =
-  /\b(?:slides?|as (?:you|we) (?:can )?see|th(?:is|ese) (?:graph|chart|image|picture)|(?:I|we|let)(?:'\w+)? (?:\w+ ){0,3}(?:talk about|tell you|show you|discuss|start (?:off|by)|come (?:back )?to|thank|acknowledge|hear))|\bthank you|^(?:Here|Tell me)\b/gi;
+  /\b(?:slides?|as (?:you|we) (?:can )?see|th(?:is|ese) (?:graph|chart|image|picture)|(?:I|we|let)(?:'\w+)? (?:\w+ ){0,3}(?:talk(?:ed|ing)? (?:about|of)|tell you|show you|discuss|start (?:off|by|telling)|summari[sz]e|come (?:back )?to|thank|acknowledge|hear))|\bthank you|^(?:Here|Hello|Tell me|Imagine|The fact that)\b/gi;
 
 /** It is vague, trails off or is interrupted. */
 const HEDGE_PATTERN =

@@ -17,11 +17,14 @@ const MIN_RAMBLING_TOKEN_COUNT = 25;
 
 const RESOLUTION_PATTERN =
   /\b(?:decid|decision|agree|approv|settl|resolv|conclud|confirm|cho[os]|pick|select|vote|opt|accept|reject|cancel|sign|okayed|yes|said|went (?:with|for)|so\b)/i;
-const UNIT_PATTERN = /^(?:a|and|dollars|euros|pounds|percent)$/;
 
 /** What a listener does at once ("Can you repeat that?"), and states, which nobody can carry out. */
 const NON_TASK_PATTERN =
   /^(?:repeat|spell|hear|hold on|hang on|bear with|speak up|have an? (?!look|go|think|word|chat|call|draft))/;
+
+/** The sentence asks what to do, or reports a wish or finished work. */
+const NON_COMMITMENT_PATTERN =
+  /^(?:(?:What|Where|How|Why) [^,]*\?|I(?: wanted|(?:'ve| have)(?: just| already)? (?!promised|agreed|offered)\w+ed) (?!.*(?:'ll|will|going to)\b).*)$/;
 
 /** A quote stays verbatim, so it must be a whole sentence in one segment that needs no editing. */
 function isQuotable({ text, cleanText, spansSegments, readability }: ScoredSentence): boolean {
@@ -44,17 +47,16 @@ export function isWorthReading(kind: InsightKind, sentence: ScoredSentence): boo
 /** "Churn dropped to 3%" reports an event, whereas "We agreed on 3%" reports a decision. */
 function canBeDecision({ text, cleanText, tokens }: ScoredSentence): boolean {
   const isReport = isPastTense(tokens) && !RESOLUTION_PATTERN.test(text);
-  const isBareFigure = tokens.every(
-    ({ normal }) => isFigureWord(normal) || UNIT_PATTERN.test(normal),
-  );
+  const isBareFigure =
+    tokens.filter(({ normal }) => isFigureWord(normal)).length > tokens.length / 2;
   const isRambling = tokens.length >= MIN_RAMBLING_TOKEN_COUNT && countDisfluencies(cleanText) > 0;
   return !isReport && !isBareFigure && !isRambling;
 }
 
 function canBeTask({ text, cleanText, tokens }: ScoredSentence): boolean {
-  if (isCourtesy(cleanText)) return false;
-  const action = parseCommitments(text)[0]?.action ?? '';
-  return tokens.some(({ normal }) => TIME_WORDS.has(normal)) || !NON_TASK_PATTERN.test(action);
+  if (isCourtesy(cleanText) || NON_COMMITMENT_PATTERN.test(cleanText)) return false;
+  const hasDeadline = tokens.some(({ normal }) => TIME_WORDS.has(normal));
+  return hasDeadline || !NON_TASK_PATTERN.test(parseCommitments(text)[0]?.action ?? '');
 }
 
 /** Checks the classifier against the sentence's grammar. An insight that fails is only suggested. */

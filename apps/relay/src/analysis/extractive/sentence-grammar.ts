@@ -4,10 +4,12 @@ import { isTopicToken } from './topic-words';
 
 const MAX_SUBJECT_TOKEN_COUNT = 9;
 
-const ANAPHORS = new Set('it its they them their he him his she her same ones'.split(' '));
+const ANAPHORS = new Set('it its they them their he him his she her same ones mine'.split(' '));
 const DEMONSTRATIVES = new Set(['this', 'that', 'these', 'those']);
 const SUBORDINATORS = new Set(['because', 'that', 'which', 'who', 'how', 'where', 'if', 'when']);
-const DEPENDENT_OPENERS = new Set(['which', 'or', 'nor', 'neither', 'not', 'just', 'whereas']);
+const DEPENDENT_OPENERS = new Set(
+  'which or nor neither not just whereas of especially possibly'.split(' '),
+);
 
 /** Speech recognition often omits the question mark. */
 const QUESTION_PATTERN =
@@ -34,21 +36,24 @@ function isDemonstrative(token: Token, index: number, tokens: readonly Token[]):
   );
 }
 
-/** Counts the pronouns and demonstratives that come before any noun that they could refer to. */
+/** Counts the pronouns and demonstratives that have no antecedent in their sentence. */
 export function countUnresolvedReferences(tokens: readonly Token[]): number {
   const nounIndex = tokens.findIndex((token) => isTopicToken(token) && token.tag !== 'ADJ');
-  const verbIndex = tokens.findIndex(isVerbToken);
   return tokens.filter((token, index) => {
     const precedesNouns = nounIndex === -1 || index < nounIndex;
     if (ANAPHORS.has(token.normal)) return precedesNouns;
-    // In "The scope of this is wide", "this" cannot mean the scope.
-    return isDemonstrative(token, index, tokens) && (precedesNouns || index < verbIndex);
+    if (!isDemonstrative(token, index, tokens)) return false;
+    // In "The scope of this is wide", "this" cannot mean a noun of its own clause.
+    const isPronoun = !['NOUN', 'ADJ'].includes(tokens[index + 1]?.tag ?? '');
+    const isInFirstClause = countVerbGroups(tokens.slice(0, index)) <= 1;
+    return precedesNouns || (isPronoun && isInFirstClause);
   }).length;
 }
 
 /** Returns the tokens before the first verb. */
 function listSubjectTokens(tokens: readonly Token[]): Token[] {
-  return tokens.slice(0, Math.max(0, tokens.findIndex(isVerbToken)));
+  const verbIndex = tokens.findIndex(isVerbToken);
+  return tokens.slice(0, verbIndex === -1 ? undefined : verbIndex);
 }
 
 /** Whether the sentence names its subject, instead of starting from "I", "we" or "it". */
@@ -66,13 +71,13 @@ function countVerbGroups(tokens: readonly Token[]): number {
 /** Whether the sentence has a verb of its own: "The evening dose, because I fall asleep" has none. */
 export function hasMainClause(tokens: readonly Token[]): boolean {
   if (DEPENDENT_OPENERS.has(tokens[0]?.normal ?? '')) return false;
-  const isFirstVerbSubordinate = listSubjectTokens(tokens).some(({ normal }) =>
-    SUBORDINATORS.has(normal),
+  const subjectTokens = listSubjectTokens(tokens);
+  // The tagger often reads a verb as a noun, so a long subject probably contains one.
+  if (subjectTokens.length > MAX_SUBJECT_TOKEN_COUNT) return true;
+  const isFirstVerbSubordinate = subjectTokens.some(
+    (token, index) => SUBORDINATORS.has(token.normal) && !isDemonstrative(token, index, tokens),
   );
-  // The tagger often reads a verb as a noun, so a long subject may hide the main one.
-  const needsSecondVerb =
-    isFirstVerbSubordinate && listSubjectTokens(tokens).length <= MAX_SUBJECT_TOKEN_COUNT;
-  return countVerbGroups(tokens) >= (needsSecondVerb ? 2 : 1);
+  return countVerbGroups(tokens) >= (isFirstVerbSubordinate ? 2 : 1);
 }
 
 function isPastVerb({ tag, normal, lemma }: Token): boolean {

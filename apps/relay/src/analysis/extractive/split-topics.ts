@@ -1,6 +1,7 @@
 import type { WordVectors } from '../../engines/glove/word-vectors';
+import { findAnnouncedTopic } from './announced-topic';
 import { formatTitle } from './format-title';
-import { type KeyPhrase, scoreKeyPhrases } from './key-phrases';
+import { isEstablished, type KeyPhrase, scoreKeyPhrases, sortByScore } from './key-phrases';
 import type { ScoredSentence } from './scored-sentence';
 import { listTopicLemmas } from './topic-words';
 
@@ -48,6 +49,18 @@ function findStartIndices(sentences: readonly ScoredSentence[], topicCount: numb
   return startIndices.sort((first, second) => first - second);
 }
 
+/** Scales each phrase's score by the share of it that falls in this topic, and sorts by the result. */
+function listDistinctivePhrases(
+  topicPhrases: ReadonlyMap<string, KeyPhrase>,
+  overallPhrases: ReadonlyMap<string, KeyPhrase>,
+): KeyPhrase[] {
+  const phrases = Array.from(topicPhrases, ([key, phrase]) => {
+    const shareInTopic = phrase.score / (overallPhrases.get(key)?.score || 1);
+    return { ...phrase, score: phrase.score * shareInTopic };
+  });
+  return sortByScore(phrases);
+}
+
 export function splitTopics(
   sentences: readonly ScoredSentence[],
   wordVectors: WordVectors,
@@ -60,17 +73,21 @@ export function splitTopics(
   const startIndices = findStartIndices(sentences, topicCount);
   const overallPhrases = scoreKeyPhrases(sentences, wordVectors);
 
-  return startIndices
-    .map((startIndex, topicIndex) => {
-      const topicSentences = sentences.slice(startIndex, startIndices[topicIndex + 1]);
-      const keyPhrases = Array.from(
-        scoreKeyPhrases(topicSentences, wordVectors),
-        ([key, phrase]) => {
-          const shareInTopic = phrase.score / (overallPhrases.get(key)?.score ?? phrase.score);
-          return { ...phrase, score: phrase.score * shareInTopic };
-        },
-      ).sort((first, second) => second.score - first.score);
-      return { title: formatTitle(keyPhrases), keyPhrases, sentences: topicSentences };
-    })
-    .filter((topic) => topic.title !== '');
+  const topics: Topic[] = [];
+  for (const [topicIndex, startIndex] of startIndices.entries()) {
+    const topicSentences = sentences.slice(startIndex, startIndices[topicIndex + 1]);
+    const keyPhrases = listDistinctivePhrases(
+      scoreKeyPhrases(topicSentences, wordVectors),
+      overallPhrases,
+    );
+    const previousTopic = topics.at(-1);
+    // A passage whose best phrases are incidental continues the topic before it.
+    if (previousTopic && !keyPhrases.slice(0, 2).some(isEstablished)) {
+      previousTopic.sentences = [...previousTopic.sentences, ...topicSentences];
+    } else {
+      const title = findAnnouncedTopic(topicSentences) ?? formatTitle(keyPhrases);
+      topics.push({ title, keyPhrases, sentences: topicSentences });
+    }
+  }
+  return topics.filter((topic) => topic.title !== '');
 }

@@ -4,14 +4,14 @@ import { countWords } from '../../text/split-words';
 import type { StudyNotes } from '../notes/note-schemas';
 import { createClozeQuestion, type ReviewQuestion } from './cloze-question';
 import { countDisfluencies } from './disfluencies';
-import type { KeyPhrase } from './key-phrases';
+import { isTerm, type KeyPhrase } from './key-phrases';
 import { type Definition, parseDefinition } from './parse-definition';
 import { rankImportantSentences } from './rank-sentences';
 import { type ScoredSentence, sortInSpokenOrder } from './scored-sentence';
 import type { Topic } from './split-topics';
 
 const DEFINITION_THRESHOLD = 0.1;
-const MAX_DEFINITION_WORD_COUNT = 24;
+const MAX_DEFINITION_WORD_COUNT = 28;
 const MAX_DEFINITION_QUESTION_COUNT = 8;
 const MIN_POINTS_PER_TOPIC = 3;
 const MIN_TOTAL_POINT_COUNT = 6;
@@ -43,11 +43,6 @@ function rankPoints(sentences: readonly ScoredSentence[], count: number): Scored
   return rankImportantSentences(statements, count, MIN_POINT_IMPORTANCE);
 }
 
-/** Several words that recur together are a term worth remembering. */
-function isTechnicalTerm({ lemmas, occurrenceCount }: KeyPhrase): boolean {
-  return lemmas.length > 1 && occurrenceCount > 1;
-}
-
 function listClozeQuestions(
   topics: readonly Topic[],
   isAnswer: (phrase: KeyPhrase) => boolean,
@@ -58,12 +53,15 @@ function listClozeQuestions(
   });
 }
 
-/** The sections leave out the sentences of `summary`, which stands above them. */
-export function composeStudyNotes(topics: readonly Topic[], summary: string): StudyNotes {
+/** The sections draw only on `unusedSentences`. The questions may ask about any sentence. */
+export function composeStudyNotes(
+  topics: readonly Topic[],
+  unusedSentences: ReadonlySet<ScoredSentence>,
+): StudyNotes {
   const pointCount = Math.max(MIN_POINTS_PER_TOPIC, MIN_TOTAL_POINT_COUNT / topics.length);
   const sections = topics.map(({ title, sentences }) => {
-    const unusedSentences = sentences.filter(({ cleanText }) => !summary.includes(cleanText));
-    const points = sortInSpokenOrder(rankPoints(unusedSentences, pointCount));
+    const candidates = sentences.filter((sentence) => unusedSentences.has(sentence));
+    const points = sortInSpokenOrder(rankPoints(candidates, pointCount));
     return { heading: title, points: listTexts(points) };
   });
 
@@ -73,7 +71,7 @@ export function composeStudyNotes(topics: readonly Topic[], summary: string): St
       question: `What is meant by “${term}”?`,
       answer: definition,
     })),
-    ...listClozeQuestions(topics, isTechnicalTerm),
+    ...listClozeQuestions(topics, isTerm),
   ];
   const reviewQuestions = questions.length > 0 ? questions : listClozeQuestions(topics, () => true);
   return { sections, definitions, reviewQuestions };
