@@ -1,7 +1,7 @@
 import { NUMBER_WORD } from './number-words';
 import { parseNumbers } from './parse-numbers';
 
-/** Smaller numbers are written as words, unless they have a unit. */
+/** Smaller integers are written as words, unless they have a unit. */
 const MIN_NUMERAL_VALUE = 10;
 
 const UNIT = 'one|two|three|four|five|six|seven|eight|nine';
@@ -41,8 +41,8 @@ function formatTwoDigits(words: string): string {
 function formatNumeral(words: string, minValue: number): string | undefined {
   const [number] = parseNumbers(words);
   // "A thirty second video" is no ordinal, and a figure that has digits needs no conversion.
-  if (number?.text !== words || number.value < minValue || /second$|\d/i.test(words))
-    return undefined;
+  if (number?.text !== words || /second$|\d/i.test(words)) return undefined;
+  if (Number.isInteger(number.value) && number.value < minValue) return undefined;
   const numeral = number.value.toLocaleString('en', {
     notation: words.endsWith('illion') ? 'compact' : 'standard',
     compactDisplay: 'long',

@@ -5,7 +5,7 @@ import type { EditedSentence } from './edited-sentence';
 import { MAX_TITLE_LENGTH } from './format-title';
 import { listTopicLemmas } from './topic-words';
 
-/** A later announcement introduces one item, and not the conversation. */
+/** A later announcement introduces one item, and not all the sentences. */
 const OPENING_SENTENCE_COUNT = 8;
 
 /** In a long conversation, the words of its topic recur at least this often. */
@@ -17,17 +17,19 @@ const ANNOUNCEMENT = [
   String.raw`(?:I'm|we're) (?:calling|talking) about`,
   String.raw`(?:today|(?:this|today's|my) (?:meeting|call|talk|lecture|episode)) is (?:all )?(?:about|on)`,
   String.raw`(?:the main thing|(?:the|our|my|today's) (?:topic|subject))(?: for)?(?: today)? is`,
-  String.raw`(?:I would like|I'd like|I'm calling) to(?! (?:know|start|begin|thank|welcome|introduce|say|share|show|present|tell|talk|ask)\b)`,
 ].join('|');
-const ANNOUNCEMENT_PATTERN = new RegExp(
-  String.raw`\b(?:${ANNOUNCEMENT}) (?:the |our |an? |some )?(.+?)(?=[,.;:?!]| - | (?:today|briefly|first|because|so|which|that|by|and (?:what|how|why|then|I|we))\b)`,
-  'i',
-);
+const REQUEST = String.raw`(?:I would like|I'd like|I'm calling) to(?! (?:know|start|begin|thank|welcome|introduce|say|share|show|present|tell|talk|ask)\b)`;
+const TOPIC = String.raw`(?:the |our |an? |some )?(.+?)(?=[,.;:?!]| - | (?:today|briefly|first|because|so|which|that|by|and (?:what|how|why|then|I|we))\b)`;
+
+const ANNOUNCEMENT_PATTERN = new RegExp(String.raw`\b(?:${ANNOUNCEMENT}) ${TOPIC}`, 'i');
+/** At the start of a call, what the caller wants is its subject: "I would like to pay a bill". */
+const OPENING_PATTERN = new RegExp(String.raw`\b(?:${ANNOUNCEMENT}|${REQUEST}) ${TOPIC}`, 'i');
 const CONTEXT_WORD_PATTERN =
   /\b(?:I|we|you|it|they|them|this|these|those|bit|little|research|work|things?)\b/i;
 
-function parseAnnouncement({ cleanText }: EditedSentence): string | undefined {
-  const topic = ANNOUNCEMENT_PATTERN.exec(cleanText)?.[1]?.replace(/\b(?:my|our|your) /g, '');
+function parseAnnouncement({ cleanText, index }: EditedSentence): string | undefined {
+  const pattern = index < OPENING_SENTENCE_COUNT ? OPENING_PATTERN : ANNOUNCEMENT_PATTERN;
+  const topic = pattern.exec(cleanText)?.[1]?.replace(/\b(?:my|our|your) /g, '');
   const isUsable =
     topic !== undefined &&
     topic.length <= MAX_TITLE_LENGTH &&

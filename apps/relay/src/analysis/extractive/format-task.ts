@@ -9,7 +9,7 @@ const MAX_TASK_WORD_COUNT = 16;
 const MIN_TASK_WORD_COUNT = 4;
 const MIN_RUN_ON_WORD_COUNT = 26;
 
-const CLAUSE_START = String.raw`(?:(?:I(?! mean)|we|they|he|she|(?:it|that|there)(?:'s| is| was)|does|is there|(?:can|do) you|the \w+(?: \w+)? (?:is|are|was))\b)`;
+const CLAUSE_START = String.raw`(?:(?:I(?! mean)|we|they|he|she|(?:it|that|there)(?:'s| \w+s)|does|is there|(?:can|do) you|the \w+(?: \w+)? (?:is|are|was))\b)`;
 
 /** Speech recognition often joins two sentences with a comma. */
 const COMMA_SPLICE_PATTERN = new RegExp(`, (?=${CLAUSE_START})`, 'g');

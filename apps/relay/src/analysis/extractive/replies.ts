@@ -40,6 +40,8 @@ export function isAnswered(
   const replies = listReplySentences(question, sentences);
   const [reply] = replies;
   if (!reply) return false;
+  // Editing has joined a figure to the question that it answers.
+  if (reply.cleanText.startsWith(question.cleanText)) return true;
   if (countWords(replies.map(({ text }) => text).join(' ')) >= MIN_EXPLANATION_WORD_COUNT)
     return true;
   if (
