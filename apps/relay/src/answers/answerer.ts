@@ -8,7 +8,7 @@ import type { EngineInfo } from '@saidso/contracts/engine-info';
 
 import type { JobContext } from '../job-context';
 
-interface AnswerDraft {
+export interface AnswerDraft {
   markdown: string;
   /** Segments of the request, in the order in which the answer uses them. */
   citedSegments: AskSegment[];

@@ -35,6 +35,23 @@ describe('the built-in engine', () => {
     expect(answer).toBe('**Dana** said on Mar 10, in “Call 1”:\n\n> Ines pays the rent.');
   });
 
+  test('quotes a sentence that answers in other words', async () => {
+    const text = 'The auditor found errors in the invoices.';
+    const request = createAskRequest('Were there mistakes in the accounting?', [text]);
+
+    const { answer } = await postQuestion(builtInRelay, request);
+
+    expect(answer).toContain(text);
+  });
+
+  test('refuses a question that only shares its subject with a sentence', async () => {
+    const request = createAskRequest('How much is the toll on the bridge?', [
+      'The mayor will open the new bridge in October.',
+    ]);
+
+    expect(await postQuestion(builtInRelay, request)).toMatchObject(NOT_FOUND_RESPONSE);
+  });
+
   test('cites the latest conversation first', async () => {
     const request = createAskRequest(QUESTION, LAUNCH_TEXTS);
 

@@ -27,17 +27,20 @@ const entityMetaModel: unknown = model.metaCER();
 
 let cachedTagger: WinkMethods | undefined;
 
+export function createTagger(): WinkMethods {
+  return winkNLP({ ...model, metaCER: () => entityMetaModel }, ['pos']);
+}
+
 function getTagger(): WinkMethods {
   if (!cachedTagger) {
-    cachedTagger = winkNLP({ ...model, metaCER: () => entityMetaModel }, ['pos']);
+    cachedTagger = createTagger();
     setTimeout(() => (cachedTagger = undefined), TAGGER_LIFETIME_MS).unref();
   }
   return cachedTagger;
 }
 
 /** Tokenizes English `text`, and tags each token with its part of speech. */
-export function tagTokens(text: string): Token[] {
-  const tagger = getTagger();
+export function tagTokens(text: string, tagger: WinkMethods = getTagger()): Token[] {
   const tokens = tagger.readDoc(text.replace(OVERLONG_WORD_PATTERN, '$1')).tokens();
   // oxlint-disable-next-line typescript/unbound-method -- wink-nlp compares its helpers by identity.
   const { normal, lemma, pos } = tagger.its;

@@ -8,12 +8,15 @@ import {
 
 import { joinBlocks } from '../../analysis/notes/markdown';
 import { getSharedWordVectors } from '../../engines/glove/shared-word-vectors';
-import { type Answerer, compareLatestFirst } from '../answerer';
+import { TextEmbedder } from '../../engines/glove/text-embedder';
+import { type AnswerDraft, type Answerer, compareLatestFirst } from '../answerer';
 import { type CandidateSentence, listCandidateSentences } from './candidate-sentence';
+import { ParaphraseMatcher } from './paraphrase-matcher';
 import { MIN_RELEVANCE, pickOverviewSentences, pickRelevantSentences } from './pick-sentences';
 import { renderQuotations, renderTasks } from './render-answer';
-import { scoreSentences } from './score-sentences';
+import { scoreSentences, type SentenceQuery } from './score-sentences';
 import { TopicMatcher } from './topic-matcher';
+import { VerbFinder } from './verb-finder';
 
 const MAX_RELEVANT_TASK_COUNT = 5;
 
@@ -41,17 +44,13 @@ function groupByConversation(sentences: CandidateSentence[]): CandidateSentence[
     .flatMap((id) => sentences.filter(({ segment }) => segment.conversationId === id));
 }
 
-function selectByTopic(request: AskRequest, matcher: TopicMatcher, speakers: string[]): Selection {
-  const { question, segments, tasks = [] } = request;
+function selectByTopic({ segments, tasks = [] }: AskRequest, query: SentenceQuery): Selection {
+  const { matcher } = query;
   const relevantTasks = tasks.filter(({ title, owner }) => {
     const words = extractTopicWords(`${title} ${owner ?? ''}`);
     return matcher.computeCoverage(matcher.matchTerms(words)) >= MIN_RELEVANCE;
   });
-  const sentences = scoreSentences(listCandidateSentences(segments), {
-    question,
-    matcher,
-    speakers,
-  });
+  const sentences = scoreSentences(listCandidateSentences(segments), query);
   return {
     sentences: pickRelevantSentences(sentences),
     tasks: relevantTasks.slice(0, MAX_RELEVANT_TASK_COUNT),
@@ -70,42 +69,61 @@ function selectOverview({ segments, tasks = [] }: AskRequest, question: string):
   };
 }
 
-async function selectSources(request: AskRequest): Promise<Selection> {
+async function selectSources(request: AskRequest, verbFinder: VerbFinder): Promise<Selection> {
   const question = request.resolvedQuestion ?? request.question;
   const speakers = [...new Set(request.segments.flatMap(({ speaker }) => speaker ?? []))].filter(
     (name) => mentionsName(question, name),
   );
-  const matcher = new TopicMatcher(removeNames(question, speakers), await getSharedWordVectors());
-  return matcher.terms.length > 0
-    ? selectByTopic(request, matcher, speakers)
-    : selectOverview(request, question);
+  const topic = removeNames(question, speakers);
+  const wordVectors = await getSharedWordVectors();
+  const matcher = new TopicMatcher(topic, verbFinder.findVerbs(topic, wordVectors), wordVectors);
+  if (matcher.terms.length === 0) return selectOverview(request, question);
+  const paraphraseMatcher = new ParaphraseMatcher(matcher.terms, new TextEmbedder(wordVectors));
+  return selectByTopic(request, {
+    question: request.question,
+    matcher,
+    paraphraseMatcher,
+    speakers,
+  });
+}
+
+function renderSelection(
+  { sentences: pickedSentences, tasks, areTasksFirst }: Selection,
+  request: AskRequest,
+): AnswerDraft | null {
+  const { currentDate, omittedTaskCount = 0 } = request;
+  const sentences = groupByConversation(pickedSentences);
+  const quotationSection = {
+    blocks: renderQuotations(sentences, currentDate),
+    segments: sentences.map(({ segment }) => segment),
+  };
+  const taskSection = {
+    blocks: renderTasks(tasks, omittedTaskCount, currentDate),
+    segments: tasks.flatMap(({ segmentId }) =>
+      request.segments.filter(({ id }) => id === segmentId),
+    ),
+  };
+  const sections = areTasksFirst
+    ? [taskSection, quotationSection]
+    : [quotationSection, taskSection];
+  const blocks = sections.flatMap((section) => section.blocks);
+  if (blocks.length === 0) return null;
+  return {
+    markdown: joinBlocks(blocks),
+    citedSegments: sections.flatMap((section) => section.segments),
+  };
 }
 
 /** Answers by quoting sentences and listing tasks. It writes no claim of its own. */
-export const extractiveAnswerer: Answerer = {
-  engine: { kind: 'extractive', model: 'sentence-picker' },
+export function createExtractiveAnswerer(): Answerer {
+  const verbFinder = new VerbFinder();
+  return {
+    engine: { kind: 'extractive', model: 'sentence-picker' },
 
-  async draftAnswer(request, { emitEvent }) {
-    const { currentDate, omittedTaskCount = 0 } = request;
-    const { sentences: pickedSentences, tasks, areTasksFirst } = await selectSources(request);
-    const sentences = groupByConversation(pickedSentences);
-    const quotationSection = {
-      blocks: renderQuotations(sentences, currentDate),
-      segments: sentences.map(({ segment }) => segment),
-    };
-    const taskSection = {
-      blocks: renderTasks(tasks, omittedTaskCount, currentDate),
-      segments: tasks.flatMap(({ segmentId }) =>
-        request.segments.filter(({ id }) => id === segmentId),
-      ),
-    };
-    const sections = areTasksFirst
-      ? [taskSection, quotationSection]
-      : [quotationSection, taskSection];
-    const blocks = sections.flatMap((section) => section.blocks);
-    if (blocks.length === 0) return null;
-    const markdown = joinBlocks(blocks);
-    emitEvent({ event: 'text', delta: markdown });
-    return { markdown, citedSegments: sections.flatMap((section) => section.segments) };
-  },
-};
+    async draftAnswer(request, { emitEvent }) {
+      const draft = renderSelection(await selectSources(request, verbFinder), request);
+      if (draft) emitEvent({ event: 'text', delta: draft.markdown });
+      return draft;
+    },
+  };
+}

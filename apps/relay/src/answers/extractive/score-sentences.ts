@@ -14,6 +14,7 @@ import {
   statesReason,
 } from './answer-type';
 import { type CandidateSentence, isQuestion } from './candidate-sentence';
+import type { ParaphraseMatcher } from './paraphrase-matcher';
 import type { TopicMatcher } from './topic-matcher';
 
 /** The credit for a term that only the title contains. It is enough on its own. */
@@ -26,16 +27,20 @@ const CONTEXT_DURATION_MS = 20_000;
 /** The credit for a term in what a sentence replies to, or gives the reason for. */
 const REPLY_WEIGHT = 0.8;
 
+/** Enough to be quoted, but not beside a sentence that has all the question's own words. */
+const PARAPHRASE_COVERAGE = 0.72;
+
 const OTHER_SPEAKER_FACTOR = 0.7;
 const MISSING_VALUE_FACTOR = 0.75;
 const QUESTION_FACTOR = 0.85;
 const FRAGMENT_FACTOR = 0.8;
 const PREFERRED_FACTOR = 1.3;
 
-interface SentenceQuery {
+export interface SentenceQuery {
   /** As the user typed it. */
   question: string;
   matcher: TopicMatcher;
+  paraphraseMatcher: ParaphraseMatcher;
   /** The speakers that the question names. */
   speakers: string[];
 }
@@ -96,7 +101,7 @@ export function scoreSentences(
   sentences: CandidateSentence[],
   query: SentenceQuery,
 ): ScoredSentence[] {
-  const { matcher } = query;
+  const { matcher, paraphraseMatcher } = query;
   const questionWordsByReply = mapRepliesToQuestions(sentences);
   const segments = new Set(sentences.map(({ segment }) => segment));
   const contextMatchesBySegment = new Map(
@@ -120,7 +125,13 @@ export function scoreSentences(
           (isReason ? REPLY_WEIGHT : CONTEXT_WEIGHT) * (contextMatches[index] ?? 0),
         ),
       );
-    const relevance = matcher.computeCoverage(termMatches) * computeMismatchFactor(sentence, query);
+    const isParaphrase =
+      !isQuestion(sentence.text) && paraphraseMatcher.isParaphrase(sentence.words);
+    const coverage = Math.max(
+      matcher.computeCoverage(termMatches),
+      isParaphrase ? PARAPHRASE_COVERAGE : 0,
+    );
+    const relevance = coverage * computeMismatchFactor(sentence, query);
     return {
       ...sentence,
       relevance,

@@ -3,7 +3,6 @@ import { stemmer } from 'stemmer';
 
 import type { WordVectors } from '../../engines/glove/word-vectors';
 import { computeDotProduct, normalizeVector } from '../../engines/vector-math';
-import { tagTokens } from '../../text/tag-tokens';
 
 const MAX_TERM_COUNT = 24;
 
@@ -22,7 +21,8 @@ const SYNONYM_MATCH = 0.8;
 
 const NAME_OR_NUMBER_PATTERN = /(?<= )[\p{Lu}\d][\p{L}\d]*/gu;
 
-interface TopicTerm {
+export interface TopicTerm {
+  word: string;
   stem: string;
   weight: number;
   /** Absent for a name or a number, which has no synonyms: "Spain" is similar to "Portugal". */
@@ -36,10 +36,9 @@ export class TopicMatcher {
 
   constructor(
     question: string,
+    verbWords: ReadonlySet<string>,
     private readonly wordVectors: WordVectors,
   ) {
-    const verbs = tagTokens(question).filter(({ tag }) => tag === 'VERB' || tag === 'ADV');
-    const verbWords = new Set(verbs.map(({ text }) => foldText(text)));
     const exactWords = new Set(question.match(NAME_OR_NUMBER_PATTERN)?.map(foldText));
     this.terms = extractTopicWords(question)
       .slice(0, MAX_TERM_COUNT)
@@ -47,6 +46,7 @@ export class TopicMatcher {
         const rank = wordVectors.getRank(word);
         const rarity = rank === undefined ? 1 : rank / (rank + HALF_WEIGHT_RANK);
         return {
+          word,
           stem: stemmer(word),
           weight: rarity * (verbWords.has(word) ? VERB_WEIGHT : 1),
           vector: exactWords.has(word) ? undefined : this.getUnitVector(word),
