@@ -119,6 +119,14 @@ test('"I\'ll do it" gives the task before it to its speaker', async () => {
   ]);
 });
 
+test('an accepted proposal is worded as a decision', async () => {
+  const decisions = await listConfident('decision', [
+    "Ana: Why don't we start with a pilot in two clinics?",
+    "Ben: Yes, let's do that.",
+  ]);
+  expect(decisions).toMatchObject([{ text: "Let's start with a pilot in two clinics." }]);
+});
+
 test('lists an unanswered question', async () => {
   expect(await listConfident('question', MEETING)).toMatchObject([
     { text: 'Who is going to pay for the extra testing?' },

@@ -5,7 +5,7 @@ import type { EditedSentence } from './edited-sentence';
 import { MAX_TITLE_LENGTH } from './format-title';
 import { listTopicLemmas } from './topic-words';
 
-/** A later announcement introduces one item, and not all the sentences. */
+/** A later announcement introduces only a part of the conversation or topic. */
 const OPENING_SENTENCE_COUNT = 8;
 
 /** In a long conversation, the words of its topic recur at least this often. */

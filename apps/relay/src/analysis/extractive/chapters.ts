@@ -13,13 +13,12 @@ export function composeChapters(
   unusedSentences: ReadonlySet<ScoredSentence>,
 ): Chapter[] {
   return topics.map(({ title, sentences }) => {
-    const titleLemmas = tagTokens(title.toLowerCase())
-      .filter(isContentToken)
-      .map(({ lemma }) => lemma);
+    const titleTokens = tagTokens(title.toLowerCase()).filter(isContentToken);
+    const titleLemmas = new Set(titleTokens.map(({ lemma }) => lemma));
     const candidates = sentences.filter(
       (sentence) =>
         unusedSentences.has(sentence) &&
-        sentence.cleanTokens.some(({ lemma }) => titleLemmas.includes(lemma)),
+        sentence.cleanTokens.some(({ lemma }) => titleLemmas.has(lemma)),
     );
     const [description] = rankImportantSentences(candidates, 1, MIN_DESCRIPTION_IMPORTANCE);
     return {

@@ -22,6 +22,11 @@ test.each([
 test.each([
   'Thanks to the grant, we can hire.',
   'Good sleep, not extra study, improves recall.',
+  'Morning, afternoon and evening shifts get a bonus.',
+  'The annual plan, agreed.',
+  'After all the tests pass, we ship.',
+  'Because of the rain we cancelled.',
+  'The last thing we want is that customers leave.',
   'This kind of error is rare.',
   'Thank you for calling.',
 ])('keeps "%s"', (text) => {

@@ -8,19 +8,24 @@ import type { EditedSentence } from './edited-sentence';
 const MAX_MAIN_POINT_COUNT = 5;
 const PARTICIPANT_PATTERN = /\b(?:I|me|my|we|our|you|your)\b/i;
 
+/** Splits text into sentences, keeping each question with its answer. */
+function splitPoints(text: string): string[] {
+  const points: string[] = [];
+  for (const sentence of splitSentences(text)) {
+    const question = points.at(-1)?.endsWith('?') ? points.pop() : undefined;
+    points.push(question ? `${question} ${sentence}` : sentence);
+  }
+  return points;
+}
+
 /** Returns the summary's sentences and the key points, except those in `listedTexts`. */
 function listMainPoints(analysis: NotesRequest, listedTexts: readonly string[]): string[] {
   const remainingSummary = listedTexts.reduce(
     (summary, text) => summary.replace(text, ''),
     analysis.summary,
   );
-  // A question stays with its answer.
-  const summaryPoints = splitSentences(remainingSummary)
-    .join('\n')
-    .replaceAll('?\n', '? ')
-    .split('\n');
-  return [...new Set([...summaryPoints, ...analysis.keyPoints])]
-    .filter((text) => text !== '' && !listedTexts.includes(text))
+  return [...new Set([...splitPoints(remainingSummary), ...analysis.keyPoints])]
+    .filter((text) => !listedTexts.includes(text))
     .slice(0, MAX_MAIN_POINT_COUNT);
 }
 

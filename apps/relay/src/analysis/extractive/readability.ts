@@ -16,9 +16,17 @@ const MAX_READABLE_WORD_COUNT = 26;
 const MAJOR_FAULT_FACTOR = 0.4;
 const MINOR_FAULT_FACTOR = 0.78;
 
+const SPEECH_VERB = String.raw`talk(?:ed|ing)? (?:about|of)|(?:tell|show) you|discuss|summari[sz]e|start (?:off|by|telling)|come (?:back )?to|thank|acknowledge|hear`;
+
 /** It points at something that the reader cannot see, or only steers the conversation. */
-const SITUATIONAL_PATTERN =
-  /\b(?:slides?|as (?:you|we) (?:can )?see|th(?:is|ese) (?:graph|chart|image|picture)|(?:I|we|let)(?:'\w+)? (?:\w+ ){0,3}(?:talk(?:ed|ing)? (?:about|of)|tell you|show you|discuss|start (?:off|by|telling)|summari[sz]e|come (?:back )?to|thank|acknowledge|hear))|\bthank you|^(?:Here|Hello|Tell me|Imagine|The fact that)\b/gi;
+const SITUATIONAL_PATTERN = new RegExp(
+  [
+    String.raw`\b(?:slides?|as (?:you|we) (?:can )?see|th(?:is|ese) (?:graph|chart|image|picture))`,
+    String.raw`\b(?:I|we|let)(?:'\w+)? (?:\w+ ){0,3}(?:${SPEECH_VERB})`,
+    String.raw`\bthank you|^(?:Here|Hello|Tell me|Imagine|The fact that)\b`,
+  ].join('|'),
+  'gi',
+);
 
 /** It is vague, trails off or is interrupted. */
 const HEDGE_PATTERN =

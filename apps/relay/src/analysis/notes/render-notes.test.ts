@@ -62,6 +62,11 @@ test('general notes have a section for each kind of content', async () => {
   ]);
 });
 
+test('general notes omit key points that only repeat the summary', async () => {
+  const notes = await renderStyle('general', { summary: 'We met.', keyPoints: ['We met.'] });
+  expect(notes).toBe('## Summary\n\nWe met.');
+});
+
 test('suggested decisions stay out of the notes', async () => {
   expect(
     await renderStyle('general', {
@@ -108,6 +113,12 @@ test('chapters are in time order, and only at segments that exist', async () => 
   }));
   const notes = await renderStyle('show', {}, { draftChapters: async () => chapters });
   expect(notes).toBe('## Chapters\n\n- 00:00 **Topic**: Text.\n- 1:01:00 **Topic**: Text.');
+});
+
+test('a chapter without a description is only its time and title', async () => {
+  const chapters = [{ segmentIndex: 0, title: 'Topic', summary: '' }];
+  const notes = await renderStyle('show', {}, { draftChapters: async () => chapters });
+  expect(notes).toBe('## Chapters\n\n- 00:00 **Topic**');
 });
 
 test('a quote names its speaker and time', async () => {
