@@ -51,6 +51,8 @@ export interface Conversation {
   expectedDurationMs: number | null;
   /** The original file lacks an unknown amount of audio at its end. */
   isAudioTruncated: boolean;
+  /** The offset at which playback was last paused. */
+  playbackPositionMs: number;
   status: ConversationStatus;
   errorCode: string | null;
   errorMsg: string | null;

@@ -13,6 +13,7 @@ import { InsightsTab } from '../insights/InsightsTab';
 import { SummaryTab } from '../notes/SummaryTab';
 import { PlaybackProvider } from '../player/PlaybackProvider';
 import { PlayerBar } from '../player/PlayerBar';
+import { SavedPlaybackPosition } from '../player/SavedPlaybackPosition';
 import { ConversationTasksTab } from '../tasks/ConversationTasksTab';
 import { TranscriptTab } from '../transcript/TranscriptTab';
 import {
@@ -59,6 +60,7 @@ export function ConversationDetail({ conversation }: { conversation: Conversatio
       </View>
       <TabContent conversation={conversation} />
       <PlayerBar conversation={conversation} />
+      <SavedPlaybackPosition conversation={conversation} />
     </PlaybackProvider>
   );
 }

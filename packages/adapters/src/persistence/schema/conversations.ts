@@ -28,6 +28,7 @@ export const conversations = sqliteTable(
     status: text().$type<ConversationStatus>().notNull(),
     errorCode: text(),
     errorMsg: text(),
+    playbackPositionMs: integer().notNull().default(0),
     transcribedMs: integer().notNull().default(0),
     isTranscribed: integer({ mode: 'boolean' }).notNull().default(false),
     isRetranscribing: integer({ mode: 'boolean' }).notNull().default(false),

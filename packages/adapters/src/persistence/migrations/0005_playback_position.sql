@@ -1,0 +1,1 @@
+ALTER TABLE `conversations` ADD `playback_position_ms` integer DEFAULT 0 NOT NULL;
