@@ -3,7 +3,8 @@ import type { SearchResult } from '@saidso/core/search/search-conversations';
 import type { CalendarDate } from '@saidso/core/time/calendar-date';
 import { containsText } from '@saidso/core/transcripts/find-in-transcript';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import isDeepEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,7 +24,8 @@ interface ConversationRowProps extends SearchResult {
   today: CalendarDate;
 }
 
-export function ConversationRow({
+// Each refetch gives every conversation a new identity, because React Query cannot compare dates.
+export const ConversationRow = memo(function ConversationRow({
   conversation,
   match,
   searchText,
@@ -70,4 +72,4 @@ export function ConversationRow({
       )}
     </PressableCard>
   );
-}
+}, isDeepEqual);

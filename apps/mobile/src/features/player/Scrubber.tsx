@@ -18,10 +18,11 @@ interface ScrubberProps {
 export function Scrubber({ durationMs, onSkip }: ScrubberProps): ReactNode {
   const { t } = useTranslation('transcript');
   const { session } = usePlayback();
-  const playedMs = useStore(session.state, (state) => state.positionMs);
+  // The player reports four times a second.
+  const playedSeconds = useStore(session.state, (state) => Math.floor(state.positionMs / 1000));
   const [trackWidth, setTrackWidth] = useState(1);
   const [draggedMs, setDraggedMs] = useState<number | null>(null);
-  const positionMs = Math.min(draggedMs ?? playedMs, durationMs);
+  const positionMs = Math.min(draggedMs ?? playedSeconds * 1000, durationMs);
   const percent = (100 * positionMs) / durationMs;
   const times = { position: formatTimestamp(positionMs), duration: formatTimestamp(durationMs) };
 

@@ -1,4 +1,5 @@
 import { listSegmentMarks } from '@saidso/core/recording/mark';
+import { containsText } from '@saidso/core/transcripts/find-in-transcript';
 import type { Segment } from '@saidso/core/transcripts/segment';
 import { FlashList } from '@shopify/flash-list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -60,7 +61,8 @@ export function SegmentList({ segments, search }: SegmentListProps): ReactNode {
             <SegmentRow
               segment={item}
               isCurrent={index === playbackIndex || index === search.segmentIndex}
-              searchText={search.text ?? ''}
+              // A row without a match then skips rendering while the user types.
+              searchText={search.text && containsText(item.text, search.text) ? search.text : ''}
               onPress={playSegment}
               onLongPress={openMenu}
             />

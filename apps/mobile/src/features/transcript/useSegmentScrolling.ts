@@ -36,8 +36,12 @@ export function useSegmentScrolling(
   const [initialIndex] = useState(playbackIndex);
   const [isLoaded, setIsLoaded] = useState(false);
   const [hasScrolledAway, setHasScrolledAway] = useState(false);
-  const [ignoredMatchIndex, setIgnoredMatchIndex] = useState<number>();
-  const isAtMatch = matchIndex !== undefined && matchIndex !== ignoredMatchIndex;
+  const [isAtMatch, setIsAtMatch] = useState(false);
+  const [previousMatchIndex, setPreviousMatchIndex] = useState<number>();
+  if (matchIndex !== previousMatchIndex) {
+    setPreviousMatchIndex(matchIndex);
+    setIsAtMatch(matchIndex !== undefined);
+  }
   const isFollowing = !isPlaying || !(hasScrolledAway || isAtMatch);
 
   function scrollToSegment(index: number, animated: boolean): void {
@@ -60,8 +64,8 @@ export function useSegmentScrolling(
 
   const resumeFollowing = useCallback(() => {
     setHasScrolledAway(false);
-    setIgnoredMatchIndex(matchIndex);
-  }, [matchIndex]);
+    setIsAtMatch(false);
+  }, []);
 
   return {
     listProps: {
