@@ -7,6 +7,7 @@ import {
   loadSampleLibrary,
   selectTab,
 } from '../support/browser/app-actions';
+import { exportPdf } from '../support/browser/notes-actions';
 import {
   fillBriefForm,
   generateBrief,
@@ -29,6 +30,14 @@ test('check 12: a brief with a PDF is refined, and a rehearsal answer is scored'
   await getButton(page, 'Rehearse').click();
   await speakAnswer(page, 4);
   await expect(page.getByLabel(/^Score: [1-5] out of 5$/)).toBeVisible();
+});
+
+test("a brief's PDF has its points, their sources and its questions", async ({ page }) => {
+  await generateBriefFromPdf(page);
+
+  const { text } = await exportPdf(page, 'Brief options');
+
+  expect(text).toMatch(/8% discount\. \(\S+\.pdf.*\) .*Questions you may face 1\. /);
 });
 
 test('a point from a suggested conversation opens the moment it was said', async ({ page }) => {

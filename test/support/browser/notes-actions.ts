@@ -28,8 +28,9 @@ export async function shareAs(page: Page, formatName: RegExp) {
   return file;
 }
 
-export async function exportPdf(page: Page) {
-  const [file] = await Promise.all([waitForSharedFile(page), selectMenuItem(page, 'Export PDF')]);
+export async function exportPdf(page: Page, menuName = 'Conversation options') {
+  await getButton(page, menuName).click();
+  const [file] = await Promise.all([waitForSharedFile(page), getButton(page, 'Export PDF').click()]);
   const { text } = await extractText(new Uint8Array(file.bytes), { mergePages: true });
   return { ...file, text: text.normalize('NFKC').replace(/\s+/g, ' ') };
 }

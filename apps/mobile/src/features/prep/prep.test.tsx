@@ -1,3 +1,4 @@
+import { generateVersion } from '@saidso/core/briefs/generate-version';
 import { AppError } from '@saidso/core/errors/app-error';
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
@@ -111,5 +112,41 @@ test('the question is read aloud on request', async () => {
 
   await waitFor(() =>
     expect(device.speechSynthesizer.spokenTexts).toEqual(['What do you want from this meeting?']),
+  );
+});
+
+test('Share sends the version that is on screen', async () => {
+  const { services, device, renderRoute } = await startTestApp();
+  const { brief, version } = await createGeneratedBrief(services);
+  await generateVersion(services, brief, { baseVersion: version, instruction: 'shorter' });
+  await renderRoute(`/briefs/${brief.id}`);
+  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Version 1' }));
+
+  await pressButton('Brief options');
+  await pressButton('Share');
+  await pressButton(/^Team chat/);
+
+  await waitFor(() =>
+    expect(device.shareSheet.texts).toMatchObject([
+      { text: expect.stringMatching(/^Launch review\nVersion 1\n/) },
+    ]),
+  );
+});
+
+test('Email brief opens the composer with the brief', async () => {
+  const { services, device } = await renderBrief();
+  await services.stores.settings.updateSettings({ notesEmail: 'me@example.com' });
+
+  await pressButton('Brief options');
+  await pressButton('Email brief');
+
+  await waitFor(() =>
+    expect(device.mailComposer.drafts).toMatchObject([
+      {
+        recipient: 'me@example.com',
+        subject: 'Launch review',
+        html: expect.stringContaining('Confirm the launch date <em>(From your goal)</em>'),
+      },
+    ]),
   );
 });
