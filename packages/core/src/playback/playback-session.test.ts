@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { MUX_ARGUMENTS } from '@saidso/relay/speech/audio/convert-audio';
 import * as fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 
@@ -36,6 +37,7 @@ async function createSession(fileName = 'Call.wav', content = SILENT_FILE) {
 test.each([
   ['vbr.mp3', ['-q:a', '2', '-write_xing', '0', '-ar', '44100']],
   ['index-at-end.m4a', []],
+  ['converted.m4a', MUX_ARGUMENTS],
   ['lossless.flac', []],
 ])('%s plays the audio of the requested position', async (fileName, encoding) => {
   const toneAt70Seconds = encodeSignal(

@@ -1,3 +1,4 @@
+import { MUX_ARGUMENTS } from '@saidso/relay/speech/audio/convert-audio';
 import * as fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 
@@ -48,6 +49,7 @@ test.each([
   ['cbr.mp3', []],
   ['vbr.mp3', ['-q:a', '4', '-write_xing', '0', '-ar', '44100']],
   ['aac.m4a', []],
+  ['converted.m4a', MUX_ARGUMENTS],
   ['adts.aac', ['-ar', '44100', '-aac_coder', 'fast']],
   ['vorbis.ogg', []],
   ['opus.ogg', ['-c:a', 'libopus', '-compression_level', '0']],

@@ -10,13 +10,21 @@ const MIN_INPUT_BYTES_PER_SECOND = 250;
 const MIN_DURATION_LIMIT_SECONDS = 20 * 60;
 const MAX_DURATION_LIMIT_SECONDS = 24 * 60 * 60;
 
+/** Fragments of 30 s each have their own packet index, so the app never loads one for all the audio. */
+export const MUX_ARGUMENTS = [
+  ['-f', 'ipod'],
+  ['-frag_duration', '30000000'],
+  // `delay_moov` keeps the edit list, which removes the encoder's delay.
+  ['-movflags', 'delay_moov+default_base_moof'],
+].flat();
+
 const ENCODE_ARGUMENTS = [
   ['-filter:a', createDownmixFilter([16_000, 22_050, 24_000, 32_000, 44_100, 48_000])],
   ['-codec:a', 'aac'],
   ['-aac_coder', 'fast'],
   ['-abort_on', 'empty_output'],
   ['-progress', 'pipe:1'],
-  ['-f', 'ipod'],
+  MUX_ARGUMENTS,
 ].flat();
 
 interface ConvertedAudio {
