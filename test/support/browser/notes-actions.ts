@@ -30,7 +30,10 @@ export async function shareAs(page: Page, formatName: RegExp) {
 
 export async function exportPdf(page: Page, menuName = 'Conversation options') {
   await getButton(page, menuName).click();
-  const [file] = await Promise.all([waitForSharedFile(page), getButton(page, 'Export PDF').click()]);
+  const [file] = await Promise.all([
+    waitForSharedFile(page),
+    getButton(page, 'Export PDF').click(),
+  ]);
   const { text } = await extractText(new Uint8Array(file.bytes), { mergePages: true });
   return { ...file, text: text.normalize('NFKC').replace(/\s+/g, ' ') };
 }
