@@ -70,7 +70,7 @@ async function startServices(
   queue.resumeProcessing();
   const reminders = new ReminderScheduler(processingServices);
   reminders.startScheduling();
-  const stopCleanup = scheduleStorageCleanup(processingServices, database.reader);
+  const stopStorageCleanup = scheduleStorageCleanup(processingServices, database.reader);
   const stopIndexer = startBackgroundIndexer(processingServices);
   const bots = new BotTracker({ ...processingServices, connections, queue });
   bots.startTracking();
@@ -86,6 +86,7 @@ async function startServices(
     recorder,
     relay,
     reminders,
+    stopStorageCleanup,
     async close() {
       for (const unsubscribe of subscriptions) unsubscribe();
       await bots.stopTracking();
@@ -93,7 +94,7 @@ async function startServices(
       await queue.stopProcessing();
       await recorder.close();
       await reminders.stopScheduling();
-      await stopCleanup();
+      await stopStorageCleanup();
       await stopIndexer();
       await database.close();
     },

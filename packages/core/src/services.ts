@@ -35,6 +35,8 @@ export interface Services extends ProcessingServices {
   recorder: Recorder;
   relay: RelaySettings;
   reminders: ReminderScheduler;
+  /** Cancels the launch's deletion of unreferenced files, or waits for it if it has started. */
+  stopStorageCleanup(): Promise<void>;
   /** Stops background work and closes the database. */
   close(): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import { commitBackup } from '@saidso/adapters/backup/commit-backup';
 import { stageBackup } from '@saidso/adapters/backup/stage-backup';
 import { eraseStorage } from '@saidso/adapters/erase-storage';
-import { assertRestorable } from '@saidso/core/backup/assert-restorable';
+import { prepareRestore } from '@saidso/core/backup/prepare-restore';
 import type { BackupOptions } from '@saidso/core/backup/backup';
 import type { ByteSource } from '@saidso/core/files/byte-source';
 import { router } from 'expo-router';
@@ -41,7 +41,7 @@ export async function restoreLibrary(
 ): Promise<void> {
   const { device } = host.options;
   const state = host.state.getState();
-  if (state.status === 'ready') await assertRestorable(state.services);
+  if (state.status === 'ready') await prepareRestore(state.services);
   const backup = await stageBackup(device, source, options);
   await runWithRestart(host, () => commitBackup(device, backup), i18n.t('settings:restore.done'));
 }

@@ -39,7 +39,7 @@ export async function deleteFiles(fileSystem: FileSystem, paths: Set<string>): P
   for (const path of paths) await fileSystem.deleteFile(path);
 }
 
-/** Changes no row, so it can run while the services do. */
+/** Changes no row, so it can run beside the services, after `prepareRestore`. */
 export async function stageBackup(
   device: Device,
   source: ByteSource,
