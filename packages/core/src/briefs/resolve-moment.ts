@@ -6,7 +6,7 @@ import type { Segment } from '../transcripts/segment';
 export interface Moment {
   conversationId: string;
   conversationTitle: string;
-  /** Null if the point has no segment, or a retranscription merged it into another. */
+  /** Null if the point cites no existing segment. */
   segment: Segment | null;
 }
 

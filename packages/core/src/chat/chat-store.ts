@@ -12,7 +12,7 @@ export interface ChatQuestion {
 export interface Citation {
   conversationId: string;
   title: string;
-  /** Null if no segment was cited, or a retranscription merged it into another. */
+  /** Null if the answer cites no existing segment of the conversation. */
   segment: { id: string; startMs: number } | null;
 }
 

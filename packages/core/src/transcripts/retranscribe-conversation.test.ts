@@ -6,6 +6,8 @@ import {
   startTestServices,
   waitForProcessing,
 } from '../../../../test/support/test-services';
+import { askQuestion } from '../../../../test/support/ask-library';
+import { createGeneratedBrief } from '../../../../test/support/prep/brief-fixtures';
 import { addTask } from '../../../../test/support/task-fixtures';
 import { AppError } from '../errors/app-error';
 import { quoteSegment } from '../insights/quote-segment';
@@ -62,6 +64,28 @@ test('a quote keeps its moment', async () => {
   expect(await services.stores.insights.listInsights(id)).toMatchObject([
     { kind: 'quote', startMs: 0 },
   ]);
+});
+
+test("an answer's citation keeps its moment", async () => {
+  const { services, rerunTranscription } = await createTranscribedConversation();
+  await askQuestion(services, 'Who sends the pricing sheet?');
+
+  await rerunTranscription();
+
+  const [{ answer }] = await services.stores.chat.listTurns(null, 1);
+  expect(answer.citations).toMatchObject([{ segment: { startMs: 0 } }]);
+});
+
+test('a brief cites only segments of the new transcript', async () => {
+  const { services, id, listSegments, rerunTranscription } = await createTranscribedConversation();
+  const { brief } = await createGeneratedBrief(services, { linkedConversationIds: [id] });
+
+  await rerunTranscription();
+
+  const versions = await services.stores.briefVersions.listVersions(brief.id);
+  const citedIds = JSON.stringify(versions).match(/(?<="segmentId":")[\w-]+/g);
+  const [firstSegment, secondSegment] = await listSegments();
+  expect(new Set(citedIds)).toEqual(new Set([firstSegment.id, secondSegment.id]));
 });
 
 test('a name follows its voice to another label', async () => {

@@ -5,9 +5,8 @@ import { eq } from 'drizzle-orm';
 
 import type { Transaction } from '../../database';
 import { insertRows } from '../../insert-rows';
-import { insights } from '../../schema/insights';
 import { draftSegments, segments } from '../../schema/segments';
-import { tasks } from '../../schema/tasks';
+import { mergeSegment } from './merge-segment';
 import { selectConversation, selectSegments, updateConversation } from './statements';
 
 export async function replaceTranscriptWithDraft(
@@ -24,11 +23,8 @@ export async function replaceTranscriptWithDraft(
   const alignment = alignTranscripts(oldSegments, draft, Object.values(conversation.speakerNames));
   const { mergedIds, speakerNames } = alignment;
 
-  for (const [oldId, segmentId] of mergedIds) {
-    for (const table of [insights, tasks]) {
-      await transaction.update(table).set({ segmentId }).where(eq(table.segmentId, oldId));
-    }
-    await transaction.delete(segments).where(eq(segments.id, oldId));
+  for (const [oldId, newId] of mergedIds) {
+    await mergeSegment(transaction, conversationId, oldId, newId);
   }
   const oldIds = new Set(oldSegments.map((segment) => segment.id));
   const newSegments = applySpeakerNames(alignment.segments, speakerNames);
@@ -46,9 +42,5 @@ export async function replaceTranscriptWithDraft(
   await updateConversation(transaction, conversationId, {
     isRetranscribing: false,
     speakerNames,
-    keyPoints: conversation.keyPoints.map(({ text, segmentId }) => ({
-      text,
-      segmentId: segmentId && (mergedIds.get(segmentId) ?? segmentId),
-    })),
   });
 }
