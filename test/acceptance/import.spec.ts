@@ -100,3 +100,13 @@ test('a renamed speaker shows in the transcript', async ({ page }) => {
   await getButton(page, 'Close').click();
   await expect(getButton(page, /Ines.*Checkout errors/)).toBeVisible();
 });
+
+test('a conversation reopens where its playback was left', async ({ page }) => {
+  await openImportedTranscript(page, 'aac');
+  await getButton(page, /Dana will send/).click();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, /Ready/).click();
+
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', /^0:[23]\d/);
+});
