@@ -19,10 +19,8 @@ interface StoredWeights {
   parameters: { name: string; scale: number; integers: Int8Array }[];
 }
 
-export async function loadWeights(): Promise<ClassifierWeights> {
-  const { trainedWords, parameters }: StoredWeights = deserialize(
-    gunzipSync(await readFile(WEIGHTS_URL)),
-  );
+export async function loadWeights(url: URL = WEIGHTS_URL): Promise<ClassifierWeights> {
+  const { trainedWords, parameters }: StoredWeights = deserialize(gunzipSync(await readFile(url)));
   const entries = parameters.map(
     ({ name, scale, integers }) =>
       [name, new Float32Array(integers).map((integer) => integer * scale)] as const,
@@ -30,7 +28,10 @@ export async function loadWeights(): Promise<ClassifierWeights> {
   return { trainedWords, parameters: new Map(entries) };
 }
 
-export async function saveWeights({ trainedWords, parameters }: ClassifierWeights): Promise<void> {
+export async function saveWeights(
+  { trainedWords, parameters }: ClassifierWeights,
+  url: URL = WEIGHTS_URL,
+): Promise<void> {
   const storedWeights: StoredWeights = {
     trainedWords,
     parameters: Array.from(parameters, ([name, values]) => {
@@ -46,5 +47,5 @@ export async function saveWeights({ trainedWords, parameters }: ClassifierWeight
       };
     }),
   };
-  await writeFile(WEIGHTS_URL, gzipSync(serialize(storedWeights), { level: 9 }));
+  await writeFile(url, gzipSync(serialize(storedWeights), { level: 9 }));
 }
