@@ -36,9 +36,11 @@ dialog .destructive {
 }
 
 input[type^='date'] {
+  box-sizing: border-box;
+  max-width: 100%;
   min-height: 44px;
   padding: 0 12px;
-  border: 1px solid var(--border);
+  border: 1px solid var(--fieldBorder);
   border-radius: 12px;
   background: var(--surface);
   color: var(--foreground);
@@ -48,6 +50,12 @@ input[type^='date'] {
 input:not([type^='date']),
 textarea {
   outline: none;
+}
+
+/* On a phone, text shrinks only if its style says so, and then even below its longest word. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
 }
 
 /* A multiline field grows with its text, as it does on a phone. */

@@ -7,6 +7,9 @@ import { FILL_CLASS_BY_TONE, type Tone } from '../theme/tone';
 import { AppText } from './AppText';
 import { ThemedIcon } from './ThemedIcon';
 
+/** A larger label would be truncated, because it has a single line. */
+const MAX_FONT_SCALE = 1.6;
+
 interface BadgeProps {
   label: string;
   tone?: Tone;
@@ -23,7 +26,13 @@ export function Badge({ label, tone = 'secondary', icon }: BadgeProps): ReactNod
       )}
     >
       {icon && <ThemedIcon icon={icon} color={tone} size={12} />}
-      <AppText variant="badge" color={tone} numberOfLines={1} className="shrink">
+      <AppText
+        variant="badge"
+        color={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className="shrink"
+      >
         {label}
       </AppText>
     </View>

@@ -1,19 +1,20 @@
-import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ThemeProvider, useActiveScheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
-import { IconButton } from './IconButton';
-import { SlideUpView } from './SlideUpView';
+import { Button, type ButtonProps } from './Button';
+import { SheetPanel } from './SheetPanel';
 import { ToastOutlet } from './ToastOutlet';
 
 export interface BottomSheetProps {
   isOpen: boolean;
   title: string;
   description?: string;
+  /** The main button, which stays visible while the content scrolls. */
+  action?: ButtonProps;
   onClose: () => void;
   /** Called on iOS once the sheet has left the screen. */
   onDismiss?: () => void;
@@ -23,13 +24,17 @@ export function BottomSheet({
   isOpen,
   title,
   description,
+  action,
   onClose,
   onDismiss,
   children,
 }: PropsWithChildren<BottomSheetProps>): ReactNode {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const scheme = useActiveScheme();
+  const { width, height } = useWindowDimensions();
+  // In landscape, a pinned button would leave no space for a field above the keyboard.
+  const isActionPinned = height > width;
+  const actionButton = action && <Button {...action} isPinned className="mx-6 mt-1 mb-3" />;
   return (
     <Modal
       transparent
@@ -43,29 +48,19 @@ export function BottomSheet({
       onDismiss={onDismiss}
     >
       <ThemeProvider scheme={scheme}>
-        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onClose}
-            className="grow"
-            style={{ minHeight: insets.top + 24 }}
-          />
-          <SlideUpView>
-            <View
-              onAccessibilityEscape={onClose}
-              className="w-full max-w-2xl shrink self-center rounded-t-2xl bg-background"
-              style={{ paddingBottom: insets.bottom }}
-            >
-              <View className="mt-3 h-1 w-10 self-center rounded-full bg-border" />
-              <View className="flex-row items-center gap-3 px-6 py-3">
-                <AppText role="heading" variant="title" numberOfLines={2} className="flex-1">
-                  {title}
-                </AppText>
-                <IconButton icon={X} label={t('close')} onPress={onClose} />
-              </View>
-              <ScrollView keyboardShouldPersistTaps="handled">
-                <View className="gap-4 px-6 pb-6">
+        {/* On Android, a modal is outside the app's gesture root. */}
+        <GestureHandlerRootView>
+          <View className="flex-1 bg-scrim">
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={onClose}
+              className="grow"
+              style={{ minHeight: insets.top + 12 }}
+            />
+            <SheetPanel title={title} onClose={onClose}>
+              <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+                <View className="gap-4 px-6 pt-1 pb-4">
                   {description !== undefined && (
                     <AppText variant="detail" color="muted">
                       {description}
@@ -73,11 +68,13 @@ export function BottomSheet({
                   )}
                   {children}
                 </View>
+                {!isActionPinned && actionButton}
               </ScrollView>
-            </View>
-          </SlideUpView>
-          <ToastOutlet edge="top" />
-        </KeyboardAvoidingView>
+              {isActionPinned && actionButton}
+            </SheetPanel>
+            <ToastOutlet edge="top" />
+          </View>
+        </GestureHandlerRootView>
       </ThemeProvider>
     </Modal>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 
 import { mergeClasses } from '../theme/merge-classes';
+import { MAX_PINNED_FONT_SCALE } from '../theme/text-scale';
 import { usePalette } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { ThemedIcon } from './ThemedIcon';
@@ -23,6 +24,8 @@ export interface ButtonProps {
   icon?: LucideIcon;
   isLoading?: boolean;
   disabled?: boolean;
+  /** Limits the scale of the label, for a button that never scrolls away. */
+  isPinned?: boolean;
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
   className?: string;
@@ -36,6 +39,7 @@ export function Button({
   icon,
   isLoading = false,
   disabled = false,
+  isPinned = false,
   accessibilityLabel,
   className,
 }: ButtonProps): ReactNode {
@@ -50,7 +54,7 @@ export function Button({
       disabled={disabled || isLoading}
       onPress={() => onPress()}
       className={mergeClasses(
-        'flex-row items-center justify-center gap-2 border py-2 active:opacity-70',
+        'max-w-full flex-row items-center justify-center gap-2 border py-2 active:opacity-70',
         isCompact ? 'min-h-11 rounded-md px-3' : 'min-h-13 rounded-lg px-6',
         container,
         disabled && 'opacity-60',
@@ -62,6 +66,7 @@ export function Button({
       <AppText
         variant={isCompact ? 'label' : 'rowTitle'}
         color={color}
+        maxFontSizeMultiplier={isPinned ? MAX_PINNED_FONT_SCALE : undefined}
         className="shrink text-center"
       >
         {label}

@@ -26,12 +26,15 @@ export function Chip({
   return (
     <Pressable
       role="button"
-      className={mergeClasses('min-h-11 max-w-full justify-center active:opacity-70', className)}
+      className={mergeClasses(
+        'min-h-11 max-w-full justify-center py-1 active:opacity-70',
+        className,
+      )}
       {...props}
     >
       <View
         className={mergeClasses(
-          'min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
+          'min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1',
           isSelected ? 'border-primary bg-primary-fill' : 'border-border bg-control',
         )}
       >

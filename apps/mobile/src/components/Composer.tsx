@@ -46,7 +46,7 @@ export function Composer({
         {...inputProps}
       />
       {isBusy ? (
-        <IconButton variant="primary" icon={Square} label={stopLabel} onPress={onStop} />
+        <IconButton isFilled variant="primary" icon={Square} label={stopLabel} onPress={onStop} />
       ) : (
         <IconButton
           variant="primary"

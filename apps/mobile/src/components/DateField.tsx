@@ -35,12 +35,14 @@ export function DateField({
       <View className="flex-row items-center gap-2">
         {value ? (
           <>
-            <platform.DateTimeInput
-              label={field.label}
-              mode={mode}
-              value={value}
-              onChange={onChange}
-            />
+            <View className="shrink">
+              <platform.DateTimeInput
+                label={field.label}
+                mode={mode}
+                value={value}
+                onChange={onChange}
+              />
+            </View>
             <IconButton
               variant="plain"
               icon={X}

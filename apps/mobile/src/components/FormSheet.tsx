@@ -1,11 +1,10 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from './Banner';
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 import { Button } from './Button';
 
-interface FormSheetProps extends Pick<BottomSheetProps, 'title' | 'description' | 'onClose'> {
+interface FormSheetProps extends Omit<BottomSheetProps, 'isOpen' | 'onDismiss'> {
   hasUnsavedChanges: boolean;
 }
 
@@ -17,26 +16,29 @@ export function FormSheet({
   ...sheetProps
 }: PropsWithChildren<FormSheetProps>): ReactNode {
   const { t } = useTranslation();
-  const [isDiscardPromptVisible, setIsDiscardPromptVisible] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
-  function requestClose(): void {
-    if (hasUnsavedChanges) setIsDiscardPromptVisible(true);
-    else onClose();
+  // The question replaces the form, in which it could be scrolled out of view.
+  if (isConfirming) {
+    const resumeEditing = (): void => setIsConfirming(false);
+    return (
+      <BottomSheet
+        isOpen
+        title={t('discard.title')}
+        description={t('discard.message')}
+        onClose={resumeEditing}
+      >
+        <Button variant="danger" label={t('discard.confirm')} onPress={onClose} />
+        <Button variant="neutral" label={t('discard.cancel')} onPress={resumeEditing} />
+      </BottomSheet>
+    );
   }
-
   return (
-    <BottomSheet isOpen onClose={requestClose} {...sheetProps}>
-      {isDiscardPromptVisible && (
-        <Banner tone="warning" message={t('discard.title')}>
-          <Button size="compact" variant="danger" label={t('discard.confirm')} onPress={onClose} />
-          <Button
-            size="compact"
-            variant="neutral"
-            label={t('discard.cancel')}
-            onPress={() => setIsDiscardPromptVisible(false)}
-          />
-        </Banner>
-      )}
+    <BottomSheet
+      isOpen
+      onClose={hasUnsavedChanges ? () => setIsConfirming(true) : onClose}
+      {...sheetProps}
+    >
       {children}
     </BottomSheet>
   );

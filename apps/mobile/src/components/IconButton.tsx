@@ -18,8 +18,8 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof STYLE_BY_VARIANT;
+  isFilled?: boolean;
   disabled?: boolean;
-  className?: string;
 }
 
 export function IconButton({
@@ -27,8 +27,8 @@ export function IconButton({
   label,
   onPress,
   variant = 'glass',
+  isFilled,
   disabled,
-  className,
 }: IconButtonProps): ReactNode {
   const { container, color } = STYLE_BY_VARIANT[variant];
   return (
@@ -41,13 +41,12 @@ export function IconButton({
         'h-11 w-11 items-center justify-center overflow-hidden rounded-full active:opacity-70',
         container,
         disabled && 'opacity-60',
-        className,
       )}
     >
       {variant === 'glass' && isLiquidGlassAvailable() && (
         <GlassView pointerEvents="none" style={StyleSheet.absoluteFill} />
       )}
-      <ThemedIcon icon={icon} color={color} />
+      <ThemedIcon icon={icon} color={color} isFilled={isFilled} size={isFilled ? 16 : 20} />
     </Pressable>
   );
 }

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, View } from 'react-native';
 
+import { AccessoryRow } from './AccessoryRow';
 import { AppText } from './AppText';
 import { ThemedIcon } from './ThemedIcon';
 
@@ -25,23 +26,25 @@ export function ListRow({
   onPress,
   ...props
 }: ListRowProps): ReactNode {
+  const valueText = value !== undefined && (
+    <AppText variant="detail" color="muted">
+      {value}
+    </AppText>
+  );
   const content = (
     <View className="min-h-13 flex-row items-center gap-3 px-4 py-2.5">
       {icon && <ThemedIcon icon={icon} color={isDestructive ? 'danger' : 'secondary'} />}
-      <View className="flex-1">
+      <AccessoryRow accessory={valueText} className="flex-1">
         <AppText color={isDestructive ? 'danger' : 'foreground'}>{label}</AppText>
         {description !== undefined && (
           <AppText variant="caption" color="muted">
             {description}
           </AppText>
         )}
-      </View>
-      {value !== undefined && (
-        <AppText variant="detail" color="muted" numberOfLines={1} className="max-w-[45%]">
-          {value}
-        </AppText>
+      </AccessoryRow>
+      {trailingIcon && (
+        <ThemedIcon icon={trailingIcon} color={props['aria-checked'] ? 'primary' : 'muted'} />
       )}
-      {trailingIcon && <ThemedIcon icon={trailingIcon} color="muted" />}
     </View>
   );
   if (!onPress) return content;

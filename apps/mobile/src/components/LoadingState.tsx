@@ -9,7 +9,7 @@ export function LoadingState(): ReactNode {
   const palette = usePalette();
   return (
     <View className="flex-1 items-center justify-center p-6">
-      <ActivityIndicator aria-label={t('loading')} color={palette.muted} />
+      <ActivityIndicator accessible aria-label={t('loading')} color={palette.muted} />
     </View>
   );
 }

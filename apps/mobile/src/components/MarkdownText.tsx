@@ -21,6 +21,22 @@ class OfflineRenderer extends Renderer {
     return this.text(children, style);
   }
 
+  /** The library's markers have a fixed width, which scaled text overflows. */
+  override list(
+    isOrdered: boolean,
+    items: ReactNode[],
+    _listStyle?: unknown,
+    markerStyle?: TextStyle,
+    startNumber = 1,
+  ): ReactNode {
+    return items.map((item, index) => (
+      <View key={this.getKey()} className="flex-row gap-2">
+        <Text style={markerStyle}>{isOrdered ? `${startNumber + index}.` : '•'}</Text>
+        {item}
+      </View>
+    ));
+  }
+
   override listItem(children: ReactNode[]): ReactNode {
     return super.listItem(children, { flexShrink: 1, paddingBottom: 6 });
   }

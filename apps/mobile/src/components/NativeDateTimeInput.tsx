@@ -41,7 +41,7 @@ export function NativeDateTimeInput(props: DateTimeInputProps): ReactNode {
     );
   }
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-x-2">
       <AndroidPickerButton {...props} mode="date" />
       {props.mode === 'datetime' && <AndroidPickerButton {...props} mode="time" />}
     </View>

@@ -8,8 +8,13 @@ export function ScreenScrollView({
   children,
 }: PropsWithChildren<{ className?: string }>): ReactNode {
   return (
-    <ScrollView className="flex-1" keyboardShouldPersistTaps="handled" tabIndex={0}>
-      <View className={mergeClasses('gap-6 p-4 pb-8', className)}>{children}</View>
+    <ScrollView
+      className="flex-1"
+      contentContainerClassName="grow"
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+    >
+      <View className={mergeClasses('grow gap-6 p-4 pb-8', className)}>{children}</View>
     </ScrollView>
   );
 }

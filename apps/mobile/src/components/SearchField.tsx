@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import { MAX_PINNED_FONT_SCALE } from '../theme/text-scale';
 import { usePalette } from '../theme/ThemeProvider';
 import { IconButton } from './IconButton';
 import { ThemedIcon } from './ThemedIcon';
@@ -29,6 +30,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNo
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         className="min-h-11 min-w-0 flex-1 font-normal text-[16px] text-foreground"
         {...inputProps}
       />

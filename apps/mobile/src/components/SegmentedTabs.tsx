@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { mergeClasses } from '../theme/merge-classes';
+import { MAX_PINNED_FONT_SCALE } from '../theme/text-scale';
 import { AppText } from './AppText';
 
 interface SegmentedTabsProps<Value extends string> {
@@ -26,7 +27,7 @@ export function SegmentedTabs<Value extends string>({
             aria-selected={isSelected}
             onPress={() => onChange(tab.value)}
             className={mergeClasses(
-              'min-h-11 shrink grow items-center justify-center rounded-full border px-2 active:opacity-70',
+              'min-h-11 shrink grow items-center justify-center rounded-full border px-1.5 active:opacity-70',
               isSelected ? 'border-primary bg-primary-fill' : 'border-transparent',
             )}
           >
@@ -35,7 +36,7 @@ export function SegmentedTabs<Value extends string>({
               color={isSelected ? 'primary' : 'secondary'}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
             >
               {tab.label}
             </AppText>

@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from './FormSheet';
-import { Button } from './Button';
 import { TextField, type TextFieldProps } from './TextField';
 
 interface TextEditSheetProps extends TextFieldProps {
@@ -41,6 +40,7 @@ export function TextEditSheet({
     <FormSheet
       title={title}
       description={description}
+      action={{ label: t('save'), isLoading: isSaving, onPress: submitText }}
       hasUnsavedChanges={text !== initialText}
       onClose={onClose}
     >
@@ -52,7 +52,6 @@ export function TextEditSheet({
         error={isSubmitted ? error : undefined}
         {...fieldProps}
       />
-      <Button label={t('save')} isLoading={isSaving} onPress={submitText} />
     </FormSheet>
   );
 }

@@ -26,7 +26,7 @@ export function TextField({
         className={mergeClasses(
           // Without `p-*`, Android's own input padding overrides `px-*` and `py-*`.
           'min-h-12 rounded-md border bg-surface p-3 px-4 font-normal text-[16px] text-foreground',
-          error === undefined ? 'border-border' : 'border-danger',
+          error === undefined ? 'border-field-border focus:border-primary' : 'border-danger',
           inputProps.multiline && 'min-h-24',
           className,
         )}

@@ -9,17 +9,24 @@ interface ThemedIconProps {
   icon: LucideIcon;
   color?: ContentColor;
   size?: number;
+  isFilled?: boolean;
 }
 
 export function ThemedIcon({
   icon: Glyph,
   color = 'foreground',
   size = 20,
+  isFilled = false,
 }: ThemedIconProps): ReactNode {
   const palette = usePalette();
   return (
     <View aria-hidden>
-      <Glyph color={palette[color]} size={size} strokeWidth={size < 20 ? 2 : 1.75} />
+      <Glyph
+        color={palette[color]}
+        fill={isFilled ? palette[color] : 'none'}
+        size={size}
+        strokeWidth={size < 20 ? 2 : 1.75}
+      />
     </View>
   );
 }

@@ -3,8 +3,8 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { useKeyboardHeight } from './KeyboardHeightProvider';
 import { hideToast, registerOutlet, useToastStore } from './toast-store';
-import { useKeyboardHeight } from './useKeyboardHeight';
 
 const TOAST_DURATION_MS = 6_000;
 
@@ -36,7 +36,7 @@ export function ToastOutlet({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }): R
       style={
         edge === 'top'
           ? { top: insets.top + TOP_OFFSET_POINTS }
-          : { bottom: insets.bottom + keyboardHeight + BOTTOM_OFFSET_POINTS }
+          : { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET_POINTS }
       }
     >
       <View

@@ -15,7 +15,7 @@ import { ORB_COLORS } from '../theme/palette';
 
 const CYCLE_MS_BY_MODE = { idle: 2_600, listening: 1_800, speaking: 1_050 };
 
-/** Decorative. Reanimated does not run the animation under reduced motion. */
+/** Decorative, and as wide as its parent. Reanimated does not run the animation under reduced motion. */
 export function VoiceOrb({ mode }: { mode: keyof typeof CYCLE_MS_BY_MODE }): ReactNode {
   const progress = useSharedValue(0);
   useEffect(() => {
@@ -33,14 +33,14 @@ export function VoiceOrb({ mode }: { mode: keyof typeof CYCLE_MS_BY_MODE }): Rea
   return (
     <View
       aria-hidden
-      className="h-27 w-27 items-center justify-center"
+      className="aspect-square w-full items-center justify-center"
       style={{ opacity: mode === 'idle' ? 0.5 : 1 }}
     >
       <Animated.View style={[StyleSheet.absoluteFill, haloStyle]}>
         <View className="flex-1 rounded-full" style={{ backgroundColor: ORB_COLORS.halo }} />
       </Animated.View>
-      <Animated.View style={coreStyle}>
-        <View className="h-21.5 w-21.5 overflow-hidden rounded-full">
+      <Animated.View style={[{ width: '80%', height: '80%' }, coreStyle]}>
+        <View className="flex-1 overflow-hidden rounded-full">
           <LinearGradient
             colors={ORB_COLORS.gradient}
             start={{ x: 0.25, y: 0 }}

@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import type { AppPlatform } from '../app-platform';
 import { DateTimeInputContext } from '../components/date-time-input-context';
+import { KeyboardHeightProvider } from '../components/KeyboardHeightProvider';
 import { ToastOutlet } from '../components/ToastOutlet';
 import { i18n } from '../locales/i18n';
 import { FONT_ASSETS } from '../theme/fonts';
@@ -39,8 +40,10 @@ export function ProviderStack({
               <ServicesProvider>
                 <QueryProvider>
                   <AppearanceProvider applyAppearance={platform.applyAppearance}>
-                    <DateTimeInputContext value={platform}>{children}</DateTimeInputContext>
-                    <ToastOutlet />
+                    <KeyboardHeightProvider>
+                      <DateTimeInputContext value={platform}>{children}</DateTimeInputContext>
+                      <ToastOutlet />
+                    </KeyboardHeightProvider>
                   </AppearanceProvider>
                 </QueryProvider>
               </ServicesProvider>

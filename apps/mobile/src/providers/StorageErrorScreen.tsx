@@ -4,15 +4,14 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../components/AppText';
-import { BottomSheet } from '../components/BottomSheet';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
 import { ToastOutlet } from '../components/ToastOutlet';
-import { RestoreForm } from '../features/settings/RestoreForm';
+import { RestoreSheet } from '../features/settings/RestoreSheet';
 import { eraseLibrary } from './reset-library';
 import { useServiceHost } from './services-context';
-import { useDeletionConfirmation } from './useDeletionConfirmation';
+import { useDestructiveConfirmation } from './useDestructiveConfirmation';
 
 export function StorageErrorScreen({
   error,
@@ -24,7 +23,7 @@ export function StorageErrorScreen({
   const { t } = useTranslation(['common', 'settings']);
   const host = useServiceHost();
   const [isRestoreOpen, setIsRestoreOpen] = useState(false);
-  const confirmErasure = useDeletionConfirmation(
+  const confirmErasure = useDestructiveConfirmation(
     t('settings:erasure.title'),
     t('settings:erasure.unreadableMessage'),
   );
@@ -47,13 +46,7 @@ export function StorageErrorScreen({
         </AppText>
       </EmptyState>
       <ToastOutlet />
-      <BottomSheet
-        isOpen={isRestoreOpen}
-        title={t('settings:restore.title')}
-        onClose={() => setIsRestoreOpen(false)}
-      >
-        <RestoreForm />
-      </BottomSheet>
+      {isRestoreOpen && <RestoreSheet onClose={() => setIsRestoreOpen(false)} />}
     </Screen>
   );
 }

@@ -21,8 +21,6 @@
   --radius-full: 999px;
 
   --text-*: initial;
-  --text-2xs: 11px;
-  --text-2xs--line-height: 1.3;
   --text-xs: 12px;
   --text-xs--line-height: 1.35;
   --text-sm: 13px;
@@ -53,6 +51,7 @@
   --color-surface: var(--surface);
   --color-control: var(--control);
   --color-border: var(--border);
+  --color-field-border: var(--fieldBorder);
   --color-scrim: var(--scrim);
   --color-foreground: var(--foreground);
   --color-emphasis: var(--emphasis);

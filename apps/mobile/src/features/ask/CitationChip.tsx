@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/Chip';
-import { openConversation, openSegment } from '../conversation/conversation-route';
+import { openMoment } from '../conversation/conversation-route';
 
 export function CitationChip({
   citation: { conversationId, title, segment },
@@ -21,9 +21,7 @@ export function CitationChip({
       className="max-w-60"
       label={time ? `${time} · ${title}` : title}
       aria-label={time ? t('citationAtTime', { title, time }) : t('citation', { title })}
-      onPress={() =>
-        segment ? openSegment(conversationId, segment.id) : openConversation(conversationId)
-      }
+      onPress={() => openMoment(conversationId, segment)}
     />
   );
 }

@@ -3,28 +3,25 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
-import { useServices } from '../../providers/services-context';
+import { useDestructiveConfirmation } from '../../providers/useDestructiveConfirmation';
 import { useChatTurnsQuery, useClearChatMutation } from './ask-queries';
 
 export function ClearChatButton({ conversationId }: { conversationId: string | null }): ReactNode {
-  const { t } = useTranslation(['ask', 'common']);
-  const { dialogs } = useServices().device;
+  const { t } = useTranslation('ask');
   const { data: turns = [] } = useChatTurnsQuery(conversationId, 1);
   const clearMutation = useClearChatMutation(conversationId);
-
-  async function confirmClearing(): Promise<void> {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: t('clear.title'),
-      message: t('clear.message'),
-      confirmLabel: t('clear.confirm'),
-      cancelLabel: t('common:cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) clearMutation.mutate();
-  }
+  const confirmClearing = useDestructiveConfirmation(
+    t('clear.title'),
+    t('clear.message'),
+    t('clear.confirm'),
+  );
 
   if (turns.length === 0) return null;
   return (
-    <IconButton icon={Trash} label={t('clear.action')} onPress={() => void confirmClearing()} />
+    <IconButton
+      icon={Trash}
+      label={t('clear.action')}
+      onPress={() => void confirmClearing(clearMutation.mutate)}
+    />
   );
 }

@@ -6,9 +6,10 @@ import Copy from 'lucide-react-native/icons/copy';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { ChipScroller } from '../../components/ChipScroller';
 import { IconButton } from '../../components/IconButton';
 import { showToast } from '../../components/toast-store';
 import { useServices } from '../../providers/services-context';
@@ -35,19 +36,14 @@ export function SavedAnswer({
     <>
       <AnswerBubble markdown={text} />
       {hasCitations && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-2 px-4"
-        >
+        <ChipScroller>
           {citations.map((citation) => (
             <CitationChip
               key={citation.segment?.id ?? citation.conversationId}
               citation={citation}
             />
           ))}
-        </ScrollView>
+        </ChipScroller>
       )}
       <View className="flex-row items-center pr-4 pl-2">
         <IconButton variant="plain" icon={Copy} label={t('copy')} onPress={copyMutation.mutate} />

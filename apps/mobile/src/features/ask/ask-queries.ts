@@ -31,6 +31,8 @@ export function useAskScopeQuery(conversationId: string): UseQueryResult<AskScop
       conversation: await conversations.getConversation(conversationId),
       isLibraryEmpty: (await conversations.listConversations(1)).length === 0,
     }),
+    // A change of scope must not unmount the composer, which holds the draft.
+    placeholderData: keepPreviousData,
     meta: { topics: ['conversations'] },
   });
 }

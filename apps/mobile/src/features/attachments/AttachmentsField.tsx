@@ -6,9 +6,8 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
-import { ListGroup } from '../../components/ListGroup';
 import { describeError } from '../../providers/describe-error';
-import { AttachmentRow } from './AttachmentRow';
+import { AttachmentChip } from './AttachmentChip';
 import { type AttachmentPicker, useDefaultPickers } from './useDefaultPickers';
 
 const IMPORT_MUTATION_KEY = ['import-attachments'];
@@ -50,17 +49,17 @@ export function AttachmentsField({
       error={rejectionMessages?.join('\n') || undefined}
     >
       {value.length > 0 && (
-        <ListGroup>
+        <View className="mb-0.5 flex-row flex-wrap gap-2">
           {value.map((attachment) => (
-            <AttachmentRow
+            <AttachmentChip
               key={attachment.id}
               attachment={attachment}
               onRemove={() => onChange(value.filter(({ id }) => id !== attachment.id))}
             />
           ))}
-        </ListGroup>
+        </View>
       )}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {(pickers ?? defaultPickers).map((picker) => (
           <Button
             key={picker.label}
@@ -71,7 +70,7 @@ export function AttachmentsField({
             disabled={importMutation.isPending}
             isLoading={importMutation.isPending && importMutation.variables.label === picker.label}
             onPress={() => importMutation.mutate(picker)}
-            className="flex-1"
+            className="grow"
           />
         ))}
       </View>

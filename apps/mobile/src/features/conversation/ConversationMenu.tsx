@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
 import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
-import { useDeletionConfirmation } from '../../providers/useDeletionConfirmation';
+import { useDestructiveConfirmation } from '../../providers/useDestructiveConfirmation';
 import { EmailAddressSheet } from '../export/EmailAddressSheet';
 import { ExportIndicator } from '../export/ExportIndicator';
 import { useDocumentExport } from '../export/useDocumentExport';
@@ -35,7 +35,7 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
   const deleteMutation = useDeleteMutation(id);
   const closeSheet = (): void => setActiveSheet(null);
 
-  const confirmDeletion = useDeletionConfirmation(t('deletion.title'), t('deletion.message'));
+  const confirmDeletion = useDestructiveConfirmation(t('deletion.title'), t('deletion.message'));
 
   const hasNotes = summary !== null;
   // A conversation that is ready without notes had no speech.
@@ -77,8 +77,11 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
 
   return (
     <>
-      {isExporting && <ExportIndicator />}
-      <IconButton icon={Ellipsis} label={t('menu')} onPress={() => setActiveSheet('menu')} />
+      {isExporting ? (
+        <ExportIndicator />
+      ) : (
+        <IconButton icon={Ellipsis} label={t('menu')} onPress={() => setActiveSheet('menu')} />
+      )}
       <MenuSheet
         isOpen={activeSheet === 'menu'}
         title={conversation.title}

@@ -44,6 +44,7 @@ export function LanguageSetupButton(): ReactNode {
         isOpen={isOpen}
         title={t('title')}
         description={t('hint')}
+        action={{ icon: Share, label: t('share'), onPress: shareMutation.mutate }}
         onClose={() => setIsOpen(false)}
       >
         {steps.map(({ title, hint, setting }) => (
@@ -59,7 +60,6 @@ export function LanguageSetupButton(): ReactNode {
             </AppText>
           </Card>
         ))}
-        <Button icon={Share} label={t('share')} onPress={shareMutation.mutate} />
       </BottomSheet>
     </>
   );

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
+import { NoticeArea } from '../../components/NoticeArea';
 import { describeErrorCode } from '../../providers/describe-error';
 import { useServices } from '../../providers/services-context';
 import { RelaySettingsButton } from '../settings/RelaySettingsButton';
@@ -63,9 +64,9 @@ function QueueStatus({ conversation }: StatusProps): ReactNode {
 
 export function ProcessingStatus({ conversation }: StatusProps): ReactNode {
   return (
-    <>
+    <NoticeArea>
       <QueueStatus conversation={conversation} />
       <DamagedAudioBanner conversation={conversation} />
-    </>
+    </NoticeArea>
   );
 }

@@ -22,9 +22,12 @@ export function openConversation(id: string): void {
   router.navigate({ pathname: '/conversations/[id]', params: { id } });
 }
 
-export function openSegment(conversationId: string, segmentId: string, find?: string): void {
-  router.navigate({
-    pathname: '/conversations/[id]',
-    params: { id: conversationId, tab: 'transcript', segmentId, find },
-  });
+/** Opens the transcript at `segment`, or the summary if there is none. */
+export function openMoment(
+  conversationId: string,
+  segment?: { id: string } | null,
+  find?: string,
+): void {
+  const position = segment && { tab: 'transcript', segmentId: segment.id, find };
+  router.navigate({ pathname: '/conversations/[id]', params: { id: conversationId, ...position } });
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextEditSheet } from '../../components/TextEditSheet';
+import { EMAIL_INPUT_PROPS } from './email-input';
 
 export interface EmailAddressSheetProps {
   isSaving: boolean;
@@ -17,10 +18,7 @@ export function EmailAddressSheet(props: EmailAddressSheetProps): ReactNode {
       title={t('email.addressTitle')}
       description={t('email.addressHint')}
       label={t('email.addressLabel')}
-      inputMode="email"
-      autoComplete="email"
-      autoCapitalize="none"
-      autoCorrect={false}
+      {...EMAIL_INPUT_PROPS}
       initialText=""
       validateText={(address) =>
         notesEmailSchema.safeParse(address).success ? undefined : t('email.invalidAddress')

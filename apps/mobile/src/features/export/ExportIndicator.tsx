@@ -6,5 +6,5 @@ import { usePalette } from '../../theme/ThemeProvider';
 
 export function ExportIndicator(): ReactNode {
   const { t } = useTranslation('share');
-  return <ActivityIndicator aria-label={t('preparing')} color={usePalette().primary} />;
+  return <ActivityIndicator accessible aria-label={t('preparing')} color={usePalette().primary} />;
 }

@@ -4,10 +4,12 @@ import Mic from 'lucide-react-native/icons/mic';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
+import { Button, type ButtonProps } from '../../components/Button';
 import { useImportMutation } from '../import/import-queries';
 
-export function CaptureButtons({ className }: { className?: string }): ReactNode {
+export function CaptureButtons(
+  buttonProps: Pick<ButtonProps, 'className' | 'isPinned'>,
+): ReactNode {
   const { t } = useTranslation('hub');
   const importMutation = useImportMutation();
   return (
@@ -15,14 +17,14 @@ export function CaptureButtons({ className }: { className?: string }): ReactNode
       <Button
         icon={Mic}
         label={t('record')}
-        className={className}
+        {...buttonProps}
         onPress={() => router.navigate('/record')}
       />
       <Button
         variant="outline"
         icon={FileUp}
         label={t('import')}
-        className={className}
+        {...buttonProps}
         isLoading={importMutation.isPending}
         onPress={importMutation.mutate}
       />

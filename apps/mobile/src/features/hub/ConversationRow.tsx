@@ -8,10 +8,11 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge } from '../../components/Badge';
+import { AccessoryRow } from '../../components/AccessoryRow';
 import { PressableCard } from '../../components/Card';
+import { IconLabel } from '../../components/IconLabel';
 import { useServices } from '../../providers/services-context';
-import { openConversation, openSegment } from '../conversation/conversation-route';
+import { openMoment } from '../conversation/conversation-route';
 import { StatusBadge } from '../conversation/StatusBadge';
 import { ICON_BY_INSIGHT_KIND } from '../insights/insight-icons';
 import { HighlightedText } from './HighlightedText';
@@ -39,31 +40,30 @@ export const ConversationRow = memo(function ConversationRow({
   function openRow(): void {
     // The Hub matches separate words, but the transcript's search matches only a whole phrase.
     const phrase = match && containsText(match.text, searchText) ? searchText : undefined;
-    if (match?.segment) openSegment(id, match.segment.id, phrase);
-    else if (recorder.state.getState().session?.conversationId === id) router.navigate('/record');
-    else openConversation(id);
+    if (recorder.state.getState().session?.conversationId === id) router.navigate('/record');
+    else openMoment(id, match?.segment, phrase);
   }
 
   return (
     <PressableCard className="mb-2 gap-1" onPress={openRow}>
-      <View className="flex-row gap-3">
+      <AccessoryRow accessory={<StatusBadge status={status} />}>
         <HighlightedText
           variant="rowTitle"
           numberOfLines={2}
-          className="flex-1"
           text={title}
           searchText={searchText}
         />
-        <StatusBadge status={status} />
-      </View>
+      </AccessoryRow>
       <RowCaption conversation={conversation} today={today} />
       <RowStatus conversation={conversation} />
       {match && <MatchSnippet match={match} searchText={searchText} />}
       {!match && insightKinds.length > 0 && (
-        <View className="mt-2 flex-row flex-wrap gap-1.5">
+        <View className="mt-1.5 flex-row flex-wrap gap-x-2.5 gap-y-1">
           {insightKinds.map((kind) => (
-            <Badge
+            <IconLabel
               key={kind}
+              variant="badge"
+              color="secondary"
               icon={ICON_BY_INSIGHT_KIND[kind]}
               label={t(`insightCounts.${kind}`, { count: insightCounts[kind] ?? 0 })}
             />

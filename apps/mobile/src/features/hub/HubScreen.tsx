@@ -8,6 +8,7 @@ import { View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { NoticeArea } from '../../components/NoticeArea';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { TabHeader } from '../../components/TabHeader';
@@ -17,6 +18,7 @@ import { ActiveBotsCard } from '../meetings/ActiveBotsCard';
 import { RelaySetupBanner } from '../settings/RelaySetupBanner';
 import { CaptureButtons } from './CaptureButtons';
 import { ConversationList } from './ConversationList';
+import { FloatingCaptureButtons } from './FloatingCaptureButtons';
 import { PAGE_SIZE, useConversationListQuery } from './hub-queries';
 import { SearchResults } from './SearchResults';
 
@@ -25,6 +27,7 @@ export function HubScreen(): ReactNode {
   const [limit, setLimit] = useState(PAGE_SIZE);
   const [searchText, setSearchText] = useState('');
   const query = useConversationListQuery(limit);
+  const isSearching = searchText.trim() !== '';
   return (
     <Screen hasTabBar>
       <TabHeader title={t('title')}>
@@ -39,9 +42,11 @@ export function HubScreen(): ReactNode {
           onPress={() => router.navigate('/settings')}
         />
       </TabHeader>
-      <RelaySetupBanner />
-      <ImportStatus />
-      <ActiveBotsCard />
+      <NoticeArea>
+        <ImportStatus />
+        <ActiveBotsCard />
+        <RelaySetupBanner />
+      </NoticeArea>
       <QueryContent query={query}>
         {(conversations) =>
           conversations.length === 0 ? (
@@ -57,20 +62,17 @@ export function HubScreen(): ReactNode {
                   onChangeText={setSearchText}
                 />
               </View>
-              {searchText.trim() === '' ? (
-                <ConversationList
-                  results={conversations.map((conversation) => ({ conversation }))}
-                  onEndReached={() => setLimit(conversations.length + PAGE_SIZE)}
-                />
-              ) : (
+              {isSearching ? (
                 <SearchResults searchText={searchText} />
+              ) : (
+                <>
+                  <ConversationList
+                    results={conversations.map((conversation) => ({ conversation }))}
+                    onEndReached={() => setLimit(conversations.length + PAGE_SIZE)}
+                  />
+                  <FloatingCaptureButtons />
+                </>
               )}
-              <View
-                pointerEvents="box-none"
-                className="absolute right-4 bottom-4 left-4 flex-row-reverse flex-wrap gap-3"
-              >
-                <CaptureButtons className="rounded-full" />
-              </View>
             </>
           )
         }

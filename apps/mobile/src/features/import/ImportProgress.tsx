@@ -18,7 +18,7 @@ export function ImportProgress(): ReactNode {
   if (!file) return null;
   const label = t('importing', { name: file.name });
   return (
-    <Card className="mx-4 mb-2 flex-row items-center py-3 pr-1">
+    <Card className="flex-row items-center py-3 pr-1">
       <View className="flex-1 gap-2">
         <AppText variant="label" numberOfLines={1} ellipsizeMode="middle">
           {label}

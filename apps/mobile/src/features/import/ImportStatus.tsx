@@ -8,7 +8,7 @@ import { describeError } from '../../providers/describe-error';
 import { useServices } from '../../providers/services-context';
 import { ImportProgress } from './ImportProgress';
 
-/** Shows failures one at a time, so that many cannot push the Hub off the screen. */
+/** Shows failures one at a time, because a selection can have many files. */
 export function ImportStatus(): ReactNode {
   const { t } = useTranslation('imports');
   const { imports } = useServices();
@@ -21,7 +21,6 @@ export function ImportStatus(): ReactNode {
           tone="danger"
           title={t('failed', { name: failure.fileName ?? t('sharedAudio') })}
           message={describeError(failure.error)}
-          className="mx-4 mb-2"
         >
           <Button
             size="compact"

@@ -11,7 +11,6 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { ControlledTextField } from '../../components/ControlledTextField';
 import { DateField } from '../../components/DateField';
 import { FormSheet } from '../../components/FormSheet';
@@ -39,7 +38,16 @@ export function InsightEditSheet({ insight, onClose }: InsightEditSheetProps): R
   const { errors, isDirty } = formState;
 
   return (
-    <FormSheet title={t('editor.title')} hasUnsavedChanges={isDirty} onClose={onClose}>
+    <FormSheet
+      title={t('editor.title')}
+      action={{
+        label: t('common:save'),
+        isLoading: editMutation.isPending,
+        onPress: () => void submitForm(),
+      }}
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
+    >
       <ControlledTextField
         multiline
         control={control}
@@ -68,11 +76,6 @@ export function InsightEditSheet({ insight, onClose }: InsightEditSheetProps): R
           />
         </>
       )}
-      <Button
-        label={t('common:save')}
-        isLoading={editMutation.isPending}
-        onPress={() => void submitForm()}
-      />
     </FormSheet>
   );
 }

@@ -4,8 +4,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { ThemedIcon } from '../../components/ThemedIcon';
+import { IconLabel } from '../../components/IconLabel';
 import { mergeClasses } from '../../theme/merge-classes';
 import { usePlayback } from '../player/PlaybackProvider';
 
@@ -39,12 +38,7 @@ export function PlayMomentButton({
       className={mergeClasses('min-h-11 gap-2 active:opacity-70', className)}
     >
       {children}
-      <View className="flex-row items-center gap-1.5">
-        <ThemedIcon icon={Play} color="primary" size={12} />
-        <AppText variant="label" color="primary" numberOfLines={1} className="shrink">
-          {source}
-        </AppText>
-      </View>
+      <IconLabel icon={Play} label={source} variant="label" color="primary" />
     </Pressable>
   );
 }

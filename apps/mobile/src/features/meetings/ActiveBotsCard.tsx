@@ -8,7 +8,7 @@ import { PressableCard } from '../../components/Card';
 import { BotSummary } from './BotSummary';
 import { useBotGroupsQuery } from './meeting-queries';
 
-/** More would push the Hub's conversations off a small screen. */
+/** More would leave little space for the Hub's conversations. */
 const MAX_VISIBLE_BOT_COUNT = 2;
 
 /** Includes recent failures, which would otherwise vanish from the Hub without a conversation. */
@@ -17,7 +17,7 @@ export function ActiveBotsCard(): ReactNode {
   const bots = useBotGroupsQuery().data?.current.filter(({ state }) => state !== 'done') ?? [];
   if (bots.length === 0) return null;
   return (
-    <PressableCard className="mx-4 mb-3 py-3" onPress={() => router.navigate(MEETINGS_ROUTE)}>
+    <PressableCard className="py-3" onPress={() => router.navigate(MEETINGS_ROUTE)}>
       {bots.slice(0, MAX_VISIBLE_BOT_COUNT).map((bot) => (
         <BotSummary key={bot.id} bot={bot} />
       ))}

@@ -67,8 +67,6 @@ export function BotForm(): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         inputMode="url"
-        scrollEnabled
-        className="max-h-40"
       />
       <DateField
         mode="datetime"

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AccessoryRow } from '../../components/AccessoryRow';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { ThemedIcon } from '../../components/ThemedIcon';
@@ -26,18 +27,20 @@ export function BotSummary({ bot }: { bot: MeetingBot }): ReactNode {
   const { t } = useTranslation('meetings');
   const now = useServices().device.clock.getCurrentTime();
   const state = getBotDisplayState(bot);
+  const stateBadge = (
+    <View aria-live="polite">
+      <Badge label={t(`state.${state}`)} tone={TONE_BY_STATE[state]} />
+    </View>
+  );
   return (
     <View className="flex-row items-center gap-3">
       <ThemedIcon icon={Video} color="secondary" />
-      <View className="flex-1">
+      <AccessoryRow accessory={stateBadge} className="flex-1">
         <AppText variant="rowTitle">{t(`platforms.${bot.platform}`)}</AppText>
         <AppText variant="caption" color="muted">
           {formatDateTime(bot.joinAt, now)}
         </AppText>
-      </View>
-      <View aria-live="polite">
-        <Badge label={t(`state.${state}`)} tone={TONE_BY_STATE[state]} />
-      </View>
+      </AccessoryRow>
     </View>
   );
 }

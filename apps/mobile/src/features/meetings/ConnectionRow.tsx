@@ -6,11 +6,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AccessoryRow } from '../../components/AccessoryRow';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ThemedIcon } from '../../components/ThemedIcon';
 import { showToast } from '../../components/toast-store';
 import { useServices } from '../../providers/services-context';
+import { useDestructiveConfirmation } from '../../providers/useDestructiveConfirmation';
 import { useConnectionStatus } from './meeting-queries';
 
 const COLOR_BY_STATUS = {
@@ -27,7 +29,7 @@ interface ConnectionRowProps {
 }
 
 export function ConnectionRow({ platform, isUnavailable }: ConnectionRowProps): ReactNode {
-  const { t } = useTranslation(['meetings', 'common']);
+  const { t } = useTranslation('meetings');
   const services = useServices();
   const status = useConnectionStatus(platform);
   const displayStatus = isUnavailable ? 'unavailable' : status;
@@ -43,37 +45,36 @@ export function ConnectionRow({ platform, isUnavailable }: ConnectionRowProps): 
       if (!isRevoked) showToast({ message: t('connections.notRevoked', names) });
     },
   });
+  const confirmDisconnection = useDestructiveConfirmation(
+    t('connections.confirmTitle', names),
+    t('connections.confirmMessage', names),
+    names.action,
+  );
 
-  async function confirmDisconnection(): Promise<void> {
-    const isConfirmed = await services.device.dialogs.requestConfirmation({
-      title: t('connections.confirmTitle', names),
-      message: t('connections.confirmMessage', names),
-      confirmLabel: names.action,
-      cancelLabel: t('common:cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) disconnectMutation.mutate();
-  }
+  const button = (isConnected || !isUnavailable) && (
+    <Button
+      size="compact"
+      variant={isConnected ? 'neutral' : 'outline'}
+      label={names.action}
+      accessibilityLabel={t('connections.actionLabel', names)}
+      isLoading={connectMutation.isPending || disconnectMutation.isPending}
+      onPress={
+        isConnected
+          ? () => void confirmDisconnection(disconnectMutation.mutate)
+          : connectMutation.mutate
+      }
+    />
+  );
 
   return (
     <View className="min-h-16 flex-row items-center gap-3 px-4 py-2.5">
       <ThemedIcon icon={Video} color="secondary" />
-      <View className="flex-1">
+      <AccessoryRow accessory={button} className="flex-1">
         <AppText>{names.platform}</AppText>
         <AppText variant="caption" color={COLOR_BY_STATUS[displayStatus]}>
           {t(`connections.status.${displayStatus}`, names)}
         </AppText>
-      </View>
-      {(isConnected || !isUnavailable) && (
-        <Button
-          size="compact"
-          variant={isConnected ? 'neutral' : 'outline'}
-          label={names.action}
-          accessibilityLabel={t('connections.actionLabel', names)}
-          isLoading={connectMutation.isPending || disconnectMutation.isPending}
-          onPress={isConnected ? confirmDisconnection : connectMutation.mutate}
-        />
-      )}
+      </AccessoryRow>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { Section } from '../../components/Section';
 import { describeError } from '../../providers/describe-error';
+import { RelaySettingsButton } from '../settings/RelaySettingsButton';
 import { ConnectionRow } from './ConnectionRow';
 import { useAvailablePlatformsQuery } from './meeting-queries';
 
@@ -23,6 +24,7 @@ export function ConnectionsSection(): ReactNode {
             label={t('common:retry')}
             onPress={() => void query.refetch()}
           />
+          <RelaySettingsButton />
         </Banner>
       )}
       <ListGroup>

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { usePalette } from '../../theme/ThemeProvider';
 import { ProcessingWakeLock } from '../conversation/ProcessingWakeLock';
@@ -8,6 +9,7 @@ import { useNotificationRouting } from './useNotificationRouting';
 
 export function RootNavigator(): ReactNode {
   const palette = usePalette();
+  const isMotionReduced = useReducedMotion();
   useNotificationRouting();
   return (
     <RecordingOverlay>
@@ -15,6 +17,7 @@ export function RootNavigator(): ReactNode {
       <Stack
         screenOptions={{
           headerShown: false,
+          animation: isMotionReduced ? 'fade' : 'default',
           // iOS 26 goes back on a swipe from anywhere, which competes with the scrubber and task rows.
           fullScreenGestureEnabled: false,
           contentStyle: { backgroundColor: palette.background },

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { useServices } from '../../providers/services-context';
+import { useDestructiveConfirmation } from '../../providers/useDestructiveConfirmation';
 import { useDiscardEditsMutation, useSaveNotesMutation } from './notes-queries';
 
 interface EditedNotesBannerProps {
@@ -20,20 +20,13 @@ export function EditedNotesBanner({
   currentInputKey,
 }: EditedNotesBannerProps): ReactNode {
   const { t } = useTranslation(['notes', 'common']);
-  const { dialogs } = useServices().device;
   const saveMutation = useSaveNotesMutation(conversationId);
   const discardMutation = useDiscardEditsMutation(conversationId);
-
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: t('reset.title'),
-      message: t('reset.message'),
-      confirmLabel: t('common:discard.confirm'),
-      cancelLabel: t('common:cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) discardMutation.mutate();
-  }
+  const confirmDiscard = useDestructiveConfirmation(
+    t('reset.title'),
+    t('reset.message'),
+    t('common:discard.confirm'),
+  );
 
   return (
     <Banner
@@ -55,7 +48,7 @@ export function EditedNotesBanner({
         size="compact"
         variant="neutral"
         label={t('reset.action')}
-        onPress={() => void confirmDiscard()}
+        onPress={() => void confirmDiscard(discardMutation.mutate)}
       />
     </Banner>
   );

@@ -8,10 +8,12 @@ import { TextInput, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { useKeyboardHeight } from '../../components/KeyboardHeightProvider';
 import { MarkdownText } from '../../components/MarkdownText';
 import { navigateBack } from '../../components/navigate-back';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
+import { useVoiceOverAnnouncement } from '../../components/useVoiceOverAnnouncement';
 import { useDiscardGuard } from '../../providers/useDiscardGuard';
 import { useSaveNotesMutation } from './notes-queries';
 
@@ -37,6 +39,11 @@ export function NotesForm({
   }).field;
   const submitForm = handleSubmit((edit) => saveMutation.mutate(edit));
 
+  const error =
+    formState.errors.markdown &&
+    t('editor.invalid', { maxLength: MAX_NOTES_LENGTH.toLocaleString() });
+  const isKeyboardVisible = useKeyboardHeight() > 0;
+  useVoiceOverAnnouncement(error);
   useDiscardGuard(formState.isDirty && !saveMutation.isSuccess);
   // Leaves after the render that lifts the discard guard.
   useEffect(() => {
@@ -45,11 +52,23 @@ export function NotesForm({
 
   return (
     <View className="flex-1 gap-3 px-4 pt-1 pb-3">
-      <SegmentedTabs
-        tabs={EDITOR_MODES.map((value) => ({ value, label: t(`editor.modes.${value}`) }))}
-        value={mode}
-        onChange={setMode}
-      />
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <SegmentedTabs
+            tabs={EDITOR_MODES.map((value) => ({ value, label: t(`editor.modes.${value}`) }))}
+            value={mode}
+            onChange={setMode}
+          />
+        </View>
+        <Button
+          isPinned
+          size="compact"
+          label={t('common:save')}
+          isLoading={saveMutation.isPending}
+          onPress={() => void submitForm()}
+          className="rounded-full px-5"
+        />
+      </View>
       {mode === 'write' ? (
         <TextInput
           multiline
@@ -57,30 +76,22 @@ export function NotesForm({
           textAlignVertical="top"
           value={markdown}
           onChangeText={setMarkdown}
-          className="flex-1 rounded-md border border-border bg-surface p-3 px-4 font-normal text-base text-foreground"
+          className="flex-1 rounded-md border border-field-border bg-surface p-3 px-4 font-normal text-base text-foreground focus:border-primary"
         />
       ) : (
         <ScreenScrollView className="p-0">
           <MarkdownText markdown={markdown} />
         </ScreenScrollView>
       )}
-      <View className="flex-row items-center gap-3">
+      {(error !== undefined || (mode === 'write' && !isKeyboardVisible)) && (
         <AppText
           accessibilityLiveRegion="polite"
           variant="caption"
-          color={formState.errors.markdown ? 'danger' : 'muted'}
-          className="flex-1"
+          color={error ? 'danger' : 'muted'}
         >
-          {formState.errors.markdown
-            ? t('editor.invalid', { maxLength: MAX_NOTES_LENGTH.toLocaleString() })
-            : t('editor.hint')}
+          {error ?? t('editor.hint')}
         </AppText>
-        <Button
-          label={t('common:save')}
-          isLoading={saveMutation.isPending}
-          onPress={() => void submitForm()}
-        />
-      </View>
+      )}
     </View>
   );
 }

@@ -8,7 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
+import { mergeClasses } from '../../theme/merge-classes';
+import { useIsCompactHeight } from '../../theme/text-scale';
 import { usePlayback } from './PlaybackProvider';
 import { Scrubber } from './Scrubber';
 import { SpeedButton } from './SpeedButton';
@@ -19,6 +22,7 @@ export function PlayerBar({ conversation }: { conversation: Conversation }): Rea
   const { t } = useTranslation('transcript');
   const { session, playFrom } = usePlayback();
   const isPlaying = useStore(session.state, (state) => state.isPlaying);
+  const isCompact = useIsCompactHeight();
   if (!conversation.audioFile || conversation.conversion === 'required') return null;
   const durationMs = conversation.durationSec * 1000;
 
@@ -33,33 +37,48 @@ export function PlayerBar({ conversation }: { conversation: Conversation }): Rea
     else playFrom(positionMs < durationMs ? positionMs : 0);
   }
 
+  const playButton = (
+    <IconButton
+      isFilled
+      variant="primary"
+      icon={isPlaying ? Pause : Play}
+      label={t(isPlaying ? 'pause' : 'play')}
+      onPress={togglePlayback}
+    />
+  );
+  const scrubber = <Scrubber durationMs={durationMs} onSkip={skipAudio} />;
+
   return (
-    <View className="mx-4 my-2 rounded-2xl border border-border bg-surface px-2 pb-2">
-      <Scrubber durationMs={durationMs} onSkip={skipAudio} />
+    <Card className="mx-4 my-2 gap-0 rounded-2xl p-1.5">
+      {!isCompact && scrubber}
       <View className="flex-row items-center gap-1">
-        <View className="flex-1" />
-        <IconButton
-          variant="plain"
-          icon={RotateCcw}
-          label={t('player.skipBack', { seconds: SKIP_SECONDS })}
-          onPress={() => skipAudio(-1)}
-        />
-        <IconButton
-          variant="primary"
-          icon={isPlaying ? Pause : Play}
-          label={t(isPlaying ? 'pause' : 'play')}
-          onPress={togglePlayback}
-        />
-        <IconButton
-          variant="plain"
-          icon={RotateCw}
-          label={t('player.skipForward', { seconds: SKIP_SECONDS })}
-          onPress={() => skipAudio(1)}
-        />
-        <View className="flex-1 items-end">
+        {isCompact ? (
+          <>
+            {playButton}
+            <View className="flex-1">{scrubber}</View>
+          </>
+        ) : (
+          <>
+            <View className="flex-1" />
+            <IconButton
+              variant="plain"
+              icon={RotateCcw}
+              label={t('player.skipBack', { seconds: SKIP_SECONDS })}
+              onPress={() => skipAudio(-1)}
+            />
+            {playButton}
+            <IconButton
+              variant="plain"
+              icon={RotateCw}
+              label={t('player.skipForward', { seconds: SKIP_SECONDS })}
+              onPress={() => skipAudio(1)}
+            />
+          </>
+        )}
+        <View className={mergeClasses('items-end', !isCompact && 'flex-1')}>
           <SpeedButton />
         </View>
       </View>
-    </View>
+    </Card>
   );
 }

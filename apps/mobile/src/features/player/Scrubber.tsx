@@ -6,6 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { AppText } from '../../components/AppText';
+import { MAX_PINNED_FONT_SCALE } from '../../theme/text-scale';
 import { usePlayback } from './PlaybackProvider';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -13,6 +14,19 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 interface ScrubberProps {
   durationMs: number;
   onSkip: (direction: 1 | -1) => void;
+}
+
+function TimeLabel({ time }: { time: string }): ReactNode {
+  return (
+    <AppText
+      variant="badge"
+      color="secondary"
+      maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+      className="tabular-nums"
+    >
+      {time}
+    </AppText>
+  );
 }
 
 export function Scrubber({ durationMs, onSkip }: ScrubberProps): ReactNode {
@@ -41,11 +55,7 @@ export function Scrubber({ durationMs, onSkip }: ScrubberProps): ReactNode {
     });
 
   return (
-    <View className="flex-row items-center gap-3 px-2">
-      <AppText aria-hidden variant="badge" color="secondary" className="tabular-nums">
-        {/* Figure spaces keep the track from moving under the finger. */}
-        {times.position.padStart(times.duration.length, '\u2007')}
-      </AppText>
+    <View className="px-4">
       <GestureDetector gesture={dragGesture}>
         <View
           accessible
@@ -62,20 +72,21 @@ export function Scrubber({ durationMs, onSkip }: ScrubberProps): ReactNode {
             onSkip(nativeEvent.actionName === 'increment' ? 1 : -1)
           }
           onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
-          className="h-11 flex-1 justify-center"
+          className="min-h-11 justify-end gap-2 pt-3"
         >
-          <View className="h-1 overflow-hidden rounded-full bg-border">
-            <View className="h-full bg-primary" style={{ width: `${percent}%` }} />
+          <View className="h-1 justify-center rounded-full bg-border">
+            <View className="h-full rounded-full bg-primary" style={{ width: `${percent}%` }} />
+            <View
+              className="absolute -ml-2 h-4 w-4 rounded-full bg-primary"
+              style={{ left: `${percent}%` }}
+            />
           </View>
-          <View
-            className="absolute -ml-2 h-4 w-4 rounded-full bg-primary"
-            style={{ left: `${percent}%` }}
-          />
+          <View aria-hidden className="-mx-2 flex-row justify-between">
+            <TimeLabel time={times.position} />
+            <TimeLabel time={times.duration} />
+          </View>
         </View>
       </GestureDetector>
-      <AppText aria-hidden variant="badge" color="secondary" className="tabular-nums">
-        {times.duration}
-      </AppText>
     </View>
   );
 }

@@ -15,9 +15,8 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactNode, useEffect } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
+import { ActionBar } from '../../components/ActionBar';
 import { ControlledTextField } from '../../components/ControlledTextField';
 import { DateField } from '../../components/DateField';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -122,15 +121,15 @@ export function BriefForm({ brief, onSaved }: BriefFormProps): ReactNode {
           onChange={documents.onChange}
         />
       </ScreenScrollView>
-      <View className="border-t border-border px-4 py-2">
-        <Button
-          icon={Sparkles}
-          label={t(brief ? 'form.update' : 'form.generate')}
-          disabled={isImporting}
-          isLoading={saveMutation.isPending || saveMutation.isSuccess}
-          onPress={() => void submitForm()}
-        />
-      </View>
+      <ActionBar
+        primary={{
+          icon: Sparkles,
+          label: t(brief ? 'form.update' : 'form.generate'),
+          disabled: isImporting,
+          isLoading: saveMutation.isPending || saveMutation.isSuccess,
+          onPress: () => void submitForm(),
+        }}
+      />
     </>
   );
 }

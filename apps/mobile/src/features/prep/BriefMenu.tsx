@@ -17,7 +17,7 @@ import { IconButton } from '../../components/IconButton';
 import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
 import { navigateBack } from '../../components/navigate-back';
 import { useServices } from '../../providers/services-context';
-import { useDeletionConfirmation } from '../../providers/useDeletionConfirmation';
+import { useDestructiveConfirmation } from '../../providers/useDestructiveConfirmation';
 import { EmailAddressSheet } from '../export/EmailAddressSheet';
 import type { DocumentLoader } from '../export/export-queries';
 import { ExportIndicator } from '../export/ExportIndicator';
@@ -58,7 +58,7 @@ export function BriefMenu({ brief, version }: BriefMenuProps): ReactNode {
     onSuccess: navigateBack,
   });
 
-  const confirmDeletion = useDeletionConfirmation(t('deletion.title'), t('deletion.message'));
+  const confirmDeletion = useDestructiveConfirmation(t('deletion.title'), t('deletion.message'));
 
   const exportItems: MenuItem[] = [
     { icon: FileDown, label: t('share:exportPdf'), onPress: () => shareDocument('pdf') },
@@ -78,8 +78,15 @@ export function BriefMenu({ brief, version }: BriefMenuProps): ReactNode {
 
   return (
     <>
-      {isExporting && <ExportIndicator />}
-      <IconButton icon={Ellipsis} label={t('brief.menu')} onPress={() => setActiveSheet('menu')} />
+      {isExporting ? (
+        <ExportIndicator />
+      ) : (
+        <IconButton
+          icon={Ellipsis}
+          label={t('brief.menu')}
+          onPress={() => setActiveSheet('menu')}
+        />
+      )}
       <MenuSheet
         isOpen={activeSheet === 'menu'}
         title={brief.meetingTitle}

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { ThemedIcon } from '../../components/ThemedIcon';
-import { openConversation, openSegment } from '../conversation/conversation-route';
+import { IconLabel } from '../../components/IconLabel';
+import { openMoment } from '../conversation/conversation-route';
 import { describeSource } from './brief-labels';
 import { useMomentQuery } from './brief-queries';
 
@@ -25,31 +25,24 @@ export function CitedPoint({
     <View className="gap-1.5 px-4 py-3">
       {children}
       <AppText>{text}</AppText>
-      <View className="flex-row items-center gap-1.5">
-        {source.kind === 'document' && <ThemedIcon icon={FileText} color="muted" size={13} />}
-        {moment && <ThemedIcon icon={AudioLines} color="primary" size={13} />}
-        <AppText
-          variant={moment ? 'label' : 'caption'}
-          color={moment ? 'primary' : 'muted'}
-          numberOfLines={1}
-          ellipsizeMode={moment ? 'tail' : 'middle'}
-          className="shrink"
-        >
-          {sourceLabel}
-        </AppText>
-      </View>
+      {moment ? (
+        <IconLabel icon={AudioLines} label={sourceLabel} variant="label" color="primary" />
+      ) : (
+        <IconLabel
+          icon={source.kind === 'document' ? FileText : undefined}
+          label={sourceLabel}
+          ellipsizeMode="middle"
+        />
+      )}
     </View>
   );
   if (!moment) return content;
 
-  const { conversationId, segment } = moment;
   return (
     <Pressable
       role="button"
       aria-label={t('sources.open', { text, source: sourceLabel })}
-      onPress={() =>
-        segment ? openSegment(conversationId, segment.id) : openConversation(conversationId)
-      }
+      onPress={() => openMoment(moment.conversationId, moment.segment)}
       className="active:opacity-70"
     >
       {content}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { SearchField } from '../../components/SearchField';
 import { QueryContent } from '../../providers/QueryContent';
@@ -47,10 +46,14 @@ export function LinkConversationsSheet({
   }
 
   return (
-    <BottomSheet isOpen title={t('links.sheetTitle')} onClose={onClose}>
+    <BottomSheet
+      isOpen
+      title={t('links.sheetTitle')}
+      action={{ label: t('links.done'), onPress: onClose }}
+      onClose={onClose}
+    >
       <SearchField label={t('links.search')} value={searchText} onChangeText={setSearchText} />
       <QueryContent query={query}>{renderChoices}</QueryContent>
-      <Button label={t('links.done')} onPress={onClose} />
     </BottomSheet>
   );
 }

@@ -3,11 +3,14 @@ import type { Brief, BriefVersion } from '@saidso/core/briefs/brief';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
+import { ChipScroller } from '../../components/ChipScroller';
 import { Composer } from '../../components/Composer';
+import { NoticeArea } from '../../components/NoticeArea';
+import { useDiscardGuard } from '../../providers/useDiscardGuard';
 import { describeGenerationError } from './brief-labels';
 import { TopicSheet } from './TopicSheet';
 import { useVersionMutation } from './useVersionMutation';
@@ -25,6 +28,7 @@ export function RefineBox({
   const { mutate, reset, error, isPending, isSuccess, abortRequest } = useVersionMutation(brief);
   // After a success, this stays mounted until the new version is read.
   const isBusy = isPending || isSuccess;
+  useDiscardGuard(isPending || instruction.trim() !== '', isPending ? 'abortOperation' : 'discard');
 
   function sendInstruction(text: string): void {
     Keyboard.dismiss();
@@ -38,36 +42,28 @@ export function RefineBox({
   }
 
   return (
-    <View className="border-t border-border pt-1">
+    <>
+      <View className="mb-2 h-px bg-border" />
       {error && (
-        <Banner tone="warning" message={describeGenerationError(error)} className="mx-4 my-1" />
+        <NoticeArea>
+          <Banner tone="warning" message={describeGenerationError(error)} />
+        </NoticeArea>
       )}
       {isBusy ? (
-        <Banner
-          tone="primary"
-          icon={Sparkles}
-          message={t('refine.working')}
-          className="mx-4 mt-1"
-        />
+        <Banner tone="primary" icon={Sparkles} message={t('refine.working')} className="mx-4" />
       ) : (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-        >
-          <View className="flex-row gap-2 px-4">
-            {[t('refine.shorter'), t('refine.longer')].map((label) => (
-              <Chip key={label} label={label} onPress={() => sendInstruction(label)} />
-            ))}
-            {(['focus', 'exclude'] as const).map((action) => (
-              <Chip
-                key={action}
-                label={t(`refine.${action}.chip`)}
-                onPress={() => setTopicAction(action)}
-              />
-            ))}
-          </View>
-        </ScrollView>
+        <ChipScroller>
+          {[t('refine.shorter'), t('refine.longer')].map((label) => (
+            <Chip key={label} label={label} onPress={() => sendInstruction(label)} />
+          ))}
+          {(['focus', 'exclude'] as const).map((action) => (
+            <Chip
+              key={action}
+              label={t(`refine.${action}.chip`)}
+              onPress={() => setTopicAction(action)}
+            />
+          ))}
+        </ChipScroller>
       )}
       <Composer
         label={t('refine.label')}
@@ -87,6 +83,6 @@ export function RefineBox({
           onClose={() => setTopicAction(null)}
         />
       )}
-    </View>
+    </>
   );
 }

@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
+import { FormSheet } from '../../components/FormSheet';
 import { TextField } from '../../components/TextField';
 
 const MAX_TOPIC_LENGTH = 100;
@@ -18,7 +17,12 @@ export function TopicSheet({ title, onSubmit, onClose }: TopicSheetProps): React
   const [text, setText] = useState('');
   const topic = text.trim();
   return (
-    <BottomSheet isOpen title={title} onClose={onClose}>
+    <FormSheet
+      title={title}
+      action={{ label: t('refine.apply'), disabled: topic === '', onPress: () => onSubmit(topic) }}
+      hasUnsavedChanges={topic !== ''}
+      onClose={onClose}
+    >
       <TextField
         autoFocus
         autoCapitalize="none"
@@ -30,7 +34,6 @@ export function TopicSheet({ title, onSubmit, onClose }: TopicSheetProps): React
         onChangeText={setText}
         onSubmitEditing={topic === '' ? undefined : () => onSubmit(topic)}
       />
-      <Button label={t('refine.apply')} disabled={topic === ''} onPress={() => onSubmit(topic)} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -1,9 +1,9 @@
 import type { BriefVersion } from '@saidso/core/briefs/brief';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
+import { ChipScroller } from '../../components/ChipScroller';
 
 interface VersionChipsProps {
   versions: BriefVersion[];
@@ -15,19 +15,17 @@ interface VersionChipsProps {
 export function VersionChips({ versions, selectedIndex, onSelect }: VersionChipsProps): ReactNode {
   const { t } = useTranslation('prep');
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0">
-      <View role="tablist" aria-label={t('brief.versions')} className="flex-row gap-2 px-4">
-        {[...versions.entries()].reverse().map(([index, { id, versionNumber }]) => (
-          <Chip
-            key={id}
-            role="tab"
-            aria-selected={index === selectedIndex}
-            isSelected={index === selectedIndex}
-            label={t('brief.version', { versionNumber })}
-            onPress={() => onSelect(index)}
-          />
-        ))}
-      </View>
-    </ScrollView>
+    <ChipScroller role="tablist" aria-label={t('brief.versions')}>
+      {[...versions.entries()].reverse().map(([index, { id, versionNumber }]) => (
+        <Chip
+          key={id}
+          role="tab"
+          aria-selected={index === selectedIndex}
+          isSelected={index === selectedIndex}
+          label={t('brief.version', { versionNumber })}
+          onPress={() => onSelect(index)}
+        />
+      ))}
+    </ChipScroller>
   );
 }

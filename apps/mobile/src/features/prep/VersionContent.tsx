@@ -4,8 +4,8 @@ import Mic from 'lucide-react-native/icons/mic';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { AccessoryRow } from '../../components/AccessoryRow';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -31,22 +31,21 @@ export function VersionContent({
   const instruction = version.instructions.at(-1);
   return (
     <>
-      <View className="flex-row flex-wrap items-center gap-3">
-        <View className="min-w-32 flex-1">
-          <AppText variant="rowTitle">
-            {t('brief.rehearseHint', { count: questions.length })}
-          </AppText>
-          <AppText variant="caption" color="muted">
-            {brief.meetingAt ? formatDateTime(brief.meetingAt, now) : t('brief.noDate')}
-          </AppText>
-        </View>
-        <Button
-          size="compact"
-          icon={Mic}
-          label={t('brief.rehearse')}
-          onPress={() => openRehearsal(brief.id, version.id)}
-        />
-      </View>
+      <AccessoryRow
+        accessory={
+          <Button
+            size="compact"
+            icon={Mic}
+            label={t('brief.rehearse')}
+            onPress={() => openRehearsal(brief.id, version.id)}
+          />
+        }
+      >
+        <AppText variant="rowTitle">{t('brief.rehearseHint', { count: questions.length })}</AppText>
+        <AppText variant="caption" color="muted">
+          {brief.meetingAt ? formatDateTime(brief.meetingAt, now) : t('brief.noDate')}
+        </AppText>
+      </AccessoryRow>
       {instruction !== undefined && (
         <Banner
           tone="secondary"

@@ -2,11 +2,12 @@ import { router, useFocusEffect } from 'expo-router';
 import Languages from 'lucide-react-native/icons/languages';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '../../components/Banner';
 import { navigateBack } from '../../components/navigate-back';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { LiveTranscriptCard } from './LiveTranscriptCard';
 import { RecorderControls } from './RecorderControls';
 import { RecorderNotices } from './RecorderNotices';
@@ -15,6 +16,7 @@ import type { SessionProps } from './session-props';
 
 export function ActiveRecording({ session }: SessionProps): ReactNode {
   const { t } = useTranslation('recorder');
+  const { width, height } = useWindowDimensions();
   const id = session.conversationId;
   const outcome = useStore(session.state, (state) => state.outcome);
   const isLanguageUnsupported = useStore(session.state, (state) => state.isLanguageUnsupported);
@@ -26,18 +28,37 @@ export function ActiveRecording({ session }: SessionProps): ReactNode {
     }, [id, outcome]),
   );
 
-  return (
-    <View className="flex-1 gap-3 px-4 pb-3">
-      <View className="flex-1 gap-3 overflow-hidden">
-        <RecorderStatus session={session} />
-        <RecorderNotices session={session} />
-        {isLanguageUnsupported ? (
+  const status = <RecorderStatus session={session} />;
+  const controls = <RecorderControls session={session} />;
+  const transcript = (
+    <View className="flex-1">
+      <RecorderNotices session={session} />
+      {isLanguageUnsupported ? (
+        <ScreenScrollView className="py-0">
           <Banner tone="warning" icon={Languages} message={t('notices.unsupportedLanguage')} />
-        ) : (
-          <LiveTranscriptCard transcriber={session.liveTranscriber} />
-        )}
+        </ScreenScrollView>
+      ) : (
+        <LiveTranscriptCard transcriber={session.liveTranscriber} />
+      )}
+    </View>
+  );
+
+  if (width > height) {
+    return (
+      <View className="flex-1 flex-row pb-3">
+        <View className="flex-1 justify-between">
+          {status}
+          {controls}
+        </View>
+        {transcript}
       </View>
-      <RecorderControls session={session} />
+    );
+  }
+  return (
+    <View className="flex-1 gap-2 pb-3">
+      {status}
+      {transcript}
+      {controls}
     </View>
   );
 }

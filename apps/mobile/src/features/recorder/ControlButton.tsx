@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { ThemedIcon } from '../../components/ThemedIcon';
 import { mergeClasses } from '../../theme/merge-classes';
-import { usePalette } from '../../theme/ThemeProvider';
+import { MAX_PINNED_FONT_SCALE } from '../../theme/text-scale';
 
 interface ControlButtonProps {
   icon: LucideIcon;
@@ -15,13 +16,12 @@ interface ControlButtonProps {
 }
 
 export function ControlButton({
-  icon: Glyph,
+  icon,
   label,
   onPress,
   disabled,
   isPrimary = false,
 }: ControlButtonProps): ReactNode {
-  const palette = usePalette();
   return (
     <Pressable
       role="button"
@@ -34,19 +34,18 @@ export function ControlButton({
       )}
     >
       <View
-        aria-hidden
         className={mergeClasses(
           'items-center justify-center rounded-full',
           isPrimary ? 'h-18 w-18 bg-primary' : 'my-2 h-14 w-14 border border-border bg-control',
         )}
       >
         {isPrimary ? (
-          <Glyph color={palette.onPrimary} fill={palette.onPrimary} size={28} />
+          <ThemedIcon isFilled icon={icon} color="onPrimary" size={28} />
         ) : (
-          <Glyph color={palette.foreground} size={22} strokeWidth={1.75} />
+          <ThemedIcon icon={icon} size={22} />
         )}
       </View>
-      <AppText variant="label" color="secondary" maxFontSizeMultiplier={1.5}>
+      <AppText variant="label" color="secondary" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
         {label}
       </AppText>
     </Pressable>

@@ -7,6 +7,8 @@ import { useStore } from 'zustand';
 
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { MAX_PINNED_FONT_SCALE } from '../../theme/text-scale';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { useLiveUpdates } from './useLiveUpdates';
 
@@ -44,17 +46,26 @@ export function LiveTranscriptCard({ transcriber }: { transcriber: LiveTranscrib
 
   return (
     <ThemeProvider scheme="light">
-      <View className="min-h-28 flex-1 overflow-hidden rounded-xl border border-border bg-surface">
+      <View className="mx-4 flex-1 overflow-hidden rounded-xl border border-border bg-surface">
         <View className="min-h-12 flex-row items-center justify-between px-4 py-3">
-          <AppText role="heading" variant="label" color="muted">
+          <AppText
+            role="heading"
+            variant="label"
+            color="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            className="shrink"
+          >
             {t('transcript.title')}
           </AppText>
           {isCatchingUp && <Badge tone="primary" label={t('transcript.catchingUp')} />}
         </View>
         {lines.length === 0 ? (
-          <AppText color="muted" className="px-4">
-            {t(isUnavailable ? 'transcript.unavailable' : 'transcript.listening')}
-          </AppText>
+          <ScreenScrollView className="py-0">
+            <AppText color="muted">
+              {t(isUnavailable ? 'transcript.unavailable' : 'transcript.listening')}
+            </AppText>
+          </ScreenScrollView>
         ) : (
           <FlashList
             ref={listRef}

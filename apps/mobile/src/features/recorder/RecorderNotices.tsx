@@ -4,11 +4,11 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { NoticeArea } from '../../components/NoticeArea';
 import { describeErrorCode } from '../../providers/describe-error';
 import { useServices } from '../../providers/services-context';
 import type { SessionProps } from './session-props';
@@ -21,41 +21,32 @@ export function RecorderNotices({ session }: SessionProps): ReactNode {
   const isStorageLow = useStore(session.state, (state) => state.storageLevel !== 'sufficient');
   const errorCode = useStore(session.liveTranscriber.state, (state) => state.errorCode);
   const isForegroundOnly = !session.allowsBackground;
-  if (!(isInterrupted || isInputSilent || isStorageLow || isForegroundOnly || errorCode))
-    return null;
-
   return (
-    <ScrollView className="shrink grow-0" tabIndex={0}>
-      <View className="gap-2">
-        {isInterrupted && <Banner tone="danger" icon={MicOff} message={t('notices.interrupted')} />}
-        {isInputSilent && (
-          <Banner tone="warning" icon={MicOff} message={t('notices.silentInput')} />
-        )}
-        {isStorageLow && (
-          <Banner tone="warning" icon={HardDrive} message={t('notices.lowStorage')} />
-        )}
-        {isForegroundOnly && (
-          <Banner tone="warning" icon={BellOff} message={t('notices.foregroundOnly')}>
-            <Button
-              variant="neutral"
-              size="compact"
-              label={t('openSettings')}
-              onPress={() => void microphone.openPermissionSettings()}
-            />
-          </Banner>
-        )}
-        {errorCode !== null && (
-          <Banner
-            tone="warning"
-            icon={CloudOff}
-            message={
-              errorCode === 'offline'
-                ? t('notices.offline')
-                : t('notices.transcriptDelayed', { reason: describeErrorCode(errorCode) })
-            }
+    <NoticeArea>
+      {isInterrupted && <Banner tone="danger" icon={MicOff} message={t('notices.interrupted')} />}
+      {isInputSilent && <Banner tone="warning" icon={MicOff} message={t('notices.silentInput')} />}
+      {isStorageLow && <Banner tone="warning" icon={HardDrive} message={t('notices.lowStorage')} />}
+      {isForegroundOnly && (
+        <Banner tone="warning" icon={BellOff} message={t('notices.foregroundOnly')}>
+          <Button
+            variant="neutral"
+            size="compact"
+            label={t('openSettings')}
+            onPress={() => void microphone.openPermissionSettings()}
           />
-        )}
-      </View>
-    </ScrollView>
+        </Banner>
+      )}
+      {errorCode !== null && (
+        <Banner
+          tone="warning"
+          icon={CloudOff}
+          message={
+            errorCode === 'offline'
+              ? t('notices.offline')
+              : t('notices.transcriptDelayed', { reason: describeErrorCode(errorCode) })
+          }
+        />
+      )}
+    </NoticeArea>
   );
 }

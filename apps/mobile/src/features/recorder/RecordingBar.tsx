@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { ThemedIcon } from '../../components/ThemedIcon';
 import { mergeClasses } from '../../theme/merge-classes';
+import { MAX_PINNED_FONT_SCALE } from '../../theme/text-scale';
 import { FILL_CLASS_BY_TONE } from '../../theme/tone';
 import { TONE_BY_CAPTURE_PHASE } from './phase-tone';
 import type { SessionProps } from './session-props';
@@ -42,12 +43,12 @@ export function RecordingBar({ session }: SessionProps): ReactNode {
           variant="label"
           color={tone}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           className="flex-1 tabular-nums"
         >
           {status}
         </AppText>
-        <AppText variant="label" color={tone} maxFontSizeMultiplier={1.5}>
+        <AppText variant="label" color={tone} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {t('returnShort')}
         </AppText>
         <ThemedIcon icon={ChevronRight} color={tone} size={16} />

@@ -44,8 +44,10 @@ export function AnswerStatus({
       {step.phase === 'asking' && step.error && (
         <Banner tone="warning" message={describeError(step.error)} />
       )}
-      <View className="items-center gap-6 pt-6">
-        <VoiceOrb mode={step.phase === 'recording' ? 'listening' : idleMode} />
+      <View className="grow items-center justify-center gap-6">
+        <View className="w-27">
+          <VoiceOrb mode={step.phase === 'recording' ? 'listening' : idleMode} />
+        </View>
         {step.phase === 'recording' ? (
           <RecordingStatus {...step} />
         ) : (

@@ -3,9 +3,9 @@ import Check from 'lucide-react-native/icons/check';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button, type ButtonProps } from '../../components/Button';
+import { ActionBar } from '../../components/ActionBar';
+import type { ButtonProps } from '../../components/Button';
 
 interface RehearsalControlsProps {
   session: RehearsalSession;
@@ -45,10 +45,5 @@ export function RehearsalControls({
     ],
   };
   const [secondary, primary] = buttonsByPhase[phase];
-  return (
-    <View className="flex-row gap-2 border-t border-border px-4 py-2">
-      <Button {...secondary} variant="neutral" className="flex-1 px-3" />
-      <Button {...primary} className="flex-1 px-3" />
-    </View>
-  );
+  return <ActionBar primary={primary} secondary={secondary} />;
 }

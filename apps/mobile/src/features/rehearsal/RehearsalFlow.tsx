@@ -10,6 +10,8 @@ import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useServices } from '../../providers/services-context';
+import { useDiscardGuard } from '../../providers/useDiscardGuard';
+import { MAX_PINNED_FONT_SCALE } from '../../theme/text-scale';
 import { MicrophoneDenied } from '../recorder/MicrophoneDenied';
 import { AnswerStatus } from './AnswerStatus';
 import { Coaching } from './Coaching';
@@ -38,6 +40,7 @@ export function RehearsalFlow({ brief, version, speaksQuestions }: RehearsalFlow
   const { questionIndex, step } = useStore(session.state);
   const question = session.questions[questionIndex];
   const total = session.questions.length;
+  useDiscardGuard(['recording', 'scoring', 'scoring_failed'].includes(step.phase), 'discardAnswer');
   const isSpeaking = useSpokenText(
     speaksQuestions && step.phase === 'asking' && !step.error ? question?.text : undefined,
     // The built-in engine words its questions in English.
@@ -62,12 +65,18 @@ export function RehearsalFlow({ brief, version, speaksQuestions }: RehearsalFlow
     <>
       <View className="flex-row items-center gap-3 pr-1 pl-4">
         <View className="flex-1 gap-1.5">
-          <AppText aria-hidden variant="label" color="muted">
+          <AppText
+            aria-hidden
+            variant="label"
+            color="muted"
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          >
             {progressLabel}
           </AppText>
           <ProgressBar fraction={(questionIndex + 1) / total} label={progressLabel} />
         </View>
         <Button
+          isPinned
           variant="text"
           size="compact"
           label={t('end')}

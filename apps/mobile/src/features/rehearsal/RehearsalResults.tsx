@@ -3,9 +3,8 @@ import type { RehearsalRun } from '@saidso/core/rehearsal/rehearsal-store';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
+import { ActionBar } from '../../components/ActionBar';
 import { EmptyState } from '../../components/EmptyState';
 import { navigateBack } from '../../components/navigate-back';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -68,10 +67,10 @@ export function RehearsalResults({
   return (
     <>
       <QueryContent query={query}>{renderRuns}</QueryContent>
-      <View className="flex-row gap-2 border-t border-border px-4 py-2">
-        <Button variant="neutral" label={t('again')} onPress={onRestart} className="flex-1 px-3" />
-        <Button label={t('backToBrief')} onPress={navigateBack} className="flex-1 px-3" />
-      </View>
+      <ActionBar
+        primary={{ label: t('backToBrief'), onPress: navigateBack }}
+        secondary={{ label: t('again'), onPress: onRestart }}
+      />
     </>
   );
 }

@@ -10,6 +10,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ControlledTextField } from '../../components/ControlledTextField';
 import { useServices } from '../../providers/services-context';
+import { useDiscardGuard } from '../../providers/useDiscardGuard';
 import { OperationStatus } from './OperationStatus';
 import { SECRET_INPUT_PROPS } from './secret-input';
 import { SettingsPage } from './SettingsPage';
@@ -28,6 +29,7 @@ export function BackupScreen(): ReactNode {
     runOperation((options) => shareBackup(services, { ...options, passphrase })),
   );
 
+  useDiscardGuard(state.status === 'running', 'abortOperation');
   const fieldProps = { ...SECRET_INPUT_PROPS, control, readOnly: isSubmitting };
   return (
     <SettingsPage title={t('title')} introduction={t('introduction')}>

@@ -7,14 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { eraseLibrary } from '../../providers/reset-library';
 import { useServiceHost, useServices } from '../../providers/services-context';
-import { useDeletionConfirmation } from '../../providers/useDeletionConfirmation';
+import { useDestructiveConfirmation } from '../../providers/useDestructiveConfirmation';
 
 export function DeleteAllDataRow(): ReactNode {
   const { t } = useTranslation('settings', { keyPrefix: 'erasure' });
   const host = useServiceHost();
   const services = useServices();
-  const confirmErasure = useDeletionConfirmation(t('title'), t('message'));
-  const confirmLocalErasure = useDeletionConfirmation(
+  const confirmErasure = useDestructiveConfirmation(t('title'), t('message'));
+  const confirmLocalErasure = useDestructiveConfirmation(
     t('unconfirmedTitle'),
     t('unconfirmedMessage'),
   );

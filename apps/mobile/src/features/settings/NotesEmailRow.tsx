@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
 import { TextEditSheet } from '../../components/TextEditSheet';
+import { EMAIL_INPUT_PROPS } from '../export/email-input';
 import { useSettingsMutation } from './settings-queries';
 
 function isValidOrEmpty(address: string): boolean {
@@ -31,10 +32,7 @@ export function NotesEmailRow({ address }: { address: string | null }): ReactNod
           title={t('email.title')}
           description={t('email.hint')}
           label={t('email.label')}
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
+          {...EMAIL_INPUT_PROPS}
           initialText={address ?? ''}
           validateText={(text) =>
             isValidOrEmpty(text) ? undefined : t('share:email.invalidAddress')

@@ -11,7 +11,7 @@ export function RelaySetupBanner(): ReactNode {
   const connection = useRelayConnection();
   if (connection) return null;
   return (
-    <Banner tone="primary" icon={Server} message={t('setup.message')} className="mx-4 mb-3">
+    <Banner tone="primary" icon={Server} message={t('setup.message')}>
       <RelaySettingsButton />
     </Banner>
   );

@@ -18,14 +18,13 @@ import { restoreLibrary } from '../../providers/reset-library';
 import { useServiceHost } from '../../providers/services-context';
 import { OperationStatus } from './OperationStatus';
 import { SECRET_INPUT_PROPS } from './secret-input';
-import { useBackupOperation } from './useBackupOperation';
+import type { BackupOperation } from './useBackupOperation';
 
 /** Needs no services, so it also works while the database cannot be opened. */
-export function RestoreForm(): ReactNode {
+export function RestoreForm({ state, runOperation }: BackupOperation): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
   const host = useServiceHost();
   const { dialogs, filePicker } = host.options.device;
-  const { state, runOperation } = useBackupOperation();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(restoreInputSchema),
     defaultValues: { passphrase: '' },

@@ -7,7 +7,7 @@ export type OperationState =
   | { status: 'running'; percent: number }
   | { status: 'failed'; error: unknown };
 
-interface BackupOperation {
+export interface BackupOperation {
   state: OperationState;
   runOperation: (operation: (options: CallOptions) => Promise<void>) => Promise<void>;
 }

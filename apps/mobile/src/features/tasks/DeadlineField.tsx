@@ -46,6 +46,7 @@ export function DeadlineField({ value, onChange, isTaskOpen }: DeadlineFieldProp
               key={name}
               label={t(`editor.shortcuts.${name}`)}
               isSelected={date === value}
+              accessibilityState={{ selected: date === value }}
               onPress={() => onChange(date)}
             />
           );

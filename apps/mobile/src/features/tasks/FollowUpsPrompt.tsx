@@ -13,6 +13,7 @@ function FollowUpsButton({ followUps }: { followUps: UntrackedFollowUp[] }): Rea
   return (
     <>
       <Button
+        isPinned
         variant="outline"
         size="compact"
         icon={ICON_BY_INSIGHT_KIND.followup}

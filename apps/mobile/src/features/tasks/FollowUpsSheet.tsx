@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useServices } from '../../providers/services-context';
@@ -33,15 +32,13 @@ export function FollowUpsSheet({ followUps, onClose }: FollowUpsSheetProps): Rea
       isOpen
       title={t('followUps.title')}
       description={t('followUps.hint')}
+      action={{
+        label: t('followUps.addAll', { count: followUps.length }),
+        isLoading: trackMutation.isPending,
+        onPress: () => trackMutation.mutate(followUps),
+      }}
       onClose={onClose}
     >
-      <Button
-        variant="outline"
-        size="compact"
-        label={t('followUps.addAll', { count: followUps.length })}
-        isLoading={trackMutation.isPending}
-        onPress={() => trackMutation.mutate(followUps)}
-      />
       <ListGroup>
         {followUps.map((followUp) => (
           <ListRow

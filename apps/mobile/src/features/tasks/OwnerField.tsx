@@ -4,9 +4,10 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
+import { ChipScroller } from '../../components/ChipScroller';
 import { TextField } from '../../components/TextField';
 import { useOwnerCandidatesQuery } from './task-queries';
 
@@ -36,24 +37,18 @@ export function OwnerField({ control, conversationId }: OwnerFieldProps): ReactN
         returnKeyType="done"
       />
       {suggestions.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-        >
-          <View className="flex-row gap-2">
-            {suggestions.map((name) => (
-              <Chip
-                key={name}
-                icon={User}
-                label={name}
-                aria-label={t('editor.assignTo', { name })}
-                onPress={() => onChange(name)}
-                className="max-w-60"
-              />
-            ))}
-          </View>
-        </ScrollView>
+        <ChipScroller className="-mx-4">
+          {suggestions.map((name) => (
+            <Chip
+              key={name}
+              icon={User}
+              label={name}
+              aria-label={t('editor.assignTo', { name })}
+              onPress={() => onChange(name)}
+              className="max-w-60"
+            />
+          ))}
+        </ChipScroller>
       )}
     </View>
   );

@@ -4,7 +4,6 @@ import { formatTimestamp } from '@saidso/contracts/timestamp';
 import { isTaskOpen } from '@saidso/core/tasks/task';
 import type { TaskListItem } from '@saidso/core/tasks/task-store';
 import type { CalendarDate } from '@saidso/core/time/calendar-date';
-import type { LucideIcon } from 'lucide-react-native';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Flag from 'lucide-react-native/icons/flag';
@@ -14,26 +13,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { ThemedIcon } from '../../components/ThemedIcon';
-import type { ContentColor } from '../../theme/tone';
-
-interface DetailProps {
-  text: string;
-  icon?: LucideIcon;
-  color?: ContentColor;
-}
-
-function Detail({ text, icon, color = 'muted' }: DetailProps): ReactNode {
-  return (
-    <View className="max-w-full flex-row items-center gap-1">
-      {icon && <ThemedIcon icon={icon} color={color} size={12} />}
-      <AppText variant="caption" color={color} numberOfLines={1} className="shrink">
-        {text}
-      </AppText>
-    </View>
-  );
-}
+import { IconLabel } from '../../components/IconLabel';
 
 export function TaskDetails({
   task,
@@ -50,26 +30,26 @@ export function TaskDetails({
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-0.5">
       {status !== 'todo' && (
-        <Detail text={t(`statuses.${status}`)} color={TONE_BY_TASK_STATUS[status]} />
+        <IconLabel label={t(`statuses.${status}`)} color={TONE_BY_TASK_STATUS[status]} />
       )}
       {deadline && (
-        <Detail
+        <IconLabel
           icon={Calendar}
-          text={t(`deadline.${deadline.kind}`, { ...deadline })}
+          label={t(`deadline.${deadline.kind}`, { ...deadline })}
           color={deadline.kind === 'overdue' ? 'danger' : 'muted'}
         />
       )}
-      <Detail
+      <IconLabel
         icon={Flag}
-        text={t(`priorities.${priority}`)}
+        label={t(`priorities.${priority}`)}
         color={isPriorityHighlighted ? 'warning' : 'muted'}
       />
-      {owner !== null && <Detail icon={User} text={owner} />}
+      {owner !== null && <IconLabel icon={User} label={owner} />}
       {attachmentCount > 0 && (
-        <Detail icon={Paperclip} text={t('row.attachments', { count: attachmentCount })} />
+        <IconLabel icon={Paperclip} label={t('row.attachments', { count: attachmentCount })} />
       )}
       {conversationTitle !== null && (
-        <Detail icon={AudioLines} text={timestamp + conversationTitle} color="primary" />
+        <IconLabel icon={AudioLines} label={timestamp + conversationTitle} color="primary" />
       )}
     </View>
   );

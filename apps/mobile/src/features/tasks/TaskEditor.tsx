@@ -10,7 +10,7 @@ import { navigateBack } from '../../components/navigate-back';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { QueryContent } from '../../providers/QueryContent';
-import { useDeletionConfirmation } from '../../providers/useDeletionConfirmation';
+import { useDestructiveConfirmation } from '../../providers/useDestructiveConfirmation';
 import { useDeleteTaskMutation } from './task-mutations';
 import { TaskForm } from './TaskForm';
 
@@ -25,7 +25,7 @@ export function TaskEditor({ query }: { query: UseQueryResult<TaskDraft | null> 
     if (isClosing) navigateBack();
   }, [isClosing]);
 
-  const confirmDeletion = useDeletionConfirmation(t('delete.title'), t('delete.message'));
+  const confirmDeletion = useDestructiveConfirmation(t('delete.title'), t('delete.message'));
 
   function renderDraft(draft: TaskDraft | null): ReactNode {
     if (!draft)

@@ -6,9 +6,8 @@ import { TASK_ATTACHMENT_LIMITS, taskInputSchema } from '@saidso/core/tasks/task
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
+import { ActionBar } from '../../components/ActionBar';
 import { ChoiceField } from '../../components/ChoiceField';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useServices } from '../../providers/services-context';
@@ -84,14 +83,14 @@ export function TaskForm({ draft, isClosing, onSaved }: TaskFormProps): ReactNod
           onChange={attachments.onChange}
         />
       </ScreenScrollView>
-      <View className="border-t border-border px-4 py-2">
-        <Button
-          label={t('common:save')}
-          disabled={isImporting}
-          isLoading={saveMutation.isPending || isClosing}
-          onPress={() => void submitForm()}
-        />
-      </View>
+      <ActionBar
+        primary={{
+          label: t('common:save'),
+          disabled: isImporting,
+          isLoading: saveMutation.isPending || isClosing,
+          onPress: () => void submitForm(),
+        }}
+      />
     </>
   );
 }

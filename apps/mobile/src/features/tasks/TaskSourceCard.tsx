@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { openConversation, openSegment } from '../conversation/conversation-route';
+import { openMoment } from '../conversation/conversation-route';
 import { PlaybackProvider } from '../player/PlaybackProvider';
 import { SourceQuote } from './SourceQuote';
 import { useTaskSourceQuery } from './task-queries';
@@ -21,9 +21,7 @@ export function TaskSourceCard({ sourceIds }: { sourceIds: TaskSourceIds }): Rea
           icon={AudioLines}
           label={conversation.title}
           trailingIcon={ChevronRight}
-          onPress={() =>
-            segment ? openSegment(conversation.id, segment.id) : openConversation(conversation.id)
-          }
+          onPress={() => openMoment(conversation.id, segment)}
         />
       </ListGroup>
     </PlaybackProvider>

@@ -25,6 +25,7 @@ export function FindBar({ search }: { search: TranscriptSearch }): ReactNode {
           />
         </View>
         <Button
+          isPinned
           variant="text"
           size="compact"
           label={t('find.done')}

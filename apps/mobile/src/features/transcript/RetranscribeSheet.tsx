@@ -4,7 +4,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
 import { ChoiceField } from '../../components/ChoiceField';
 import { useRetranscribeMutation, useSpeechLanguagesQuery } from './transcript-queries';
 
@@ -25,6 +24,14 @@ export function RetranscribeSheet({ conversation, onClose }: RetranscribeSheetPr
       isOpen
       title={t('retranscription.action')}
       description={t('retranscription.hint')}
+      action={{
+        label: t('retranscription.start'),
+        isLoading: mutation.isPending,
+        onPress: () =>
+          mutation.mutate(language === AUTOMATIC_LANGUAGE ? null : language, {
+            onSuccess: onClose,
+          }),
+      }}
       onClose={onClose}
     >
       <ChoiceField
@@ -38,13 +45,6 @@ export function RetranscribeSheet({ conversation, onClose }: RetranscribeSheetPr
         ]}
         value={language}
         onChange={setLanguage}
-      />
-      <Button
-        label={t('retranscription.start')}
-        isLoading={mutation.isPending}
-        onPress={() =>
-          mutation.mutate(language === AUTOMATIC_LANGUAGE ? null : language, { onSuccess: onClose })
-        }
       />
     </BottomSheet>
   );

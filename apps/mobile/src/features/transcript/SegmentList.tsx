@@ -5,7 +5,7 @@ import { FlashList } from '@shopify/flash-list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -37,6 +37,8 @@ export function SegmentList({ segments, search }: SegmentListProps): ReactNode {
 
   const playSegment = useCallback(
     (segment: Segment) => {
+      // The player is hidden while the keyboard is visible.
+      Keyboard.dismiss();
       resumeFollowing();
       playFrom(segment.startMs);
     },
@@ -51,6 +53,7 @@ export function SegmentList({ segments, search }: SegmentListProps): ReactNode {
         data={segments}
         keyExtractor={(segment) => segment.id}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         ListHeaderComponent={
           <AppText variant="caption" color="muted" className="px-4 py-1">
             {t('segment.instructions')}
@@ -72,6 +75,7 @@ export function SegmentList({ segments, search }: SegmentListProps): ReactNode {
       />
       {!isFollowing && (
         <Button
+          isPinned
           size="compact"
           icon={LocateFixed}
           label={t('follow')}

@@ -5,7 +5,6 @@ import {
 } from '@saidso/core/transcripts/correct-segment';
 import type { Segment } from '@saidso/core/transcripts/segment';
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -18,6 +17,7 @@ import { MenuSheet } from '../../components/MenuSheet';
 import { TextEditSheet } from '../../components/TextEditSheet';
 import { showToast } from '../../components/toast-store';
 import { useServices } from '../../providers/services-context';
+import { openNewTask } from '../tasks/task-route';
 import { ChangeSpeakerSheet } from './ChangeSpeakerSheet';
 import { useCorrectSegmentMutation, useQuoteSegmentMutation } from './transcript-queries';
 
@@ -50,8 +50,7 @@ export function SegmentMenu({ segment, isOpen, onClose }: SegmentMenuProps): Rea
           {
             icon: ListPlus,
             label: t('segment.makeTask'),
-            onPress: () =>
-              router.navigate({ pathname: '/tasks/new', params: { segmentId: segment.id } }),
+            onPress: () => openNewTask({ segmentId: segment.id }),
           },
           {
             icon: Quote,

@@ -39,6 +39,7 @@ export function SpeakerNameForm({
       <TextField
         autoCapitalize="words"
         autoCorrect={false}
+        returnKeyType="done"
         label={t('speakers.name')}
         value={name}
         error={isSubmitted && !isValid ? invalidMessage : undefined}

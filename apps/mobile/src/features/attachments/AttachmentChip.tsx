@@ -14,13 +14,13 @@ import { useServices } from '../../providers/services-context';
 import { ImageSheet } from './ImageSheet';
 import { usePlaintextFile } from './usePlaintextFile';
 
-interface AttachmentRowProps {
+interface AttachmentChipProps {
   attachment: Attachment;
-  onRemove?: () => void;
+  onRemove: () => void;
 }
 
 /** An image opens in the app. Any other file, or an image that fails to decode, opens in another. */
-export function AttachmentRow({ attachment, onRemove }: AttachmentRowProps): ReactNode {
+export function AttachmentChip({ attachment, onRemove }: AttachmentChipProps): ReactNode {
   const { t } = useTranslation('attachments');
   const { fileViewer } = useServices().device;
   const { name, mime, file } = attachment;
@@ -38,17 +38,17 @@ export function AttachmentRow({ attachment, onRemove }: AttachmentRowProps): Rea
   const imageUri = isImage ? preview.data?.uri : undefined;
 
   return (
-    <View className="flex-row items-center pr-1">
+    <View className="max-w-full flex-row items-center rounded-full border border-border bg-control">
       <Pressable
         role="button"
         aria-label={t('open', { name })}
         disabled={openMutation.isPending || preview.isLoading}
         onPress={() => (imageUri ? setIsSheetOpen(true) : openMutation.mutate())}
-        className="flex-1 flex-row items-center gap-3 p-2 active:opacity-70"
+        className="min-h-11 shrink flex-row items-center gap-2 pl-1.5 active:opacity-70"
       >
         <View
           aria-hidden
-          className="h-12 w-12 items-center justify-center overflow-hidden rounded-sm bg-control"
+          className="h-8 w-8 items-center justify-center overflow-hidden rounded-full bg-background"
         >
           {imageUri ? (
             <Image
@@ -58,21 +58,17 @@ export function AttachmentRow({ attachment, onRemove }: AttachmentRowProps): Rea
               style={StyleSheet.absoluteFill}
             />
           ) : (
-            <ThemedIcon icon={FileText} color="secondary" />
+            <ThemedIcon icon={FileText} color="secondary" size={16} />
           )}
         </View>
-        <View className="flex-1">
-          <AppText variant="detail" numberOfLines={1} ellipsizeMode="middle">
-            {name}
-          </AppText>
-          <AppText variant="caption" color="muted">
-            {formatFileSize(file.sizeBytes)}
-          </AppText>
-        </View>
+        <AppText variant="label" className="shrink" numberOfLines={1} ellipsizeMode="middle">
+          {name}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {formatFileSize(file.sizeBytes)}
+        </AppText>
       </Pressable>
-      {onRemove && (
-        <IconButton variant="plain" icon={X} label={t('remove', { name })} onPress={onRemove} />
-      )}
+      <IconButton variant="plain" icon={X} label={t('remove', { name })} onPress={onRemove} />
       {imageUri !== undefined && (
         <ImageSheet
           isOpen={isSheetOpen}
