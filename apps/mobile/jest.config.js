@@ -31,7 +31,12 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setup-jest.js`],
-    moduleNameMapper: { '\\.css$': `${SUPPORT_DIRECTORY}/stylesheet-stub.js` },
+    moduleNameMapper: {
+      '\\.css$': `${SUPPORT_DIRECTORY}/stylesheet-stub.js`,
+      // Metro loads the source, in which Babel can find the gesture's worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     transform: {
       '\\.[jt]sx?$': ['babel-jest', babelOptions],
       '\\.mjs$': ['babel-jest', babelOptions],

@@ -6,7 +6,14 @@ import { NativeDateTimeInput } from '@saidso/mobile/src/components/NativeDateTim
 import { hideToast } from '@saidso/mobile/src/components/toast-store';
 import { ProviderStack } from '@saidso/mobile/src/providers/ProviderStack';
 import { ServiceHost } from '@saidso/mobile/src/providers/service-host';
-import { cleanup, fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import {
+  act,
+  cleanupAsync,
+  fireEventAsync,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
@@ -18,10 +25,13 @@ const ROUTES_DIRECTORY = join(__dirname, '../../../apps/mobile/app');
 // expo-router's testing library installs Reanimated's mock, which lacks this hook.
 Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: () => false });
 
+// React Query notifies components from a timer, which can fire between a test's `act` scopes.
+notifyManager.setNotifyFunction(act);
+
 const teardownCallbacks: (() => Promise<void>)[] = [];
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   hideToast();
   for (const runTeardown of teardownCallbacks.splice(0)) await runTeardown();
 });
@@ -57,6 +67,14 @@ export async function startTestApp({ agent }: { agent?: Partial<AgentService> } 
   return { device, host, services, renderRoute };
 }
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+export async function pressControl(role: string, name: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export async function fillField(label: string, text: string) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }

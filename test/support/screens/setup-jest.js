@@ -21,7 +21,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 // FlashList renders no row until native layout has measured it.
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('./FakeFlashList').FakeFlashList }));
 
 // The preset's Modal omits `onDismiss`, which iOS calls once a modal has closed.
 jest.mock('react-native/Libraries/Modal/Modal', () => {

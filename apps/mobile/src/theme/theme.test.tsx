@@ -57,6 +57,14 @@ test('tabular-nums resolves on a phone', () => {
   expect(renderText('tabular-nums')).toHaveStyle({ fontVariant: 'tabular-nums' });
 });
 
+test('relative size classes resolve on a phone', () => {
+  expect(renderText('aspect-square max-h-[50%] w-[32%]')).toHaveStyle({
+    aspectRatio: 1,
+    maxHeight: '50%',
+    width: '32%',
+  });
+});
+
 test('size classes resolve to points on a phone', () => {
   expect(renderText('min-h-11 rounded-md border p-4')).toHaveStyle({
     minHeight: 44,
@@ -85,4 +93,11 @@ test.each(['dark', 'light'])('%s text colors have a contrast of at least 4.5', (
     .filter(([text, fill]) => computeContrast(palette[text], palette[fill]) < 4.5);
 
   expect(lowContrastPairs).toEqual([]);
+});
+
+test.each(['dark', 'light'])("a field's %s border has a contrast of at least 3", (scheme) => {
+  const { fieldBorder, background, surface } = PALETTES[scheme];
+
+  expect(computeContrast(fieldBorder, background)).toBeGreaterThanOrEqual(3);
+  expect(computeContrast(fieldBorder, surface)).toBeGreaterThanOrEqual(3);
 });

@@ -1,8 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { loadSampleLibrary } from '../../../../../dev/samples/load-sample-library';
 import { addTranscript } from '../../../../../test/support/ask-library';
-import { pressButton, startTestApp } from '../../../../../test/support/screens/render-app';
+import {
+  fillField,
+  pressButton,
+  startTestApp,
+} from '../../../../../test/support/screens/render-app';
 
 async function renderAskTab(agent = {}) {
   const app = await startTestApp({ agent });
@@ -12,7 +16,7 @@ async function renderAskTab(agent = {}) {
 }
 
 async function sendQuestion(text) {
-  fireEvent.changeText(await screen.findByLabelText('Ask a question'), text);
+  await fillField('Ask a question', text);
   await pressButton('Send');
 }
 
@@ -84,4 +88,16 @@ test('the scope chip widens the chat to the whole library', async () => {
   await pressButton(/Only in Standup/);
 
   expect(await screen.findByText('Ask about anything that was said')).toBeOnTheScreen();
+});
+
+test('a typed question is kept when the scope changes', async () => {
+  const { services, renderRoute } = await startTestApp();
+  const { id } = await addTranscript(services, ['Hello.'], { title: 'Standup' });
+  await renderRoute(`/ask?conversationId=${id}`);
+  await fillField('Ask a question', 'Who spoke?');
+
+  await pressButton(/Only in Standup/);
+
+  await screen.findByText('Ask about anything that was said');
+  expect(screen.getByDisplayValue('Who spoke?')).toBeOnTheScreen();
 });

@@ -1,12 +1,16 @@
 import { AppError } from '@saidso/core/errors/app-error';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   loadSampleConversation,
   loadSampleLibrary,
 } from '../../../../../dev/samples/load-sample-library';
 import { LAUNCH_PLANNING } from '../../../../../dev/samples/sample-conversations';
-import { pressButton, startTestApp } from '../../../../../test/support/screens/render-app';
+import {
+  fillField,
+  pressButton,
+  startTestApp,
+} from '../../../../../test/support/screens/render-app';
 
 test.each([
   ['/', 'No conversations yet'],
@@ -48,7 +52,7 @@ test('a search result opens the transcript', async () => {
   const { services, renderRoute } = await startTestApp();
   await loadSampleLibrary(services);
   await renderRoute('/');
-  fireEvent.changeText(await screen.findByLabelText('Search conversations'), 'frankf');
+  await fillField('Search conversations', 'frankf');
 
   await pressButton(/Frankfurt region/);
 
@@ -103,7 +107,7 @@ test("a search result opens the transcript's search with the same text", async (
   const { services, renderRoute } = await startTestApp();
   await loadSampleLibrary(services);
   await renderRoute('/');
-  fireEvent.changeText(await screen.findByLabelText('Search conversations'), 'frankf');
+  await fillField('Search conversations', 'frankf');
 
   await pressButton(/Frankfurt region/);
 

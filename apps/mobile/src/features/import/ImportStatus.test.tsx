@@ -1,5 +1,5 @@
 import { MAX_AUDIO_FILE_BYTES } from '@saidso/contracts/limits';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createByteSource } from '../../../../../dev/samples/create-byte-source';
 import { encodeNoise, truncateToHalf } from '../../../../../test/support/audio-fixtures';
@@ -13,7 +13,7 @@ async function importFile(...[name, content]: Parameters<typeof createFakePicked
   const app = await startTestApp();
   app.device.filePicker.selectedFiles = [createFakePickedFile(name, content)];
   await app.renderRoute('/');
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Import' }));
+  await pressButton('Import');
   return app;
 }
 

@@ -1,13 +1,17 @@
 import { AppError } from '@saidso/core/errors/app-error';
 import { scheduleBot } from '@saidso/core/meetings/schedule-bot';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, startTestApp } from '../../../../../test/support/screens/render-app';
+import {
+  fillField,
+  pressButton,
+  startTestApp,
+} from '../../../../../test/support/screens/render-app';
 
 const rejectToken = () => Promise.reject(new AppError('invalid_platform_token', 'status 401'));
 
 async function sendAgent(invitation) {
-  fireEvent.changeText(await screen.findByLabelText('Meeting link or invitation'), invitation);
+  await fillField('Meeting link or invitation', invitation);
   await pressButton('Send agent now');
 }
 

@@ -1,12 +1,16 @@
 import type { AgentService } from '@saidso/core/agent/agent-service';
 import { AppError } from '@saidso/core/errors/app-error';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
 import { loadSampleConversation } from '../../../../../dev/samples/load-sample-library';
 import { LAUNCH_PLANNING } from '../../../../../dev/samples/sample-conversations';
 import { analyseScripted } from '../../../../../dev/scripted/scripted-analysis';
-import { pressButton, startTestApp } from '../../../../../test/support/screens/render-app';
+import {
+  fillField,
+  pressButton,
+  startTestApp,
+} from '../../../../../test/support/screens/render-app';
 
 const DECISION = /We decided to move the launch/;
 
@@ -18,7 +22,7 @@ async function renderConversation(tab: string, agent?: Partial<AgentService>) {
 }
 
 async function pressFirstButton(name: string) {
-  fireEvent.press((await screen.findAllByRole('button', { name }))[0]);
+  await fireEventAsync.press((await screen.findAllByRole('button', { name }))[0]);
 }
 
 async function selectMenuItem(name: string) {
@@ -58,7 +62,7 @@ describe('insights', () => {
     await renderConversation('insights');
 
     await pressFirstButton('Edit');
-    fireEvent.changeText(await screen.findByLabelText('Text'), 'Launch on March 14');
+    await fillField('Text', 'Launch on March 14');
     await pressButton('Save');
 
     expect(
@@ -104,7 +108,7 @@ describe('notes', () => {
     });
 
     await pressButton('Name the speakers');
-    fireEvent.changeText(await screen.findByLabelText('Name'), 'Ines');
+    await fillField('Name', 'Ines');
     await pressButton('Save');
     await screen.findByRole('button', { name: 'Rename Ines' });
     await pressButton('Close');
@@ -165,7 +169,7 @@ describe('Email notes', () => {
     const { device } = await renderConversation('summary');
 
     await selectMenuItem('Email notes');
-    fireEvent.changeText(await screen.findByLabelText('Email address'), ' me@example.com ');
+    await fillField('Email address', ' me@example.com ');
     await pressButton('Save');
 
     await waitFor(() =>
@@ -177,7 +181,7 @@ describe('Email notes', () => {
     await renderConversation('summary');
 
     await selectMenuItem('Email notes');
-    fireEvent.changeText(await screen.findByLabelText('Email address'), 'me@');
+    await fillField('Email address', 'me@');
     await pressButton('Save');
 
     expect(await screen.findByText('Enter an address like name@example.com.')).toBeOnTheScreen();

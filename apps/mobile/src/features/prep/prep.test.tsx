@@ -1,11 +1,15 @@
 import { generateVersion } from '@saidso/core/briefs/generate-version';
 import { AppError } from '@saidso/core/errors/app-error';
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { writeScriptedBrief } from '../../../../../dev/scripted/scripted-prep';
 import { createBrief, createGeneratedBrief } from '../../../../../test/support/prep/brief-fixtures';
 import { recordAudio } from '../../../../../test/support/recording';
-import { pressButton, startTestApp } from '../../../../../test/support/screens/render-app';
+import {
+  fillField,
+  pressButton,
+  startTestApp,
+} from '../../../../../test/support/screens/render-app';
 import { openBriefEditor } from './brief-route';
 
 async function renderBrief(pathSuffix = '') {
@@ -15,19 +19,14 @@ async function renderBrief(pathSuffix = '') {
   return { ...app, brief };
 }
 
-/** The session changes its state in a microtask, which an asynchronous event includes in `act`. */
-async function pressControl(name: string) {
-  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 async function speakAnswer(
   { device }: Awaited<ReturnType<typeof renderBrief>>,
   durationMs: number,
 ) {
-  await pressControl('Answer');
+  await pressButton('Answer');
   await screen.findByText('Listening');
   await act(() => recordAudio(device, durationMs));
-  await pressControl('Done');
+  await pressButton('Done');
 }
 
 test('the form asks for a goal', async () => {
@@ -52,7 +51,7 @@ test('a brief that failed offline is written on Retry', async () => {
 test('a refused instruction is explained and stays in the box', async () => {
   const { services } = await renderBrief();
   services.agent.writeBrief = () => Promise.reject(new AppError('unsupported_instruction', ''));
-  fireEvent.changeText(await screen.findByLabelText('Refine this brief'), 'funnier');
+  await fillField('Refine this brief', 'funnier');
 
   await pressButton('Refine');
 
@@ -64,7 +63,7 @@ test('editing the goal writes a new version', async () => {
   const { brief, services } = await renderBrief();
   await screen.findByText('Rehearse');
   act(() => openBriefEditor(brief.id));
-  fireEvent.changeText(await screen.findByLabelText('Goal'), 'Delay the launch');
+  await fillField('Goal', 'Delay the launch');
 
   await pressButton('Save and update');
 
@@ -87,11 +86,11 @@ test('coaching gives the filler count as a minimum', async () => {
 test('the average is shown beside the earlier run', async () => {
   const app = await renderBrief('/rehearse');
   await speakAnswer(app, 4000);
-  await pressControl('Finish');
-  await pressControl('Go again');
+  await pressButton('Finish');
+  await pressButton('Go again');
 
   await speakAnswer(app, 4000);
-  await pressControl('Finish');
+  await pressButton('Finish');
 
   expect(await screen.findByLabelText('Average score: 4.0 out of 5')).toBeOnTheScreen();
   expect(screen.getByText('4.0 of 5')).toBeOnTheScreen();
@@ -100,7 +99,7 @@ test('the average is shown beside the earlier run', async () => {
 test('a skipped question gets no score', async () => {
   await renderBrief('/rehearse');
 
-  await pressControl('Skip');
+  await pressButton('Skip');
 
   expect(await screen.findByText('No answers this time')).toBeOnTheScreen();
 });

@@ -1,9 +1,13 @@
 import { AppError } from '@saidso/core/errors/app-error';
 import { updatePreferences } from '@saidso/core/settings/preferences';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { recordAudio } from '../../../../../test/support/recording';
-import { pressButton, startTestApp } from '../../../../../test/support/screens/render-app';
+import {
+  pressButton,
+  pressControl,
+  startTestApp,
+} from '../../../../../test/support/screens/render-app';
 
 const DECISION = 'We decided to move the launch to March 14.';
 
@@ -25,7 +29,7 @@ test('check 2: a spoken decision appears live, and under Insights after Stop', a
   await pressButton('Stop');
 
   await screen.findByRole('heading', { name: 'Launch planning' });
-  fireEvent.press(screen.getByRole('tab', { name: /Insights/ }));
+  await pressControl('tab', /Insights/);
   expect(await screen.findByRole('heading', { name: /Decisions/ })).toBeOnTheScreen();
   expect(screen.getAllByText(DECISION, { exact: false })[0]).toBeOnTheScreen();
 });
@@ -123,7 +127,7 @@ test('a mark is shown in the transcript', async () => {
   await pressButton('Mark');
   await screen.findByText('1 mark');
   await pressButton('Stop');
-  fireEvent.press(await screen.findByRole('tab', { name: 'Transcript' }));
+  await pressControl('tab', 'Transcript');
 
   expect(await screen.findByRole('button', { name: 'Marked at 0:12' })).toBeOnTheScreen();
 });

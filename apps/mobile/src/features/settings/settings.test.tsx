@@ -2,18 +2,19 @@ import { createPairingLink } from '@saidso/contracts/pairing';
 import { AppError } from '@saidso/core/errors/app-error';
 import { readPreferences } from '@saidso/core/settings/preferences';
 import { SECURE_STORE_KEYS } from '@saidso/core/settings/secure-store-keys';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createSilentWav } from '../../../../../dev/samples/silent-wav';
 import { scheduleZoomBot } from '../../../../../test/support/full-library';
-import { pressButton, startTestApp } from '../../../../../test/support/screens/render-app';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  startTestApp,
+} from '../../../../../test/support/screens/render-app';
 import { redirectSystemPath } from '../import/redirect-system-path';
 
 const CONNECTION = { url: 'https://relay.example', key: 'a+b&c%41=' };
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 function getPairingRoute(connection = CONNECTION) {
   return redirectSystemPath({ path: createPairingLink(connection) })!;
@@ -35,7 +36,7 @@ test('saves the default note style', async () => {
   await renderRoute('/settings');
 
   await pressButton(/Default note style/);
-  fireEvent.press(screen.getByRole('radio', { name: 'Study notes' }));
+  await pressControl('radio', 'Study notes');
 
   await screen.findByRole('button', { name: /Study notes/ });
   expect(await readPreferences(device.preferences)).toMatchObject({ defaultNoteStyle: 'study' });

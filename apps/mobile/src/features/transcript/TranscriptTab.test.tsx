@@ -1,12 +1,17 @@
 import type { AgentService } from '@saidso/core/agent/agent-service';
 import { AppError } from '@saidso/core/errors/app-error';
 import { listSpeakers } from '@saidso/core/transcripts/speakers';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { loadSampleConversation } from '../../../../../dev/samples/load-sample-library';
 import { LAUNCH_PLANNING } from '../../../../../dev/samples/sample-conversations';
 import { transcribeScripted } from '../../../../../dev/scripted/scripted-transcription';
-import { pressButton, startTestApp } from '../../../../../test/support/screens/render-app';
+import {
+  fillField,
+  pressButton,
+  startTestApp,
+} from '../../../../../test/support/screens/render-app';
+import { showKeyboard } from '../../../../../test/support/screens/system-events';
 
 /** The sample's segments start every seven seconds. */
 async function openTranscript({
@@ -23,7 +28,7 @@ async function openTranscript({
 }
 
 async function chooseSegmentAction(name: string) {
-  fireEvent(await screen.findByRole('button', { name: /Checkout errors/ }), 'longPress');
+  await fireEventAsync(await screen.findByRole('button', { name: /Checkout errors/ }), 'longPress');
   await pressButton(name);
 }
 
@@ -61,7 +66,9 @@ test('a screen reader can move the scrubber', async () => {
   await openTranscript();
   const scrubber = await screen.findByLabelText('Playback position');
 
-  fireEvent(scrubber, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  await fireEventAsync(scrubber, 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
 
   expect(scrubber).toHaveAccessibilityValue({ text: '0:10 of 0:42' });
 });
@@ -89,7 +96,10 @@ test('Correct replaces the text of the segment', async () => {
   await openTranscript();
   await chooseSegmentAction('Correct');
 
-  fireEvent.changeText(await screen.findByDisplayValue(/Checkout errors/), 'Errors tripled.');
+  await fireEventAsync.changeText(
+    await screen.findByDisplayValue(/Checkout errors/),
+    'Errors tripled.',
+  );
   await pressButton('Save');
 
   expect(await screen.findByText('Errors tripled.')).toBeOnTheScreen();
@@ -118,7 +128,7 @@ test('the speakers sheet asks for each name in turn', async () => {
 
   await pressButton('Me');
   await screen.findByRole('button', { name: 'Rename Me' });
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Ines');
+  await fillField('Name', 'Ines');
   await pressButton('Save');
 
   await screen.findByRole('button', { name: 'Rename Ines' });
@@ -139,7 +149,16 @@ test('a match during playback offers to follow the audio', async () => {
   await pressButton(/Checkout errors/);
   await pressButton('Find in transcript');
 
-  fireEvent.changeText(screen.getByLabelText('Find in transcript'), 'Dana');
+  await fillField('Find in transcript', 'Dana');
 
   expect(await screen.findByRole('button', { name: 'Follow the audio' })).toBeOnTheScreen();
+});
+
+test('the player is hidden while the keyboard is visible', async () => {
+  await openTranscript();
+  await pressButton('Find in transcript');
+
+  await showKeyboard(300);
+
+  expect(screen.queryByLabelText('Playback position')).toBeNull();
 });
