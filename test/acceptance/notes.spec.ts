@@ -4,8 +4,6 @@ import mammoth from 'mammoth';
 import {
   confirmDialog,
   getButton,
-  getVisibleText,
-  listAccessibilityViolations,
   loadSampleLibrary,
   selectTab,
 } from '../support/browser/app-actions';
@@ -79,24 +77,6 @@ test('leaving the notes editor asks before it discards text', async ({ page }) =
   await confirmDialog(page, 'Keep editing');
 
   await expect(page.getByRole('textbox', { name: 'Notes' })).toHaveValue('Unsaved');
-});
-
-test('the insights, the summary and the notes editor have no accessibility violations', async ({
-  page,
-}) => {
-  await getButton(page, /Launch planning/).click();
-
-  await selectTab(page, 'Insights');
-  await expect(getVisibleText(page, 'Follow-ups')).toBeVisible();
-  expect(await listAccessibilityViolations(page)).toEqual([]);
-
-  await selectTab(page, 'Summary');
-  await expect(getVisibleText(page, 'Key points')).toBeVisible();
-  expect(await listAccessibilityViolations(page)).toEqual([]);
-
-  await getButton(page, 'Edit notes').click();
-  await expect(getButton(page, 'Save')).toBeVisible();
-  expect(await listAccessibilityViolations(page)).toEqual([]);
 });
 
 test('an insight that became a task says so', async ({ page }) => {

@@ -67,7 +67,7 @@ test('a recording is recovered after the app is killed', async ({ page, context 
   await relaunchedPage.goto('/');
 
   const rowText = await getButton(relaunchedPage, /Launch planning.*Ready/).innerText();
-  expect(Number(/· 0:(\d\d)/.exec(rowText)?.[1])).toBeGreaterThanOrEqual(elapsedSeconds - 2);
+  expect(Number(/· (\d+) sec/.exec(rowText)?.[1])).toBeGreaterThanOrEqual(elapsedSeconds - 2);
 });
 
 test('the recorder and its bar have no accessibility violations', async ({ page }) => {

@@ -35,7 +35,11 @@ export async function confirmDialog(page: Page, buttonName: string) {
 }
 
 export async function listAccessibilityViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The app has no frames, for which the default mode opens a second page on each run.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => ({ id, elements: nodes.map((node) => node.html) }));
