@@ -1,6 +1,6 @@
 import { askRequestSchema, NOT_FOUND_ANSWER } from '@saidso/contracts/ask';
 import { answerQuestion } from '@saidso/relay/answers/answerer';
-import { extractiveAnswerer } from '@saidso/relay/answers/extractive/extractive-answerer';
+import { createExtractiveAnswerer } from '@saidso/relay/answers/extractive/extractive-answerer';
 import { expect, test } from 'vitest';
 
 import {
@@ -15,6 +15,7 @@ import { listUntrackedFollowUps } from '../tasks/track-follow-ups';
 import { suggestQuestions } from './suggest-questions';
 
 const JOB = { signal: new AbortController().signal, emitEvent() {} };
+const extractiveAnswerer = createExtractiveAnswerer();
 
 /** The test clock's date is Wednesday 2030-03-06. */
 const TASKS = [
