@@ -1,7 +1,8 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { answerScripted } from '../../../../dev/scripted/scripted-answers';
 import { addTranscript, askQuestion } from '../../../../test/support/ask-library';
+import { createInsight } from '../../../../test/support/create-insight';
 import { startTestServices } from '../../../../test/support/test-services';
 import { deleteConversation } from '../conversations/delete-conversation';
 import { answerQuestion, saveQuestion } from './answer-question';
@@ -112,4 +113,21 @@ test('an answer is dropped if its conversation was deleted meanwhile', async () 
   });
 
   expect((await askQuestion(services, QUESTION)).answer).toBeNull();
+});
+
+test('both decisions of one segment are sent', async () => {
+  const sentences = ['We launch in May.', 'We drop the free plan.'];
+  const services = await startTestServices();
+  const answerSpy = vi.spyOn(services.agent, 'answerQuestion');
+  const { id: conversationId, segments } = await addTranscript(services, [sentences.join(' ')]);
+  for (const evidence of sentences) {
+    const source = { conversationId, segmentId: segments[0].id, evidence };
+    await services.stores.insights.insertInsight(
+      createInsight({ ...source, id: crypto.randomUUID(), kind: 'decision' }),
+    );
+  }
+
+  await askQuestion(services, 'What did we decide today?');
+
+  expect(answerSpy.mock.lastCall[0].segments).toMatchObject([{ text: sentences.join(' ') }]);
 });

@@ -34,7 +34,14 @@ function matchesPerson(
     : owner === insight.speaker && FIRST_PERSON_PATTERN.test(insight.evidence ?? insight.text);
 }
 
-/** Reduces each segment's text to its insight's evidence, so that no other sentence is quoted. */
+function joinEvidence(insights: InsightListItem[], segmentId: string): string {
+  const texts = insights
+    .filter((insight) => insight.segmentId === segmentId)
+    .flatMap(({ evidence }) => evidence ?? []);
+  return [...new Set(texts)].join(' ');
+}
+
+/** Reduces each segment's text to its insights' evidence, so that no other sentence is quoted. */
 async function listInsightSegments(
   stores: Stores,
   conversationId: string,
@@ -53,7 +60,7 @@ async function listInsightSegments(
   const segmentIds = insights.flatMap((insight) => insight.segmentId ?? []);
   return (await stores.retrieval.listSegmentsById(segmentIds)).map((segment) => ({
     ...segment,
-    text: insights.find(({ segmentId }) => segmentId === segment.id)?.evidence ?? segment.text,
+    text: joinEvidence(insights, segment.id) || segment.text,
   }));
 }
 

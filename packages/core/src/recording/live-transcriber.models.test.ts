@@ -11,7 +11,7 @@ import { createCaptureSignal } from '../../../../test/support/device/capture-sig
 import { synthesizeSpeech } from '../../../../test/support/speech-audio';
 import { createScopedTestDevice } from '../../../../test/support/test-services';
 
-/** Has no pause and is longer than a live window, so the relay must place a border inside it. */
+/** Has no pause and is longer than a live window, so the relay must place a boundary inside it. */
 const SENTENCE =
   'we decided to move the launch to next month because the team needs more time to test the new payment system and to make sure that every customer can still find the old reports';
 
@@ -24,7 +24,7 @@ beforeAll(async () => {
 afterAll(() => relay.stop());
 
 test.each(['wav', 'aac'] as const)(
-  '%s: no word is lost or repeated at a border',
+  '%s: no word is lost or repeated at a boundary',
   async (format) => {
     const path = join(createScopedTestDevice().rootDirectory, 'speech.raw');
     await synthesizeSpeech(SENTENCE, path, {

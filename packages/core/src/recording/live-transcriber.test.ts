@@ -48,7 +48,7 @@ test('segment times are offsets in the whole capture', async () => {
   expect(transcriber.state.getState().segments[1]).toMatchObject({ startMs: 2_000, endMs: 3_200 });
 });
 
-test('no word is lost or repeated across chunk borders, pauses and failed requests', async () => {
+test('no word is lost or repeated across chunk boundaries, pauses and failed requests', async () => {
   const word = fc.record({
     durationMs: fc.integer({ min: 50, max: 3_000 }),
     pauseMs: fc.nat(800),

@@ -25,7 +25,7 @@ export interface LiveTranscript {
 
 /**
  * Produces text for display while audio is captured, and stores nothing. Each request resends the
- * audio after `finalizedMs`, so the relay chooses every border and can place it between words.
+ * audio after `finalizedMs`, so the relay chooses every boundary and can place it between words.
  */
 export class LiveTranscriber {
   readonly state = createStore<LiveTranscript>(() => ({

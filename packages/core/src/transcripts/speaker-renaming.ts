@@ -3,6 +3,7 @@ import type { Insight } from '../insights/insight';
 import { getNotesInputKey } from '../notes/notes-input';
 import { getOwnerKey } from '../tasks/task-owner';
 import type { Segment } from './segment';
+import { listSpeakers } from './speakers';
 
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
 
@@ -22,8 +23,8 @@ export class SpeakerRenaming {
       .map((segment) => segment.text)
       .filter((text) => text.includes(oldName))
       .join('\n');
-    const names = new Set([newName, ...segments.flatMap(({ speaker }) => speaker ?? [])]);
-    this.longerNames = [...names].filter((name) => name !== oldName && name.includes(oldName));
+    const names = [newName, ...listSpeakers(segments)];
+    this.longerNames = names.filter((name) => name !== oldName && name.includes(oldName));
   }
 
   /** Quoted speech stays as it was said, so renaming Will leaves "Will we ship?" alone. */
