@@ -43,3 +43,20 @@ test('no style repeats a dismissed decision', async ({ page }) => {
     expect(bytes.toString()).not.toMatch(/move the exam/i);
   }
 });
+
+test('a chapter of the show notes plays from its time', async ({ page }) => {
+  await selectNoteStyle(page, 'Show notes');
+  const section = page.getByRole('heading', { name: 'Chapters' }).locator('..');
+
+  await section.getByRole('button', { name: /^Play from 0:00/ }).click();
+
+  await expect(getButton(page, 'Pause')).toBeVisible();
+});
+
+test('a follow-up message is sent from its greeting on', async ({ page }) => {
+  await selectNoteStyle(page, 'Sales follow-up');
+
+  const { bytes } = await shareAs(page, /^Team chat/);
+
+  expect(bytes.toString()).toMatch(/^Hi\b/);
+});

@@ -19,3 +19,23 @@ test('a task gets the owner and deadline that were spoken', async ({ page }, tes
   await expect(page.getByRole('textbox', { name: 'Owner' })).toHaveValue('David');
   await expect(page.getByLabel('Deadline')).toHaveValue('2030-03-10');
 });
+
+test("a named speaker's promise becomes their task from the Tasks tab", async ({
+  page,
+}, testInfo) => {
+  const audioPath = testInfo.outputPath('Planning.wav');
+  await synthesizeSpeech('I will send the budget report to the client by tomorrow.', audioPath);
+  await page.goto('/');
+  await pickFiles(page, 'Import', audioPath);
+  await getButton(page, /Planning.*Ready/).click();
+  await getButton(page, 'Name the speakers').click();
+  await getButton(page, 'Me').click();
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
+  await selectTab(page, 'Tasks');
+
+  await getButton(page, 'Review 1 follow-up').click();
+  await getButton(page, 'Add it').click();
+
+  await expect(getButton(page, /to the client.*Due tomorrow.* Me /)).toBeVisible();
+});
