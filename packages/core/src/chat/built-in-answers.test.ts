@@ -8,7 +8,8 @@ import {
   loadSampleLibrary,
 } from '../../../../dev/samples/load-sample-library';
 import { LAUNCH_PLANNING } from '../../../../dev/samples/sample-conversations';
-import { askQuestion } from '../../../../test/support/ask-library';
+import { addTranscript, askQuestion } from '../../../../test/support/ask-library';
+import { createInsight } from '../../../../test/support/create-insight';
 import { addTask } from '../../../../test/support/task-fixtures';
 import { startTestServices } from '../../../../test/support/test-services';
 import { listUntrackedFollowUps } from '../tasks/track-follow-ups';
@@ -158,4 +159,35 @@ test('a speaker named Me is addressed as You', async () => {
   const { answer } = await askQuestion(services, 'What did we decide today?');
 
   expect(answer.text).toMatch(/^\*\*You\*\* said today/);
+});
+
+test.each([
+  ['Ines', true],
+  ['Me', false],
+])(
+  "beside a speaker named %s, an unnamed speaker's task may be the user's: %s",
+  async (name, isListed) => {
+    const services = await startWithSampleLibrary();
+    const [{ id }] = await services.stores.conversations.listConversations(1);
+    await addTask(services, { title: 'Order lunch', owner: 'Speaker 2' }, { conversationId: id });
+    await services.stores.segments.renameSpeaker(id, 'Speaker 1', name);
+
+    const { answer } = await askQuestion(services, 'What do I need to do?');
+
+    expect(answer.text.includes('Order lunch')).toBe(isListed);
+  },
+);
+
+test("all ten of a day's decisions are listed", async () => {
+  const services = await startWithSampleLibrary();
+  const texts = Array.from({ length: 9 }, (_, index) => `We decided to open store ${index + 1}.`);
+  for (const { id, conversationId, text } of (await addTranscript(services, texts)).segments) {
+    await services.stores.insights.insertInsight(
+      createInsight({ id, conversationId, segmentId: id, kind: 'decision', evidence: text }),
+    );
+  }
+
+  const turn = await askQuestion(services, 'What did we decide today?');
+
+  expect(listQuotesAndTasks(turn)).toHaveLength(10);
 });

@@ -17,7 +17,7 @@ import type {
 } from '../search/retrieval-store';
 import { retrieveSegments } from '../search/retrieve-segments';
 import type { CalendarDate } from '../time/calendar-date';
-import { listSpeakerConversationKeys } from './match-person';
+import { isUserName, listSpeakerConversationKeys } from './match-person';
 import type { ParsedQuestion } from './parse-question';
 import { selectOverviewSegments } from './select-overview';
 import { selectTasks } from './select-tasks';
@@ -74,6 +74,12 @@ function asksForObligations({ period, taskWords }: ParsedQuestion): boolean {
   return !period && words.length > 0 && words.every((word) => /to do$|^owes?$/.test(word));
 }
 
+/** Returns the conversations in which the user has named their own speaker. */
+function getUserConversationIds({ conversations, speakers }: EvidenceQuery): Set<string> {
+  const keys = new Set(listSpeakerConversationKeys(speakers, isUserName));
+  return new Set(conversations.filter(({ key }) => keys.has(key)).map(({ id }) => id));
+}
+
 function filterByTitle(
   conversations: IndexedConversation[],
   words: string[],
@@ -106,7 +112,13 @@ export async function gatherEvidence(
   const scopeIds = new Set<string | null>(scope?.map(({ id }) => id));
   const allTasks = await stores.retrieval.listTasks();
   const scopedTasks = allTasks.filter((task) => !scope || scopeIds.has(task.conversationId));
-  const tasks = selectTasks(scopedTasks, question, topicWords, query.currentDate);
+  const tasks = selectTasks(
+    scopedTasks,
+    question,
+    topicWords,
+    query.currentDate,
+    getUserConversationIds(query),
+  );
   const sentTasks = tasks.slice(0, MAX_ASK_TASK_COUNT);
 
   if (topicWords.length === 0) {

@@ -64,7 +64,7 @@ async function listInsightSegments(
   }));
 }
 
-/** Returns the segments behind the key points, then the longest of the others. */
+/** Returns the segments behind the decisions and key points, then the longest of the others. */
 async function listMainSegmentIds(
   stores: Stores,
   conversationId: string,
@@ -72,10 +72,15 @@ async function listMainSegmentIds(
 ): Promise<string[]> {
   const conversation = await stores.conversations.getConversation(conversationId);
   const keyPointIds = new Set(conversation?.keyPoints.map((keyPoint) => keyPoint.segmentId));
+  const decisions = (await stores.insights.listInsights(conversationId)).filter(
+    (insight) => insight.kind === 'decision' && isConfirmedInsight(insight),
+  );
+  const decisionIds = new Set(decisions.map((decision) => decision.segmentId));
   return (await stores.segments.listSegments(conversationId))
     .filter(({ speaker }) => includesPerson(question, speaker))
     .sort(
       (first, second) =>
+        Number(decisionIds.has(second.id)) - Number(decisionIds.has(first.id)) ||
         Number(keyPointIds.has(second.id)) - Number(keyPointIds.has(first.id)) ||
         second.text.length - first.text.length,
     )

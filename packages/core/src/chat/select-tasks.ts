@@ -4,6 +4,7 @@ import type { RetrievedTask } from '../search/retrieval-store';
 import { getStemPrefix } from '../search/stem-prefix';
 import { isTaskOpen, isTaskOverdue } from '../tasks/task';
 import { type CalendarDate, getCalendarDate } from '../time/calendar-date';
+import { isSpeakerLabel } from '../transcripts/speakers';
 import { includesPerson, isAboutUser, isUserName } from './match-person';
 import { isInPeriod } from './parse-period';
 import type { ParsedQuestion } from './parse-question';
@@ -35,10 +36,15 @@ function matchesPeriod(task: RetrievedTask, question: ParsedQuestion): boolean {
   return isUpperBound ? date <= question.period.lastDate : isInPeriod(date, question.period);
 }
 
-function matchesOwner({ owner }: RetrievedTask, question: ParsedQuestion): boolean {
-  return isAboutUser(question)
-    ? owner === null || isUserName(owner)
-    : includesPerson(question, owner);
+function matchesOwner(
+  { owner, conversationId }: RetrievedTask,
+  question: ParsedQuestion,
+  userConversationIds: Set<string | null>,
+): boolean {
+  if (!isAboutUser(question)) return includesPerson(question, owner);
+  if (owner === null || isUserName(owner)) return true;
+  // Until the user names a speaker "Me", any unnamed one may be the user.
+  return isSpeakerLabel(owner) && !userConversationIds.has(conversationId);
 }
 
 /** Returns the tasks whose titles contain any of `topicWords`, those with the most first. */
@@ -60,6 +66,7 @@ export function selectTasks(
   question: ParsedQuestion,
   topicWords: string[],
   today: CalendarDate,
+  userConversationIds: Set<string | null>,
 ): RetrievedTask[] {
   if (topicWords.length > 0) return rankByTopic(tasks, topicWords);
   if (question.taskWords.length === 0 && detectInsightKind(question.text) !== 'followup') return [];
@@ -67,6 +74,6 @@ export function selectTasks(
     (task) =>
       matchesState(task, question, today) &&
       matchesPeriod(task, question) &&
-      matchesOwner(task, question),
+      matchesOwner(task, question, userConversationIds),
   );
 }

@@ -47,5 +47,7 @@ export function pickOverviewSentences(
     const wordCount = longestBySegment.get(sentence.segment.id)?.words.length ?? 0;
     if (sentence.words.length > wordCount) longestBySegment.set(sentence.segment.id, sentence);
   }
-  return deduplicateByText([...longestBySegment.values()]).slice(0, MAX_OVERVIEW_SENTENCE_COUNT);
+  const picked = deduplicateByText([...longestBySegment.values()]);
+  // A list of decisions or promises would be taken as complete.
+  return kind ? picked : picked.slice(0, MAX_OVERVIEW_SENTENCE_COUNT);
 }
