@@ -11,11 +11,14 @@ export async function selectSegments(
   table: typeof segments | typeof draftSegments,
   conversationId: string,
 ): Promise<Segment[]> {
-  return reader
-    .select()
+  // `conversationId` would cross the native boundary once for each of thousands of rows.
+  const { id, startMs, endMs, speaker, text } = table;
+  const rows = await reader
+    .select({ id, startMs, endMs, speaker, text })
     .from(table)
     .where(eq(table.conversationId, conversationId))
-    .orderBy(table.startMs);
+    .orderBy(startMs);
+  return rows.map((row) => Object.assign(row, { conversationId }));
 }
 
 export async function selectConversation(reader: Reader, id: string): Promise<Conversation | null> {
