@@ -7,6 +7,7 @@ import type {
 
 import { analyseConversation, writeNotes } from '../../analysis/analyse-conversation';
 import { ExtractiveDrafter } from '../../analysis/extractive/extractive-drafter';
+import { warmUpAnalysis } from '../../analysis/extractive/warm-up';
 import { serveTasks } from '../workers/serve-tasks';
 import { loadSentenceClassifier } from './sentence-classifier';
 
@@ -17,6 +18,7 @@ export type ClassifierTasks = {
 
 await serveTasks(async (): Promise<ClassifierTasks> => {
   const classifier = await loadSentenceClassifier();
+  await warmUpAnalysis(classifier);
   return {
     analyseConversation: (request) =>
       analyseConversation(request, new ExtractiveDrafter(request.segments, classifier)),
