@@ -146,6 +146,16 @@ test('the summary of a call has written figures and no courtesies', async () => 
   expect(summary).toMatch(/^(?:I would like [^.]+\. )?The surgery is open from 9:30 am to 1 pm\.$/);
 });
 
+test('the summary of a long conversation opens with its speakers and topics', async () => {
+  const lines = Array.from({ length: 60 }, () => [
+    'Ana Ruiz: Why is sourdough so hard?',
+    'Ben Cole: Because the sourdough is alive.',
+  ]).flat();
+  expect((await analyseLines(lines)).summary).toMatch(
+    /^Ana Ruiz and Ben Cole talk about sourdough\./,
+  );
+});
+
 test('a request that is met during the call is no confident task', async () => {
   expect(await listConfident('followup', CALL)).toEqual([]);
 });

@@ -25,7 +25,7 @@ const ANNOUNCEMENT_PATTERN = new RegExp(String.raw`\b(?:${ANNOUNCEMENT}) ${TOPIC
 /** At the start of a call, what the caller wants is its subject: "I would like to pay a bill". */
 const OPENING_PATTERN = new RegExp(String.raw`\b(?:${ANNOUNCEMENT}|${REQUEST}) ${TOPIC}`, 'i');
 const CONTEXT_WORD_PATTERN =
-  /\b(?:I|we|you|it|they|them|this|these|those|bit|little|research|work|things?)\b/i;
+  /\b(?:I|we|you|it|they|them|this|these|those|bit|kind of|little|research|work|things?)\b/i;
 
 function parseAnnouncement({ cleanText, index }: EditedSentence): string | undefined {
   const pattern = index < OPENING_SENTENCE_COUNT ? OPENING_PATTERN : ANNOUNCEMENT_PATTERN;

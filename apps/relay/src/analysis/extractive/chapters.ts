@@ -5,7 +5,7 @@ import type { ScoredSentence } from './scored-sentence';
 import type { Topic } from './split-topics';
 
 /** A bare title serves a listener better than a weak description. */
-const MIN_DESCRIPTION_IMPORTANCE = 1.2;
+const MIN_DESCRIPTION_QUALITY = 0.55;
 
 /** Describes each topic by the best of `unusedSentences` that mentions a word of its title. */
 export function composeChapters(
@@ -20,7 +20,7 @@ export function composeChapters(
         unusedSentences.has(sentence) &&
         sentence.cleanTokens.some(({ lemma }) => titleLemmas.has(lemma)),
     );
-    const [description] = rankImportantSentences(candidates, 1, MIN_DESCRIPTION_IMPORTANCE);
+    const [description] = rankImportantSentences(candidates, 1, MIN_DESCRIPTION_QUALITY);
     return {
       segmentIndex: sentences[0]?.segmentIndex ?? 0,
       title,

@@ -16,16 +16,13 @@ import { findAnnouncedTopic } from './announced-topic';
 import { composeChapters } from './chapters';
 import { excludeEvidence } from './exclude-evidence';
 import { composeFollowUpMessage } from './follow-up-message';
-import { formatTitle, formatTopicList } from './format-title';
+import { formatTitle } from './format-title';
 import { scoreKeyPhrases } from './key-phrases';
 import { pickInsights } from './pick-insights';
 import { pickSummary } from './pick-summary';
 import { type ScoredSentence, scoreSentences } from './scored-sentence';
 import { splitTopics } from './split-topics';
 import { composeStudyNotes } from './study-notes';
-
-/** Three sentences cannot show the range of a conversation this long. */
-const MIN_SENTENCE_COUNT_FOR_TOPIC_LIST = 120;
 
 /** Fills the analysis and every note style with the transcript's own sentences. */
 export class ExtractiveDrafter implements Drafter {
@@ -41,12 +38,9 @@ export class ExtractiveDrafter implements Drafter {
   async draftAnalysis(): Promise<AnalysisDraft> {
     const insights = pickInsights(this.sentences);
     const keyPhrases = [...scoreKeyPhrases(this.sentences, this.wordVectors).values()];
-    const { summary, keyPoints } = pickSummary(this.sentences, insights);
-    const isLong = this.sentences.length >= MIN_SENTENCE_COUNT_FOR_TOPIC_LIST;
     return {
       title: findAnnouncedTopic(this.sentences) ?? formatTitle(keyPhrases),
-      summary: isLong ? `${formatTopicList(keyPhrases)} ${summary}`.trim() : summary,
-      keyPoints,
+      ...pickSummary(this.sentences, insights, keyPhrases),
       insights,
     };
   }

@@ -3,7 +3,10 @@ import { isEstablished, isTerm, type KeyPhrase, sortByScore } from './key-phrase
 
 export const MAX_TITLE_LENGTH = 50;
 const MIN_RELATIVE_SCORE = 0.3;
-const LISTED_TOPIC_COUNT = 5;
+const MAIN_TOPIC_COUNT = 3;
+
+/** A phrase that occurs in only one passage belongs to an example or an anecdote. */
+const MIN_MAIN_TOPIC_SPREAD = 0.3;
 
 /** Prefers "programming aptitude" to "aptitude". */
 function expandPhrase(phrase: KeyPhrase, rankedPhrases: readonly KeyPhrase[]): KeyPhrase {
@@ -16,6 +19,11 @@ function expandPhrase(phrase: KeyPhrase, rankedPhrases: readonly KeyPhrase[]): K
   return expansion ?? phrase;
 }
 
+/** Includes each word without its "s", because the tagger gives "app" and "apps" different lemmas. */
+function listStems({ lemmas, text }: KeyPhrase): string[] {
+  return [...lemmas, ...text.toLowerCase().replace(/s\b/g, '').split(' ')];
+}
+
 /** Returns up to `count` of the best phrases that share no word. */
 function pickDistinctPhrases(phrases: readonly KeyPhrase[], count: number): KeyPhrase[] {
   // A phrase that was said once may be incidental, or a recognition error.
@@ -24,8 +32,9 @@ function pickDistinctPhrases(phrases: readonly KeyPhrase[], count: number): KeyP
   while (candidates[0] && pickedPhrases.length < count) {
     const phrase = expandPhrase(candidates[0], candidates);
     pickedPhrases.push(phrase);
+    const stems = listStems(phrase);
     candidates = candidates.filter(
-      ({ lemmas }) => !lemmas.some((lemma) => phrase.lemmas.includes(lemma)),
+      (candidate) => !listStems(candidate).some((stem) => stems.includes(stem)),
     );
   }
   return pickedPhrases;
@@ -43,8 +52,7 @@ export function formatTitle(phrases: readonly KeyPhrase[]): string {
   return capitalizeText(title.length <= MAX_TITLE_LENGTH ? title : first.text);
 }
 
-export function formatTopicList(phrases: readonly KeyPhrase[]): string {
-  const topics = pickDistinctPhrases(phrases, LISTED_TOPIC_COUNT).map(({ text }) => text);
-  if (topics.length < LISTED_TOPIC_COUNT) return '';
-  return `Topics: ${topics.join(', ')}.`;
+export function listMainTopics(phrases: readonly KeyPhrase[]): KeyPhrase[] {
+  const recurringPhrases = phrases.filter(({ spread }) => spread >= MIN_MAIN_TOPIC_SPREAD);
+  return pickDistinctPhrases(recurringPhrases, MAIN_TOPIC_COUNT);
 }

@@ -7,8 +7,11 @@ import { isTopicToken } from './topic-words';
 const MAX_PHRASE_TOKEN_COUNT = 3;
 const UNKNOWN_WORD_RANK = 10_000;
 const BASE_SENTENCE_WEIGHT = 0.4;
+/** A question has a quality of 0, but still names its subject. */
+const MIN_SENTENCE_QUALITY = 0.03;
 const MIN_SUBJECT_OCCURRENCE_COUNT = 3;
 const MIN_PLURAL_FRACTION = 0.3;
+const MIN_LOWERCASE_FRACTION = 0.25;
 const MIN_ACTION_PROBABILITY = 0.2;
 
 /** One capitalized word is more often a colleague than a subject. */
@@ -26,11 +29,14 @@ export interface KeyPhrase {
   text: string;
   lemmas: string[];
   occurrenceCount: number;
+  /** The fraction of the sentences that lie between its first and last occurrence. */
+  spread: number;
   score: number;
 }
 
 interface Occurrence {
   tokens: Token[];
+  sentenceIndex: number;
   /** The importance of its sentence. */
   weight: number;
 }
@@ -69,15 +75,16 @@ function joinTokens(tokens: readonly Token[]): string {
 }
 
 function listOccurrences(sentence: ScoredSentence): Occurrence[] {
-  const { cleanText, cleanTokens, getProbability, readability } = sentence;
+  const { cleanText, cleanTokens, getProbability, quality } = sentence;
   const relevance = Math.max(getProbability('decision'), getProbability('key_point'));
   // Greetings and garbled speech say little about the subject.
-  const weight = Math.sqrt(readability) * (BASE_SENTENCE_WEIGHT + relevance);
+  const weight =
+    Math.sqrt(Math.max(quality, MIN_SENTENCE_QUALITY)) * (BASE_SENTENCE_WEIGHT + relevance);
   const paddedText = ` ${cleanText.replace(/[^\p{L}\p{N} -]/gu, ' ')} `;
   // The tagger splits words at hyphens, so a run can start inside "low-level".
   return [...listNounPhrases(cleanTokens)]
     .filter((tokens) => paddedText.includes(` ${joinTokens(tokens)} `))
-    .map((tokens) => ({ tokens, weight }));
+    .map((tokens) => ({ tokens, sentenceIndex: sentence.index, weight }));
 }
 
 /** Prefers the plural, which suits a heading, and lowercase, as a capital may only start a sentence. */
@@ -85,7 +92,11 @@ function pickSpelling(occurrences: readonly Occurrence[]): string {
   const texts = occurrences.map(({ tokens }) => joinTokens(tokens));
   const plurals = texts.filter((text) => text.endsWith('s'));
   const candidates = plurals.length >= texts.length * MIN_PLURAL_FRACTION ? plurals : texts;
-  return candidates.find((text) => text === text.toLowerCase()) ?? candidates[0] ?? '';
+  const lowercaseTexts = candidates.filter((text) => text === text.toLowerCase());
+  const isName = lowercaseTexts.length < candidates.length * MIN_LOWERCASE_FRACTION;
+  return (
+    (isName ? candidates.find((text) => text !== text.toLowerCase()) : lowercaseTexts[0]) ?? ''
+  );
 }
 
 function scoreOccurrences(occurrences: readonly Occurrence[], wordVectors: WordVectors): number {
@@ -119,10 +130,13 @@ export function scoreKeyPhrases(
   for (const [key, occurrences] of occurrencesByKey) {
     const text = pickSpelling(occurrences);
     const factor = LONE_NAME_PATTERN.test(text) ? LONE_NAME_FACTOR : 1;
+    const distance =
+      (occurrences.at(-1)?.sentenceIndex ?? 0) - (occurrences[0]?.sentenceIndex ?? 0);
     phraseByKey.set(key, {
       text,
       lemmas: key.split(' '),
       occurrenceCount: occurrences.length,
+      spread: distance / sentences.length,
       score: factor * scoreOccurrences(occurrences, wordVectors),
     });
   }

@@ -4,13 +4,19 @@ import { isFigureWord } from '../../text/parse-numbers';
 import { TIME_WORDS } from '../../text/time-words';
 import { parseCommitments } from '../insights/parse-commitments';
 import { countDisfluencies } from './disfluencies';
-import { MIN_READABILITY } from './readability';
 import { isCourtesy } from './remove-courtesies';
 import { isAnswered } from './replies';
 import type { ScoredSentence } from './scored-sentence';
 import { isPastTense } from './sentence-grammar';
 
-const MIN_QUOTE_READABILITY = 0.7;
+const MIN_INSIGHT_QUALITY = 0.35;
+
+/** In direct business speech, the classifier's key points need little filtering. */
+const MIN_DIRECT_INSIGHT_QUALITY = 0.15;
+const MAX_DIRECT_SPONTANEITY = 0.2;
+
+const EMPHASIS_PATTERN =
+  /n't\b|\b(?:not|no|cannot|never|always|every|nobody|nothing|only|than|too|matters)\b|, but\b/i;
 
 /** A shorter sentence is still clear despite a false start or a recognition error. */
 const MIN_RAMBLING_TOKEN_COUNT = 25;
@@ -27,21 +33,31 @@ const NON_COMMITMENT_PATTERN =
   /^(?:(?:What|Where|How|Why) [^,]*\?|I(?: wanted|(?:'ve| have)(?: just| already)? (?!promised|agreed|offered)\w+ed) (?!.*(?:'ll|will|going to)\b).*)$/;
 
 /** A quote stays verbatim, so it must be a whole sentence in one segment that needs no editing. */
-function isQuotable({ text, cleanText, spansSegments, readability }: ScoredSentence): boolean {
+function isQuotable({ text, cleanText, spansSegments }: ScoredSentence): boolean {
   const spokenText = text.replaceAll('’', "'").replace(/^(?:And|But|So) /, '');
   return (
-    readability >= MIN_QUOTE_READABILITY &&
     !spansSegments &&
     spokenText.toLowerCase() === cleanText.toLowerCase() &&
     /^\p{Lu}[^"“”]*$/u.test(text)
   );
 }
 
+/** A memorable sentence makes a general claim, with a contrast, a comparison or an absolute. */
+function isMemorable({ quality, cleanText, tokens }: ScoredSentence): boolean {
+  return (
+    quality >= MIN_INSIGHT_QUALITY &&
+    !isPastTense(tokens) &&
+    !tokens.slice(1).some(({ tag }) => tag === 'PROPN') &&
+    EMPHASIS_PATTERN.test(cleanText)
+  );
+}
+
 /** Whether a question, insight or quote can be understood without the transcript. */
 export function isWorthReading(kind: InsightKind, sentence: ScoredSentence): boolean {
-  if (kind === 'quote') return isQuotable(sentence);
+  if (kind === 'quote') return isQuotable(sentence) && isMemorable(sentence);
   if (kind === 'question') return countDisfluencies(sentence.cleanText) === 0;
-  return sentence.readability >= MIN_READABILITY;
+  const isDirect = sentence.getProbability('spontaneous') < MAX_DIRECT_SPONTANEITY;
+  return sentence.quality >= (isDirect ? MIN_DIRECT_INSIGHT_QUALITY : MIN_INSIGHT_QUALITY);
 }
 
 /** "Churn dropped to 3%" reports an event, whereas "We agreed on 3%" reports a decision. */

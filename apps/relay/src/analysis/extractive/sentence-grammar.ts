@@ -36,6 +36,10 @@ function isDemonstrative(token: Token, index: number, tokens: readonly Token[]):
   );
 }
 
+function isSubordinator(token: Token, index: number, tokens: readonly Token[]): boolean {
+  return SUBORDINATORS.has(token.normal) && !isDemonstrative(token, index, tokens);
+}
+
 /** Counts the pronouns and demonstratives that have no antecedent in their sentence. */
 export function countUnresolvedReferences(tokens: readonly Token[]): number {
   const nounIndex = tokens.findIndex((token) => isTopicToken(token) && token.tag !== 'ADJ');
@@ -74,10 +78,26 @@ export function hasMainClause(tokens: readonly Token[]): boolean {
   const subjectTokens = listSubjectTokens(tokens);
   // The tagger often reads a verb as a noun, so a long subject probably contains one.
   if (subjectTokens.length > MAX_SUBJECT_TOKEN_COUNT) return true;
-  const isFirstVerbSubordinate = subjectTokens.some(
-    (token, index) => SUBORDINATORS.has(token.normal) && !isDemonstrative(token, index, tokens),
+  const isFirstVerbSubordinate = subjectTokens.some((token, index) =>
+    isSubordinator(token, index, tokens),
   );
   return countVerbGroups(tokens) >= (isFirstVerbSubordinate ? 2 : 1);
+}
+
+/** Counts the verbs that can head a clause: "is", but not "to be", "being" or the "paid" of "is paid". */
+export function countFiniteVerbs(tokens: readonly Token[]): number {
+  const words = tokens.filter(({ tag, normal }) => tag !== 'ADV' && normal !== 'not');
+  return words.filter((token, index) => {
+    const previous = words[index - 1];
+    // The tagger often reads the "'s" of "it's" as a possessive.
+    if (token.normal === "'s") return previous?.tag === 'PRON' || token.tag === 'AUX';
+    const isDependent = previous?.normal === 'to' || previous?.tag === 'AUX';
+    return isVerbToken(token) && !isDependent && !token.normal.endsWith('ing');
+  }).length;
+}
+
+export function countSubordinators(tokens: readonly Token[]): number {
+  return tokens.filter(isSubordinator).length;
 }
 
 function isPastVerb({ tag, normal, lemma }: Token): boolean {

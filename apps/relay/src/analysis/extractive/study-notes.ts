@@ -15,7 +15,7 @@ const MAX_DEFINITION_WORD_COUNT = 28;
 const MAX_DEFINITION_QUESTION_COUNT = 8;
 const MIN_POINTS_PER_TOPIC = 3;
 const MIN_TOTAL_POINT_COUNT = 6;
-const MIN_POINT_IMPORTANCE = 0.5;
+const MIN_POINT_QUALITY = 0.33;
 
 function findDefinition({ getProbability, cleanText }: ScoredSentence): Definition | undefined {
   if (getProbability('definition') < DEFINITION_THRESHOLD) return undefined;
@@ -40,7 +40,7 @@ function listTexts(sentences: readonly ScoredSentence[]): string[] {
 
 function rankPoints(sentences: readonly ScoredSentence[], count: number): ScoredSentence[] {
   const statements = sentences.filter((sentence) => !findDefinition(sentence));
-  return rankImportantSentences(statements, count, MIN_POINT_IMPORTANCE);
+  return rankImportantSentences(statements, count, MIN_POINT_QUALITY);
 }
 
 function listClozeQuestions(

@@ -58,7 +58,7 @@ function addContextFeatures(
   }
 }
 
-function embedTokens(tokens: readonly Token[], wordVectors: WordVectors): Float32Array {
+export function embedTokens(tokens: readonly Token[], wordVectors: WordVectors): Float32Array {
   const sum = new Float32Array(WORD_VECTOR_DIMENSIONS);
   for (const token of tokens) {
     const vector = wordVectors.getVector(token.normal);
