@@ -8,12 +8,14 @@ import type { EditedSentence } from './edited-sentence';
 const MAX_MAIN_POINT_COUNT = 5;
 const PARTICIPANT_PATTERN = /\b(?:I|me|my|we|our|you|your)\b/i;
 
-/** Splits text into sentences, keeping each question with its answer. */
+/** Splits text into sentences, keeping each question with its answer and each initial with its name. */
 function splitPoints(text: string): string[] {
   const points: string[] = [];
   for (const sentence of splitSentences(text)) {
-    const question = points.at(-1)?.endsWith('?') ? points.pop() : undefined;
-    points.push(question ? `${question} ${sentence}` : sentence);
+    const prefix = /(?:\?|\p{Lu}\p{Ll}+ \p{Lu}\.)$/u.test(points.at(-1) ?? '')
+      ? points.pop()
+      : undefined;
+    points.push(prefix ? `${prefix} ${sentence}` : sentence);
   }
   return points;
 }

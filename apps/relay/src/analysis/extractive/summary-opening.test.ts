@@ -32,6 +32,14 @@ test('omits the label of a single unnamed speaker', () => {
   expect(composeText([['Speaker 1', 'Good morning.']])).toBe('This recording is about bread.');
 });
 
+test('calls the user "I"', () => {
+  const text = composeText([
+    ['Me', 'Good morning.'],
+    ['Ben Cole', 'Thanks for having me.'],
+  ]);
+  expect(text).toBe('Ben Cole and I talk about bread.');
+});
+
 test('replaces a label with the name that its speaker gives', () => {
   const text = composeText([
     ['Speaker 1', "I'm your host, Ana Ruiz."],

@@ -9,6 +9,9 @@ const MAX_GUEST_COUNT = 2;
 
 const SPEAKER_LABEL_PATTERN = /^Speaker \d+$/;
 
+/** The name that the app gives its user. */
+const USER_NAME = 'Me';
+
 const listFormat = new Intl.ListFormat('en-GB');
 
 export interface SummaryOpening {
@@ -31,12 +34,16 @@ function listMainSpeakers(sentences: readonly SpokenSentence[]): string[] {
 /** A few labels such as "Speaker 2" are listed, because the app replaces them once they are named. */
 function formatSubject(names: readonly string[]): string {
   const unnamedCount = names.filter((name) => SPEAKER_LABEL_PATTERN.test(name)).length;
-  if (names.length === 1 && unnamedCount === 0) return `${names[0]} talks`;
+  if (names.length === 1 && unnamedCount === 0)
+    return names[0] === USER_NAME ? 'I talk' : `${names[0]} talks`;
   const isListable =
     names.length > 1 &&
     names.length <= MAX_SPEAKER_COUNT &&
     unnamedCount <= MAX_UNNAMED_SPEAKER_COUNT;
-  return isListable ? `${listFormat.format(names)} talk` : 'This recording is';
+  const subjects = names.includes(USER_NAME)
+    ? [...names.filter((name) => name !== USER_NAME), 'I']
+    : names;
+  return isListable ? `${listFormat.format(subjects)} talk` : 'This recording is';
 }
 
 /** Says who talks about which `topics`, and who the guests are. */
