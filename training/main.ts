@@ -18,5 +18,5 @@ if (values.fold === undefined) {
   await saveWeights(trainClassifier(conversations, wordVectors, console.log));
 } else {
   const fold = z.coerce.number().int().min(0).lt(FOLD_COUNT).parse(values.fold);
-  console.table(validateFold(conversations, fold, wordVectors));
+  console.table(await validateFold(conversations, fold, wordVectors));
 }

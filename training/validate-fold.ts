@@ -1,62 +1,85 @@
 import { crc32 } from 'node:zlib';
 
-import { LABELS } from '@saidso/relay/engines/classifier/labels';
+import type { AnalysedInsight } from '@saidso/contracts/analyse';
+import { analyseConversation } from '@saidso/relay/analysis/analyse-conversation';
+import { ExtractiveDrafter } from '@saidso/relay/analysis/extractive/extractive-drafter';
 import { SentenceClassifier } from '@saidso/relay/engines/classifier/sentence-classifier';
-import { isClassifiable } from '@saidso/relay/engines/classifier/tagged-sentence';
 import type { WordVectors } from '@saidso/relay/engines/glove/word-vectors';
 
 import type { TrainingConversation } from './corpora';
+import { createSegments } from './create-segments';
 import { computeMetrics, type Metrics } from './metrics';
-import { createPassage } from './passages';
 import { trainClassifier } from './train-classifier';
 
 export const FOLD_COUNT = 4;
 
-const THRESHOLDS = [0.1, 0.15, 0.2, 0.3, 0.4, 0.5];
+const SCORED_KINDS = [
+  { corpus: 'ami', kind: 'decision', label: 'decision' },
+  { corpus: 'ami', kind: 'followup', label: 'action' },
+  { corpus: 'model-labelled', kind: 'decision', label: 'decision' },
+  { corpus: 'model-labelled', kind: 'followup', label: 'action' },
+  { corpus: 'model-labelled', kind: 'question', label: 'open_question' },
+] as const;
 
-/** Labels with these prefixes are scored on AMI. */
-const RECORDED_PREFIX_PATTERN = /^(?:meeting|stated)_/;
+interface FoldScore extends Metrics {
+  corpus: string;
+  kind: string;
+  includesSuggested: boolean;
+}
 
 /** AMI meetings whose ids differ only in the last letter have the same speakers, so they share a fold. */
 function getFold({ corpus, id }: TrainingConversation): number {
   return crc32(corpus === 'ami' ? id.slice(0, -1) : id) % FOLD_COUNT;
 }
 
-/** Trains without one cross-validation fold, and scores each label on it at several thresholds. */
-export function validateFold(
+/** The `segmentId` of each insight is the index of its utterance. */
+async function findInsights(
+  { utterances }: TrainingConversation,
+  classifier: SentenceClassifier,
+): Promise<AnalysedInsight[]> {
+  const segments = createSegments(utterances).map((segment, index) => ({
+    ...segment,
+    id: String(index),
+  }));
+  const { insights } = await analyseConversation(
+    { segments, noteStyle: 'general', recordingDate: '2027-01-04' },
+    new ExtractiveDrafter(segments, classifier),
+  );
+  return insights;
+}
+
+/** Trains without one cross-validation fold, and scores the relay's analysis of that fold. */
+export async function validateFold(
   conversations: readonly TrainingConversation[],
   fold: number,
   wordVectors: WordVectors,
-): (Metrics & { label: string; threshold: number })[] {
+): Promise<FoldScore[]> {
   const weights = trainClassifier(
     conversations.filter((conversation) => getFold(conversation) !== fold),
     wordVectors,
     console.log,
   );
   const classifier = new SentenceClassifier(wordVectors, weights);
-  const results = conversations
-    .filter((conversation) => getFold(conversation) === fold)
-    .map((conversation) => ({
-      conversation,
-      sentences: classifier.classifySentences(createPassage(conversation)),
-    }));
+  const results = await Promise.all(
+    conversations
+      .filter((conversation) => getFold(conversation) === fold)
+      .map(async (conversation) => ({
+        conversation,
+        insights: await findInsights(conversation, classifier),
+      })),
+  );
 
-  return LABELS.flatMap((label) =>
-    THRESHOLDS.map((threshold) => {
-      const corpus = RECORDED_PREFIX_PATTERN.test(label) ? 'ami' : 'model-labelled';
+  return SCORED_KINDS.flatMap(({ corpus, kind, label }) =>
+    [false, true].map((includesSuggested) => {
       const predictions = results
         .filter(({ conversation }) => conversation.corpus === corpus)
-        .map(({ conversation, sentences }) => ({
+        .map(({ conversation, insights }) => ({
           conversation,
-          utteranceIndices: sentences.flatMap((sentence, index) =>
-            isClassifiable(sentence) && sentence.getProbability(label) >= threshold ? index : [],
-          ),
+          utteranceIndices: insights
+            .filter((insight) => insight.kind === kind && (includesSuggested || !insight.suggested))
+            .map((insight) => Number(insight.segmentId)),
         }));
-      return {
-        label,
-        threshold,
-        ...computeMetrics(predictions, label.replace(RECORDED_PREFIX_PATTERN, '')),
-      };
+      return { corpus, kind, includesSuggested, ...computeMetrics(predictions, label) };
     }),
   );
 }
