@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { addDecisionLabels } from './decision-labels';
 import { type LabelledConversation, readConversations } from './labelled-conversation';
 
 const MODEL_LABELLED_DIRECTORY = join(import.meta.dirname, 'data');
@@ -24,6 +25,6 @@ export function readCorpora(dataDirectory: string): TrainingConversation[] {
       .flatMap((name) => readCorpus('model-labelled', join(MODEL_LABELLED_DIRECTORY, name))),
     ...PUBLIC_CORPORA.flatMap((corpus) =>
       readCorpus(corpus, join(dataDirectory, 'training', `${corpus}.jsonl.gz`)),
-    ),
+    ).map(addDecisionLabels),
   ];
 }

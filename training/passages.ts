@@ -1,3 +1,4 @@
+import type { FeatureVector } from '@saidso/relay/engines/classifier/feature-vector';
 import type { TrainingLabel } from '@saidso/relay/engines/classifier/labels';
 import { type TaggedSentence, tagSentence } from '@saidso/relay/engines/classifier/tagged-sentence';
 
@@ -13,6 +14,8 @@ export interface TrainingSentence extends TaggedSentence {
   corpus: Corpus;
   labels: string[];
 }
+
+export type FeaturizedSentence = TrainingSentence & { features: FeatureVector };
 
 /** Consecutive sentences, which are each other's context. */
 export type Passage = TrainingSentence[];
@@ -30,8 +33,10 @@ export function getTarget(
   label: TrainingLabel,
 ): boolean | undefined {
   if (label === 'spontaneous') return corpus !== 'model-labelled';
-  if (label === 'stated_decision')
-    return labels.includes('decision_or_action') ? undefined : labels.includes('decision');
+  if (label === 'stated_decision') {
+    if (corpus === 'model-labelled') return labels.includes('decision');
+    return labels.includes('stated_decision') || labels.includes('proposal');
+  }
   const isLabelled = labels.includes(label.replace('meeting_', ''));
   if (corpus === 'talks') return /decision|action|question/.test(label) ? false : undefined;
   if (corpus === 'model-labelled') return label.startsWith('meeting_') ? undefined : isLabelled;

@@ -1,5 +1,4 @@
 import type { ClassifierWeights } from '@saidso/relay/engines/classifier/classifier-weights';
-import type { FeatureVector } from '@saidso/relay/engines/classifier/feature-vector';
 import {
   type Label,
   MEETING_LABELS,
@@ -13,24 +12,22 @@ import type { TrainingConversation } from './corpora';
 import { trainLogisticRegression } from './logistic-regression';
 import {
   createPassage,
+  type FeaturizedSentence,
   getTarget,
   type Passage,
   samplePassages,
-  type TrainingSentence,
 } from './passages';
 import { SeededRandom } from './seeded-random';
+import { trainDecisionRegressions } from './train-decision-regressions';
 import { trainNetwork } from './train-network';
 
 /** The regressions see this many samples of the passages, each with different errors. */
 const SAMPLE_COUNT = 3;
 const STATEMENT_COST = 1.6;
-const MEETING_COSTS = { meeting_decision: 0.7, meeting_action: 2, meeting_extract: 0.2 };
-const STATED_DECISION_COSTS = { recorded: 0.7, modelLabelled: 4 };
+const MEETING_COSTS = { meeting_action: 2, meeting_extract: 0.2 };
 
 /** These balance the two classes, whose sizes differ by the inverse ratio. */
 const SPONTANEOUS_COSTS = { recorded: 0.35, modelLabelled: 0.05 };
-
-type FeaturizedSentence = TrainingSentence & { features: FeatureVector };
 
 function featurizePassages(
   passages: readonly Passage[],
@@ -43,20 +40,6 @@ function featurizePassages(
         : [],
     ),
   );
-}
-
-/** Gives each sentence the context of a random position in one of the `recordings`. */
-function featurizeInRecordings(
-  sentences: readonly TrainingSentence[],
-  recordings: readonly Passage[],
-  wordVectors: WordVectors,
-): FeaturizedSentence[] {
-  const random = new SeededRandom(3);
-  return sentences.filter(isClassifiable).map((sentence) => {
-    const recording = recordings[random.nextInteger(recordings.length)] ?? [];
-    const index = random.nextInteger(recording.length);
-    return { ...sentence, features: extractFeatures(sentence, index, recording, wordVectors) };
-  });
 }
 
 function trainRegression(
@@ -110,20 +93,9 @@ export function trainClassifier(
     weights.parameters.set(label, trainRegression(recordedSentences, label, MEETING_COSTS[label]));
   }
 
-  reportProgress('regression: stated_decision');
-  // A question is a decision only through its reply, which the recorded context replaces.
-  const statements = conversations
-    .filter(({ corpus }) => corpus === 'model-labelled')
-    .flatMap(createPassage)
-    .filter(({ text, labels }) => !(text.endsWith('?') && labels.includes('decision')));
-  weights.parameters.set(
-    'stated_decision',
-    trainRegression(
-      [...recordedSentences, ...featurizeInRecordings(statements, recordings, wordVectors)],
-      'stated_decision',
-      STATED_DECISION_COSTS.recorded,
-      STATED_DECISION_COSTS.modelLabelled,
-    ),
-  );
+  reportProgress('regressions: decision labels');
+  for (const [label, values] of trainDecisionRegressions(conversations, wordVectors)) {
+    weights.parameters.set(label, values);
+  }
   return weights;
 }

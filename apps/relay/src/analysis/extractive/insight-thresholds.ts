@@ -25,8 +25,9 @@ const DIRECT_THRESHOLDS: ThresholdsByKind = {
 /** In long, unscripted talk, most sentences that sound like a decision are someone thinking aloud. */
 const SPONTANEOUS_THRESHOLDS: ThresholdsByKind = {
   decision: [
-    { labels: ['decision', 'stated_decision'], suggested: 0.15, confident: 0.4 },
-    { labels: ['meeting_decision'], suggested: 0.125, confident: 0.3 },
+    { labels: ['stated_decision', 'meeting_decision'], suggested: 0.016, confident: 0.07 },
+    // `meeting_decision` was trained on one field and is low in others.
+    { labels: ['stated_decision', 'decision'], suggested: 0.2, confident: 0.35 },
   ],
   followup: [
     { labels: ['action'], suggested: 0.6, confident: 0.85 },

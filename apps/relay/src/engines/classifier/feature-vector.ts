@@ -15,8 +15,13 @@ function combineHashes(first: number, second: number): number {
 }
 
 export class FeatureVectorBuilder {
-  private readonly indices: number[] = [];
-  private readonly values: number[] = [];
+  private readonly indices: number[];
+  private readonly values: number[];
+
+  constructor(initialFeatures?: FeatureVector) {
+    this.indices = [...(initialFeatures?.indices ?? [])];
+    this.values = [...(initialFeatures?.values ?? [])];
+  }
 
   addFeature(name: string, value: number): void {
     this.addHashedFeature(crc32(name), value);
@@ -57,7 +62,7 @@ export class FeatureVectorBuilder {
   }
 
   build(): FeatureVector {
-    return { indices: Int32Array.from(this.indices), values: Float32Array.from(this.values) };
+    return { indices: new Int32Array(this.indices), values: new Float32Array(this.values) };
   }
 
   private addGroup(hashes: ReadonlySet<number>, norm: number): void {

@@ -9,16 +9,19 @@ export const STATEMENT_LABELS = [
 ] as const;
 
 /** Learned from recorded meetings, whose annotators marked the sentences that support each item. */
-export const MEETING_LABELS = ['meeting_decision', 'meeting_action', 'meeting_extract'] as const;
+export const MEETING_LABELS = ['meeting_action', 'meeting_extract'] as const;
 
 /**
- * `stated_decision` learns from both sources to find a plainly stated decision in recorded speech.
- * `spontaneous` tells recorded meetings and talks from the model-labelled conversations.
+ * These find decisions in unscripted speech. `meeting_decision` is the annotators' label, and
+ * `stated_decision` marks the wording of a decision, whether or not the annotators linked it.
  */
+export const DECISION_LABELS = ['meeting_decision', 'stated_decision'] as const;
+
+/** `spontaneous` tells recorded meetings and talks from the model-labelled conversations. */
 export const LABELS = [
   ...STATEMENT_LABELS,
   ...MEETING_LABELS,
-  'stated_decision',
+  ...DECISION_LABELS,
   'spontaneous',
 ] as const;
 
@@ -26,4 +29,5 @@ export const LABELS = [
 export const NETWORK_LABELS = [...STATEMENT_LABELS, 'meeting_extract', 'rejected'] as const;
 
 export type Label = (typeof LABELS)[number];
+export type DecisionLabel = (typeof DECISION_LABELS)[number];
 export type TrainingLabel = Label | (typeof NETWORK_LABELS)[number];

@@ -2,10 +2,12 @@ import type { WordVectors } from '../glove/word-vectors';
 import { loadCentredWordVectors } from './centred-word-vectors';
 import { type ClassifierWeights, loadWeights } from './classifier-weights';
 import { ComputationGraph } from './computation-graph';
+import { extractDecisionFeatures } from './decision-features';
 import { computeLogit, FEATURE_COUNT } from './feature-vector';
-import { type Label, LABELS, NETWORK_LABELS } from './labels';
+import { DECISION_LABELS, type Label, LABELS, NETWORK_LABELS } from './labels';
 import { RecurrentNetwork } from './recurrent-network';
 import { extractFeatures } from './sentence-features';
+import { countSubjectMentions } from './subject-mentions';
 import type { TaggedSentence } from './tagged-sentence';
 import { computeSigmoid, createTensor } from './tensor';
 
@@ -33,9 +35,12 @@ export class SentenceClassifier {
     sentences: readonly Sentence[],
   ): (Sentence & Prediction)[] {
     const networkLogits = this.network.computeLogits(new ComputationGraph(), sentences);
-    return sentences.map((sentence, index) => {
-      const features = extractFeatures(sentence, index, sentences, this.wordVectors);
+    return countSubjectMentions(sentences).map((sentence, index) => {
+      const baseFeatures = extractFeatures(sentence, index, sentences, this.wordVectors);
+      const decisionFeatures = extractDecisionFeatures(sentence, index, sentences, baseFeatures);
       const probabilities = LABELS.map((label) => {
+        const isDecisionLabel = DECISION_LABELS.some((decisionLabel) => decisionLabel === label);
+        const features = isDecisionLabel ? decisionFeatures : baseFeatures;
         const regressionLogit = computeLogit(features, this.getParameter(label, FEATURE_COUNT));
         const outputIndex = NETWORK_LABELS.findIndex((networkLabel) => networkLabel === label);
         const networkLogit = networkLogits[index]?.values[outputIndex];
