@@ -165,6 +165,36 @@ test('a recording with only a task is summarised by that task', async () => {
   expect(summary).toBe('Call the agency.');
 });
 
+test('a wish is no confident decision', async () => {
+  const lines = [
+    'Ana: How has the year gone?',
+    'Ben: We want to renew for another year, but we need better reporting.',
+    'Ana: That makes sense.',
+  ];
+  expect(await listConfident('decision', lines)).toEqual([]);
+});
+
+test('"Let\'s skip it" decides the question before it', async () => {
+  const lines = [
+    'Ana: Should we sponsor the meetup this year?',
+    "Ben: Let's skip it.",
+    'Ana: Okay.',
+  ];
+  expect(await listConfident('decision', lines)).toMatchObject([
+    { text: "Should we sponsor the meetup this year? Let's skip it." },
+  ]);
+});
+
+test('a task for "somebody" has no owner', async () => {
+  const lines = ['Ben: Somebody needs to tell the sales team about the new date.'];
+  expect(await listConfident('followup', lines)).toMatchObject([{ owner: null }]);
+});
+
+test('garbled speech is no confident task', async () => {
+  const lines = [...CALL, 'Ben: Get the off in a land of my check.'];
+  expect(await listConfident('followup', lines)).toEqual([]);
+});
+
 test('small talk gives no tasks', async () => {
   const lines = [
     'Ana: How was your weekend?',
