@@ -14,11 +14,9 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { type MenuItem, MenuSheet } from '../../components/MenuSheet';
 import { useDestructiveConfirmation } from '../../providers/useDestructiveConfirmation';
-import { EmailAddressSheet } from '../export/EmailAddressSheet';
 import { ExportIndicator } from '../export/ExportIndicator';
 import { useDocumentExport } from '../export/useDocumentExport';
-import { ConversationShareSheet } from '../notes/ConversationShareSheet';
-import { NoteStyleSheet } from '../notes/NoteStyleSheet';
+import { NotesSheets } from '../notes/NotesSheets';
 import { useNotesDocumentLoader } from '../notes/useNotesDocumentLoader';
 import { useDeleteMutation } from './conversation-queries';
 import { RenameSheet } from './RenameSheet';
@@ -30,8 +28,7 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
   const { id, summary, isTranscribed, status } = conversation;
   const [activeSheet, setActiveSheet] = useState<SheetName | null>(null);
   const loadDocument = useNotesDocumentLoader(id);
-  const { isExporting, shareDocument, emailDocument, addressSheetProps } =
-    useDocumentExport(loadDocument);
+  const documentExport = useDocumentExport(loadDocument);
   const deleteMutation = useDeleteMutation(id);
   const closeSheet = (): void => setActiveSheet(null);
 
@@ -50,7 +47,7 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
     hasNotes && {
       icon: FileDown,
       label: t('share:exportPdf'),
-      onPress: () => shareDocument('pdf'),
+      onPress: () => documentExport.shareDocument('pdf'),
     },
     hasTranscript && {
       icon: Share,
@@ -60,7 +57,7 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
     hasNotes && {
       icon: Mail,
       label: t('share:email.action'),
-      onPress: emailDocument,
+      onPress: documentExport.emailDocument,
     },
     hasTranscript && {
       icon: MessageCircle,
@@ -77,7 +74,7 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
 
   return (
     <>
-      {isExporting ? (
+      {documentExport.isExporting ? (
         <ExportIndicator />
       ) : (
         <IconButton icon={Ellipsis} label={t('menu')} onPress={() => setActiveSheet('menu')} />
@@ -89,18 +86,12 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
         items={items.filter((item) => item !== false)}
       />
       {activeSheet === 'rename' && <RenameSheet conversation={conversation} onClose={closeSheet} />}
-      <NoteStyleSheet
+      <NotesSheets
         conversation={conversation}
-        isOpen={activeSheet === 'style'}
+        activeSheet={activeSheet}
+        documentExport={documentExport}
         onClose={closeSheet}
       />
-      <ConversationShareSheet
-        conversation={conversation}
-        isOpen={activeSheet === 'share'}
-        onSelect={shareDocument}
-        onClose={closeSheet}
-      />
-      {addressSheetProps && <EmailAddressSheet {...addressSheetProps} />}
     </>
   );
 }

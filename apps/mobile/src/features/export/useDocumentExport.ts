@@ -8,7 +8,7 @@ import {
   useShareDocumentMutation,
 } from './export-queries';
 
-interface DocumentExport {
+export interface DocumentExport {
   isExporting: boolean;
   shareDocument: (format: ExportFormat) => void;
   emailDocument: () => void;

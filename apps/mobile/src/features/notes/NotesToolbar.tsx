@@ -10,22 +10,18 @@ import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
-import { EmailAddressSheet } from '../export/EmailAddressSheet';
 import { ExportIndicator } from '../export/ExportIndicator';
 import { useDocumentExport } from '../export/useDocumentExport';
-import { ConversationShareSheet } from './ConversationShareSheet';
 import { useIsChangingNoteStyle } from './notes-queries';
-import { NoteStyleSheet } from './NoteStyleSheet';
+import { NotesSheets } from './NotesSheets';
 import { useNotesDocumentLoader } from './useNotesDocumentLoader';
 
 export function NotesToolbar({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation(['notes', 'common', 'share']);
   const { id, noteStyle } = conversation;
   const [activeSheet, setActiveSheet] = useState<'style' | 'share' | null>(null);
-  const { isExporting, shareDocument, emailDocument, addressSheetProps } = useDocumentExport(
-    useNotesDocumentLoader(id),
-  );
-  const isBusy = useIsChangingNoteStyle(id) || isExporting;
+  const documentExport = useDocumentExport(useNotesDocumentLoader(id));
+  const isBusy = useIsChangingNoteStyle(id) || documentExport.isExporting;
   const closeSheet = (): void => setActiveSheet(null);
   const style = t(`common:noteStyles.${noteStyle}`);
   return (
@@ -48,7 +44,7 @@ export function NotesToolbar({ conversation }: { conversation: Conversation }): 
         icon={Mail}
         label={t('share:email.shortcut')}
         disabled={isBusy}
-        onPress={emailDocument}
+        onPress={documentExport.emailDocument}
       />
       <IconButton
         icon={Share}
@@ -56,18 +52,12 @@ export function NotesToolbar({ conversation }: { conversation: Conversation }): 
         disabled={isBusy}
         onPress={() => setActiveSheet('share')}
       />
-      <NoteStyleSheet
+      <NotesSheets
         conversation={conversation}
-        isOpen={activeSheet === 'style'}
+        activeSheet={activeSheet}
+        documentExport={documentExport}
         onClose={closeSheet}
       />
-      <ConversationShareSheet
-        conversation={conversation}
-        isOpen={activeSheet === 'share'}
-        onSelect={shareDocument}
-        onClose={closeSheet}
-      />
-      {addressSheetProps && <EmailAddressSheet {...addressSheetProps} />}
     </View>
   );
 }
