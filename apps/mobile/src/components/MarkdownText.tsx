@@ -31,7 +31,9 @@ class OfflineRenderer extends Renderer {
   ): ReactNode {
     return items.map((item, index) => (
       <View key={this.getKey()} className="flex-row gap-2">
-        <Text style={markerStyle}>{isOrdered ? `${startNumber + index}.` : '•'}</Text>
+        <Text style={[markerStyle, { flexShrink: 0 }]}>
+          {isOrdered ? `${startNumber + index}.` : '•'}
+        </Text>
         {item}
       </View>
     ));

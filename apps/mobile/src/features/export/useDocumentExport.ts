@@ -1,4 +1,5 @@
-import type { ExportFormat } from '@saidso/core/export/share-document';
+import { emailDocument } from '@saidso/core/export/email-document';
+import { type ExportFormat, shareDocument } from '@saidso/core/export/share-document';
 import { useState } from 'react';
 
 import type { EmailAddressSheetProps } from './EmailAddressSheet';

@@ -26,7 +26,7 @@ export function SourceQuote({ segment, text }: { segment: Segment; text: string 
       className="flex-row gap-3 p-4 active:opacity-70"
     >
       <View className="h-9 w-9 items-center justify-center rounded-full bg-primary">
-        <ThemedIcon icon={isPlaying ? Pause : Play} color="onPrimary" size={16} />
+        <ThemedIcon isFilled icon={isPlaying ? Pause : Play} color="onPrimary" size={16} />
       </View>
       <View className="flex-1 gap-1">
         <AppText variant="label" color="primary">

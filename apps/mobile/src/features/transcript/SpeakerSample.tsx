@@ -19,9 +19,10 @@ export function SpeakerSample({ segment }: { segment: Segment }): ReactNode {
   return (
     <View className="flex-row items-center gap-3">
       {isPlaying ? (
-        <IconButton icon={Pause} label={t('pause')} onPress={() => void session.pause()} />
+        <IconButton isFilled icon={Pause} label={t('pause')} onPress={() => void session.pause()} />
       ) : (
         <IconButton
+          isFilled
           icon={Play}
           label={t('speakers.sample', { speaker })}
           onPress={() => playFrom(startMs)}
