@@ -34,7 +34,7 @@ export function BottomSheet({
   const { width, height } = useWindowDimensions();
   // In landscape, a pinned button would leave no space for a field above the keyboard.
   const isActionPinned = height > width;
-  const actionButton = action && <Button {...action} isPinned className="mx-6 mt-1 mb-3" />;
+  const actionButton = action && <Button {...action} isPinned className="mx-6 mt-2 mb-3" />;
   return (
     <Modal
       transparent
@@ -60,7 +60,7 @@ export function BottomSheet({
             />
             <SheetPanel title={title} onClose={onClose}>
               <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
-                <View className="gap-4 px-6 pt-1 pb-4">
+                <View className="gap-4 px-6 pt-1 pb-3">
                   {description !== undefined && (
                     <AppText variant="detail" color="muted">
                       {description}

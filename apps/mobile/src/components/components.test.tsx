@@ -3,6 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { AccessibilityInfo, Modal, Platform, Text } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { getSheetPanel } from '../../../../test/support/screens/sheet-queries';
 import { hideKeyboard, showKeyboard } from '../../../../test/support/screens/system-events';
 import { i18n } from '../locales/i18n';
 import { BottomSheet } from './BottomSheet';
@@ -19,12 +20,6 @@ function Providers({ children }) {
         <KeyboardHeightProvider>{children}</KeyboardHeightProvider>
       </SafeAreaInsetsContext>
     </I18nextProvider>
-  );
-}
-
-function getSheetPanel() {
-  return screen.UNSAFE_root.find(
-    ({ type, props }) => type === 'View' && props.onAccessibilityEscape,
   );
 }
 

@@ -36,18 +36,18 @@ export function ProviderStack({
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <I18nextProvider i18n={i18n}>
           <ThemeProvider scheme={systemScheme === 'light' ? 'light' : 'dark'}>
-            <ServiceHostContext value={host}>
-              <ServicesProvider>
-                <QueryProvider>
-                  <AppearanceProvider applyAppearance={platform.applyAppearance}>
-                    <KeyboardHeightProvider>
+            <KeyboardHeightProvider>
+              <ServiceHostContext value={host}>
+                <ServicesProvider>
+                  <QueryProvider>
+                    <AppearanceProvider applyAppearance={platform.applyAppearance}>
                       <DateTimeInputContext value={platform}>{children}</DateTimeInputContext>
                       <ToastOutlet />
-                    </KeyboardHeightProvider>
-                  </AppearanceProvider>
-                </QueryProvider>
-              </ServicesProvider>
-            </ServiceHostContext>
+                    </AppearanceProvider>
+                  </QueryProvider>
+                </ServicesProvider>
+              </ServiceHostContext>
+            </KeyboardHeightProvider>
           </ThemeProvider>
         </I18nextProvider>
       </SafeAreaProvider>

@@ -16,7 +16,7 @@ export function ConversationMetadata({ conversation }: { conversation: Conversat
   return (
     <View className="flex-row items-center gap-1 px-4 pb-2">
       <View className="flex-1 flex-row flex-wrap gap-x-2">
-        <AppText variant="caption" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+        <AppText variant="caption" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} className="shrink">
           {formatDateTime(createdAt, now)}
         </AppText>
         <AppText variant="caption" color="muted" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>

@@ -12,6 +12,8 @@ import {
   pressControl,
   startTestApp,
 } from '../../../../../test/support/screens/render-app';
+import { getSheetPanel } from '../../../../../test/support/screens/sheet-queries';
+import { showKeyboard } from '../../../../../test/support/screens/system-events';
 import { redirectSystemPath } from '../import/redirect-system-path';
 
 const CONNECTION = { url: 'https://relay.example', key: 'a+b&c%41=' };
@@ -178,4 +180,14 @@ test('an unreadable database is erased after a confirmation', async () => {
 
   expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
   expect(device.dialogs.requests).toMatchObject([{ title: 'Delete all data?' }]);
+});
+
+test('with an unreadable database, the restore sheet clears the keyboard', async () => {
+  const { renderRoute } = await startWithUnreadableDatabase();
+  await renderRoute('/');
+  await pressButton('Restore a backup');
+
+  await showKeyboard(300);
+
+  expect(getSheetPanel()).toHaveStyle({ paddingBottom: 300 });
 });
