@@ -41,6 +41,19 @@ test('does not create a speaker from one second of sound', () => {
   );
 });
 
+test('creates a speaker from a few seconds of a distinct voice beside a long monologue', () => {
+  const phrases = createPhrases([3, 3, ...Array(60).fill(7)]);
+
+  expect(assignSpeakers(phrases, []).speakers).toHaveLength(2);
+});
+
+test('does not create a speaker from a few seconds of a similar voice beside a long monologue', () => {
+  const phrases = createPhrases([3, 3, ...Array(60).fill(7)]);
+  for (const { embedding } of phrases.slice(0, 2)) embedding.fill(0.8, 3, 4).fill(0.6, 7, 8);
+
+  expect(assignSpeakers(phrases, []).speakers).toHaveLength(1);
+});
+
 test('limits the number of speakers', () => {
   let speakers = [];
   for (let voiceNumber = 0; voiceNumber <= MAX_SPEAKER_COUNT; voiceNumber++) {

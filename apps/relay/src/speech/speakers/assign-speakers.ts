@@ -1,7 +1,7 @@
 import { computeDotProduct } from '../../engines/vector-math';
 import { convertSecondsToFrames, FRAME_MS, type FrameRange } from '../audio/sample-format';
 import { clusterVoices } from './cluster-voices';
-import { createProfile, type VoiceProfile } from './voice-profile';
+import { compareProfiles, createProfile, type VoiceProfile } from './voice-profile';
 
 export const MAX_SPEAKER_COUNT = 20;
 
@@ -13,6 +13,10 @@ const MIN_CLUSTERED_PHRASE_SECONDS = 0.8;
 const NEW_SPEAKER_SHARE = 0.08;
 const MIN_NEW_SPEAKER_SECONDS = 2;
 const MAX_NEW_SPEAKER_SECONDS = 7;
+
+// A voice that resembles no other needs less, as when a chair only introduces a presenter.
+const MIN_DISTINCT_VOICE_SECONDS = 3;
+const MAX_DISTINCT_VOICE_SIMILARITY = 0.75;
 
 const ADJACENT_GAP_FRAMES = convertSecondsToFrames(0.5);
 const ADJACENT_PHRASE_WEIGHT = 0.35;
@@ -31,6 +35,15 @@ function getSeconds({ start, end }: FrameRange): number {
   return ((end - start) * FRAME_MS) / 1000;
 }
 
+function isDistinctVoice(cluster: VoiceProfile, clusters: VoiceProfile[]): boolean {
+  return (
+    cluster.seconds >= MIN_DISTINCT_VOICE_SECONDS &&
+    clusters
+      .filter(({ seconds }) => seconds > cluster.seconds)
+      .every((larger) => compareProfiles(cluster, larger) < MAX_DISTINCT_VOICE_SIMILARITY)
+  );
+}
+
 function findSpeakers(phrases: EmbeddedPhrase[], knownSpeakers: VoiceProfile[]): VoiceProfile[] {
   const profiles = phrases
     .map((phrase) => createProfile(phrase.embedding, getSeconds(phrase)))
@@ -41,7 +54,12 @@ function findSpeakers(phrases: EmbeddedPhrase[], knownSpeakers: VoiceProfile[]):
     MAX_NEW_SPEAKER_SECONDS,
   );
   return clusterVoices(knownSpeakers, profiles)
-    .filter(({ seconds }, index) => index < knownSpeakers.length || seconds >= minSeconds)
+    .filter(
+      (cluster, index, clusters) =>
+        index < knownSpeakers.length ||
+        cluster.seconds >= minSeconds ||
+        isDistinctVoice(cluster, clusters),
+    )
     .slice(0, MAX_SPEAKER_COUNT);
 }
 

@@ -1,6 +1,6 @@
 import { compareProfiles, mergeProfiles, type VoiceProfile } from './voice-profile';
 
-const SAME_SPEAKER_SIMILARITY = 0.87;
+const SAME_SPEAKER_SIMILARITY = 0.88;
 
 interface Cluster {
   profile: VoiceProfile;

@@ -3,7 +3,7 @@ import { computeDotProduct } from '../../engines/vector-math';
 /** The duration at which half of an embedding's energy is noise from what was said. */
 const NOISE_SECONDS = 0.8;
 /** A longer mean comes from repeated words, whose noise does not average out. */
-const MAX_VOICE_NORM = 0.84;
+const MAX_VOICE_NORM = 0.85;
 
 /** The speech of one phrase or one speaker, summarized. */
 export interface VoiceProfile {
