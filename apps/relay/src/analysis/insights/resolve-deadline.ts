@@ -28,8 +28,10 @@ const DEADLINE_PREFIX_PATTERN = /\b(?:by|before|until|due|no later than) (?:the 
 
 /** A date that describes something else: "the notes from Monday", "every Friday". */
 const DESCRIPTIVE_PREFIX_PATTERN = /\b(?:from|since|every|each|last|about) (?:the )?$/i;
-const NON_DATE_PATTERN =
-  /^(?:for |now$|(?:an?|the) (?:second|minute|hour|day|week|month|year)$|(?:sat|sun|wed)$)| (?:after|before)$/i;
+const NON_DATE_PATTERN = /^(?:for |now$|(?:sat|sun|wed)$)| (?:after|before)$/i;
+/** chrono reads a bare duration as a date: "a 30 day pilot", "two days off". */
+const DURATION_PATTERN =
+  /^(?!(?:in|within|after|next|this|end) ).*\b(?:second|minute|hour|day|week|month|year)s?$/i;
 
 export type DeadlineContext = Pick<AnalyseRequest, 'recordingDate' | 'language'>;
 
@@ -44,7 +46,7 @@ export function hasDeadlinePrefix(text: string, result: ParsedResult): boolean {
 }
 
 function isDeadline(text: string, result: ParsedResult): boolean {
-  if (NON_DATE_PATTERN.test(result.text)) return false;
+  if (NON_DATE_PATTERN.test(result.text) || DURATION_PATTERN.test(result.text)) return false;
   if (hasDeadlinePrefix(text, result)) return true;
   const isPossessive = /^['’]s/.test(text.slice(result.index + result.text.length));
   const namesDay = result.start.isCertain('day') || result.start.isCertain('weekday');
