@@ -1,5 +1,4 @@
-import { emailDocument } from '@saidso/core/export/email-document';
-import { type ExportFormat, shareDocument } from '@saidso/core/export/share-document';
+import type { ExportFormat } from '@saidso/core/export/share-document';
 import { useState } from 'react';
 
 import type { EmailAddressSheetProps } from './EmailAddressSheet';
