@@ -5,7 +5,7 @@ const TIMESTAMP = String.raw`(?:\d+:)?\d\d?:\d\d`;
 const TIMESTAMP_PATTERN = new RegExp(`^${TIMESTAMP}$`);
 const QUOTE_PATTERN = new RegExp(`^(.+) — (?:(.+), )?(${TIMESTAMP})$`);
 
-export interface TimedItem {
+interface TimedItem {
   startMs: number;
   title: string | null;
   text: string;

@@ -14,7 +14,7 @@ const USER_NAME = 'Me';
 
 const listFormat = new Intl.ListFormat('en-GB');
 
-export interface SummaryOpening {
+interface SummaryOpening {
   text: string;
   /** The sentences that `text` restates. */
   sentenceIndices: number[];
