@@ -1,8 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native-css/components/Text';
+import { TextInput } from 'react-native-css/components/TextInput';
 import { registerCSS } from 'react-native-css/jest';
 
 import { PALETTES } from './palette';
@@ -43,6 +44,19 @@ test.each(['dark', 'light'])('color classes resolve to the %s palette on a phone
     backgroundColor: surface,
     color: onPrimary,
   });
+});
+
+test('focus classes resolve on a phone', () => {
+  registerCSS(stylesheet);
+  render(
+    <ThemeProvider scheme="dark">
+      <TextInput value="text" className="border-field-border focus:border-primary" />
+    </ThemeProvider>,
+  );
+
+  fireEvent(screen.getByDisplayValue('text'), 'focus');
+
+  expect(screen.getByDisplayValue('text')).toHaveStyle({ borderColor: PALETTES.dark.primary });
 });
 
 test('type classes resolve on a phone', () => {

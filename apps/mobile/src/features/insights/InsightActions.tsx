@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, type ButtonProps } from '../../components/Button';
+import { mergeClasses } from '../../theme/merge-classes';
+import { useHasLargeText } from '../../theme/text-scale';
 import { openNewTask, openTask } from '../tasks/task-route';
 import {
   useAcceptSuggestionMutation,
@@ -25,6 +27,7 @@ export function InsightActions({ insight, onEdit }: InsightActionsProps): ReactN
   const acceptMutation = useAcceptSuggestionMutation();
   const dismissMutation = useDismissInsightMutation();
   const restoreMutation = useRestoreInsightMutation();
+  const hasLargeText = useHasLargeText();
   const { id, taskId, suggested, dismissed } = insight;
 
   if (dismissed)
@@ -44,7 +47,7 @@ export function InsightActions({ insight, onEdit }: InsightActionsProps): ReactN
       ) : (
         <InsightButton label={t('actions.openTask')} onPress={() => openTask(taskId)} />
       )}
-      <View className="ml-auto flex-row">
+      <View className={mergeClasses('flex-row', !hasLargeText && 'ml-auto')}>
         <InsightButton label={t('actions.edit')} onPress={onEdit} />
         <InsightButton label={t('actions.dismiss')} onPress={() => dismissMutation.mutate(id)} />
       </View>

@@ -25,7 +25,7 @@ export function RecorderControls({ session }: SessionProps): ReactNode {
   const isStopped = phase === 'stopped';
 
   return (
-    <View className="flex-row justify-center gap-6">
+    <View className="flex-row justify-center gap-6 pt-1">
       <ControlButton
         icon={Bookmark}
         label={t('mark')}
