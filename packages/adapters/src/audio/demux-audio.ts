@@ -38,7 +38,7 @@ export interface DemuxedAudio {
   close(): void;
 }
 
-function createInput(source: ByteSource): Input {
+export function createInput(source: ByteSource): Input {
   return new Input({
     formats: [...AUDIO_FORMAT_BY_CONTAINER.keys()],
     source: new CustomSource({

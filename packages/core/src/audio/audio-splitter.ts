@@ -50,6 +50,8 @@ export interface AudioSplitter {
   detectFormat(source: ByteSource): Promise<AudioFormat>;
   /** Checks the whole file, in constant memory. */
   inspectAudio(source: ByteSource): Promise<AudioInspection>;
+  /** The date tag, then the container's creation time, in ISO 8601. A tag may have no time. */
+  readMetadataTimestamps(source: ByteSource): Promise<string[]>;
   /** Without `seekPoints`, reading an MP3, AAC or FLAC chunk parses all the audio before it. */
   openAudio(source: ByteSource, seekPoints?: SeekPoint[]): Promise<AudioReader>;
 }

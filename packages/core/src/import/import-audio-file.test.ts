@@ -232,3 +232,35 @@ test.each([
 
   expect(conversation.hasCustomTitle).toBe(expectedValue);
 });
+
+test.each([
+  ['m4a', 'creation_time=2030-02-11T14:30:00Z', '2030-02-11T14:30Z'],
+  ['mp3', 'date=2030-02-11', '2030-02-11T12:00'],
+  ['wav', 'date=2030-02-11', '2030-02-11T12:00'],
+  ['ogg', 'date=2030-02-11', '2030-02-11T12:00'],
+  ['flac', 'date=2030-02-11T14:30:00+01:00', '2030-02-11T13:30Z'],
+])('%s with %s is dated %s', async (format, tag, expected) => {
+  const content = encodeNoise(`noise.${format}`, 1, ['-metadata', tag]);
+
+  const conversation = await importFile(await startOfflineServices(), `Call.${format}`, content);
+
+  expect(conversation.createdAt).toEqual(new Date(expected));
+});
+
+test('a file whose tag holds only a year is dated when imported', async () => {
+  const services = await startOfflineServices();
+  const content = encodeNoise('noise.mp3', 1, ['-metadata', 'date=2029']);
+
+  const conversation = await importFile(services, 'Call.mp3', content);
+
+  expect(conversation.createdAt).toEqual(services.device.clock.getCurrentTime());
+});
+
+test('deadlines are resolved from the day of the recording', async () => {
+  const services = await startTestServices();
+  const analyseTranscript = vi.spyOn(services.agent, 'analyseTranscript');
+
+  await importFile(services, '20300211_143005.mp3', FILE_BY_FORMAT.mp3);
+
+  expect(analyseTranscript.mock.calls[0][0].recordingDate).toBe('2030-02-11');
+});

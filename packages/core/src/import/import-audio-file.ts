@@ -7,6 +7,7 @@ import type { PickedFile } from '../ports/file-picker';
 import type { JobOptions } from '../queue/process-conversation';
 import type { ProcessingServices, Services } from '../services';
 import { readPreferences } from '../settings/preferences';
+import { resolveRecordingTime } from './recording-time';
 import { validateAudioFile } from './validate-audio-file';
 
 export type ImportServices = ProcessingServices & Pick<Services, 'queue'>;
@@ -57,8 +58,9 @@ async function saveAudioFile(
   const audioFile = await files.writeFile(streamBytes(trackReads(file.source, 0, options)));
   try {
     // Reads of the picked file are synchronous. Decryption is not, so it lets the UI render.
-    const storedAudio = trackReads(await files.openFile(audioFile), 1, options);
-    const inspection = await audioSplitter.inspectAudio(storedAudio);
+    const storedAudio = await files.openFile(audioFile);
+    const inspection = await audioSplitter.inspectAudio(trackReads(storedAudio, 1, options));
+    const timestamps = await audioSplitter.readMetadataTimestamps(storedAudio);
     const id = device.cryptography.generateUuid();
     const title = createTitle(file.name);
     await stores.conversations.insertConversation({
@@ -66,7 +68,7 @@ async function saveAudioFile(
       id,
       title,
       hasCustomTitle: !isGeneratedName(title),
-      createdAt: device.clock.getCurrentTime(),
+      createdAt: resolveRecordingTime(file.name, timestamps, device.clock.getCurrentTime()),
       source: 'import',
       audioFile,
       format,

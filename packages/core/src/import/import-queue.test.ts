@@ -79,3 +79,14 @@ test('a file shared with the running app is imported', async () => {
 
   await vi.waitFor(async () => expect(await listTitles(services)).toEqual(['Site visit']), 20_000);
 });
+
+test('only a file from an earlier day is listed as backdated', async () => {
+  const { imports, stores } = await startTestServices();
+
+  await imports.importFiles(
+    ['2030-02-11.wav', 'Call.wav'].map((name) => createFakePickedFile(name, AUDIO)),
+  );
+
+  const [, olderConversation] = await stores.conversations.listConversations(2);
+  expect(imports.state.getState().backdatedIds).toEqual([olderConversation.id]);
+});

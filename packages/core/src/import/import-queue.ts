@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { createStore } from 'zustand/vanilla';
 
 import { type AppError, normalizeError } from '../errors/app-error';
@@ -16,11 +17,18 @@ interface ImportState {
   /** Of the first pending file. */
   percent: number;
   failures: ImportFailure[];
+  /** The imported conversations that are dated on an earlier day. */
+  backdatedIds: string[];
 }
 
 /** Imports files one at a time. A rejected file does not stop the others. */
 export class ImportQueue {
-  readonly state = createStore<ImportState>(() => ({ pendingFiles: [], percent: 0, failures: [] }));
+  readonly state = createStore<ImportState>(() => ({
+    pendingFiles: [],
+    percent: 0,
+    failures: [],
+    backdatedIds: [],
+  }));
 
   private readonly services: ImportServices;
   private controller = new AbortController();
@@ -63,12 +71,19 @@ export class ImportQueue {
     this.state.setState({ failures: [] });
   }
 
+  removeBackdatedIds(ids: string[]): void {
+    this.state.setState(({ backdatedIds }) => ({
+      backdatedIds: backdatedIds.filter((id) => !ids.includes(id)),
+    }));
+  }
+
   private async importFile(file: PickedFile, signal: AbortSignal): Promise<void> {
     try {
-      await importAudioFile(this.services, file, {
+      const id = await importAudioFile(this.services, file, {
         signal,
         onProgress: (fraction) => this.state.setState({ percent: Math.floor(fraction * 100) }),
       });
+      await this.trackBackdatedImport(id);
     } catch (error) {
       if (!signal.aborted) this.addFailure(file.name, error);
     }
@@ -76,6 +91,13 @@ export class ImportQueue {
       pendingFiles: pendingFiles.slice(1),
       percent: 0,
     }));
+  }
+
+  private async trackBackdatedImport(id: string): Promise<void> {
+    const { device, stores } = this.services;
+    const conversation = await stores.conversations.getConversation(id);
+    if (!conversation || isSameDay(conversation.createdAt, device.clock.getCurrentTime())) return;
+    this.state.setState(({ backdatedIds }) => ({ backdatedIds: [...backdatedIds, id] }));
   }
 
   private addFailure(fileName: string | null, error: unknown): void {

@@ -16,6 +16,16 @@ export function useConversationListQuery(limit: number): UseQueryResult<Conversa
   });
 }
 
+export function useConversationsByIdQuery(ids: string[]): UseQueryResult<ConversationListItem[]> {
+  const { stores } = useServices();
+  return useQuery({
+    queryKey: ['linked-conversations', ids],
+    queryFn: () => stores.textSearch.listConversationsById(ids),
+    placeholderData: keepPreviousData,
+    meta: { topics: ['conversations'] },
+  });
+}
+
 export function useSearchResultsQuery(
   searchText: string,
   limit: number,

@@ -63,3 +63,13 @@ test('a damaged file says how much was read', async () => {
 
   expect(await screen.findByText(/could read 0:05 of about 0:10/)).toBeOnTheScreen();
 });
+
+test('a file recorded on an earlier day opens from its notice', async () => {
+  await importFile('Planning 2030-02-11.flac', FLAC_FILE);
+  await screen.findByText('Listed under the day it was recorded: Mon, Feb 11.');
+  await screen.findByText('Ready');
+
+  await pressButton('Open');
+
+  expect(await screen.findByText(/Imported · flac/)).toBeOnTheScreen();
+});

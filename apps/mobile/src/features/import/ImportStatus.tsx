@@ -6,6 +6,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { describeError } from '../../providers/describe-error';
 import { useServices } from '../../providers/services-context';
+import { BackdatedImportBanner } from './BackdatedImportBanner';
 import { ImportProgress } from './ImportProgress';
 
 /** Shows failures one at a time, because a selection can have many files. */
@@ -32,12 +33,13 @@ export function ImportStatus(): ReactNode {
             <Button
               size="compact"
               variant="neutral"
-              label={t('nextFailure', { count: laterFailures.length })}
+              label={t('next', { count: laterFailures.length })}
               onPress={() => imports.removeFirstFailure()}
             />
           )}
         </Banner>
       )}
+      <BackdatedImportBanner />
     </>
   );
 }

@@ -7,8 +7,9 @@ import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
 import { ListGroup } from '../../components/ListGroup';
 import { useServices } from '../../providers/services-context';
+import { useConversationsByIdQuery } from '../hub/hub-queries';
 import { ConversationCheckbox } from './ConversationCheckbox';
-import { useLinkedConversationsQuery, useLinkSuggestionsQuery } from './link-queries';
+import { useLinkSuggestionsQuery } from './link-queries';
 import { LinkConversationsSheet } from './LinkConversationsSheet';
 
 interface LinkedConversationsFieldProps {
@@ -27,7 +28,7 @@ export function LinkedConversationsField({
   const now = useServices().device.clock.getCurrentTime();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const suggestions = useLinkSuggestionsQuery(meetingText).data ?? [];
-  const linkedConversations = useLinkedConversationsQuery(value).data ?? [];
+  const linkedConversations = useConversationsByIdQuery(value).data ?? [];
 
   // A suggestion keeps its position when it is checked.
   const rows = [

@@ -25,16 +25,6 @@ export function useLinkSuggestionsQuery(meetingText: string): UseQueryResult<Ret
   });
 }
 
-export function useLinkedConversationsQuery(ids: string[]): UseQueryResult<ConversationListItem[]> {
-  const { stores } = useServices();
-  return useQuery({
-    queryKey: ['linked-conversations', ids],
-    queryFn: () => stores.textSearch.listConversationsById(ids),
-    placeholderData: keepPreviousData,
-    meta: { topics: ['conversations'] },
-  });
-}
-
 /** Returns the newest conversations if `searchText` is blank. */
 export function useLinkChoicesQuery(searchText: string): UseQueryResult<ConversationListItem[]> {
   const { stores } = useServices();
