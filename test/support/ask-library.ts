@@ -3,6 +3,8 @@ import { indexConversation } from '@saidso/core/search/index-conversation';
 import type { Services } from '@saidso/core/services';
 import { subDays } from 'date-fns/subDays';
 
+import { createInsight } from './create-insight';
+
 interface TranscriptOptions {
   title?: string;
   summary?: string;
@@ -42,6 +44,21 @@ export async function addTranscript(
   await stores.segments.appendSegments(id, segments, { isTranscribed: true });
   await indexConversation(services, id);
   return { id, segments };
+}
+
+/** Like `addTranscript`, with a confirmed decision on each segment. */
+export async function addDecisions(
+  services: Services,
+  texts: string[],
+  options?: TranscriptOptions,
+) {
+  const transcript = await addTranscript(services, texts, options);
+  for (const { id, conversationId, text } of transcript.segments) {
+    await services.stores.insights.insertInsight(
+      createInsight({ id, conversationId, segmentId: id, kind: 'decision', text, evidence: text }),
+    );
+  }
+  return transcript;
 }
 
 /** Resolves with the saved turn. */

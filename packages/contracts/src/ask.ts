@@ -41,6 +41,8 @@ export const askRequestSchema = z.object({
   currentDate: z.iso.date(),
   /** The most relevant first. */
   segments: z.array(askSegmentSchema).max(MAX_ASK_SEGMENT_COUNT),
+  /** The question asks for a list, and `segments` holds only its start. */
+  hasOmittedSegments: z.boolean().optional(),
   /** Already filtered by the status, owner and period that the question names. */
   tasks: z.array(askTaskSchema).max(MAX_ASK_TASK_COUNT).optional(),
   /** The number of matching tasks beyond those in `tasks`. */

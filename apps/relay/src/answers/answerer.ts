@@ -8,6 +8,9 @@ import type { EngineInfo } from '@saidso/contracts/engine-info';
 
 import type { JobContext } from '../job-context';
 
+const INCOMPLETE_LIST_NOTICE =
+  '\n\n**There are more than fit in one answer.** Ask about a shorter period, one conversation or one person to see the others.';
+
 export interface AnswerDraft {
   markdown: string;
   /** Segments of the request, in the order in which the answer uses them. */
@@ -28,8 +31,11 @@ export async function answerQuestion(
   const hasSources = request.segments.length > 0 || Boolean(request.tasks?.length);
   const draft = hasSources ? await answerer.draftAnswer(request, job) : null;
   const citedSegments = draft?.citedSegments ?? [];
+  // Added here because a language model may ignore an instruction to say it.
+  const notice = draft && request.hasOmittedSegments ? INCOMPLETE_LIST_NOTICE : '';
+  if (notice) job.emitEvent({ event: 'text', delta: notice });
   return {
-    answer: draft?.markdown ?? NOT_FOUND_ANSWER,
+    answer: draft ? draft.markdown + notice : NOT_FOUND_ANSWER,
     citedConversationIds: [...new Set(citedSegments.map((segment) => segment.conversationId))],
     citedSegmentIds: [...new Set(citedSegments.map((segment) => segment.id))],
     engine: answerer.engine,

@@ -65,7 +65,7 @@ export async function buildAskRequest(
       names: [...new Set([...speakers.map(({ name }) => name), ...owners])],
     },
   );
-  const { resolvedQuestion, segments, tasks } = await gatherEvidence(
+  const { resolvedQuestion, segments, hasOmittedSegments, tasks } = await gatherEvidence(
     services,
     { question, conversationId, currentDate, conversations, speakers },
     signal,
@@ -75,6 +75,7 @@ export async function buildAskRequest(
     resolvedQuestion,
     currentDate,
     segments: segments.map(serializeSegment),
+    hasOmittedSegments,
     tasks: tasks
       .slice(0, MAX_ASK_TASK_COUNT)
       .map(({ title, owner, deadline, status, segmentId }) => ({

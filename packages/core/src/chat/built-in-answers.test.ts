@@ -8,8 +8,7 @@ import {
   loadSampleLibrary,
 } from '../../../../dev/samples/load-sample-library';
 import { LAUNCH_PLANNING } from '../../../../dev/samples/sample-conversations';
-import { addTranscript, askQuestion } from '../../../../test/support/ask-library';
-import { createInsight } from '../../../../test/support/create-insight';
+import { addDecisions, addTranscript, askQuestion } from '../../../../test/support/ask-library';
 import { addTask } from '../../../../test/support/task-fixtures';
 import { startTestServices } from '../../../../test/support/test-services';
 import { listUntrackedFollowUps } from '../tasks/track-follow-ups';
@@ -178,16 +177,45 @@ test.each([
   },
 );
 
-test("all ten of a day's decisions are listed", async () => {
+test.each([
+  [20, false],
+  [21, true],
+])('of %i decisions, 20 are listed, with a notice of more: %s', async (count, hasNotice) => {
   const services = await startWithSampleLibrary();
-  const texts = Array.from({ length: 9 }, (_, index) => `We decided to open store ${index + 1}.`);
-  for (const { id, conversationId, text } of (await addTranscript(services, texts)).segments) {
-    await services.stores.insights.insertInsight(
-      createInsight({ id, conversationId, segmentId: id, kind: 'decision', evidence: text }),
-    );
-  }
+  const texts = Array.from({ length: count }, (_, index) => `We decided to open store ${index}.`);
+  const { id } = await addDecisions(services, texts);
 
-  const turn = await askQuestion(services, 'What did we decide today?');
+  const turn = await askQuestion(services, 'What did we decide?', id);
 
-  expect(listQuotesAndTasks(turn)).toHaveLength(10);
+  expect(listQuotesAndTasks(turn)).toHaveLength(20);
+  expect(turn.answer.text.includes('There are more')).toBe(hasNotice);
+});
+
+test('20 decisions in the latest conversation do not hide that earlier ones have more', async () => {
+  const services = await startWithSampleLibrary();
+  const texts = Array.from({ length: 20 }, (_, index) => `We decided to open store ${index}.`);
+  await addDecisions(services, texts);
+
+  const { answer } = await askQuestion(services, 'What did we decide?');
+
+  expect(answer.text).toContain('There are more');
+});
+
+test('a decision behind 100 later conversations is listed', async () => {
+  const services = await startWithSampleLibrary();
+  for (let index = 0; index < 100; index++) await addTranscript(services, ['Good morning.']);
+
+  const { answer } = await askQuestion(services, 'What did we decide?');
+
+  expect(answer.text).toContain('February 28');
+});
+
+test('two decisions in one segment are both listed', async () => {
+  const services = await startWithSampleLibrary();
+  const texts = ['We decided to open the Leeds store.', 'We agreed to hire a designer.'];
+  const { id } = await addDecisions(services, [texts.join(' ')]);
+
+  const turn = await askQuestion(services, 'What did we decide?', id);
+
+  expect(listQuotesAndTasks(turn)).toEqual(texts);
 });

@@ -17,7 +17,7 @@ import type {
 } from '../search/retrieval-store';
 import { retrieveSegments } from '../search/retrieve-segments';
 import type { CalendarDate } from '../time/calendar-date';
-import { isUserName, listSpeakerConversationKeys } from './match-person';
+import { getUserConversationIds, listSpeakerConversationKeys } from './match-person';
 import type { ParsedQuestion } from './parse-question';
 import { selectOverviewSegments } from './select-overview';
 import { selectTasks } from './select-tasks';
@@ -36,6 +36,7 @@ interface EvidenceQuery {
 interface Evidence {
   resolvedQuestion: string;
   segments: RetrievedSegment[];
+  hasOmittedSegments?: boolean;
   tasks: RetrievedTask[];
 }
 
@@ -72,12 +73,6 @@ function removeSubjectNames({ text, names, taskWords }: ParsedQuestion): string 
 function asksForObligations({ period, taskWords }: ParsedQuestion): boolean {
   const words = taskWords.filter((word) => word !== 'still');
   return !period && words.length > 0 && words.every((word) => /to do$|^owes?$/.test(word));
-}
-
-/** Returns the conversations in which the user has named their own speaker. */
-function getUserConversationIds({ conversations, speakers }: EvidenceQuery): Set<string> {
-  const keys = new Set(listSpeakerConversationKeys(speakers, isUserName));
-  return new Set(conversations.filter(({ key }) => keys.has(key)).map(({ id }) => id));
 }
 
 function filterByTitle(
@@ -117,7 +112,7 @@ export async function gatherEvidence(
     question,
     topicWords,
     query.currentDate,
-    getUserConversationIds(query),
+    getUserConversationIds(query.conversations, speakers),
   );
   const sentTasks = tasks.slice(0, MAX_ASK_TASK_COUNT);
 
@@ -134,11 +129,10 @@ export async function gatherEvidence(
       { ...question, text: question.text + suffix },
       speakers,
     );
-    return {
-      resolvedQuestion: topicText + suffix,
-      segments: limitSegments([...taskSegments, ...overview]),
-      tasks,
-    };
+    const segments = limitSegments([...taskSegments, ...overview]);
+    const sentIds = new Set(segments.map(({ id }) => id));
+    const hasOmittedSegments = overview.some(({ id }) => !sentIds.has(id));
+    return { resolvedQuestion: topicText + suffix, segments, hasOmittedSegments, tasks };
   }
 
   // A client or project is often named in a conversation's title, and never spoken.

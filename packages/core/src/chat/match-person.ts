@@ -1,4 +1,4 @@
-import type { IndexedSpeaker } from '../search/retrieval-store';
+import type { IndexedConversation, IndexedSpeaker } from '../search/retrieval-store';
 import { getOwnerKey } from '../tasks/task-owner';
 import type { ParsedQuestion } from './parse-question';
 
@@ -24,4 +24,13 @@ export function listSpeakerConversationKeys(
   return speakers.flatMap(({ name, conversationKeys }) =>
     matchesName(name) ? conversationKeys : [],
   );
+}
+
+/** Returns the conversations in which the user has named their own speaker. */
+export function getUserConversationIds(
+  conversations: IndexedConversation[],
+  speakers: IndexedSpeaker[],
+): Set<string> {
+  const keys = new Set(listSpeakerConversationKeys(speakers, isUserName));
+  return new Set(conversations.filter(({ key }) => keys.has(key)).map(({ id }) => id));
 }

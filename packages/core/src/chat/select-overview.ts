@@ -10,6 +10,7 @@ import type {
 } from '../search/retrieval-store';
 import type { Stores } from '../stores';
 import {
+  getUserConversationIds,
   includesPerson,
   isAboutUser,
   isUserName,
@@ -17,7 +18,7 @@ import {
 } from './match-person';
 import type { ParsedQuestion } from './parse-question';
 
-const MAX_INSIGHT_CONVERSATION_COUNT = 100;
+const CONVERSATION_BATCH_SIZE = 25;
 const MAX_SUMMARY_CONVERSATION_COUNT = 8;
 const FIRST_PERSON_PATTERN = /\b(?:I|let me)\b/i;
 
@@ -44,16 +45,15 @@ function joinEvidence(insights: InsightListItem[], segmentId: string): string {
 /** Reduces each segment's text to its insights' evidence, so that no other sentence is quoted. */
 async function listInsightSegments(
   stores: Stores,
-  conversationId: string,
+  conversations: IndexedConversation[],
   kind: InsightKind,
   question: ParsedQuestion,
-  hasUserSpeaker: boolean,
+  userConversationIds: Set<string>,
 ): Promise<RetrievedSegment[]> {
-  const insights = (await stores.insights.listInsights(conversationId)).filter(
+  const conversationIds = conversations.map(({ id }) => id);
+  const insights = (await stores.insights.listConfirmedInsights(conversationIds, kind)).filter(
     (insight) =>
-      insight.kind === kind &&
-      isConfirmedInsight(insight) &&
-      matchesPerson(insight, question, hasUserSpeaker) &&
+      matchesPerson(insight, question, userConversationIds.has(insight.conversationId)) &&
       // In a question about tasks, the status of an insight's task decides.
       (question.taskWords.length === 0 || insight.taskId === null),
   );
@@ -96,7 +96,8 @@ function interleaveLists(lists: string[][], count: number): string[] {
 
 /**
  * Selects the segments for a question without a topic, such as "What did we decide yesterday?".
- * `conversations` are newest first.
+ * `conversations` are newest first. A list of insights is complete unless it is longer than
+ * `MAX_ASK_SEGMENT_COUNT`.
  */
 export async function selectOverviewSegments(
   stores: Stores,
@@ -117,12 +118,14 @@ export async function selectOverviewSegments(
     );
     return stores.retrieval.listSegmentsById(interleaveLists(idLists, MAX_ASK_SEGMENT_COUNT));
   }
-  const userConversationKeys = listSpeakerConversationKeys(speakers, isUserName);
+  const userConversationIds = getUserConversationIds(conversations, speakers);
   const segments: RetrievedSegment[] = [];
-  for (const { id, key } of conversations.slice(0, MAX_INSIGHT_CONVERSATION_COUNT)) {
-    const hasUserSpeaker = userConversationKeys.includes(key);
-    segments.push(...(await listInsightSegments(stores, id, kind, question, hasUserSpeaker)));
-    if (segments.length >= MAX_ASK_SEGMENT_COUNT) break;
+  for (let index = 0; index < conversations.length; index += CONVERSATION_BATCH_SIZE) {
+    const batch = conversations.slice(index, index + CONVERSATION_BATCH_SIZE);
+    segments.push(
+      ...(await listInsightSegments(stores, batch, kind, question, userConversationIds)),
+    );
+    if (segments.length > MAX_ASK_SEGMENT_COUNT) break;
   }
   return segments;
 }

@@ -1,3 +1,5 @@
+import type { InsightKind } from '@saidso/contracts/analyse';
+
 import type { Conversation } from '../conversations/conversation';
 import type { Insight, InsightChanges, InsightListItem } from './insight';
 
@@ -21,6 +23,8 @@ export interface UntrackedFollowUp extends Pick<Insight, 'id' | 'text' | 'owner'
 export interface InsightStore {
   /** In the order in which they were said. Includes dismissed insights. */
   listInsights(conversationId: string): Promise<InsightListItem[]>;
+  /** The newest conversation's first, each one's in the order in which they were said. */
+  listConfirmedInsights(conversationIds: string[], kind: InsightKind): Promise<InsightListItem[]>;
   /** The confirmed follow-ups that have no task, the newest conversation's first. */
   listUntrackedFollowUps(
     scope: { conversationId: string } | { createdSince: Date },

@@ -29,7 +29,7 @@ export function pickRelevantSentences(sentences: ScoredSentence[]): CandidateSen
   return deduplicateByText([latestDecision ?? best, ...picked]).slice(0, MAX_SENTENCE_COUNT);
 }
 
-/** Picks one sentence a segment for a question without a topic, in the order of the request. */
+/** For a question without a topic: every sentence of the kind that it names, or else one a segment. */
 export function pickOverviewSentences(
   sentences: CandidateSentence[],
   question: string,
@@ -42,12 +42,13 @@ export function pickOverviewSentences(
       kind === undefined || (segment.insightKinds?.includes(kind) ?? /\bwill\b|'ll\b/.test(text))
     );
   });
+  // A list of decisions or promises would be taken as complete.
+  if (kind) return deduplicateByText(sentencesOfKind);
+
   const longestBySegment = new Map<string, CandidateSentence>();
   for (const sentence of sentencesOfKind) {
     const wordCount = longestBySegment.get(sentence.segment.id)?.words.length ?? 0;
     if (sentence.words.length > wordCount) longestBySegment.set(sentence.segment.id, sentence);
   }
-  const picked = deduplicateByText([...longestBySegment.values()]);
-  // A list of decisions or promises would be taken as complete.
-  return kind ? picked : picked.slice(0, MAX_OVERVIEW_SENTENCE_COUNT);
+  return deduplicateByText([...longestBySegment.values()]).slice(0, MAX_OVERVIEW_SENTENCE_COUNT);
 }

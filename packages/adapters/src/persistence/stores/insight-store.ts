@@ -1,17 +1,18 @@
 import type { InsightListItem } from '@saidso/core/insights/insight';
 import type { InsightStore } from '@saidso/core/insights/insight-store';
 import { reconcileInsights } from '@saidso/core/insights/reconcile-insights';
-import { and, desc, eq, getTableColumns, gte, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Database, Reader } from '../database';
 import { insertRows } from '../insert-rows';
 import { conversations } from '../schema/conversations';
 import { insights } from '../schema/insights';
 import { segments } from '../schema/segments';
+import { isInList } from './search-sql';
 
-export async function selectInsights(
+async function selectMatchingInsights(
   reader: Reader,
-  conversationId: string,
+  ...conditions: SQL[]
 ): Promise<InsightListItem[]> {
   return reader
     .select({
@@ -24,14 +25,32 @@ export async function selectInsights(
     })
     .from(insights)
     .leftJoin(segments, eq(segments.id, insights.segmentId))
-    .where(eq(insights.conversationId, conversationId))
-    .orderBy(segments.startMs, sql`insights.rowid`);
+    .innerJoin(conversations, eq(conversations.id, insights.conversationId))
+    .where(and(...conditions))
+    .orderBy(
+      desc(conversations.createdAt),
+      conversations.id,
+      segments.startMs,
+      sql`insights.rowid`,
+    );
+}
+
+export function selectInsights(reader: Reader, conversationId: string): Promise<InsightListItem[]> {
+  return selectMatchingInsights(reader, eq(insights.conversationId, conversationId));
 }
 
 export function createInsightStore(database: Database): InsightStore {
   const { reader } = database;
   return {
     listInsights: (conversationId) => selectInsights(reader, conversationId),
+
+    listConfirmedInsights: (conversationIds, kind) =>
+      selectMatchingInsights(
+        reader,
+        isInList(insights.conversationId, conversationIds),
+        eq(insights.kind, kind),
+        sql`NOT dismissed AND NOT suggested`,
+      ),
 
     async listUntrackedFollowUps(scope) {
       const { id, text, owner, deadline } = insights;
