@@ -17,6 +17,14 @@ const conversationItemSchema = z.object({
   deadline: z.iso.date().nullable().default(null),
 });
 
+const briefConversationSchema = z.object({
+  id: z.uuid(),
+  recordingDate: z.iso.date(),
+  /** Orders the conversations of one day. */
+  recordedAt: z.iso.datetime().optional(),
+  items: z.array(conversationItemSchema),
+});
+
 const briefSourceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('goal') }),
   z.object({ kind: z.literal('attendees') }),
@@ -65,21 +73,16 @@ export const briefRequestSchema = z.object({
     .array(z.object({ name: z.string().min(1), text: z.string() }))
     .max(MAX_BRIEF_DOCUMENT_COUNT)
     .default([]),
-  conversations: z
-    .array(
-      z.object({
-        id: z.uuid(),
-        recordingDate: z.iso.date(),
-        items: z.array(conversationItemSchema),
-      }),
-    )
-    .default([]),
+  conversations: z.array(briefConversationSchema).default([]),
+  /** Not linked. A decision of theirs is used only if it replaces one in `conversations`. */
+  laterConversations: z.array(briefConversationSchema).optional(),
   refinement: refinementSchema.optional(),
 });
 
 export const briefResponseSchema = briefContentSchema.extend({ engine: engineInfoSchema });
 
 export type ConversationItem = z.infer<typeof conversationItemSchema>;
+export type BriefConversation = z.infer<typeof briefConversationSchema>;
 export type BriefSource = z.infer<typeof briefSourceSchema>;
 export type BriefPoint = z.infer<typeof briefPointSchema>;
 export type BriefSection = z.infer<typeof briefSectionSchema>;

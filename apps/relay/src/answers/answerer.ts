@@ -42,8 +42,10 @@ export async function answerQuestion(
   };
 }
 
+type SegmentTime = Pick<AskSegment, 'recordingDate' | 'spokenAt'>;
+
 /** Sorts the segment that was spoken later first. */
-export function compareLatestFirst(a: AskSegment, b: AskSegment): number {
+export function compareLatestFirst(a: SegmentTime, b: SegmentTime): number {
   return (
     b.recordingDate.localeCompare(a.recordingDate) ||
     (b.spokenAt ?? '').localeCompare(a.spokenAt ?? '')

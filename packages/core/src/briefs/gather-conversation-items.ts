@@ -1,5 +1,5 @@
 import type { InsightKind } from '@saidso/contracts/analyse';
-import type { BriefRequest, ConversationItem } from '@saidso/contracts/brief';
+import type { BriefConversation, ConversationItem } from '@saidso/contracts/brief';
 
 import type { Conversation } from '../conversations/conversation';
 import { type Insight, isConfirmedInsight } from '../insights/insight';
@@ -61,17 +61,28 @@ async function listItems(stores: Stores, conversation: Conversation): Promise<Co
   ];
 }
 
+export function serializeConversation(
+  { id, createdAt }: Pick<Conversation, 'id' | 'createdAt'>,
+  items: ConversationItem[],
+): BriefConversation {
+  return {
+    id,
+    recordingDate: getCalendarDate(createdAt),
+    recordedAt: createdAt.toISOString(),
+    items,
+  };
+}
+
 /** Collects the decisions, open questions, open tasks and key remarks of each conversation. */
 export async function gatherConversationItems(
   stores: Stores,
   conversationIds: string[],
-): Promise<BriefRequest['conversations']> {
-  const conversations: BriefRequest['conversations'] = [];
+): Promise<BriefConversation[]> {
+  const conversations: BriefConversation[] = [];
   for (const id of conversationIds) {
     const conversation = await stores.conversations.getConversation(id);
     if (!conversation) continue;
-    const recordingDate = getCalendarDate(conversation.createdAt);
-    conversations.push({ id, recordingDate, items: await listItems(stores, conversation) });
+    conversations.push(serializeConversation(conversation, await listItems(stores, conversation)));
   }
   return conversations;
 }

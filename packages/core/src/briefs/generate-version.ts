@@ -7,6 +7,7 @@ import { getToday } from '../time/local-time';
 import type { Brief, BriefVersion } from './brief';
 import { loadDocumentTexts } from './brief-documents';
 import { gatherConversationItems } from './gather-conversation-items';
+import { gatherLaterDecisions } from './gather-later-decisions';
 
 export interface VersionRefinement {
   baseVersion: BriefVersion;
@@ -33,6 +34,7 @@ export async function generateVersion(
     currentDate: getToday(device.clock),
     documents: await loadDocumentTexts(services, brief.documents, signal),
     conversations: await gatherConversationItems(stores, brief.linkedConversationIds),
+    laterConversations: await gatherLaterDecisions(stores, brief.linkedConversationIds),
     refinement,
   };
   const response = await retryOnInvalidOutput(() => agent.writeBrief(request, { signal }));

@@ -11,7 +11,7 @@ const MAX_SUGGESTION_COUNT = 4;
 const QUANTITY_PATTERN =
   /^(?:\d+|one|two|three|four|five|six|seven|eight|nine|ten|percent|(?:hour|day|week|month|year)s?)$/;
 
-function listStems(text: string): string[] {
+export function listStems(text: string): string[] {
   return extractTopicWords(text)
     .filter((word) => !QUANTITY_PATTERN.test(word))
     .map(stemmer);

@@ -6,7 +6,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { escapeMarkdown, formatBulletList, joinBlocks } from '../../analysis/notes/markdown';
 import type { CandidateSentence } from './candidate-sentence';
-import { replacesStatement } from './replaced-decisions';
+import { extractSubject, replacesStatement, type Statement } from './replaced-decisions';
 
 const NAME_BY_DAY_OFFSET: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
 
@@ -55,7 +55,7 @@ function renderAttribution({ segment }: CandidateSentence, currentDate: string):
     : `Someone said ${occasion}`;
 }
 
-function renderRevisionLabel(sentence: CandidateSentence, sentences: CandidateSentence[]): string {
+function renderRevisionLabel(sentence: Statement, sentences: Statement[]): string {
   if (sentences.some((later) => replacesStatement(later, sentence))) return '### What it replaced';
   return sentences.some((earlier) => replacesStatement(sentence, earlier))
     ? '### Current decision'
@@ -64,9 +64,13 @@ function renderRevisionLabel(sentence: CandidateSentence, sentences: CandidateSe
 
 /** Returns one Markdown block for each of `sentences`, which are sorted latest first. */
 export function renderQuotations(sentences: CandidateSentence[], currentDate: string): string[] {
-  const labelled = sentences.map((sentence) => ({
+  const statements = sentences.map((sentence) => ({
+    ...sentence,
+    subject: extractSubject(sentence.text),
+  }));
+  const labelled = statements.map((sentence) => ({
     sentence,
-    label: renderRevisionLabel(sentence, sentences),
+    label: renderRevisionLabel(sentence, statements),
   }));
   const revisions = labelled.filter(({ label }) => label !== '');
   const others = labelled

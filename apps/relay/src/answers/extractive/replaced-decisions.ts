@@ -1,3 +1,5 @@
+import type { AskSegment } from '@saidso/contracts/ask';
+
 import { countSharedTerms, extractClaimTerms } from '../../analysis/insights/claim-terms';
 import { compareLatestFirst } from '../answerer';
 import { listTimeWords, listValues } from './answer-type';
@@ -12,7 +14,13 @@ const CHANGE_PATTERN =
 const NON_SUBJECT_PATTERN =
   /\b(?:set|schedul\w+|planned|back|date|may)\b|\b(?:because|since|so that)\b.*/gi;
 
-function extractSubject({ text }: CandidateSentence): Set<string> {
+export interface Statement extends Pick<CandidateSentence, 'text' | 'isDecision'> {
+  segment: Pick<AskSegment, 'conversationId' | 'recordingDate' | 'spokenAt'>;
+  /** The result of `extractSubject`, which is too slow to repeat for each pair. */
+  subject: Set<string>;
+}
+
+export function extractSubject(text: string): Set<string> {
   return extractClaimTerms(text.replace(CHANGE_PATTERN, '').replace(NON_SUBJECT_PATTERN, ''))
     .subjectTerms;
 }
@@ -28,24 +36,22 @@ function hasNewValue(laterText: string, earlierText: string): boolean {
 }
 
 /** Whether the decision `later` changes what `earlier` said in a previous conversation. */
-export function replacesStatement(later: CandidateSentence, earlier: CandidateSentence): boolean {
+export function replacesStatement(later: Statement, earlier: Statement): boolean {
   const isFromLaterConversation =
     later.segment.conversationId !== earlier.segment.conversationId &&
     compareLatestFirst(later.segment, earlier.segment) < 0;
   if (!isFromLaterConversation || !later.isDecision || isQuestion(earlier.text)) return false;
 
-  const laterSubject = extractSubject(later);
-  const earlierSubject = extractSubject(earlier);
-  const sharedCount = countSharedTerms(laterSubject, earlierSubject);
+  const sharedCount = countSharedTerms(later.subject, earlier.subject);
   if (sharedCount === 0) return false;
   if (REVERSAL_PATTERN.test(later.text)) {
     return (
-      earlier.isDecision && sharedCount * 2 >= Math.max(laterSubject.size, earlierSubject.size)
+      earlier.isDecision && sharedCount * 2 >= Math.max(later.subject.size, earlier.subject.size)
     );
   }
   // "The launch party" is another subject than "the launch", so the later one may add no term.
   const isSameSubject =
-    sharedCount === laterSubject.size &&
-    (sharedCount === earlierSubject.size || CHANGE_PATTERN.test(later.text));
+    sharedCount === later.subject.size &&
+    (sharedCount === earlier.subject.size || CHANGE_PATTERN.test(later.text));
   return isSameSubject && hasNewValue(later.text, earlier.text);
 }

@@ -4,6 +4,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import { extractTerms } from '../terms';
+import { applyLaterDecisions } from './apply-later-decisions';
 
 export const MAX_EVIDENCE_LENGTH = 400;
 
@@ -63,8 +64,12 @@ export function listFormEvidence({ goal, attendeesNote }: BriefRequest): RankedE
 }
 
 /** Newest conversation first. */
-export function listConversationEvidence({ conversations, currentDate }: BriefRequest): Evidence[] {
-  return [...conversations]
+export function listConversationEvidence({
+  conversations,
+  laterConversations,
+  currentDate,
+}: BriefRequest): Evidence[] {
+  return applyLaterDecisions(conversations, laterConversations)
     .sort((first, second) => second.recordingDate.localeCompare(first.recordingDate))
     .flatMap(({ id, recordingDate, items }) =>
       items.map((item): Evidence => ({
