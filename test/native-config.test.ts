@@ -51,12 +51,12 @@ test('iOS declares only the permissions that the app uses', () => {
   ]);
 });
 
-test('Android records in a microphone foreground service', () => {
+test.each(['microphone', 'mediaPlayback'])('Android has a %s foreground service', (type) => {
   const serviceTypes = manifest.application[0].service.map(
     (service) => service.$['android:foregroundServiceType'],
   );
 
-  expect(serviceTypes).toContain('microphone');
+  expect(serviceTypes).toContain(type);
 });
 
 test('Android declares only the permissions that the app uses', () => {
@@ -66,6 +66,7 @@ test('Android declares only the permissions that the app uses', () => {
 
   expect(permissions.sort()).toEqual([
     'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
     'FOREGROUND_SERVICE_MICROPHONE',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',

@@ -15,6 +15,10 @@ class ReleasableObject extends SharedObject {
 
 class AudioPlayer extends ReleasableObject {
   playing = false;
+  currentTime = 0;
+  setActiveForLockScreen = jest.fn();
+  replace = jest.fn();
+  setPlaybackRate = jest.fn();
   seekTo = jest.fn(async () => {});
 
   constructor() {

@@ -1,6 +1,10 @@
 import { type AudioMode, setAudioModeAsync } from 'expo-audio';
 
-const PLAYBACK_MODE: Partial<AudioMode> = { playsInSilentMode: true, interruptionMode: 'doNotMix' };
+const PLAYBACK_MODE: Partial<AudioMode> = {
+  playsInSilentMode: true,
+  interruptionMode: 'doNotMix',
+  shouldPlayInBackground: true,
+};
 
 /** The mode is global, and one that omits `allowsRecording` stops every iOS recorder. */
 let isRecordingMode = false;

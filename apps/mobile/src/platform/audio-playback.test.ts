@@ -1,6 +1,8 @@
+import type { AudioPlayer } from '@saidso/core/ports/audio-playback';
 import { Platform } from 'react-native';
 
 import { fakeAudioModule } from '../../../../test/support/native-modules/fake-audio-module';
+import { enterRecordingMode, exitRecordingMode } from './audio-mode';
 import { audioPlayback } from './audio-playback';
 
 jest.mock(
@@ -11,8 +13,23 @@ jest.mock(
 const { players, setAudioModeAsync } = fakeAudioModule;
 const listener = { onStatusChange: jest.fn(), onEnd: jest.fn(), onError: jest.fn() };
 
-function createPlayer() {
-  return audioPlayback.createPlayer({ uri: 'file:///clip.m4a', startMs: 60_000 }, listener);
+const unreleasedPlayers = new Set<AudioPlayer>();
+
+async function createPlayer(uri = 'file:///clip.m4a') {
+  const player = await audioPlayback.createPlayer({ uri, startMs: 60_000 }, listener);
+  unreleasedPlayers.add(player);
+  return player;
+}
+
+async function startPlayer(uri?: string) {
+  const player = await createPlayer(uri);
+  await player.playFrom(60_000);
+  return player;
+}
+
+function releasePlayer(player: AudioPlayer) {
+  unreleasedPlayers.delete(player);
+  player.release();
 }
 
 function emitStatus(status: object) {
@@ -24,12 +41,12 @@ beforeEach(() => {
   players.length = 0;
 });
 
-test('plays with the silent switch on', async () => {
-  await (await createPlayer()).playFrom(60_000);
+afterEach(() => unreleasedPlayers.forEach(releasePlayer));
 
-  expect(setAudioModeAsync).toHaveBeenCalledWith(
-    expect.objectContaining({ playsInSilentMode: true }),
-  );
+test.each(['playsInSilentMode', 'shouldPlayInBackground'])('plays with %s', async (option) => {
+  await startPlayer();
+
+  expect(setAudioModeAsync).toHaveBeenCalledWith(expect.objectContaining({ [option]: true }));
 });
 
 test('seeks exactly, relative to the clip', async () => {
@@ -39,7 +56,7 @@ test('seeks exactly, relative to the clip', async () => {
 });
 
 test('reports conversation positions once playback has started', async () => {
-  await createPlayer();
+  await startPlayer();
 
   emitStatus({ playing: false, currentTime: 0 });
   emitStatus({ playing: true, currentTime: 2 });
@@ -48,7 +65,7 @@ test('reports conversation positions once playback has started', async () => {
 });
 
 test('reports the end once', async () => {
-  await createPlayer();
+  await startPlayer();
 
   emitStatus({ didJustFinish: true });
   emitStatus({ didJustFinish: true });
@@ -57,7 +74,7 @@ test('reports the end once', async () => {
 });
 
 test('reports a native error', async () => {
-  await createPlayer();
+  await startPlayer();
 
   emitStatus({ error: 'Source error' });
 
@@ -68,7 +85,7 @@ test('a player released during its seek does not start', async () => {
   const player = await createPlayer();
 
   const startPromise = player.playFrom(60_000);
-  player.release();
+  releasePlayer(player);
   await startPromise;
 
   expect(players[0].playing).toBe(false);
@@ -76,4 +93,67 @@ test('a player released during its seek does not start', async () => {
 
 test('only Android plays Ogg', () => {
   expect(audioPlayback.canPlayFormat('ogg')).toBe(Platform.OS === 'android');
+});
+
+test('the next clip continues on the player that has the lock-screen controls', async () => {
+  const firstPlayer = await startPlayer();
+  emitStatus({ didJustFinish: true });
+
+  await startPlayer('file:///next.m4a');
+  releasePlayer(firstPlayer);
+
+  expect(players).toMatchObject([{ playing: true, isReleased: false }]);
+  expect(players[0].replace).toHaveBeenLastCalledWith({ uri: 'file:///next.m4a' });
+  expect(players[0].setActiveForLockScreen).toHaveBeenCalledTimes(1);
+});
+
+test('preloading a clip leaves the current one playing', async () => {
+  await startPlayer();
+
+  await createPlayer('file:///next.m4a');
+
+  expect(players[0].replace.mock.calls).toEqual([[{ uri: 'file:///clip.m4a' }]]);
+});
+
+test('a late end event of the previous clip does not skip the next', async () => {
+  const player = await createPlayer();
+
+  const startPromise = player.playFrom(60_000);
+  emitStatus({ didJustFinish: true });
+  await startPromise;
+
+  expect(listener.onEnd).not.toHaveBeenCalled();
+});
+
+test('a clip that another one interrupts reports itself paused', async () => {
+  await startPlayer();
+  players[0].currentTime = 2;
+
+  await startPlayer('file:///other.m4a');
+
+  expect(listener.onStatusChange.mock.calls).toEqual([[{ isPlaying: false, positionMs: 62_000 }]]);
+});
+
+test('a rate set before the start applies to the clip', async () => {
+  const player = await createPlayer();
+
+  player.setRate(1.5);
+  await player.playFrom(60_000);
+
+  expect(players[0].setPlaybackRate).toHaveBeenLastCalledWith(1.5, 'high');
+});
+
+test('releasing the last clip frees the native player', async () => {
+  releasePlayer(await startPlayer());
+
+  expect(players[0].isReleased).toBe(true);
+});
+
+test('playback during a recording has no lock-screen controls', async () => {
+  await enterRecordingMode(true);
+
+  await startPlayer();
+  await exitRecordingMode();
+
+  expect(players[0].setActiveForLockScreen).not.toHaveBeenCalled();
 });

@@ -14,7 +14,7 @@ interface PlaybackState extends PlaybackStatus {
   rate: number;
 }
 
-/** Plays one conversation as a sequence of clips. No plaintext audio exists while it is paused. */
+/** Plays one conversation as a sequence of clips. No plaintext audio exists after `pause`. */
 export class PlaybackSession {
   readonly state = createStore<PlaybackState>(() => ({ isPlaying: false, positionMs: 0, rate: 1 }));
 

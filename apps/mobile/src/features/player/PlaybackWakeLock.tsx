@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { WakeLock } from '../../components/WakeLock';
 
-/** Keeps the screen on while `session` plays, because the automatic lock would pause it. */
+/** Keeps the screen on while `session` plays, so that the user can read along. */
 export function PlaybackWakeLock({ session }: { session: PlaybackSession }): ReactNode {
   const isPlaying = useStore(session.state, (state) => state.isPlaying);
   return isPlaying && <WakeLock />;
