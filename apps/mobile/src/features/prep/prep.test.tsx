@@ -8,6 +8,7 @@ import { recordAudio } from '../../../../../test/support/recording';
 import {
   fillField,
   pressButton,
+  pressControl,
   startTestApp,
 } from '../../../../../test/support/screens/render-app';
 import { openBriefEditor } from './brief-route';
@@ -119,7 +120,7 @@ test('Share sends the version that is on screen', async () => {
   const { brief, version } = await createGeneratedBrief(services);
   await generateVersion(services, brief, { baseVersion: version, instruction: 'shorter' });
   await renderRoute(`/briefs/${brief.id}`);
-  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Version 1' }));
+  await pressControl('tab', 'Version 1');
 
   await pressButton('Brief options');
   await pressButton('Share');

@@ -145,7 +145,9 @@ test('a missing relay is shown while the recording continues', async () => {
 });
 
 test('a recording continues on other screens, which lead back to it', async () => {
-  const { recordFor } = await startRecording();
+  // The scripted reply parses the audio, and would arrive just after the last press's `act` scope.
+  const transcribeAudio = jest.fn().mockResolvedValue({ segments: [] });
+  const { recordFor } = await startRecording({ agent: { transcribeAudio } });
 
   await pressButton('Back');
   await recordFor(7_000);
