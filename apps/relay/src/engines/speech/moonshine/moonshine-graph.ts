@@ -4,8 +4,7 @@
  */
 import type { onnx } from 'onnx-proto';
 
-import { OnnxGraph, UINT8 } from '../onnx-graph';
-import { convertToSigned } from './quantized-weights';
+import { INT8, OnnxGraph, UINT8 } from '../onnx-graph';
 import type { WeightsByNodeName } from './read-ort-weights';
 
 export const HEAD_COUNT = 8;
@@ -25,6 +24,11 @@ export interface ResidualBlock {
   norm: string;
   module: string;
   addBlock: (graph: MoonshineGraph, path: string, input: string) => string;
+}
+
+/** Subtracts 128 from each value of a uint8 tensor. Signed weights multiply faster on x86. */
+function convertToSigned({ dims, rawData }: onnx.ITensorProto): onnx.ITensorProto {
+  return { dims, dataType: INT8, rawData: rawData?.map((value) => value - 128) };
 }
 
 function createRotaryAngles(): Float32Array {

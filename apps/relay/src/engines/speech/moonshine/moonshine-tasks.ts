@@ -5,8 +5,8 @@ import { SAMPLE_RATE } from '../../../speech/audio/sample-format';
 import { foldSpelling } from '../../../speech/vocabulary';
 import { MODEL_PATHS } from '../../model-files/built-in-models';
 import type { YieldControl } from '../../workers/worker-protocol';
-import { applyPreEmphasis } from './apply-pre-emphasis';
 import { searchTokens } from './beam-search';
+import { normalizeWindow } from './normalize-window';
 import { removeLoop } from './remove-loop';
 import { decodeTokens, parseTokenPieces } from './tokenizer';
 import { VocabularyBias } from './vocabulary-bias';
@@ -37,7 +37,7 @@ export async function loadMoonshineTasks(modelsDirectory: string): Promise<Moons
   return {
     async recognizeWindow({ samples, vocabulary }, yieldControl) {
       await yieldControl();
-      const runDecoderStep = await createWindowDecoder(sessions, applyPreEmphasis(samples));
+      const runDecoderStep = await createWindowDecoder(sessions, normalizeWindow(samples));
       const { tokens, logProbability, isTruncated } = await searchTokens({
         predictTokens: (inputs) => yieldControl().then(() => runDecoderStep(inputs)),
         maxTokenCount: MIN_TOKEN_LIMIT + (samples.length / SAMPLE_RATE) * MAX_TOKENS_PER_SECOND,
