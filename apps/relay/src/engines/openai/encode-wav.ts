@@ -9,7 +9,10 @@ const MAX_INT16 = 32_767;
 
 /** Encodes 16 kHz mono samples as 16-bit PCM, the one format that every speech server reads. */
 export function encodeWav(samples: Float32Array): File {
-  const pcm = Int16Array.from(samples, (sample) => Math.max(-1, Math.min(1, sample)) * MAX_INT16);
+  const pcm = new Int16Array(samples.length);
+  for (let index = 0; index < samples.length; index++) {
+    pcm[index] = Math.max(-1, Math.min(1, samples[index] ?? 0)) * MAX_INT16;
+  }
   const header = Buffer.alloc(HEADER_BYTES);
   header.write('RIFF', 0);
   header.writeUInt32LE(HEADER_BYTES - 8 + pcm.byteLength, 4);
