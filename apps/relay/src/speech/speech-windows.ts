@@ -16,7 +16,7 @@ export interface WindowLimits {
 /** Context improves recognition, so a file's windows span short pauses. */
 export const FILE_WINDOW_LIMITS: WindowLimits = {
   pauseFrames: convertSecondsToFrames(1.2),
-  maxFrames: convertSecondsToFrames(10),
+  maxFrames: convertSecondsToFrames(14),
 };
 
 /** A live window is recognized again on every call until it ends, so it is kept short. */

@@ -2,7 +2,7 @@ import onnxProto, { type onnx } from 'onnx-proto';
 
 const { AttributeProto, ModelProto, TensorProto } = onnxProto.onnx;
 const { INT, INTS } = AttributeProto.AttributeType;
-export const { FLOAT, INT8, INT64, UINT8 } = TensorProto.DataType;
+export const { FLOAT, INT64 } = TensorProto.DataType;
 
 /** onnxruntime's own operators, which are written as `com.microsoft/Name`. */
 const CONTRIB_DOMAIN = 'com.microsoft';

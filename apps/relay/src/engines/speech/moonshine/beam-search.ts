@@ -1,11 +1,11 @@
 import { END_TOKEN, START_TOKEN } from './tokenizer';
 import { type BiasState, INITIAL_BIAS_STATE, type VocabularyBias } from './vocabulary-bias';
 
-const BEAM_WIDTH = 3;
+const BEAM_WIDTH = 4;
 /** Further hypotheses that are inside a vocabulary term. They never displace the others. */
 const BIASED_BEAM_WIDTH = 2;
 /** In nats. Where the model is confident, this leaves one hypothesis and the cost of greedy search. */
-const PRUNING_MARGIN = 2.5;
+const PRUNING_MARGIN = 3.5;
 
 interface DecoderInput {
   token: number;

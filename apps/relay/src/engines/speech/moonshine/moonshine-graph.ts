@@ -2,9 +2,7 @@
  * Moonshine is rebuilt from the makers' weights because their graphs are slow: the encoder applies
  * an attention mask that is always empty, and the decoder copies the audio's keys for each token.
  */
-import type { onnx } from 'onnx-proto';
-
-import { INT8, OnnxGraph, UINT8 } from '../onnx-graph';
+import { OnnxGraph } from '../onnx-graph';
 import type { WeightsByNodeName } from './read-ort-weights';
 
 export const HEAD_COUNT = 8;
@@ -24,11 +22,6 @@ export interface ResidualBlock {
   norm: string;
   module: string;
   addBlock: (graph: MoonshineGraph, path: string, input: string) => string;
-}
-
-/** Subtracts 128 from each value of a uint8 tensor. Signed weights multiply faster on x86. */
-function convertToSigned({ dims, rawData }: onnx.ITensorProto): onnx.ITensorProto {
-  return { dims, dataType: INT8, rawData: rawData?.map((value) => value - 128) };
 }
 
 function createRotaryAngles(): Float32Array {
@@ -51,16 +44,10 @@ export class MoonshineGraph extends OnnxGraph {
     super();
   }
 
-  getWeights(nodeName: string): onnx.ITensorProto[] {
+  addWeights(nodeName: string): string[] {
     const tensors = this.weights.get(nodeName);
     if (tensors === undefined) throw new Error(`model has no node named ${nodeName}`);
-    return tensors;
-  }
-
-  addWeights(nodeName: string): string[] {
-    return this.getWeights(nodeName).map((tensor) =>
-      this.addTensor(tensor.dataType === UINT8 ? convertToSigned(tensor) : tensor),
-    );
+    return tensors.map((tensor) => this.addTensor(tensor));
   }
 
   addLinear(path: string, input: string): string {
