@@ -26,11 +26,14 @@ function findDefinition({ getProbability, cleanText }: ScoredSentence): Definiti
 }
 
 /** Keeps the first definition of each term. */
-function listDefinitions(topics: readonly Topic[]): Definition[] {
+function listDefinitions(topics: readonly Topic[]): StudyNotes['definitions'] {
   const definitions = topics
     .flatMap((topic) => topic.sentences)
-    .flatMap((sentence) => findDefinition(sentence) ?? [])
-    .map(({ term, definition }) => ({ term: capitalizeText(term), definition }));
+    .flatMap((sentence) => {
+      const result = findDefinition(sentence);
+      if (!result) return [];
+      return { ...result, term: capitalizeText(result.term), segmentIndex: sentence.segmentIndex };
+    });
   return deduplicateBy(definitions, ({ term }) => term.toLowerCase());
 }
 
@@ -61,8 +64,10 @@ export function composeStudyNotes(
   const pointCount = Math.max(MIN_POINTS_PER_TOPIC, MIN_TOTAL_POINT_COUNT / topics.length);
   const sections = topics.map(({ title, sentences }) => {
     const candidates = sentences.filter((sentence) => unusedSentences.has(sentence));
-    const points = sortInSpokenOrder(rankPoints(candidates, pointCount));
-    return { heading: title, points: listTexts(points) };
+    const points = sortInSpokenOrder(rankPoints(candidates, pointCount)).map(
+      ({ cleanText, segmentIndex }) => ({ text: cleanText, segmentIndex }),
+    );
+    return { heading: title, points };
   });
 
   const definitions = listDefinitions(topics);

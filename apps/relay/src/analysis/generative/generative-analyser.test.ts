@@ -220,6 +220,33 @@ test('writes Spanish notes, with the owner and deadline, for a Spanish conversat
   );
 });
 
+test('times a study point by its evidence, and drops one that was never spoken', async () => {
+  const points = ['send the budget', 'close the Paris office'].map((evidence) => ({
+    segmentIndex: 3,
+    evidence,
+    text: evidence,
+  }));
+  replies.sections = () => ({
+    sections: [{ heading: 'Plan', points }],
+    definitions: [],
+    reviewQuestions: [],
+  });
+  const { styledNotes } = await analyseLines(MEETING, { noteStyle: 'study' });
+  expect(styledNotes).toMatch(/## Plan\n\n- send the budget \(00:10\)$/);
+});
+
+test('drops a definition that its evidence does not support', async () => {
+  const definition = {
+    segmentIndex: 2,
+    evidence: 'hire an agency',
+    term: 'Agency',
+    definition: 'Freedom of choice.',
+  };
+  replies.sections = () => ({ sections: [], definitions: [definition], reviewQuestions: [] });
+  const { styledNotes } = await analyseLines(MEETING, { noteStyle: 'study' });
+  expect(styledNotes).not.toContain('Definitions');
+});
+
 test('/notes asks the model only for the new style', async () => {
   replies.chapters = () => ({
     chapters: [{ segmentIndex: 1, title: 'Budget', summary: 'Ben sends it.' }],

@@ -14,8 +14,9 @@ import {
   type StudyNotes,
 } from '../notes/note-schemas';
 import { generateAnalysis } from './generate-analysis';
+import { generateStudyNotes } from './generate-study-notes';
 import { PromptRunner } from './prompt-runner';
-import { CHAPTERS_PROMPT, FOLLOW_UP_PROMPT, HEADINGS_PROMPT, STUDY_PROMPT } from './prompts';
+import { CHAPTERS_PROMPT, FOLLOW_UP_PROMPT, HEADINGS_PROMPT } from './prompts';
 import { formatTranscriptLines } from './split-input';
 
 const LANGUAGE_SAMPLE_LINE_COUNT = 4;
@@ -47,16 +48,8 @@ export class GenerativeDrafter implements Drafter {
     return this.runner.runPrompt(HEADINGS_PROMPT, lines.slice(0, LANGUAGE_SAMPLE_LINE_COUNT));
   }
 
-  async draftStudyNotes(): Promise<StudyNotes> {
-    const parts = await this.runner.runPromptInParts(
-      STUDY_PROMPT,
-      formatTranscriptLines(this.request.segments),
-    );
-    return {
-      sections: parts.flatMap((part) => part.sections),
-      definitions: parts.flatMap((part) => part.definitions),
-      reviewQuestions: parts.flatMap((part) => part.reviewQuestions),
-    };
+  draftStudyNotes(): Promise<StudyNotes> {
+    return generateStudyNotes(this.runner, this.request.segments);
   }
 
   async draftChapters(): Promise<Chapter[]> {

@@ -3,10 +3,13 @@ import { z } from 'zod';
 
 import {
   chapterSchema,
+  definitionSchema,
   ENGLISH_HEADINGS,
   followUpMessageSchema,
+  headingSchema,
   noteHeadingsSchema,
-  studyNotesSchema,
+  reviewQuestionSchema,
+  segmentIndexSchema,
 } from '../notes/note-schemas';
 
 export interface Prompt<Schema extends z.ZodType> {
@@ -24,7 +27,7 @@ const TRANSCRIPT_FORMAT =
 
 // Evidence precedes text, so that the model copies the words before it interprets them.
 const claimSchema = z.object({
-  segmentIndex: chapterSchema.shape.segmentIndex,
+  segmentIndex: segmentIndexSchema,
   evidence: z.string().max(300).describe('Consecutive words copied exactly from that line'),
   text: z.string().max(240).describe('One sentence that is clear without the transcript'),
 });
@@ -77,8 +80,8 @@ export const DECISION_REVIEW_PROMPT = {
     replacements: z
       .array(
         z.object({
-          earlierIndex: chapterSchema.shape.segmentIndex,
-          laterIndex: chapterSchema.shape.segmentIndex,
+          earlierIndex: segmentIndexSchema,
+          laterIndex: segmentIndexSchema,
         }),
       )
       .max(30),
@@ -94,8 +97,14 @@ export const HEADINGS_PROMPT = {
 
 export const STUDY_PROMPT = {
   task: `${TRANSCRIPT_FORMAT} Write a student's notes on it: a section for each topic, the terms that the speaker defined, and review questions whose answers are in the transcript.`,
-  schema: studyNotesSchema,
-  maxOutputTokens: 3000,
+  schema: z.object({
+    sections: z
+      .array(z.object({ heading: headingSchema, points: z.array(claimSchema).min(1).max(4) }))
+      .max(4),
+    definitions: z.array(claimSchema.omit({ text: true }).extend(definitionSchema.shape)).max(6),
+    reviewQuestions: z.array(reviewQuestionSchema).max(4),
+  }),
+  maxOutputTokens: 3500,
 };
 
 export const CHAPTERS_PROMPT = {

@@ -7,6 +7,7 @@ const CONTEXT_WORD_COUNT = 60;
 export interface EvidenceMatch {
   /** The segment that holds most of the matched words. */
   segment: Segment;
+  segmentIndex: number;
   /** The matched words in that segment: a substring of its text. */
   evidence: string;
   /** All the matched words, including any in adjacent segments. */
@@ -42,9 +43,11 @@ function extractExcerpts(words: TranscriptWord[]): { segment: Segment; text: str
 export class EvidenceIndex {
   private readonly words: TranscriptWord[] = [];
   private readonly firstWordIndices: number[] = [];
+  private readonly indexBySegment = new Map<Segment, number>();
 
   constructor(segments: readonly Segment[]) {
-    for (const segment of segments) {
+    for (const [segmentIndex, segment] of segments.entries()) {
+      this.indexBySegment.set(segment, segmentIndex);
       this.firstWordIndices.push(this.words.length);
       for (const word of splitWords(segment.text)) this.words.push({ ...word, segment });
     }
@@ -84,6 +87,7 @@ export class EvidenceIndex {
     );
     return {
       segment: longestExcerpt.segment,
+      segmentIndex: this.indexBySegment.get(longestExcerpt.segment) ?? 0,
       evidence: longestExcerpt.text,
       passage: excerpts.map((excerpt) => excerpt.text).join(' '),
       wordIndex: startIndex,

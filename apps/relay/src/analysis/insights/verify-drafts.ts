@@ -69,7 +69,11 @@ export function filterSupportedClaims<Draft extends ClaimDraft>(
   drafts: readonly Draft[],
   evidenceIndex: EvidenceIndex,
 ): Draft[] {
-  return verifyClaims(drafts, evidenceIndex).map(({ draft, text }) => ({ ...draft, text }));
+  return verifyClaims(drafts, evidenceIndex).map(({ draft, text, match }) => ({
+    ...draft,
+    text,
+    segmentIndex: match.segmentIndex,
+  }));
 }
 
 export function verifyKeyPoints(

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 // Every string and array is bounded, because these schemas also constrain a language model.
-const headingSchema = z.string().min(1).max(80);
+export const headingSchema = z.string().min(1).max(80);
 const sentenceSchema = z.string().min(1).max(300);
+export const segmentIndexSchema = z.int().min(0).max(999_999);
 
 export const noteHeadingsSchema = z.object({
   summary: headingSchema,
@@ -18,16 +19,16 @@ export const noteHeadingsSchema = z.object({
   draftMessage: headingSchema,
 });
 
-export const studyNotesSchema = z.object({
-  sections: z
-    .array(z.object({ heading: headingSchema, points: z.array(sentenceSchema).min(1).max(4) }))
-    .max(4),
-  definitions: z.array(z.object({ term: headingSchema, definition: sentenceSchema })).max(6),
-  reviewQuestions: z.array(z.object({ question: sentenceSchema, answer: sentenceSchema })).max(4),
+export const definitionSchema = z.object({
+  segmentIndex: segmentIndexSchema,
+  term: headingSchema,
+  definition: sentenceSchema,
 });
 
+export const reviewQuestionSchema = z.object({ question: sentenceSchema, answer: sentenceSchema });
+
 export const chapterSchema = z.object({
-  segmentIndex: z.int().min(0).max(999_999),
+  segmentIndex: segmentIndexSchema,
   title: headingSchema,
   summary: sentenceSchema,
 });
@@ -42,9 +43,14 @@ export const followUpMessageSchema = z.object({
 });
 
 export type NoteHeadings = z.infer<typeof noteHeadingsSchema>;
-export type StudyNotes = z.infer<typeof studyNotesSchema>;
 export type Chapter = z.infer<typeof chapterSchema>;
 export type FollowUpMessage = z.infer<typeof followUpMessageSchema>;
+
+export interface StudyNotes {
+  sections: { heading: string; points: { segmentIndex: number; text: string }[] }[];
+  definitions: z.infer<typeof definitionSchema>[];
+  reviewQuestions: z.infer<typeof reviewQuestionSchema>[];
+}
 
 export const ENGLISH_HEADINGS: NoteHeadings = {
   summary: 'Summary',

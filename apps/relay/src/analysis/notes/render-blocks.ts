@@ -19,6 +19,11 @@ export function renderTextList(texts: readonly string[]): string {
   return formatBulletList(texts.map(escapeMarkdown));
 }
 
+/** Ends `markdown` with the time at which `segment` starts. */
+export function appendTimestamp(markdown: string, segment: Segment | undefined): string {
+  return segment ? `${markdown} (${formatPaddedTimestamp(segment.startMs)})` : markdown;
+}
+
 export function renderNextSteps(analysis: NotesRequest): string {
   const items = listConfidentInsights(analysis, 'followup').map(({ text, owner, deadline }) => {
     const prefix = owner?.trim() ? `**${escapeMarkdown(owner)}**: ` : '';

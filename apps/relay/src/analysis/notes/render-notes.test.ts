@@ -81,28 +81,38 @@ test('study notes number the answers apart from the questions', async () => {
     {},
     {
       draftStudyNotes: async () => ({
-        sections: [{ heading: 'Cells', points: ['Water moves.'] }],
+        sections: [],
         definitions: [],
         reviewQuestions: [{ question: 'What moves?', answer: 'Water.' }],
       }),
     },
   );
-  expect(notes).toBe(
-    '## Cells\n\n- Water moves.\n\n## Review questions\n\n1. What moves?\n\n## Answers\n\n1. Water.',
+  expect(notes).toBe('## Review questions\n\n1. What moves?\n\n## Answers\n\n1. Water.');
+});
+
+test('a study point ends with the time at which it was spoken', async () => {
+  const points = [75, 366].map((segmentIndex) => ({ segmentIndex, text: 'Water moves.' }));
+  const sections = [{ heading: 'Cells', points }];
+  const notes = await renderStyle(
+    'study',
+    {},
+    { draftStudyNotes: async () => ({ sections, definitions: [], reviewQuestions: [] }) },
   );
+  expect(notes).toBe('## Cells\n\n- Water moves. (12:30)\n- Water moves. (1:01:00)');
 });
 
 test('study notes define only spoken terms, once each', async () => {
   const definitions = ['Osmosis', 'osmosis', 'Mitosis'].map((term) => ({
     term,
     definition: 'A process.',
+    segmentIndex: 1,
   }));
   const notes = await renderStyle(
     'study',
     {},
     { draftStudyNotes: async () => ({ sections: [], definitions, reviewQuestions: [] }) },
   );
-  expect(notes).toBe('## Definitions\n\n- **Osmosis**: A process.');
+  expect(notes).toBe('## Definitions\n\n- **Osmosis**: A process. (00:10)');
 });
 
 test('chapters are in time order, and only at segments that exist', async () => {

@@ -3,7 +3,7 @@ import type { Segment } from '../drafter';
 import { listStems } from '../insights/claim-terms';
 import { escapeMarkdown, formatBulletList, formatNumberedList, formatSection } from './markdown';
 import type { NoteHeadings, StudyNotes } from './note-schemas';
-import { renderTextList } from './render-blocks';
+import { appendTimestamp } from './render-blocks';
 
 /** Keeps the first definition of each term that was spoken. */
 function verifyDefinitions(
@@ -21,13 +21,22 @@ export function renderStudySections(
   headings: NoteHeadings,
   segments: readonly Segment[],
 ): string[] {
-  const definitions = verifyDefinitions(notes, segments).map(
-    ({ term, definition }) => `**${escapeMarkdown(term)}**: ${escapeMarkdown(definition)}`,
+  const sections = notes.sections.map(({ heading, points }) => {
+    const items = points.map(({ text, segmentIndex }) =>
+      appendTimestamp(escapeMarkdown(text), segments[segmentIndex]),
+    );
+    return formatSection(heading, formatBulletList(items));
+  });
+  const definitions = verifyDefinitions(notes, segments).map(({ term, definition, segmentIndex }) =>
+    appendTimestamp(
+      `**${escapeMarkdown(term)}**: ${escapeMarkdown(definition)}`,
+      segments[segmentIndex],
+    ),
   );
   const questions = notes.reviewQuestions.map(({ question }) => escapeMarkdown(question));
   const answers = notes.reviewQuestions.map(({ answer }) => escapeMarkdown(answer));
   return [
-    ...notes.sections.map(({ heading, points }) => formatSection(heading, renderTextList(points))),
+    ...sections,
     formatSection(headings.definitions, formatBulletList(definitions)),
     formatSection(headings.reviewQuestions, formatNumberedList(questions)),
     formatSection(headings.answers, formatNumberedList(answers)),
