@@ -6,6 +6,7 @@ let stepCount = 0;
 
 await serveTasks(async () => ({
   getPid: async () => process.pid,
+  getEnvironment: async () => ({ ...process.env }),
   exitProcess: async () => process.exit(1),
 
   /** Runs until it is cancelled. */

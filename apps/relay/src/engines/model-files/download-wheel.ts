@@ -3,6 +3,8 @@ import { mkdtemp, readdir, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { createChildEnvironment } from '../../child-environment';
+
 const PROGRESS_INTERVAL_MS = 250;
 
 /** A fixed platform selects the same wheel on every system. pip runs none of a wheel's code. */
@@ -17,6 +19,13 @@ const PIP_DOWNLOAD_ARGUMENTS = [
   '--quiet',
 ];
 
+/** They select the interpreter, the package index, the proxy and the trusted certificates. */
+const PIP_VARIABLE_PATTERNS = [
+  /^(?:PIP_|PYTHON|PYENV_|ASDF_)/,
+  /^(?:HTTPS?|ALL|NO)_PROXY$/i,
+  /^(?:NETRC|SSL_CERT_(?:FILE|DIR)|(?:REQUESTS|CURL)_CA_BUNDLE)$/,
+];
+
 export interface DownloadOptions {
   signal: AbortSignal;
   reportBytes: (downloadedByteCount: number) => void;
@@ -28,7 +37,7 @@ function runPip(requirement: string, directory: string, signal: AbortSignal): Pr
       'python3',
       ['-m', 'pip', ...PIP_DOWNLOAD_ARGUMENTS, '--dest', directory, requirement],
       // pip writes the incomplete file to TMPDIR, where its size gives the progress.
-      { env: { ...process.env, TMPDIR: directory }, signal },
+      { env: { ...createChildEnvironment(PIP_VARIABLE_PATTERNS), TMPDIR: directory }, signal },
       (error, _stdout, stderr) => {
         if (error === null) return resolve();
         const cause = stderr.trim().split('\n').at(-1) || error.message;

@@ -4,6 +4,7 @@ import { type FileHandle, mkdir, mkdtemp, open, rename, rm } from 'node:fs/promi
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
+import { createChildEnvironment } from '../../child-environment';
 import { computeFileSha256 } from './file-checksum';
 
 /** A `.tar.bz2` file that holds one directory called `name`. */
@@ -72,7 +73,9 @@ async function extractArchive(
   const stagingDirectory = await mkdtemp(join(modelsDirectory, '.extract-'));
   try {
     const entryPaths = archive.fileNames.map((fileName) => `${archive.name}/${fileName}`);
-    await promisify(execFile)('tar', ['-xjf', path, '-C', stagingDirectory, ...entryPaths]);
+    await promisify(execFile)('tar', ['-xjf', path, '-C', stagingDirectory, ...entryPaths], {
+      env: createChildEnvironment(),
+    });
     await rename(join(stagingDirectory, archive.name), join(modelsDirectory, archive.name));
   } finally {
     await rm(stagingDirectory, { recursive: true });

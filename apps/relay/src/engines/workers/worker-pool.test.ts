@@ -1,6 +1,8 @@
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 
 import { WorkerPool } from './worker-pool';
+
+vi.stubEnv('RELAY_KEY', 'secret');
 
 const moduleUrl = new URL('../../../../../test/support/fake-worker.ts', import.meta.url);
 const pool = new WorkerPool(1, { moduleUrl, moduleArguments: [], environment: {} });
@@ -35,6 +37,10 @@ test('frees the worker when a running task is cancelled', async () => {
   await cancelTask();
 
   expect(await pool.runTask('getPid', null, FILE_TASK)).toBe(pid);
+});
+
+test("a worker does not inherit the relay's key", async () => {
+  expect(await pool.runTask('getEnvironment', null, FILE_TASK)).not.toHaveProperty('RELAY_KEY');
 });
 
 test('restarts a worker that exits during a task', async () => {

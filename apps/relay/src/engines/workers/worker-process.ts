@@ -1,7 +1,10 @@
 import { type ChildProcess, fork } from 'node:child_process';
 
+import { createChildEnvironment } from '../../child-environment';
 import { RelayError } from '../../relay-error';
 import type { ParentMessage, TaskOptions, WorkerMessage } from './worker-protocol';
+
+const NODE_VARIABLE_PATTERN = /^(?:NODE_(?:ENV|OPTIONS|PATH)|TSX_\w+|ESBUILD_BINARY_PATH)$/;
 
 export interface WorkerOptions {
   /** A module that calls `serveTasks`. */
@@ -30,7 +33,7 @@ export class WorkerProcess {
   constructor({ moduleUrl, moduleArguments, environment }: WorkerOptions) {
     this.child = fork(moduleUrl, moduleArguments, {
       execArgv: ['--import', import.meta.resolve('tsx')],
-      env: { ...process.env, ...environment },
+      env: { ...createChildEnvironment([NODE_VARIABLE_PATTERN]), ...environment },
       serialization: 'advanced',
       // Native libraries can print recognized text, which must not reach the relay's log.
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],

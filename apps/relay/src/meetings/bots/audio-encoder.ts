@@ -5,6 +5,7 @@ import { finished } from 'node:stream/promises';
 
 import type { RecordingChunk, SpeakerTurn } from '@saidso/contracts/bots-chunk';
 
+import { createChildEnvironment } from '../../child-environment';
 import { SAMPLE_RATE } from '../../speech/audio/sample-format';
 
 const ADTS_HEADER_BYTES = 7;
@@ -56,6 +57,7 @@ export class AudioEncoder {
     // Its own process group keeps Ctrl-C from killing it before the relay has flushed it.
     this.ffmpeg = spawn('ffmpeg', ffmpegArguments, {
       stdio: ['pipe', 'pipe', 'ignore'],
+      env: createChildEnvironment(),
       detached: true,
     });
     this.completion = Promise.all([

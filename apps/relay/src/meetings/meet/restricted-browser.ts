@@ -4,6 +4,7 @@ import { createServer } from 'node:net';
 import type { Browser, Page } from 'playwright-core';
 import { z } from 'zod';
 
+import { createChildEnvironment } from '../../child-environment';
 import type { MeetEndpoints } from '../platform-endpoints';
 
 export interface BrowserOptions {
@@ -17,13 +18,11 @@ async function launchBrowser(
 ): Promise<Browser> {
   // Loading Playwright costs time and memory that a relay without Meet calls should not pay.
   const { chromium } = await import('playwright-core');
-  const { PATH, HOME, TMPDIR } = process.env;
   return chromium.launch({
     executablePath,
     // Chromium refuses to start its sandbox as root.
     chromiumSandbox: process.getuid?.() !== 0,
-    // The rest of the environment holds the relay's secrets.
-    env: { PATH, HOME, TMPDIR },
+    env: createChildEnvironment(),
     // The relay closes the browser itself, after it has saved the last audio.
     handleSIGINT: false,
     handleSIGTERM: false,

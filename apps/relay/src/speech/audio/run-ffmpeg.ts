@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import type { FileHandle } from 'node:fs/promises';
 
+import { createChildEnvironment } from '../../child-environment';
 import { RelayError } from '../../relay-error';
 
 /** Excludes playlist formats, with which an upload could make ffmpeg open other files. */
@@ -44,6 +45,7 @@ export async function runFfmpeg(options: FfmpegOptions): Promise<Buffer> {
   const { inputFile, outputFile, outputArguments, signal } = options;
   const child = spawn('ffmpeg', [...INPUT_ARGUMENTS, ...outputArguments], {
     stdio: ['ignore', 'pipe', 'ignore', inputFile.fd, outputFile?.fd ?? 'ignore'],
+    env: createChildEnvironment(),
     signal,
     killSignal: 'SIGKILL',
   });
