@@ -1,4 +1,9 @@
-import type { InsightKind, NotesRequest, NotesResponse } from '@saidso/contracts/analyse';
+import type {
+  AnalysedInsight,
+  InsightKind,
+  NotesRequest,
+  NotesResponse,
+} from '@saidso/contracts/analyse';
 import { formatTimestamp } from '@saidso/contracts/timestamp';
 import type { Block } from '@saidso/core/export/document';
 import { renderMarkdownBlocks } from '@saidso/core/export/render-markdown';
@@ -19,10 +24,12 @@ function createBlocksByHeading({
   insights,
   segments,
 }: NotesRequest): Record<string, Block[]> {
+  const listInsights = (kind: InsightKind): AnalysedInsight[] =>
+    insights.filter((insight) => insight.kind === kind && !insight.suggested);
   const listTexts = (kind: InsightKind): string[] =>
-    insights
-      .filter((insight) => insight.kind === kind && !insight.suggested)
-      .map(({ owner, text }) => (owner ? `${owner}: ${text}` : text));
+    listInsights(kind).map(({ owner, text }) => (owner ? `${owner}: ${text}` : text));
+  const formatStartTime = ({ segmentId }: AnalysedInsight): string =>
+    formatTimestamp(segments.find(({ id }) => id === segmentId)?.startMs ?? 0);
   const summaryBlocks = [createParagraph(summary)];
   switch (noteStyle) {
     case 'general':
@@ -36,7 +43,9 @@ function createBlocksByHeading({
     case 'study':
       return {
         Summary: summaryBlocks,
-        Definitions: createList(listTexts('insight')),
+        Definitions: createList(
+          listInsights('insight').map((insight) => `${insight.text} (${formatStartTime(insight)})`),
+        ),
         'Review questions': createList(['What was the first key point?'], 1),
         Answers: createList(keyPoints.slice(0, 1), 1),
       };
@@ -46,9 +55,9 @@ function createBlocksByHeading({
         Chapters: createList(
           segments.slice(0, 2).map(({ startMs, text }) => `${formatTimestamp(startMs)} ${text}`),
         ),
-        Quotes: listTexts('quote').map((text) => ({
+        Quotes: listInsights('quote').map((quote) => ({
           type: 'quote',
-          blocks: [createParagraph(text)],
+          blocks: [createParagraph(`“${quote.text}” — ${formatStartTime(quote)}`)],
         })),
       };
     case 'followup':

@@ -92,6 +92,10 @@ export function parseMarkdown(markdown: string): Block[] {
   return createBlocks(Lexer.lex(removeControlCharacters(markdown), { gfm: false }));
 }
 
+export function parseInlineMarkdown(markdown: string): Span[] {
+  return createSpans(Lexer.lexInline(markdown, { gfm: false }));
+}
+
 export function createDocument({
   title,
   subtitle,

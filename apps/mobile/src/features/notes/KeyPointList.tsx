@@ -1,20 +1,18 @@
-import type { KeyPoint } from '@saidso/core/conversations/conversation';
+import type { Claim } from '@saidso/adapters/presenters/playable-notes';
 import type { ReactNode } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { ListGroup } from '../../components/ListGroup';
 import { PlayMomentButton } from '../insights/PlayMomentButton';
-import { useKeyPointSegmentsQuery } from './notes-queries';
 
-export function KeyPointList({ keyPoints }: { keyPoints: KeyPoint[] }): ReactNode {
-  const { data: segments } = useKeyPointSegmentsQuery(keyPoints.map(({ segmentId }) => segmentId));
+export function KeyPointList({ keyPoints }: { keyPoints: Claim[] }): ReactNode {
   return (
     <ListGroup>
-      {keyPoints.map(({ text, segmentId }, index) => (
+      {keyPoints.map(({ text, startMs, speaker }) => (
         <PlayMomentButton
-          key={`${segmentId}:${text}`}
-          startMs={segments?.[index]?.startMs ?? null}
-          speaker={segments?.[index]?.speaker ?? null}
+          key={`${startMs}:${text}`}
+          startMs={startMs}
+          speaker={speaker}
           text={text}
           className="gap-1 px-4 py-3"
         >

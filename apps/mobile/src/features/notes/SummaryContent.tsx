@@ -1,5 +1,5 @@
 import type { Conversation } from '@saidso/core/conversations/conversation';
-import type { Insight } from '@saidso/core/insights/insight';
+import type { InsightListItem } from '@saidso/core/insights/insight';
 import { getNotes } from '@saidso/core/notes/notes';
 import { getNotesInputKey, getOverview } from '@saidso/core/notes/notes-input';
 import { containsSpeakerLabel } from '@saidso/core/transcripts/speakers';
@@ -17,12 +17,12 @@ import { SummarySections } from './SummarySections';
 
 interface SummaryContentProps {
   conversation: Conversation;
-  insights: Insight[];
+  insights: InsightListItem[];
 }
 
 export function SummaryContent({ conversation, insights }: SummaryContentProps): ReactNode {
   const { t } = useTranslation('notes');
-  const { id, noteStyle, notesEngine } = conversation;
+  const { id, notesEngine } = conversation;
   const overview = getOverview(conversation, insights);
   const notes = getNotes(conversation, insights);
   const isRefreshing = notes.isStale && !notes.isEdited;
@@ -46,7 +46,12 @@ export function SummaryContent({ conversation, insights }: SummaryContentProps):
         )}
         <NameSpeakersButton conversationId={id} isHidden={!containsSpeakerLabel(notes.markdown)} />
       </View>
-      <SummarySections overview={overview} notes={notes} noteStyle={noteStyle} />
+      <SummarySections
+        conversation={conversation}
+        insights={insights}
+        overview={overview}
+        notes={notes}
+      />
     </ScreenScrollView>
   );
 }

@@ -21,7 +21,7 @@ async function renderConversation(tab: string, agent?: Partial<AgentService>) {
   return { device, services };
 }
 
-async function pressFirstButton(name: string) {
+async function pressFirstButton(name: string | RegExp) {
   await fireEventAsync.press((await screen.findAllByRole('button', { name }))[0]);
 }
 
@@ -41,7 +41,7 @@ describe('insights', () => {
     async (tab) => {
       const { device } = await renderConversation(tab);
 
-      await pressButton(/^Play from 0:07 · Speaker 2/);
+      await pressFirstButton(/^Play from 0:07 · Speaker 2/);
 
       await waitFor(() =>
         expect(device.audioPlayback.status).toMatchObject({ isPlaying: true, positionMs: 7000 }),
@@ -85,10 +85,12 @@ describe('insights', () => {
 });
 
 describe('notes', () => {
-  test('pressing a chapter plays from its time', async () => {
+  test.each([
+    ['show', '## Chapters\n\n- 00:14 **Pricing**'],
+    ['study', '## Topics\n\n- Pricing (0:14)'],
+  ] as const)('pressing a line of %s notes plays from its time', async (noteStyle, styledNotes) => {
     const { device, services, renderRoute } = await startTestApp();
-    const id = await loadSampleConversation(services, { ...LAUNCH_PLANNING, noteStyle: 'show' });
-    const styledNotes = '## Chapters\n\n- 00:14 **Pricing**';
+    const id = await loadSampleConversation(services, { ...LAUNCH_PLANNING, noteStyle });
     await services.stores.conversations.updateConversation(id, { styledNotes });
     await renderRoute(`/conversations/${id}`);
 
