@@ -1,11 +1,12 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, use } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from './Chip';
-import { DateTimeInputContext, type DateTimeInputProps } from './date-time-input-context';
+import type { DateTimeInputProps } from './date-time-input-context';
+import { DateTimeInput } from './DateTimeInput';
 import { FormField, type FormFieldProps } from './FormField';
 import { IconButton } from './IconButton';
 
@@ -28,20 +29,13 @@ export function DateField({
   ...field
 }: DateFieldProps): ReactNode {
   const { t } = useTranslation();
-  const platform = use(DateTimeInputContext);
-  if (!platform) throw new Error('DateField must be rendered inside DateTimeInputContext');
   return (
     <FormField {...field}>
       <View className="flex-row items-center gap-2">
         {value ? (
           <>
             <View className="shrink">
-              <platform.DateTimeInput
-                label={field.label}
-                mode={mode}
-                value={value}
-                onChange={onChange}
-              />
+              <DateTimeInput label={field.label} mode={mode} value={value} onChange={onChange} />
             </View>
             <IconButton
               variant="plain"

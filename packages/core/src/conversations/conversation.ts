@@ -23,6 +23,9 @@ export const QUEUED_STATUSES: readonly ConversationStatus[] = [
   'analysing',
 ];
 
+/** The changes that queue a conversation again. */
+export const PENDING_STATE = { status: 'pending', errorCode: null, errorMsg: null } as const;
+
 export const MAX_CONVERSATION_TITLE_LENGTH = 200;
 
 export const conversationTitleSchema = z.string().trim().min(1).max(MAX_CONVERSATION_TITLE_LENGTH);

@@ -5,10 +5,16 @@ const MIN_EVIDENCE_OVERLAP = 0.6;
 interface Reconciliation {
   idsToDelete: string[];
   insightsToInsert: Insight[];
+  deadlinesToUpdate: Pick<Insight, 'id' | 'deadline'>[];
 }
 
 function hasUserState({ edited, dismissed, taskId }: InsightListItem): boolean {
   return edited || dismissed || taskId !== null;
+}
+
+/** `editInsight` sets `originalText` whichever field changed. Accepting a suggestion does not. */
+function hasUserDeadline({ originalText }: Insight): boolean {
+  return Boolean(originalText);
 }
 
 function hasSameText(existing: Insight, candidate: Insight): boolean {
@@ -51,7 +57,8 @@ function matchInsights(
 /**
  * Replaces a conversation's insights with a new analysis. An insight that was edited, dismissed,
  * quoted or made into a task stays, and its new counterpart is dropped. Any other insight passes
- * its id to its counterpart, so that an open editor still refers to a row.
+ * its id to its counterpart, so that an open editor still refers to a row. Only an edit fixes a
+ * deadline, which otherwise depends on the conversation's date.
  */
 export function reconcileInsights(
   existingInsights: InsightListItem[],
@@ -65,5 +72,8 @@ export function reconcileInsights(
       if (!match) return [insight];
       return hasUserState(match) ? [] : [{ ...insight, id: match.id }];
     }),
+    deadlinesToUpdate: [...matchByNewInsight]
+      .filter(([, match]) => hasUserState(match) && !hasUserDeadline(match))
+      .map(([{ deadline }, { id }]) => ({ id, deadline })),
   };
 }

@@ -1,4 +1,8 @@
-import type { Conversation, ConversationChanges } from '../conversations/conversation';
+import {
+  type Conversation,
+  type ConversationChanges,
+  PENDING_STATE,
+} from '../conversations/conversation';
 import type { Services } from '../services';
 
 function getRestartChanges(conversation: Conversation): ConversationChanges {
@@ -31,9 +35,7 @@ export async function retranscribeConversation(
       ...getRestartChanges(conversation),
       isTranscribed: false,
       requestedLanguage: language,
-      status: 'pending',
-      errorCode: null,
-      errorMsg: null,
+      ...PENDING_STATE,
     });
   });
 }

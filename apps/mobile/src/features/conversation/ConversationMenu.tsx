@@ -1,5 +1,6 @@
 import type { Conversation } from '@saidso/core/conversations/conversation';
 import { router } from 'expo-router';
+import Calendar from 'lucide-react-native/icons/calendar';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Mail from 'lucide-react-native/icons/mail';
@@ -18,10 +19,11 @@ import { ExportIndicator } from '../export/ExportIndicator';
 import { useDocumentExport } from '../export/useDocumentExport';
 import { NotesSheets } from '../notes/NotesSheets';
 import { useNotesDocumentLoader } from '../notes/useNotesDocumentLoader';
+import { ChangeDateSheet } from './ChangeDateSheet';
 import { useDeleteMutation } from './conversation-queries';
 import { RenameSheet } from './RenameSheet';
 
-type SheetName = 'menu' | 'rename' | 'style' | 'share';
+type SheetName = 'menu' | 'rename' | 'date' | 'style' | 'share';
 
 export function ConversationMenu({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation(['conversation', 'common', 'notes', 'share']);
@@ -39,6 +41,7 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
   const hasTranscript = hasNotes || (isTranscribed && status !== 'ready');
   const items: (MenuItem | false)[] = [
     { icon: Pencil, label: t('rename.action'), onPress: () => setActiveSheet('rename') },
+    { icon: Calendar, label: t('date.action'), onPress: () => setActiveSheet('date') },
     {
       icon: NotebookText,
       label: t('notes:style.action'),
@@ -86,6 +89,9 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
         items={items.filter((item) => item !== false)}
       />
       {activeSheet === 'rename' && <RenameSheet conversation={conversation} onClose={closeSheet} />}
+      {activeSheet === 'date' && (
+        <ChangeDateSheet conversation={conversation} onClose={closeSheet} />
+      )}
       <NotesSheets
         conversation={conversation}
         activeSheet={activeSheet}

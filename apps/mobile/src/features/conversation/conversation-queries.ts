@@ -1,3 +1,4 @@
+import { changeConversationDate } from '@saidso/core/conversations/change-conversation-date';
 import type { Conversation } from '@saidso/core/conversations/conversation';
 import { deleteConversation } from '@saidso/core/conversations/delete-conversation';
 import { renameConversation } from '@saidso/core/conversations/rename-conversation';
@@ -24,6 +25,14 @@ export function useConversationQuery(id: string): UseQueryResult<Conversation | 
 export function useRenameMutation(id: string): UseMutationResult<void, Error, string> {
   const services = useServices();
   return useMutation({ mutationFn: (title) => renameConversation(services, id, title) });
+}
+
+export function useChangeDateMutation(id: string): UseMutationResult<void, Error, Date> {
+  const services = useServices();
+  return useMutation({
+    mutationFn: (date) => changeConversationDate(services, id, date),
+    meta: { hasInlineError: true },
+  });
 }
 
 export function useRetryMutation(id: string): UseMutationResult<void, Error, void> {

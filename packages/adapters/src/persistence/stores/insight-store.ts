@@ -92,9 +92,15 @@ export function createInsightStore(database: Database): InsightStore {
     async saveAnalysis(conversationId, { title, insights: newInsights, ...notes }) {
       await database.runTransaction(['conversations', 'insights', 'tasks'], async (transaction) => {
         const existingInsights = await selectInsights(transaction, conversationId);
-        const { idsToDelete, insightsToInsert } = reconcileInsights(existingInsights, newInsights);
+        const { idsToDelete, insightsToInsert, deadlinesToUpdate } = reconcileInsights(
+          existingInsights,
+          newInsights,
+        );
         await transaction.delete(insights).where(inArray(insights.id, idsToDelete));
         await insertRows(transaction, insights, insightsToInsert);
+        for (const { id, deadline } of deadlinesToUpdate) {
+          await transaction.update(insights).set({ deadline }).where(eq(insights.id, id));
+        }
         await transaction
           .update(conversations)
           .set({
