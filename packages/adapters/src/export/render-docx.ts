@@ -23,29 +23,36 @@ const INDENT_TWIPS = 420;
 const RIGHT_TO_LEFT_PATTERN = /^\P{L}*[\u0590-\u08FF]/u;
 
 /** Sizes are in half-points, and spacing is in twips. */
-const STYLES: IStylesOptions = {
-  default: {
-    document: { run: { font: 'Calibri', size: 22 }, paragraph: { spacing: { after: 120 } } },
-    title: { run: { size: 44, bold: true } },
-    heading1: {
-      run: { size: 28, bold: true, color: '2158D6' },
-      paragraph: { keepNext: true, spacing: { before: 320, after: 120 } },
+function createStyles(language: string | null): IStylesOptions {
+  // Word checks spelling against this language.
+  const proofing = language === null ? undefined : { value: language };
+  return {
+    default: {
+      document: {
+        run: { font: 'Calibri', size: 22, language: proofing },
+        paragraph: { spacing: { after: 120 } },
+      },
+      title: { run: { size: 44, bold: true } },
+      heading1: {
+        run: { size: 28, bold: true, color: '2158D6' },
+        paragraph: { keepNext: true, spacing: { before: 320, after: 120 } },
+      },
+      heading2: {
+        run: { size: 24, bold: true },
+        paragraph: { keepNext: true, spacing: { before: 240, after: 80 } },
+      },
     },
-    heading2: {
-      run: { size: 24, bold: true },
-      paragraph: { keepNext: true, spacing: { before: 240, after: 80 } },
-    },
-  },
-  paragraphStyles: [
-    { id: 'Subtitle', name: 'Subtitle', run: { color: '5F6774' } },
-    {
-      id: 'Quote',
-      name: 'Quote',
-      run: { italics: true },
-      paragraph: { indent: { left: INDENT_TWIPS } },
-    },
-  ],
-};
+    paragraphStyles: [
+      { id: 'Subtitle', name: 'Subtitle', run: { color: '5F6774' } },
+      {
+        id: 'Quote',
+        name: 'Quote',
+        run: { italics: true },
+        paragraph: { indent: { left: INDENT_TWIPS } },
+      },
+    ],
+  };
+}
 
 interface BlockContext {
   /** Collects one definition for each list, so that each list is numbered from its own start. */
@@ -111,7 +118,12 @@ function renderBlock(block: Block, context: BlockContext): Paragraph[] {
   }
 }
 
-export async function renderDocx({ title, subtitle, blocks }: ExportDocument): Promise<Uint8Array> {
+export async function renderDocx({
+  title,
+  subtitle,
+  language,
+  blocks,
+}: ExportDocument): Promise<Uint8Array> {
   const context: BlockContext = { numberings: [], listDepth: 0, paragraphOptions: {} };
   const children = [
     createParagraph([{ text: title }], { heading: HeadingLevel.TITLE }),
@@ -122,7 +134,7 @@ export async function renderDocx({ title, subtitle, blocks }: ExportDocument): P
     title,
     creator: 'Saidso',
     lastModifiedBy: 'Saidso',
-    styles: STYLES,
+    styles: createStyles(language),
     numbering: { config: context.numberings },
     sections: [{ children }],
   });

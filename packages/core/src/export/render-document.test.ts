@@ -68,6 +68,10 @@ describe('renderMarkdown', () => {
     expect(renderMarkdown(createNotes(markdown))).toBe(`# Launch\n\nMarch 6\n\n${markdown}\n`);
   });
 
+  test('a line break is a hard break', () => {
+    expect(renderMarkdown(createNotes('Best regards\nPriya'))).toContain('Best regards  \nPriya');
+  });
+
   test('escapes the title', () => {
     expect(renderMarkdown(createNotes('', '![a](b) <i>'))).toContain('# !\\[a\\](b) \\<i\\>');
   });

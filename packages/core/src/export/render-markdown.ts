@@ -14,7 +14,8 @@ function renderBlock(block: Block): string {
     case 'heading':
       return `${'#'.repeat(block.level)} ${block.spans.map(renderSpan).join('')}`;
     case 'paragraph':
-      return block.spans.map(renderSpan).join('');
+      // Without two trailing spaces, a Markdown viewer joins the lines.
+      return block.spans.map(renderSpan).join('').replace(/\n/g, '  \n');
     case 'quote':
       return renderMarkdownBlocks(block.blocks).replace(/^/gm, '> ');
     case 'list':

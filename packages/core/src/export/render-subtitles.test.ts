@@ -53,6 +53,23 @@ test('a long segment becomes consecutive cues', () => {
   ]);
 });
 
+test('SRT wraps a wide cue into two lines of similar length', () => {
+  const text = 'We agreed to keep the current contract until March.';
+
+  expect(renderSrt([{ ...SEGMENT, text }])).toContain(
+    '\nDana: We agreed to keep the\ncurrent contract until March.\n',
+  );
+});
+
+test('text without spaces is split into cues', () => {
+  const text = '来週の会議で予算を決めます。'.repeat(6);
+
+  expect(decodeCueTexts(renderVtt([{ ...SEGMENT, text }]), 'webvtt')).toEqual([
+    text.slice(0, 42),
+    text.slice(42),
+  ]);
+});
+
 test('splitting into cues keeps every word in order', () => {
   fc.assert(
     fc.property(fc.lorem({ maxCount: 200 }), (text) => {
@@ -60,7 +77,7 @@ test('splitting into cues keeps every word in order', () => {
         .trim()
         .split('\n\n');
 
-      expect(cues.map((cue) => cue.split('\n')[2]).join(' ')).toBe(text);
+      expect(cues.flatMap((cue) => cue.split('\n').slice(2)).join(' ')).toBe(text);
     }),
     { seed: 1 },
   );

@@ -2,8 +2,13 @@ import { collapseWhitespace } from '@saidso/contracts/plain-text';
 
 import type { Segment } from '../transcripts/segment';
 
-/** Two lines of 42 characters, the usual limit for subtitles. */
-const MAX_CUE_LENGTH = 84;
+/** The usual limits for subtitles, in Latin characters. */
+const MAX_LINE_WIDTH = 42;
+const MAX_CUE_WIDTH = 2 * MAX_LINE_WIDTH;
+
+/** Kana and Han characters are twice as wide as Latin ones, and have no spaces between words. */
+const WIDE_CHARACTER_PATTERN = /[\u3041-\u30FA\u3400-\u9FFF]/g;
+const BREAK_PATTERN = new RegExp(` |${WIDE_CHARACTER_PATTERN.source}`, 'g');
 
 const VTT_ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
 
@@ -11,19 +16,40 @@ const WORD_JOINER = '\u2060';
 
 type Cue = Pick<Segment, 'startMs' | 'endMs' | 'speaker' | 'text'>;
 
-/** Splits at spaces into cues of similar length. Segments have no word times, so these are interpolated. */
+function getTextWidth(text: string): number {
+  return text.length + (text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0);
+}
+
+/** Returns the offsets at which `text` can be split, in ascending order. */
+function listBreakOffsets(text: string): number[] {
+  return [...text.matchAll(BREAK_PATTERN)].map(({ index }) => index).filter((offset) => offset > 0);
+}
+
+/** Splits wide text into two lines of similar length, because video editors do not wrap a cue. */
+function wrapCueText(text: string): string {
+  const middle = text.length / 2;
+  const [offset] = listBreakOffsets(text).sort(
+    (first, second) => Math.abs(first - middle) - Math.abs(second - middle),
+  );
+  if (offset === undefined || getTextWidth(text) <= MAX_LINE_WIDTH) return text;
+  return `${text.slice(0, offset).trim()}\n${text.slice(offset).trim()}`;
+}
+
+/** Splits a segment into cues of similar length. Segments have no word times, so these are interpolated. */
 function splitIntoCues(segment: Cue): Cue[] {
   const text = collapseWhitespace(segment.text);
   const speaker = segment.speaker && collapseWhitespace(segment.speaker);
-  const targetLength = text.length / Math.ceil(text.length / MAX_CUE_LENGTH);
+  const cueCount = Math.ceil(getTextWidth(text) / MAX_CUE_WIDTH);
+  const breakOffsets = listBreakOffsets(text);
   const getTimeMs = (offset: number): number =>
     Math.round(segment.startMs + ((segment.endMs - segment.startMs) * offset) / text.length);
 
   const cues: Cue[] = [];
   let start = 0;
   while (start < text.length) {
-    const spaceIndex = text.indexOf(' ', Math.max(start + 1, (cues.length + 1) * targetLength));
-    const end = spaceIndex === -1 ? text.length : spaceIndex;
+    // The cue must contain more than the space at `start`.
+    const minEnd = Math.max(start + 2, Math.floor(((cues.length + 1) * text.length) / cueCount));
+    const end = breakOffsets.find((offset) => offset >= minEnd) ?? text.length;
     cues.push({
       startMs: getTimeMs(start),
       endMs: getTimeMs(end),
@@ -60,7 +86,7 @@ export function renderSrt(segments: Cue[]): string {
     .map((cue, index, cues) => {
       const isNewSpeaker = cue.speaker && cue.speaker !== cues[index - 1]?.speaker;
       const text = isNewSpeaker ? `${cue.speaker}: ${cue.text}` : cue.text;
-      return `${index + 1}\n${formatCueTiming(cue, ',')}\n${escapeSrtText(text)}\n\n`;
+      return `${index + 1}\n${formatCueTiming(cue, ',')}\n${escapeSrtText(wrapCueText(text))}\n\n`;
     })
     .join('');
 }
