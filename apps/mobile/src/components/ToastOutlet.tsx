@@ -16,18 +16,18 @@ export function ToastOutlet({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }): R
   const outletId = useId();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
-  const toast = useToastStore((state) =>
-    state.outletIds.at(-1) === outletId ? state.toast : null,
-  );
+  const toast = useToastStore((state) => state.toast);
+  const isVisibleOutlet = useToastStore((state) => state.outletIds.at(-1) === outletId);
 
   useEffect(() => registerOutlet(outletId), [outletId]);
+  // A covered outlet keeps its timer, so that opening a sheet does not prolong the toast.
   useEffect(() => {
     if (!toast) return undefined;
     const timer = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
+  if (!toast || !isVisibleOutlet) return null;
   const { message, action } = toast;
   return (
     <View
