@@ -36,6 +36,7 @@ export function Chip({
         className={mergeClasses(
           'min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1',
           isSelected ? 'border-primary bg-primary-fill' : 'border-border bg-control',
+          trailingIcon && 'gap-1 pr-2.5',
         )}
       >
         {icon && <ThemedIcon icon={icon} color={color} size={14} />}

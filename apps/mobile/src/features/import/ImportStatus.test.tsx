@@ -66,7 +66,7 @@ test('a damaged file says how much was read', async () => {
 
 test('a file recorded on an earlier day opens from its notice', async () => {
   await importFile('Planning 2030-02-11.flac', FLAC_FILE);
-  await screen.findByText('Listed under the day it was recorded: Mon, Feb 11.');
+  await screen.findByText("Recorded Mon, Feb 11, so it's listed under that day.");
   await screen.findByText('Ready');
 
   await pressButton('Open');

@@ -25,33 +25,32 @@ export function NotesToolbar({ conversation }: { conversation: Conversation }): 
   const closeSheet = (): void => setActiveSheet(null);
   const style = t(`common:noteStyles.${noteStyle}`);
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row flex-wrap items-center">
       <Chip
         label={style}
         aria-label={t('style.current', { style })}
         trailingIcon={ChevronDown}
         onPress={() => setActiveSheet('style')}
-        className="mr-auto shrink"
       />
-      {isBusy && <ExportIndicator />}
-      <IconButton
-        icon={Pencil}
-        label={t('editor.title')}
-        disabled={isBusy}
-        onPress={() => router.navigate({ pathname: '/notes/[id]', params: { id } })}
-      />
-      <IconButton
-        icon={Mail}
-        label={t('share:email.shortcut')}
-        disabled={isBusy}
-        onPress={documentExport.emailDocument}
-      />
-      <IconButton
-        icon={Share}
-        label={t('share')}
-        disabled={isBusy}
-        onPress={() => setActiveSheet('share')}
-      />
+      <View className="ml-auto flex-row gap-1 pl-1">
+        <IconButton
+          icon={Pencil}
+          label={t('editor.title')}
+          disabled={isBusy}
+          onPress={() => router.navigate({ pathname: '/notes/[id]', params: { id } })}
+        />
+        <IconButton
+          icon={Mail}
+          label={t('share:email.shortcut')}
+          disabled={isBusy}
+          onPress={documentExport.emailDocument}
+        />
+        {isBusy ? (
+          <ExportIndicator />
+        ) : (
+          <IconButton icon={Share} label={t('share')} onPress={() => setActiveSheet('share')} />
+        )}
+      </View>
       <NotesSheets
         conversation={conversation}
         activeSheet={activeSheet}
