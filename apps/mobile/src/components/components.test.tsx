@@ -1,4 +1,4 @@
-import { fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { AccessibilityInfo, Modal, Platform, Text } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
@@ -10,6 +10,8 @@ import { BottomSheet } from './BottomSheet';
 import { FormField } from './FormField';
 import { FormSheet } from './FormSheet';
 import { KeyboardHeightProvider, useKeyboardHeight } from './KeyboardHeightProvider';
+import { showToast } from './toast-store';
+import { ToastOutlet } from './ToastOutlet';
 
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
@@ -45,6 +47,24 @@ test("a field's error is announced only on iOS", () => {
   render(<FormField label="Title" error="Enter a title" />);
 
   expect(jest.mocked(AccessibilityInfo).announceForAccessibility.mock.calls).toEqual(expectedCalls);
+});
+
+test('a second outlet does not prolong a toast', async () => {
+  jest.useFakeTimers();
+  render(<ToastOutlet />, { wrapper: Providers });
+  act(() => showToast({ message: 'Dismissed' }));
+  await act(() => jest.advanceTimersByTimeAsync(5_000));
+
+  screen.rerender(
+    <>
+      <ToastOutlet />
+      <ToastOutlet edge="top" />
+    </>,
+  );
+  await act(() => jest.advanceTimersByTimeAsync(1_000));
+  jest.useRealTimers();
+
+  expect(screen.queryByText('Dismissed')).toBeNull();
 });
 
 test('useKeyboardHeight returns 0 after the keyboard hides', async () => {
