@@ -13,6 +13,7 @@ import { PlayerBar } from '../player/PlayerBar';
 import { SavedPlaybackPosition } from '../player/SavedPlaybackPosition';
 import { ConversationTasksTab } from '../tasks/ConversationTasksTab';
 import { TranscriptTab } from '../transcript/TranscriptTab';
+import { AnalysisFailure } from './AnalysisFailure';
 import {
   CONVERSATION_TABS,
   type ConversationTab,
@@ -50,6 +51,7 @@ export function ConversationDetail({ conversation }: { conversation: Conversatio
           </View>
         </>
       )}
+      <AnalysisFailure conversation={conversation} />
       <View className="min-h-[20%] flex-1">
         <TabContent conversation={conversation} />
       </View>

@@ -1,3 +1,4 @@
+import { getDisplayStatus } from '@saidso/adapters/presenters/conversation-status';
 import { formatDateTime } from '@saidso/adapters/presenters/format-time';
 import type { Conversation } from '@saidso/core/conversations/conversation';
 import type { ReactNode } from 'react';
@@ -12,7 +13,7 @@ import { StatusBadge } from './StatusBadge';
 export function ConversationMetadata({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation('conversation');
   const now = useServices().device.clock.getCurrentTime();
-  const { createdAt, source, format, status } = conversation;
+  const { createdAt, source, format } = conversation;
   return (
     <View className="flex-row items-center gap-1 px-4 pb-2">
       <View className="flex-1 flex-row flex-wrap gap-x-2">
@@ -23,7 +24,7 @@ export function ConversationMetadata({ conversation }: { conversation: Conversat
           {t(`source.${source}`, { audioFormat: format })}
         </AppText>
       </View>
-      <StatusBadge status={status} />
+      <StatusBadge status={getDisplayStatus(conversation)} />
     </View>
   );
 }

@@ -1,3 +1,7 @@
+import {
+  getDisplayStatus,
+  TONE_BY_DISPLAY_STATUS,
+} from '@saidso/adapters/presenters/conversation-status';
 import type { Conversation } from '@saidso/core/conversations/conversation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +21,10 @@ export function FailureBanner({ conversation }: { conversation: Conversation }):
   const retryMutation = useRetryMutation(id);
   const retranscribeMutation = useRetranscribeMutation(id);
   return (
-    <Banner tone="danger" message={describeErrorCode(errorCode ?? 'unexpected')}>
+    <Banner
+      tone={TONE_BY_DISPLAY_STATUS[getDisplayStatus(conversation)]}
+      message={describeErrorCode(errorCode ?? 'unexpected')}
+    >
       <Button
         size="compact"
         label={t('common:retry')}
@@ -34,7 +41,7 @@ export function FailureBanner({ conversation }: { conversation: Conversation }):
         />
       )}
       {(errorCode === 'unsupported_language' || errorCode === 'language_model_required') && (
-        <LanguageSetupButton />
+        <LanguageSetupButton needsSpeechModel={errorCode === 'unsupported_language'} />
       )}
       {errorCode === 'invalid_relay_key' && <RelaySettingsButton />}
       {conversation.isRetranscribing && <KeepTranscriptButton conversationId={id} />}

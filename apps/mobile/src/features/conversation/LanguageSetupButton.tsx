@@ -10,17 +10,23 @@ import { Card } from '../../components/Card';
 import { useServices } from '../../providers/services-context';
 
 /** `docs/relay.md` gives the same settings under "Other languages". */
-const SETUP_STEPS = [
-  { name: 'speech', setting: 'SPEECH_MODEL=sherpa-onnx-whisper-turbo' },
-  { name: 'notes', setting: 'LANGUAGE_MODEL=modelscope.cn/Qwen/Qwen3-4B-GGUF' },
-] as const;
+const SPEECH_STEP = { name: 'speech', setting: 'SPEECH_MODEL=sherpa-onnx-whisper-turbo' } as const;
+const NOTES_STEP = {
+  name: 'notes',
+  setting: 'LANGUAGE_MODEL=modelscope.cn/Qwen/Qwen3-4B-GGUF',
+} as const;
 
 /** Opens the relay settings that a language other than English requires. */
-export function LanguageSetupButton(): ReactNode {
+export function LanguageSetupButton({
+  needsSpeechModel,
+}: {
+  needsSpeechModel: boolean;
+}): ReactNode {
   const { t } = useTranslation('conversation', { keyPrefix: 'languageSetup' });
   const { shareSheet } = useServices().device;
   const [isOpen, setIsOpen] = useState(false);
-  const steps = SETUP_STEPS.map(({ name, setting }) => ({
+  const requiredSteps = needsSpeechModel ? [SPEECH_STEP, NOTES_STEP] : [NOTES_STEP];
+  const steps = requiredSteps.map(({ name, setting }) => ({
     title: t(`${name}Title`),
     hint: t(`${name}Hint`),
     setting,
@@ -43,7 +49,7 @@ export function LanguageSetupButton(): ReactNode {
       <BottomSheet
         isOpen={isOpen}
         title={t('title')}
-        description={t('hint')}
+        description={t('hint', { count: steps.length })}
         action={{ icon: Share, label: t('share'), onPress: shareMutation.mutate }}
         onClose={() => setIsOpen(false)}
       >

@@ -25,7 +25,9 @@ function QueueStatus({ conversation }: StatusProps): ReactNode {
   const { queue } = useServices();
   const waitReason = useStore(queue.state, (state) => state.waitReason);
 
-  if (status === 'failed') return <FailureBanner conversation={conversation} />;
+  // `AnalysisFailure` shows a failure after the transcription.
+  if (status === 'failed')
+    return !conversation.isTranscribed && <FailureBanner conversation={conversation} />;
   if (status === 'pending' && waitReason) {
     return (
       <Banner

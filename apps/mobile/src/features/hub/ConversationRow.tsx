@@ -1,3 +1,4 @@
+import { getDisplayStatus } from '@saidso/adapters/presenters/conversation-status';
 import { INSIGHT_KINDS } from '@saidso/contracts/analyse';
 import type { SearchResult } from '@saidso/core/search/search-conversations';
 import type { CalendarDate } from '@saidso/core/time/calendar-date';
@@ -34,7 +35,7 @@ export const ConversationRow = memo(function ConversationRow({
 }: ConversationRowProps): ReactNode {
   const { t } = useTranslation('hub');
   const { recorder } = useServices();
-  const { id, title, status, insightCounts } = conversation;
+  const { id, title, insightCounts } = conversation;
   const insightKinds = INSIGHT_KINDS.filter((kind) => insightCounts[kind]);
 
   function openRow(): void {
@@ -46,7 +47,7 @@ export const ConversationRow = memo(function ConversationRow({
 
   return (
     <PressableCard className="mb-2 gap-1" onPress={openRow}>
-      <AccessoryRow accessory={<StatusBadge status={status} />}>
+      <AccessoryRow accessory={<StatusBadge status={getDisplayStatus(conversation)} />}>
         <HighlightedText
           variant="rowTitle"
           numberOfLines={2}

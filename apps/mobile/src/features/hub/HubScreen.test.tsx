@@ -89,18 +89,40 @@ test('a pending row says why it waits', async () => {
   expect(await screen.findByRole('button', { name: /You're offline/ })).toBeOnTheScreen();
 });
 
-test('a row that failed for its language leads to the relay setting', async () => {
+async function renderHubWithoutLanguageModel() {
   const error = new AppError('language_model_required', 'language is de');
   const { services, renderRoute } = await startTestApp({
     agent: { analyseTranscript: () => Promise.reject(error) },
   });
   await loadSampleConversation(services, LAUNCH_PLANNING);
   await renderRoute('/');
+}
 
-  await pressButton(/can only write notes in English/);
-  await pressButton('Set up other languages');
+describe('a transcript whose language needs a language model', () => {
+  test('is labelled "No notes"', async () => {
+    await renderHubWithoutLanguageModel();
 
-  expect(await screen.findByText(/^LANGUAGE_MODEL=/)).toBeOnTheScreen();
+    expect(await screen.findByText('No notes')).toBeOnTheScreen();
+  });
+
+  test('leads to the one missing relay setting', async () => {
+    await renderHubWithoutLanguageModel();
+
+    await pressButton(/Your transcript is ready/);
+    await pressButton('Set up other languages');
+
+    expect(await screen.findByText(/^\w+_MODEL=/)).toHaveTextContent(/^LANGUAGE_MODEL=/);
+  });
+
+  test('has no banner in the Transcript tab', async () => {
+    await renderHubWithoutLanguageModel();
+
+    await pressButton(/Your transcript is ready/);
+    await pressButton('Read the transcript');
+
+    await screen.findByText(/We decided to move the launch/);
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
 });
 
 test("a search result opens the transcript's search with the same text", async () => {

@@ -1,3 +1,7 @@
+import {
+  getDisplayStatus,
+  TONE_BY_DISPLAY_STATUS,
+} from '@saidso/adapters/presenters/conversation-status';
 import type { ConversationListItem } from '@saidso/core/conversations/conversation-store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +33,11 @@ export function RowStatus({ conversation }: { conversation: ConversationListItem
       return <ProcessingProgress conversationId={id} status={status} />;
     case 'failed':
       return (
-        <AppText variant="caption" color="danger" numberOfLines={2}>
+        <AppText
+          variant="caption"
+          color={TONE_BY_DISPLAY_STATUS[getDisplayStatus(conversation)]}
+          numberOfLines={2}
+        >
           {describeErrorCode(errorCode ?? 'unexpected')}
         </AppText>
       );
