@@ -1,6 +1,7 @@
 import type { AgentService } from '@saidso/core/agent/agent-service';
+import { changeConversationDate } from '@saidso/core/conversations/change-conversation-date';
 import { AppError } from '@saidso/core/errors/app-error';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
 import { loadSampleConversation } from '../../../../../dev/samples/load-sample-library';
@@ -18,7 +19,7 @@ async function renderConversation(tab: string, agent?: Partial<AgentService>) {
   const { device, services, renderRoute } = await startTestApp({ agent });
   const id = await loadSampleConversation(services, LAUNCH_PLANNING);
   await renderRoute(`/conversations/${id}?tab=${tab}`);
-  return { device, services };
+  return { device, services, id };
 }
 
 async function pressFirstButton(name: string | RegExp) {
@@ -146,6 +147,22 @@ describe('notes', () => {
     );
     await waitFor(() => expect(screen.queryByLabelText('Getting it ready…')).toBeNull());
     expect(device.shareSheet.files).toEqual([]);
+  });
+
+  test('notes with the deadlines of a previous date need confirmation', async () => {
+    const { device, services, id } = await renderConversation('summary');
+    jest
+      .spyOn(services.agent, 'getHealth')
+      .mockRejectedValue(new AppError('offline', 'No network'));
+    await act(async () => {
+      await changeConversationDate(services, id, new Date(2020, 2, 3));
+      await services.queue.waitUntilIdle();
+    });
+
+    await selectMenuItem('Export PDF');
+
+    await waitFor(() => expect(device.shareSheet.files).toHaveLength(1));
+    expect(device.dialogs.requests).toMatchObject([{ title: 'These notes are out of date' }]);
   });
 });
 

@@ -12,13 +12,10 @@ export function useNotesDocumentLoader(conversationId: string): DocumentLoader {
   const { t } = useTranslation(['share', 'common']);
   const services = useServices();
 
-  function confirmStaleNotes(failureReason: string | null): Promise<boolean> {
+  function confirmStaleNotes(message: string): Promise<boolean> {
     return services.device.dialogs.requestConfirmation({
       title: t('staleNotes.title'),
-      message:
-        failureReason === null
-          ? t('staleNotes.edited')
-          : t('staleNotes.failed', { reason: failureReason }),
+      message,
       confirmLabel: t('staleNotes.confirm'),
       cancelLabel: t('common:cancel'),
     });
@@ -31,7 +28,15 @@ export function useNotesDocumentLoader(conversationId: string): DocumentLoader {
     );
     const { conversation, insights } = await loadAnalysis(services, conversationId);
     const { markdown, isStale } = getNotes(conversation, insights);
-    if (isStale && !(await confirmStaleNotes(failureReason))) return null;
+    if (isStale) {
+      const message =
+        failureReason === null
+          ? t('staleNotes.edited')
+          : t('staleNotes.failed', { reason: failureReason });
+      if (!(await confirmStaleNotes(message))) return null;
+    } else if (conversation.status !== 'ready') {
+      if (!(await confirmStaleNotes(t('staleNotes.unanalysed')))) return null;
+    }
     return createNotesDocument(conversation, markdown);
   };
 }
