@@ -68,6 +68,20 @@ test('edited notes outlast a change of style, and are what is shared', async ({ 
   );
 });
 
+test('a definition still plays after a line is added to the notes', async ({ page }) => {
+  await getButton(page, /Memory and learning/).click();
+  await getButton(page, 'Edit notes').click();
+  const editor = page.getByRole('textbox', { name: 'Notes' });
+  await editor.fill((await editor.inputValue()).replace('\n- ', '\n- Revise at 9:30 am\n- '));
+  await getButton(page, 'Save').click();
+
+  await getButton(page, /^Play from \d+:\d\d: /)
+    .first()
+    .click();
+
+  await expect(getButton(page, 'Pause')).toBeVisible();
+});
+
 test('leaving the notes editor asks before it discards text', async ({ page }) => {
   await getButton(page, /Northwind/).click();
   await getButton(page, 'Edit notes').click();
