@@ -1,3 +1,4 @@
+import { collapseWhitespace, truncateText } from '@saidso/contracts/plain-text';
 import type { z } from 'zod';
 
 import { RelayError } from '../../relay-error';
@@ -9,6 +10,8 @@ import {
   ANALYSIS_PROMPT,
   DECISION_REVIEW_PROMPT,
   MAX_INSIGHTS_PER_PART,
+  MAX_SUMMARY_LENGTH,
+  MAX_TITLE_LENGTH,
   OVERVIEW_PROMPT,
 } from './prompts';
 import { formatTranscriptLines } from './split-input';
@@ -20,15 +23,23 @@ type PartAnalysis = z.output<typeof ANALYSIS_PROMPT.schema>;
 type GeneratedInsight = PartAnalysis['insights'][number];
 type Overview = z.output<typeof OVERVIEW_PROMPT.schema>;
 
-/** A full list of distinct insights may have had no room for more, so each half is read again. */
+function isTruncationError(error: unknown): boolean {
+  return error instanceof RelayError && error.code === 'model_output_truncated';
+}
+
+/** A reply that ran out of tokens or filled its list had no room for more, so each half is read again. */
 async function analysePart(
   runner: PromptRunner,
   lines: readonly string[],
 ): Promise<PartAnalysis[]> {
-  const analysis = await runner.runPrompt(ANALYSIS_PROMPT, lines);
-  const isFull =
-    new Set(analysis.insights.map((insight) => insight.evidence)).size === MAX_INSIGHTS_PER_PART;
-  if (!isFull || lines.length < MIN_DIVISIBLE_LINE_COUNT) return [analysis];
+  const isDivisible = lines.length >= MIN_DIVISIBLE_LINE_COUNT;
+  try {
+    const analysis = await runner.runPrompt(ANALYSIS_PROMPT, lines);
+    const distinctTexts = new Set(analysis.insights.map(({ evidence, text }) => evidence + text));
+    if (!isDivisible || distinctTexts.size < MAX_INSIGHTS_PER_PART) return [analysis];
+  } catch (error) {
+    if (!isDivisible || !isTruncationError(error)) throw error;
+  }
   const middleIndex = Math.floor(lines.length / 2);
   return [
     ...(await analysePart(runner, lines.slice(0, middleIndex + 1))),
@@ -54,7 +65,7 @@ async function combineOverviews(
   return combineOverviews(runner, combinedOverviews);
 }
 
-/** Finds the decisions that a later part of the transcript changed, which no single part shows. */
+/** Finds the decisions that were later changed or turned down, perhaps in another part. */
 async function findReplacedDecisions(
   runner: PromptRunner,
   insights: readonly GeneratedInsight[],
@@ -66,9 +77,15 @@ async function findReplacedDecisions(
   return reviews
     .flatMap((review) => review.replacements)
     .filter(
-      ({ earlierIndex, laterIndex }) => earlierIndex < laterIndex && laterIndex < outcomes.length,
+      ({ earlierIndex, laterIndex }) =>
+        earlierIndex < laterIndex && outcomes[laterIndex]?.isCertain,
     )
     .flatMap(({ earlierIndex }) => outcomes[earlierIndex] ?? []);
+}
+
+/** A model's text for a quote may be empty or a comment, which would fail the check for support. */
+function replaceQuoteText(insight: GeneratedInsight): GeneratedInsight {
+  return insight.kind === 'quote' ? { ...insight, text: insight.evidence } : insight;
 }
 
 export async function generateAnalysis(
@@ -85,17 +102,19 @@ export async function generateAnalysis(
   }
 
   const insights = filterSupportedClaims(
-    analyses.flatMap((analysis) => analysis.insights),
+    analyses.flatMap((analysis) => analysis.insights).map(replaceQuoteText),
     new EvidenceIndex(segments),
   );
+  const needsReview = analyses.length > 1 || insights.some(({ kind }) => kind === 'rejected');
   const replacedDecisions = new Set(
-    analyses.length > 1 ? await findReplacedDecisions(runner, insights) : [],
+    needsReview ? await findReplacedDecisions(runner, insights) : [],
   );
   const { title, summary } = await combineOverviews(runner, analyses);
   const keyPointsPerPart = Math.ceil(TARGET_KEY_POINT_COUNT / analyses.length);
   return {
-    title,
-    summary,
+    // The grammar ends a string at its maximum length, even in the middle of a word.
+    title: collapseWhitespace(truncateText(title, MAX_TITLE_LENGTH - 1)),
+    summary: collapseWhitespace(truncateText(summary, MAX_SUMMARY_LENGTH - 1)),
     keyPoints: analyses.flatMap((analysis) => analysis.keyPoints.slice(0, keyPointsPerPart)),
     insights: insights
       .filter((insight) => !replacedDecisions.has(insight))

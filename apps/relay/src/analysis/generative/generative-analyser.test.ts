@@ -98,6 +98,7 @@ test.each([
     'whose text its evidence does not support',
     createInsight('move the launch', { text: 'Close the Paris office.' }),
   ],
+  ['whose evidence leaves out a negation', createInsight('afford that')],
   ['that the model marks as rejected', createInsight('hire an agency', { kind: 'rejected' })],
 ])('drops an item %s', async (_name, insight) => {
   expect(await verifyModelInsights(insight)).toEqual([]);
@@ -141,6 +142,60 @@ test('overrides a wrong owner and a computed deadline with what was spoken', asy
     }),
   );
   expect(followUp).toMatchObject({ owner: 'Ben', deadline: '2027-03-05' });
+});
+
+test('finds evidence that was copied with its line label', async () => {
+  expect(
+    await verifyModelInsights(createInsight(`[0] ${MEETING[0]}`, { text: 'Move the launch.' })),
+  ).toHaveLength(1);
+});
+
+test('keeps a quote whose text is empty', async () => {
+  const quote = createInsight("we can't afford that", { kind: 'quote', text: '' });
+  expect(await verifyModelInsights(quote)).toHaveLength(1);
+});
+
+test('takes the owner from the words just before the evidence', async () => {
+  const [followUp] = await verifyModelInsights(
+    createInsight('send the budget', { kind: 'followup', owner: 'Ana' }),
+  );
+  expect(followUp.owner).toBe('Ben');
+});
+
+test("prefers the evidence's deadline to one that was spoken nearby", async () => {
+  const [followUp] = await verifyModelInsights(
+    createInsight("I'll send the budget by Friday", { kind: 'followup', deadline: 'March 14th' }),
+  );
+  expect(followUp.deadline).toBe('2027-03-05');
+});
+
+test('drops a decision that the same part turns down', async () => {
+  replies.replacements = () => ({ replacements: [{ earlierIndex: 0, laterIndex: 1 }] });
+  const insights = await verifyModelInsights(
+    createInsight('Should we also hire'),
+    createInsight("we can't afford that", { kind: 'rejected' }),
+  );
+  expect(insights).toEqual([]);
+});
+
+test('ends a title that reached its maximum length at a whole word', async () => {
+  replies.insights = () => ({ ...createPartReply([]), title: 'Launch '.repeat(9).slice(0, 60) });
+  expect((await analyseLines(MEETING)).title).toMatch(/ Launch…$/);
+});
+
+test('reads a part again in halves when the reply runs out of tokens', async () => {
+  replies.insights = (input) =>
+    input.split('\n').length > 10 ? createChatResponse('{', 'length') : reportDecisions(input);
+  const { insights } = await analyseLines([...MEETING, ...FILLER_LINES.slice(0, 12)]);
+  expect(insights).toHaveLength(1);
+});
+
+test('drops a chapter that starts outside the part that the model read', async () => {
+  replies.chapters = (input) => ({
+    chapters: [{ segmentIndex: input.startsWith('[0]') ? 0 : 1, title: 'Rain', summary: 'Wet.' }],
+  });
+  const { styledNotes } = await analyseLines(FILLER_LINES, { noteStyle: 'show' });
+  expect(styledNotes).toMatch(/## Chapters\n\n- 00:00 [^\n]+$/);
 });
 
 test('keeps spoken instructions out of the system message', async () => {

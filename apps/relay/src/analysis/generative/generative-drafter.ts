@@ -17,7 +17,7 @@ import { generateAnalysis } from './generate-analysis';
 import { generateStudyNotes } from './generate-study-notes';
 import { PromptRunner } from './prompt-runner';
 import { CHAPTERS_PROMPT, FOLLOW_UP_PROMPT, HEADINGS_PROMPT } from './prompts';
-import { formatTranscriptLines } from './split-input';
+import { formatTranscriptLines, includesSegment } from './split-input';
 
 const LANGUAGE_SAMPLE_LINE_COUNT = 4;
 const MESSAGE_INSIGHT_KINDS = ['decision', 'question', 'followup'] as const;
@@ -52,12 +52,17 @@ export class GenerativeDrafter implements Drafter {
     return generateStudyNotes(this.runner, this.request.segments);
   }
 
+  /** Drops a chapter that starts outside the part that the model read, since its time is invented. */
   async draftChapters(): Promise<Chapter[]> {
-    const parts = await this.runner.runPromptInParts(
-      CHAPTERS_PROMPT,
-      formatTranscriptLines(this.request.segments),
-    );
-    return parts.flatMap((part) => part.chapters);
+    const lines = formatTranscriptLines(this.request.segments);
+    const chapters: Chapter[] = [];
+    for (const part of await this.runner.splitInput(CHAPTERS_PROMPT, lines)) {
+      const reply = await this.runner.runPrompt(CHAPTERS_PROMPT, part);
+      chapters.push(
+        ...reply.chapters.filter(({ segmentIndex }) => includesSegment(part, segmentIndex)),
+      );
+    }
+    return chapters;
   }
 
   /** Writes from the analysis instead of the transcript, so that the user's edits apply. */

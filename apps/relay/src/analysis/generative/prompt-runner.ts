@@ -1,3 +1,4 @@
+import { collapseWhitespace } from '@saidso/contracts/plain-text';
 import type { z } from 'zod';
 
 import type { LanguageModel, ObjectRequest } from '../../engines/language-model';
@@ -28,7 +29,9 @@ export class PromptRunner {
     prompt: Prompt<Schema>,
     part: readonly string[],
   ): Promise<z.output<Schema>> {
-    return this.model.generateObject({ ...this.buildRequest(prompt), input: part.join('\n') });
+    // Without line breaks of its own, an item's text cannot pose as another item.
+    const input = part.map(collapseWhitespace).join('\n');
+    return this.model.generateObject({ ...this.buildRequest(prompt), input });
   }
 
   /** Parts run one at a time, so that a long conversation leaves the model free between them. */

@@ -21,6 +21,8 @@ export interface Prompt<Schema extends z.ZodType> {
 }
 
 export const MAX_INSIGHTS_PER_PART = 16;
+export const MAX_SUMMARY_LENGTH = 700;
+export const MAX_TITLE_LENGTH = 60;
 
 const TRANSCRIPT_FORMAT =
   'The input is a transcript, or a part of one. Each line is "[segmentIndex] speaker: text".';
@@ -28,7 +30,8 @@ const TRANSCRIPT_FORMAT =
 // Evidence precedes text, so that the model copies the words before it interprets them.
 const claimSchema = z.object({
   segmentIndex: segmentIndexSchema,
-  evidence: z.string().max(300).describe('Consecutive words copied exactly from that line'),
+  // Room for a whole line: evidence that the grammar ends in mid-word matches nothing.
+  evidence: z.string().max(500).describe('Consecutive words copied exactly from that line'),
   text: z.string().max(240).describe('One sentence that is clear without the transcript'),
 });
 
@@ -44,8 +47,16 @@ const insightSchema = claimSchema.extend({
 });
 
 const overviewSchema = z.object({
-  summary: z.string().min(1).max(700).describe('Two to four sentences, with the outcome first'),
-  title: z.string().min(1).max(60).describe('Three to seven words that name the subject'),
+  summary: z
+    .string()
+    .min(1)
+    .max(MAX_SUMMARY_LENGTH)
+    .describe('Two to four sentences, with the outcome first'),
+  title: z
+    .string()
+    .min(1)
+    .max(MAX_TITLE_LENGTH)
+    .describe('Three to seven words that name the subject'),
 });
 
 export const ANALYSIS_PROMPT = {
@@ -75,7 +86,7 @@ export const OVERVIEW_PROMPT = {
 };
 
 export const DECISION_REVIEW_PROMPT = {
-  task: 'The input lists what was decided or rejected in one conversation, in spoken order. Each line is "[index] kind: text". List each decision that a later line changes, cancels or repeats. Most inputs have none.',
+  task: 'The input lists what was decided or rejected in one conversation, in spoken order. Each line is "[index] kind: text". List each decision that a later line changes, cancels, or repeats with all its details. Most inputs have none.',
   schema: z.object({
     replacements: z
       .array(

@@ -17,6 +17,10 @@ export function formatTranscriptLines(segments: readonly Segment[]): string[] {
   });
 }
 
+export function includesSegment(lines: readonly string[], segmentIndex: number): boolean {
+  return lines.some((line) => line.startsWith(`[${segmentIndex}] `));
+}
+
 export function countLineTokens(lines: readonly string[]): number {
   return lines.reduce((sum, line) => sum + estimateTokenCount(`${line}\n`), 0);
 }

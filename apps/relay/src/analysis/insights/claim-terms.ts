@@ -17,6 +17,7 @@ const IGNORED_WORDS = new Set(
 );
 
 const NEGATION_PATTERN = /\b(?:not|no|never|against)\b|n['’]t\b/i;
+const ORDINAL_PATTERN = /(?:st|second|\dnd|rd|th)$/;
 
 export interface ClaimTerms {
   /** The stems that say what the claim is about. */
@@ -25,6 +26,7 @@ export interface ClaimTerms {
   valueTerms: Set<string>;
   /** The text from the first of those to the last. */
   valueText: string;
+  hasDate: boolean;
   isNegated: boolean;
 }
 
@@ -66,6 +68,7 @@ export function extractClaimTerms(text: string): ClaimTerms {
     subjectTerms: new Set(subjectWords.map((word) => stemWord(word.normal))),
     valueTerms: new Set(valueWords.map((word) => stemWord(word.normal))),
     valueText: text.slice(valueWords[0]?.startIndex ?? 0, valueWords.at(-1)?.endIndex ?? 0),
+    hasDate: valueWords.some(({ normal }) => isDateWord(normal) || ORDINAL_PATTERN.test(normal)),
     isNegated: NEGATION_PATTERN.test(text),
   };
 }

@@ -1,5 +1,6 @@
 import type { AnalysedInsight } from '@saidso/contracts/analyse';
 
+import { countWords } from '../../text/split-words';
 import { type ClaimTerms, countSharedTerms } from './claim-terms';
 import type { EvidenceMatch } from './evidence-index';
 
@@ -10,6 +11,13 @@ const REVISION_PATTERN =
   /\b(?:actually,|instead\b(?! of)|after all|(?:let['’]s|then) make (?:it|that)\b)/i;
 const RETRACTION_PATTERN =
   /\b(?:actually,.* instead\b(?! of)|scra(?:tch|p) that|on second thought|change of plan|changed? (?:my|our) minds?)/i;
+const ADDITION_PATTERN = /\b(?:also|another|as well)\b|\btoo\W*$/i;
+const PRONOUN_PATTERN = /\b(?:it|them|him|her|those)\b/i;
+
+/** "Make it Thursday" refers to a decision at most this many words earlier. */
+const MAX_REFERENCE_DISTANCE = 80;
+const MAX_ELLIPTICAL_TERM_COUNT = 2;
+const MAX_RETRACTION_LEAD_IN_WORD_COUNT = 3;
 
 export interface MatchedInsight {
   insight: AnalysedInsight;
@@ -28,12 +36,22 @@ export function isUnnamedSpeaker(owner: string): boolean {
 }
 
 export function announcesRevision(sentence: string): boolean {
-  return REVISION_PATTERN.test(sentence) || announcesRetraction(sentence);
+  return REVISION_PATTERN.test(sentence) || RETRACTION_PATTERN.test(sentence);
 }
 
-/** Whether the sentence withdraws whatever was just decided, even without naming it. */
-export function announcesRetraction(sentence: string): boolean {
-  return RETRACTION_PATTERN.test(sentence);
+/** Whether the sentence withdraws the one before it. Further in, "scratch that" corrects itself. */
+export function opensWithRetraction(sentence: string): boolean {
+  const index = sentence.search(RETRACTION_PATTERN);
+  return index >= 0 && countWords(sentence.slice(0, index)) <= MAX_RETRACTION_LEAD_IN_WORD_COUNT;
+}
+
+export function isNearby(earlier: MatchedInsight, later: MatchedInsight): boolean {
+  return later.match.wordIndex - earlier.match.wordIndex <= MAX_REFERENCE_DISTANCE;
+}
+
+/** "Let's drop it" and "I'll call them" have a different subject in each part of a conversation. */
+export function isElliptical({ insight, subjectTerms }: ComparableInsight): boolean {
+  return subjectTerms.size <= MAX_ELLIPTICAL_TERM_COUNT && PRONOUN_PATTERN.test(insight.text);
 }
 
 function hasSameSubject(earlier: ClaimTerms, later: ClaimTerms): boolean {
@@ -70,11 +88,31 @@ export function isRepeat(earlier: ComparableInsight, later: ComparableInsight): 
   );
 }
 
+/** Whether the follow-up `later` gives `earlier` a new date: "Actually, I'll send it on Monday." */
+export function isRescheduling(earlier: ComparableInsight, later: ComparableInsight): boolean {
+  return (
+    hasSameSubject(earlier, later) &&
+    earlier.insight.owner === later.insight.owner &&
+    later.insight.deadline !== null &&
+    announcesRevision(later.match.passage)
+  );
+}
+
+/** "At 3 pm" adds to "on Tuesday", and so does "also on Friday". */
+function isContradiction(earlier: ComparableInsight, later: ComparableInsight): boolean {
+  return (
+    (earlier.isNegated !== later.isNegated || earlier.hasDate === later.hasDate) &&
+    !ADDITION_PATTERN.test(later.match.passage)
+  );
+}
+
 /** Whether the decision `later` changes `earlier`. An uncertain one never displaces a certain one. */
 export function isRevision(earlier: ComparableInsight, later: ComparableInsight): boolean {
   if (!announcesRevision(later.match.passage)) {
     return (
-      hasSameSubject(earlier, later) && (earlier.insight.suggested || !later.insight.suggested)
+      hasSameSubject(earlier, later) &&
+      isContradiction(earlier, later) &&
+      (earlier.insight.suggested || !later.insight.suggested)
     );
   }
   const sharedCount = countSharedTerms(earlier.subjectTerms, later.subjectTerms);

@@ -1,5 +1,6 @@
 import { type Chrono, en, type Parser } from 'chrono-node';
 import {
+  addBusinessDays,
   addDays,
   addMonths,
   addQuarters,
@@ -10,13 +11,19 @@ import {
   endOfYear,
   isFriday,
   nextFriday,
+  nextMonday,
   setDay,
 } from 'date-fns';
 
+import { parseNumbers } from '../../text/parse-numbers';
+
+const TUESDAY = 2;
+const WEDNESDAY = 3;
 const FRIDAY = 5;
 const MAX_DAYS_BETWEEN_SAME_DAY_OF_MONTH = 62;
 
 const ORDINAL = String.raw`\d{1,2}(?:st|nd|rd|th)|(?:(?:twenty|thirty)[- ])?(?:first|second|third|[a-z]+th)`;
+const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
 const MONTH = `january|february|march|april|may|june|july|august|september|october|november|december`;
 
 type DateResolver = (match: RegExpMatchArray, referenceDate: Date) => Date | null;
@@ -39,8 +46,6 @@ function parseForward(text: string, referenceDate: Date): Date | null {
 function resolvePeriodEnd([, next, period = '']: RegExpMatchArray, today: Date): Date | null {
   const offset = next ? 1 : 0;
   switch (period.toLowerCase()) {
-    case 'day':
-      return today;
     case 'week':
       if (next) return setDay(addWeeks(today, 1), FRIDAY, { weekStartsOn: 1 });
       return isFriday(today) ? today : nextFriday(today);
@@ -58,6 +63,26 @@ function resolvePeriodEnd([, next, period = '']: RegExpMatchArray, today: Date):
   }
 }
 
+/** "Friday week" and "a week on Friday" are seven days after that Friday. */
+function resolveWeekAfter([, firstDay, secondDay]: RegExpMatchArray, today: Date): Date | null {
+  const date = parseForward(firstDay ?? secondDay ?? '', today);
+  return date && addWeeks(date, 1);
+}
+
+function resolveBusinessDays([, count = '']: RegExpMatchArray, today: Date): Date | null {
+  const [dayCount] = parseNumbers(count);
+  return dayCount ? addBusinessDays(today, dayCount.value) : null;
+}
+
+function resolveDayOfNextWeek([, firstDay, secondDay]: RegExpMatchArray, today: Date): Date | null {
+  return parseForward(firstDay ?? secondDay ?? '', nextMonday(today));
+}
+
+function resolvePartOfNextWeek([, early, middle]: RegExpMatchArray, today: Date): Date {
+  if (early) return setDay(nextMonday(today), TUESDAY);
+  return setDay(nextMonday(today), middle ? WEDNESDAY : FRIDAY);
+}
+
 function resolveDayOfMonth([, ordinal]: RegExpMatchArray, today: Date): Date | null {
   const [result] = en.casual.parse(`January ${ordinal}`, today);
   if (!result?.start.isCertain('day')) return null;
@@ -71,16 +96,44 @@ function resolveDayOfMonth([, ordinal]: RegExpMatchArray, today: Date): Date | n
 export function createEnglishDeadlineParser(): Chrono {
   const parser = en.casual.clone();
   parser.parsers.unshift(
-    createParser(String.raw`\bthis (?:morning|afternoon|evening)\b`, (_match, today) => today),
     createParser(
-      String.raw`\b(?:(?<!^at the )end of (?:the |this )?|this (?=week|month|quarter))(next )?(day(?! (?:on )?(?:tomorrow|\w+day))|week|month|quarter|year|${MONTH})\b`,
+      String.raw`\b(?:this (?:morning|afternoon|evening)|(?<!(?:day|tomorrow),? (?:by |at )?)(?:(?<!\bat the )end of (?:the )?day|(?:end|close) of (?:play|business)|midnight)(?!,? (?:on )?(?:tomorrow|next|\w+day)))\b`,
+      (_match, today) => today,
+    ),
+    createParser(
+      String.raw`\b(?:end of (?:the |this )?|this (?=week|month|quarter)|(?=(?:month|quarter|year)[- ]end\b)(?<=(?:by|before) ))(next )?(week(?! (?:\d|one|two|three|four|five|six|seven|eight|nine))|month|quarter|year|${MONTH})(?:[- ]end)?\b`,
       resolvePeriodEnd,
     ),
-    createParser(String.raw`\b(${MONTH}) the (${ORDINAL})\b`, ([, month, ordinal], today) =>
-      parseForward(`${month} ${ordinal}`, today),
+    createParser(
+      String.raw`\bin the morning(?<=\bI(?:'ll| will|'m going to|'d better) .*)(?<!day.*)(?!.*day)`,
+      (_match, today) => addDays(today, 1),
     ),
     createParser(
-      String.raw`(?:\b[a-z]+day,? |(?<=^|\b(?:by|on|before|until|for|due) ))the (${ORDINAL})(?=$|[,.?!]| (?:at|so|and|or|if|then|please|to|for|with|because|of this month)\b)`,
+      String.raw`\b(?:in|within) ([a-z]+|\d\d?) (?:business|working) days\b(?! of)`,
+      resolveBusinessDays,
+    ),
+    createParser(
+      String.raw`\b(?:a week (?:on |from )?(${WEEKDAY}|tomorrow)|(${WEEKDAY}|tomorrow) week)\b`,
+      resolveWeekAfter,
+    ),
+    createParser(
+      String.raw`\b(?:(?:on )?(${WEEKDAY}),? (?:of )?next week|next week,? (?:on |by )?(${WEEKDAY}))\b`,
+      resolveDayOfNextWeek,
+    ),
+    createParser(
+      String.raw`\b(?:(early|(?:start|beginning) of) |(mid|middle of) |(?<!(?:by|before|for|until|till) ))next week\b`,
+      resolvePartOfNextWeek,
+    ),
+    createParser(
+      String.raw`\b(?:${WEEKDAY},? )?(${MONTH}) the (${ORDINAL})\b`,
+      ([, month, ordinal], today) => parseForward(`${month} ${ordinal}`, today),
+    ),
+    createParser(
+      String.raw`\b(?:on )?(?:${WEEKDAY},? )?the (${ORDINAL}) of (${MONTH})\b(?!,? \d{4})`,
+      ([, ordinal, month], today) => parseForward(`${month} ${ordinal}`, today),
+    ),
+    createParser(
+      String.raw`(?:\b(?:on )?${WEEKDAY}(?:,? the|(?= \d))|(?<=^|\b(?:by|on|before|until|till|for|due|say|probably) )the) (${ORDINAL})(?=$|[,.?!]| (?:I|we|you|can|could|at|so|and|or|if|then|please|to|for|with|because|of this month)\b)`,
       resolveDayOfMonth,
     ),
   );

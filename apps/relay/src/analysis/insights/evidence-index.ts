@@ -3,6 +3,8 @@ import type { Segment } from '../drafter';
 
 /** The number of words on each side of the evidence that a claim may also draw on. */
 const CONTEXT_WORD_COUNT = 60;
+const LEAD_IN_WORD_COUNT = 4;
+const MAX_WORD_COUNT_BEFORE_REPLY = 25;
 
 export interface EvidenceMatch {
   /** The segment that holds most of the matched words. */
@@ -18,8 +20,14 @@ export interface EvidenceMatch {
   contextWords: string[];
   /** The other speakers in those surroundings: first those who reply, then those who preceded. */
   otherSpeakers: string[];
-  /** The segment in which the next word is spoken. */
-  nextSegment: Segment | undefined;
+  /** The number of speakers in the whole transcript. */
+  speakerCount: number;
+  /** The last few words before the passage, if it starts in the middle of a sentence. */
+  leadIn: string;
+  /** The next segment of another speaker, if it starts soon after the passage. */
+  reply: Segment | undefined;
+  /** Whether no word is spoken between the passage and `reply`. */
+  isReplyImmediate: boolean;
 }
 
 interface TranscriptWord extends Word {
@@ -39,13 +47,26 @@ function extractExcerpts(words: TranscriptWord[]): { segment: Segment; text: str
   });
 }
 
+function extractLeadIn(
+  precedingWords: TranscriptWord[],
+  firstWord: TranscriptWord | undefined,
+): string {
+  const startWord = precedingWords
+    .slice(-LEAD_IN_WORD_COUNT)
+    .find(({ segment }) => segment === firstWord?.segment);
+  const text = startWord?.segment.text.slice(startWord.startIndex, firstWord?.startIndex) ?? '';
+  return text.replace(/^.*[.!?]\s*/s, '');
+}
+
 /** Finds quoted words in a transcript, ignoring only case, diacritics and punctuation. */
 export class EvidenceIndex {
   private readonly words: TranscriptWord[] = [];
   private readonly firstWordIndices: number[] = [];
   private readonly indexBySegment = new Map<Segment, number>();
+  private readonly speakerCount: number;
 
   constructor(segments: readonly Segment[]) {
+    this.speakerCount = new Set(segments.flatMap(({ speaker }) => speaker ?? [])).size;
     for (const [segmentIndex, segment] of segments.entries()) {
       this.indexBySegment.set(segment, segmentIndex);
       this.firstWordIndices.push(this.words.length);
@@ -85,13 +106,19 @@ export class EvidenceIndex {
         (word) => word.segment.speaker ?? [],
       ),
     );
+    const reply = followingWords
+      .slice(0, MAX_WORD_COUNT_BEFORE_REPLY)
+      .find(({ segment }) => segment.speaker !== longestExcerpt.segment.speaker)?.segment;
     return {
       segment: longestExcerpt.segment,
       segmentIndex: this.indexBySegment.get(longestExcerpt.segment) ?? 0,
       evidence: longestExcerpt.text,
       passage: excerpts.map((excerpt) => excerpt.text).join(' '),
       wordIndex: startIndex,
-      nextSegment: followingWords[0]?.segment,
+      speakerCount: this.speakerCount,
+      leadIn: extractLeadIn(precedingWords, matchedWords[0]),
+      reply,
+      isReplyImmediate: reply === followingWords[0]?.segment,
       contextWords: [...precedingWords, ...matchedWords, ...followingWords].map(
         (word) => word.normal,
       ),

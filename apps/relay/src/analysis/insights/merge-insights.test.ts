@@ -5,8 +5,8 @@ import { createAnalyseRequest } from '../../../../../test/support/analyse-reques
 import { EvidenceIndex } from './evidence-index';
 import { verifyInsights } from './verify-drafts';
 
-/** Drafts an insight from every line. */
-function mergeLines(kind: InsightKind, lines: string[]) {
+/** Drafts an insight from each line at `indices`. */
+function mergeLines(kind: InsightKind, lines: string[], indices = [...lines.keys()]) {
   const request = createAnalyseRequest(lines);
   const drafts = request.segments.map(({ text }, segmentIndex) => ({
     kind,
@@ -15,9 +15,11 @@ function mergeLines(kind: InsightKind, lines: string[]) {
     segmentIndex,
     suggested: false,
   }));
-  return verifyInsights(drafts, new EvidenceIndex(request.segments), request).map(
-    ({ insight }) => insight,
-  );
+  return verifyInsights(
+    indices.map((index) => drafts[index]),
+    new EvidenceIndex(request.segments),
+    request,
+  ).map(({ insight }) => insight);
 }
 
 test.each([
@@ -38,6 +40,8 @@ test.each([
   ['We will close the small Leeds sales office.', 'We will close the small York sales office.'],
   ['We decided on the launch.', 'We will hire an agency for the launch.'],
   ['We approve phase 1 of the project.', 'We approve phase 2 of the project.'],
+  ['The workshop is on Tuesday.', 'The workshop is at 3.'],
+  ['We close the shop on Monday.', 'We also close the shop on Friday.'],
 ])('"%s" stays beside "%s"', (earlier, later) => {
   expect(mergeLines('decision', [earlier, later])).toHaveLength(2);
 });
@@ -88,4 +92,60 @@ test('a request by name and its acceptance by an unnamed speaker are one follow-
     "Speaker 2: I'll review the draft.",
   ]);
   expect(insights).toMatchObject([{ owner: 'Ben' }]);
+});
+
+test.each([
+  ['six', 'The rehearsal is Sunday at six.'],
+  ['Monday', 'The rehearsal is Monday at four.'],
+])('a change to "%s" replaces only that part of a date and time', (value, expected) => {
+  const lines = ['The rehearsal is Sunday at four.', `Actually, make it ${value}.`];
+  expect(mergeLines('decision', lines)).toMatchObject([{ text: expected }]);
+});
+
+test('a repeat that adds a step keeps it', () => {
+  const lines = ['Change the booking system.', 'Change the booking system and email the users.'];
+  expect(mergeLines('followup', lines)).toMatchObject([{ text: lines[1] }]);
+});
+
+test('a rescheduled follow-up has its last deadline', () => {
+  const insights = mergeLines('followup', [
+    "Ben: I'll send the budget by Friday.",
+    "Ben: Actually, I'll send the budget on Monday.",
+  ]);
+  expect(insights).toMatchObject([{ deadline: '2027-03-08' }]);
+});
+
+test('a self-correction leaves the decision before it confident', () => {
+  const [first] = mergeLines('decision', [
+    "Let's use Postgres.",
+    "We'll hold the party on Monday, scratch that, on Friday.",
+  ]);
+  expect(first.suggested).toBe(false);
+});
+
+test('the same words about "them", spoken far apart, are two follow-ups', () => {
+  const lines = ["Ben: I'll call them.", 'Ana: And so on. '.repeat(30), "Ben: I'll call them."];
+  expect(mergeLines('followup', lines, [0, 2])).toHaveLength(2);
+});
+
+test('a proposal that the next speaker refuses is only suggested', () => {
+  const lines = ["Ana: Let's hire an agency.", "Ben: No, we can't afford that."];
+  expect(mergeLines('decision', lines, [0])).toMatchObject([{ suggested: true }]);
+});
+
+test.each(["Let's hire an agency, any objections?", "So we're not hiring an agency."])(
+  '"No" does not refuse "%s"',
+  (text) => {
+    const insights = mergeLines('decision', [`Ana: ${text}`, 'Ben: No.'], [0]);
+    expect(insights).toMatchObject([{ suggested: false }]);
+  },
+);
+
+test('a refused change leaves the decision as it was', () => {
+  const lines = [
+    'Ana: The workshop is on Tuesday.',
+    "Ben: Actually, let's make it Thursday.",
+    "Ana: No, I can't do that.",
+  ];
+  expect(mergeLines('decision', lines, [0, 1])[0].text).toBe('The workshop is on Tuesday.');
 });

@@ -4,7 +4,8 @@ import type { ParsedResult } from 'chrono-node';
 import { countWords } from '../../text/split-words';
 import { isNounToken, tagTokens, type Token } from '../../text/tag-tokens';
 import { parseCommitments } from './parse-commitments';
-import { type DeadlineContext, findDeadlinePhrase, hasDeadlinePrefix } from './resolve-deadline';
+import { type DeadlineContext, findDeadlinePhrase } from './resolve-deadline';
+import { hasDeadlinePrefix } from './select-deadline';
 
 const MIN_TASK_WORD_COUNT = 2;
 

@@ -35,6 +35,23 @@ test.each([
   ["Send Monday's notes by Thursday.", '2027-03-04'],
   ['Book the room for Tuesday by tomorrow.', '2027-03-04'],
   ["Print it before Monday's meeting.", '2027-03-08'],
+  ["Raise it at Monday's meeting.", '2027-03-08'],
+  ['Finish it next week.', '2027-03-12'],
+  ['Finish it early next week.', '2027-03-09'],
+  ['Finish it by Tuesday of next week.', '2027-03-09'],
+  ['Finish it by Friday week.', '2027-03-12'],
+  ['Bring it a week from Monday.', '2027-03-15'],
+  ['Write today and ask for a price by Friday.', '2027-03-03'],
+  ['Finish it by month end.', '2027-03-31'],
+  ['Finish it by midnight.', '2027-03-03'],
+  ['Pay on Friday the 12th of March.', '2027-03-12'],
+  ['Reply within three business days.', '2027-03-08'],
+  ["I'll call them in the morning.", '2027-03-04'],
+  ["I'll read it over the weekend.", '2027-03-06'],
+  ["I'll go tomorrow or, no, Friday.", '2027-03-05'],
+  ["They need it by Friday, so I'll send it tomorrow.", '2027-03-04'],
+  ["I'm away tomorrow, so call them on Monday.", '2027-03-08'],
+  ["it has to go out by the 15th i'll own it", '2027-03-15'],
 ])('"%s" is due on %s', (text, expected) => {
   expect(resolveDeadline(text, { recordingDate: WEDNESDAY })).toBe(expected);
 });
@@ -53,6 +70,11 @@ test.each([
   'Cut the price by 10.',
   'Cut the budget by 5 percent.',
   'Order more sun cream.',
+  'Order the 3/4 inch plywood.',
+  'Fix the Friday report.',
+  "We're moving the demo to Thursday, so I'll tell the client.",
+  "I'll send the file that we discussed on Monday.",
+  "It was due by March 1st, so I'll chase it.",
   'At the end of the day, someone has to call them.',
 ])('"%s" has no deadline', (text) => {
   expect(resolveDeadline(text, { recordingDate: WEDNESDAY })).toBeNull();

@@ -5,11 +5,12 @@ import { countWords } from '../../text/split-words';
 import { convertToWrittenForm } from '../../text/written-form';
 import type { ClaimDraft, InsightDraft } from '../drafter';
 import { countSharedTerms, extractClaimTerms, listStems } from './claim-terms';
+import { isRefused } from './classify-reply';
 import type { MergedInsight } from './compare-insights';
-import { type EvidenceIndex, type EvidenceMatch, isSpokenNearby } from './evidence-index';
+import { type EvidenceIndex, type EvidenceMatch } from './evidence-index';
+import { findDeadline } from './find-deadline';
 import { mergeInsights } from './merge-insights';
 import { removeDeadlinePhrase } from './remove-deadline-phrase';
-import { resolveDeadline } from './resolve-deadline';
 import { resolveOwner } from './resolve-owner';
 
 /** A single word, such as "yes", can be found in any transcript. */
@@ -17,6 +18,13 @@ const MIN_EVIDENCE_WORD_COUNT = 2;
 
 /** The fraction of a claim's terms that must have been spoken in or near its evidence. */
 const MIN_SUPPORTED_FRACTION = 0.4;
+
+/** A language model may copy a line's "[12] Ana: " along with its words. */
+const LINE_LABEL_PATTERN = /^(?:\[\d+\] )?(?:(?:[^\s:]+ ){0,2}[^\s:]+: )?/;
+
+/** Evidence that starts after one of these reverses its sentence: "We won't [renew the lease]". */
+const NEGATING_LEAD_IN_PATTERN =
+  /(?<!\bwhy )(?:\bnot|n['’]t|\bnever|\bagainst)(?: going)?(?: to)? $/i;
 
 interface VerifiedClaim<Draft> {
   draft: Draft;
@@ -37,16 +45,26 @@ function listSpokenTerms(match: EvidenceMatch): Set<string> {
   return new Set(listStems(texts.join(' ')));
 }
 
+function matchEvidence(
+  { evidence, segmentIndex }: ClaimDraft,
+  evidenceIndex: EvidenceIndex,
+): EvidenceMatch | undefined {
+  return [...new Set([evidence, evidence.replace(LINE_LABEL_PATTERN, '')])]
+    .filter((text) => countWords(text) >= MIN_EVIDENCE_WORD_COUNT)
+    .map((text) => evidenceIndex.findEvidence(text, segmentIndex))
+    .find((match) => match !== undefined);
+}
+
 function verifyClaim<Draft extends ClaimDraft>(
   draft: Draft,
   evidenceIndex: EvidenceIndex,
 ): VerifiedClaim<Draft> | undefined {
-  if (countWords(draft.evidence) < MIN_EVIDENCE_WORD_COUNT) return undefined;
-  const match = evidenceIndex.findEvidence(draft.evidence, draft.segmentIndex);
+  const match = matchEvidence(draft, evidenceIndex);
   if (!match || countWords(draft.text) === 0) return undefined;
 
   const spokenTerms = listSpokenTerms(match);
-  const { subjectTerms, valueTerms } = extractClaimTerms(draft.text);
+  const { subjectTerms, valueTerms, isNegated } = extractClaimTerms(draft.text);
+  if (!isNegated && NEGATING_LEAD_IN_PATTERN.test(match.leadIn)) return undefined;
   if (countSharedTerms(subjectTerms, spokenTerms) < subjectTerms.size * MIN_SUPPORTED_FRACTION) {
     return undefined;
   }
@@ -86,17 +104,6 @@ export function verifyKeyPoints(
   return Array.from(segmentIdByText, ([text, segmentId]) => ({ text, segmentId }));
 }
 
-function findDeadline(
-  { draft: { deadlineHint }, match }: VerifiedClaim<InsightDraft>,
-  request: AnalyseRequest,
-): string | null {
-  const hintedDeadline =
-    deadlineHint && isSpokenNearby(deadlineHint, match)
-      ? resolveDeadline(deadlineHint, request)
-      : null;
-  return hintedDeadline ?? resolveDeadline(match.passage, request);
-}
-
 /** Runs after merging, which tells two tasks apart by the dates in their texts. */
 function removeDeadlineFromText(entry: MergedInsight, request: AnalyseRequest): MergedInsight {
   const { insight, outdatedTexts } = entry;
@@ -114,17 +121,20 @@ export function verifyInsights(
   evidenceIndex: EvidenceIndex,
   request: AnalyseRequest,
 ): MergedInsight[] {
-  const insights = verifyClaims(drafts, evidenceIndex).map((claim) => {
-    const { draft, match, text } = claim;
+  const insights = verifyClaims(drafts, evidenceIndex).map(({ draft, match, text }) => {
     const isFollowUp = draft.kind === 'followup';
+    const owner = isFollowUp
+      ? resolveOwner(match, draft.ownerHint ?? null, request.language)
+      : null;
+    const wasRefused = (isFollowUp || draft.kind === 'decision') && isRefused(match);
     const insight: AnalysedInsight = {
       kind: draft.kind,
       text: draft.kind === 'quote' ? match.evidence : text,
       segmentId: match.segment.id,
       evidence: match.evidence,
-      owner: isFollowUp ? resolveOwner(match, draft.ownerHint ?? null) : null,
-      deadline: isFollowUp ? findDeadline(claim, request) : null,
-      suggested: draft.suggested,
+      owner,
+      deadline: isFollowUp ? findDeadline(match, { ...draft, owner }, request) : null,
+      suggested: draft.suggested || wasRefused,
     };
     return { insight, match };
   });
