@@ -17,7 +17,7 @@ const REPLY_PATTERNS: [ReplyKind, RegExp][] = [
   ],
   [
     'acceptance',
-    /^(?:\w+,? )?(?:yes|yeah|mm-hm|yep|yup|sure|ok(?:ay)?|(?:all ?)?right|fine|(?:of )?course|absolutely|certainly|no (?:problem|worries)|got it|noted|understood|(?:can|will) do|done|I'll|I will|you'll have)\b/i,
+    /^(?:oh,? )?(?:(?!not )\w+,? )?(?:yes|yeah|mm-hm|yep|yup|sure|ok(?:ay)?|(?:all ?)?right|fine|(?:of )?course|absolutely|certainly|no (?:problem|worries)|got it|noted|understood|(?:can|will) do|done|I'll|I will|you'll have)\b/i,
   ],
 ];
 

@@ -78,13 +78,20 @@ function canBeSameOwner(first: string | null, second: string | null): boolean {
   );
 }
 
+/** "You'll get it tomorrow" and "We'll return it within a week" are two people's tasks. */
+function canBeSameTask(first: AnalysedInsight, second: AnalysedInsight): boolean {
+  const hasTwoDeadlines = first.deadline && second.deadline && first.deadline !== second.deadline;
+  if (hasTwoDeadlines && (first.owner === null || second.owner === null)) return false;
+  return canBeSameOwner(first.owner, second.owner);
+}
+
 export function isRepeat(earlier: ComparableInsight, later: ComparableInsight): boolean {
   const sharedValueCount = countSharedTerms(earlier.valueTerms, later.valueTerms);
   return (
     (earlier.insight.text === later.insight.text || hasSameSubject(earlier, later)) &&
     sharedValueCount === Math.min(earlier.valueTerms.size, later.valueTerms.size) &&
     earlier.isNegated === later.isNegated &&
-    canBeSameOwner(earlier.insight.owner, later.insight.owner)
+    canBeSameTask(earlier.insight, later.insight)
   );
 }
 

@@ -78,7 +78,8 @@ function resolveDayOfNextWeek([, firstDay, secondDay]: RegExpMatchArray, today: 
   return parseForward(firstDay ?? secondDay ?? '', nextMonday(today));
 }
 
-function resolvePartOfNextWeek([, early, middle]: RegExpMatchArray, today: Date): Date {
+function resolvePartOfNextWeek([, start, early, middle]: RegExpMatchArray, today: Date): Date {
+  if (start) return nextMonday(today);
   if (early) return setDay(nextMonday(today), TUESDAY);
   return setDay(nextMonday(today), middle ? WEDNESDAY : FRIDAY);
 }
@@ -121,7 +122,7 @@ export function createEnglishDeadlineParser(): Chrono {
       resolveDayOfNextWeek,
     ),
     createParser(
-      String.raw`\b(?:(early|(?:start|beginning) of) |(mid|middle of) |(?<!(?:by|before|for|until|till) ))next week\b`,
+      String.raw`\b(?:((?:start|beginning) of) |(early) |(mid|middle of) |(?<!(?:by|before|for|until|till) ))next week\b`,
       resolvePartOfNextWeek,
     ),
     createParser(

@@ -7,6 +7,9 @@ import { type DeadlineContext, resolveDeadline } from './resolve-deadline';
 /** A reply with more terms than a verb is about another task. */
 const MAX_REPLY_TERM_COUNT = 1;
 
+/** "Yeah, she's in tomorrow" promises no date. */
+const THIRD_PERSON_PATTERN = /\b(?:he|she|they)\b/i;
+
 /** "Can you send it?" takes its deadline from the reply "Sure, by Friday." */
 function findReplyDeadline(
   { reply, isReplyImmediate }: EvidenceMatch,
@@ -14,6 +17,7 @@ function findReplyDeadline(
 ): string | null {
   const replyKind = classifyReply(reply);
   if (!reply || !isReplyImmediate || !replyKind || replyKind === 'refusal') return null;
+  if (THIRD_PERSON_PATTERN.test(reply.text)) return null;
   const { subjectTerms } = extractClaimTerms(cleanSentence(reply.text));
   return subjectTerms.size <= MAX_REPLY_TERM_COUNT ? resolveDeadline(reply.text, context) : null;
 }

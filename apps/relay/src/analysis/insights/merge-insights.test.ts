@@ -149,3 +149,9 @@ test('a refused change leaves the decision as it was', () => {
   ];
   expect(mergeLines('decision', lines, [0, 1])[0].text).toBe('The workshop is on Tuesday.');
 });
+
+test('a task that quotes the one before it stays apart if it has another deadline', () => {
+  const promise = 'The revised contract arrives tomorrow.';
+  const lines = [`Ana: ${promise}`, `Ben: ${promise} We'll sign it within a week.`];
+  expect(mergeLines('followup', lines)).toHaveLength(2);
+});

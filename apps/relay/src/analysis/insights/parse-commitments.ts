@@ -18,7 +18,7 @@ export interface Commitment extends Agent {
   action?: string;
 }
 
-const MODAL = String.raw`(?:'ll| will| shall| must| should| needs? to| ha(?:ve|s) to|(?:'m|'s|'re| am| is| are) (?:going|happy) to|(?:'ve|'s) got to|(?: has| have)? (?:agreed|offered|promised?|volunteered) to| said s?he(?:'d|'ll| would| will))`;
+const MODAL = String.raw`(?:'ll| will| shall| must| should| needs? to| ha(?:ve|s) to|(?:'m|'s|'re| am| is| are)(?: also| just| still)? (?:going|happy) to|(?:'ve|'s) got to|(?: has| have)? (?:agreed|offered|promised?|volunteered) to| said s?he(?:'d|'ll| would| will))`;
 const REQUEST = String.raw`(?:(?:[Cc]an|[Cc]ould|[Ww]ould|[Ww]ill) you|[Ii]f you (?:can|could)|\b(?:[Ii]|[Ww]e)(?:'ll need|'d like|'m asking|(?: do| just)? (?:need|want)) you(?: two| both| all)? to|[Yy]ou(?!(?:'ll| will| should|(?:'re| are| is) going to) (?:get|hear|see|receive|have(?! to))\b)(?:'ll need to|${MODAL})|[Pp]lease|[Kk]indly)`;
 
 /** A clause that one of these opens gives a purpose or a condition: "so that I can check it". */

@@ -42,6 +42,7 @@ test.each([
   ['Finish it by Friday week.', '2027-03-12'],
   ['Bring it a week from Monday.', '2027-03-15'],
   ['Write today and ask for a price by Friday.', '2027-03-03'],
+  ['Finish it by the start of next week.', '2027-03-08'],
   ['Finish it by month end.', '2027-03-31'],
   ['Finish it by midnight.', '2027-03-03'],
   ['Pay on Friday the 12th of March.', '2027-03-12'],

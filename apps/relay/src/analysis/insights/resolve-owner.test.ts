@@ -44,6 +44,7 @@ test.each([
   ['Send me the cash flow, Victor, the bank keeps asking.', 'Victor'],
   ['The changelog is yours, Femi.', 'Femi'],
   ['Hannah on my team will send the list.', 'Hannah'],
+  ["I'm also going to write it up.", 'Speaker 1'],
   ['Emily will send the budget.', 'Emily'],
   ['Tomás, draft the email.', 'Tomás'],
   ["Somebody has to warn them, so I'll go over after this.", 'Speaker 1'],
