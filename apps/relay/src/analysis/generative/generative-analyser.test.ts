@@ -1,7 +1,12 @@
 import { analyseResponseSchema } from '@saidso/contracts/analyse';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 
-import { createAnalyseRequest, getSegmentId } from '../../../../../test/support/analyse-request';
+import { createAnalyseRequest } from '../../../../../test/support/analyse-request';
+import {
+  createInsight,
+  createPartReply,
+  MEETING,
+} from '../../../../../test/support/analysis-replies';
 import {
   createChatResponse,
   type FakeReply,
@@ -10,12 +15,6 @@ import {
 import { startTestRelay } from '../../../../../test/support/start-relay';
 import { ENGLISH_HEADINGS } from '../notes/note-schemas';
 
-const MEETING = [
-  'Ana: We decided to move the launch to March 14th.',
-  "Ben: I'll send the budget by Friday.",
-  'Ana: Should we also hire an agency?',
-  "Ben: No, we can't afford that.",
-];
 const FILLER_LINES = Array.from(
   { length: 750 },
   (_, index) => `Ben: This is remark number ${index} about the weather around here.`,
@@ -44,23 +43,6 @@ afterAll(async () => {
   await ollama.close();
 });
 
-function createInsight(evidence: string, overrides = {}) {
-  return {
-    segmentIndex: 0,
-    evidence,
-    text: evidence,
-    kind: 'decision',
-    owner: null,
-    deadline: null,
-    isCertain: true,
-    ...overrides,
-  };
-}
-
-function createPartReply(insights: object[]) {
-  return { insights, keyPoints: [], summary: 'Part summary.', title: 'Part title' };
-}
-
 /** Acts as a model that reports the "We decided" sentences of its input, as many as the schema allows. */
 function reportDecisions(input: string) {
   const sentences = input.match(/We decided.*/g) ?? [];
@@ -72,11 +54,6 @@ async function analyseLines(lines: string[], overrides = {}) {
   const body = await response.json();
   expect(body.error).toBeUndefined();
   return analyseResponseSchema.parse(body);
-}
-
-async function verifyModelInsights(...insights: object[]) {
-  replies.insights = () => createPartReply(insights);
-  return (await analyseLines(MEETING)).insights;
 }
 
 test('returns the title and summary that the model wrote, and names the model', async () => {
@@ -92,90 +69,14 @@ test('does not call the model for a transcript without speech', async () => {
   expect(ollama.chatRequests).toEqual([]);
 });
 
-test.each([
-  ['whose evidence was never spoken', createInsight('We decided to close the Paris office.')],
-  [
-    'whose text its evidence does not support',
-    createInsight('move the launch', { text: 'Close the Paris office.' }),
-  ],
-  ['whose evidence leaves out a negation', createInsight('afford that')],
-  ['that the model marks as rejected', createInsight('hire an agency', { kind: 'rejected' })],
-])('drops an item %s', async (_name, insight) => {
-  expect(await verifyModelInsights(insight)).toEqual([]);
-});
-
-test('corrects a wrong segment index', async () => {
-  const [insight] = await verifyModelInsights(
-    createInsight('send the budget', { segmentIndex: 900 }),
-  );
-  expect(insight.segmentId).toBe(getSegmentId(1));
-});
-
-test('replaces text that has an unspoken date with the spoken words', async () => {
-  const [insight] = await verifyModelInsights(
-    createInsight('move the launch to March 14th', { text: 'The launch moves to March 24.' }),
-  );
-  expect(insight.text).toBe('move the launch to March 14th.');
-});
-
-test('merges repeated items', async () => {
-  const insights = await verifyModelInsights(
-    createInsight('move the launch', { text: 'The launch moves to March 14.' }),
-    createInsight('We decided to move the launch to March 14th.'),
-  );
-  expect(insights).toHaveLength(1);
-});
-
-test('makes a paraphrased quote verbatim', async () => {
-  const [quote] = await verifyModelInsights(
-    createInsight('no we cant afford that', { kind: 'quote', text: 'We cannot afford it!' }),
-  );
-  expect(quote.text).toBe("No, we can't afford that.");
-});
-
-test('overrides a wrong owner and a computed deadline with what was spoken', async () => {
-  const [followUp] = await verifyModelInsights(
-    createInsight("I'll send the budget by Friday", {
-      kind: 'followup',
-      owner: 'Ana',
-      deadline: '2027-12-25',
-    }),
-  );
-  expect(followUp).toMatchObject({ owner: 'Ben', deadline: '2027-03-05' });
-});
-
-test('finds evidence that was copied with its line label', async () => {
-  expect(
-    await verifyModelInsights(createInsight(`[0] ${MEETING[0]}`, { text: 'Move the launch.' })),
-  ).toHaveLength(1);
-});
-
-test('keeps a quote whose text is empty', async () => {
-  const quote = createInsight("we can't afford that", { kind: 'quote', text: '' });
-  expect(await verifyModelInsights(quote)).toHaveLength(1);
-});
-
-test('takes the owner from the words just before the evidence', async () => {
-  const [followUp] = await verifyModelInsights(
-    createInsight('send the budget', { kind: 'followup', owner: 'Ana' }),
-  );
-  expect(followUp.owner).toBe('Ben');
-});
-
-test("prefers the evidence's deadline to one that was spoken nearby", async () => {
-  const [followUp] = await verifyModelInsights(
-    createInsight("I'll send the budget by Friday", { kind: 'followup', deadline: 'March 14th' }),
-  );
-  expect(followUp.deadline).toBe('2027-03-05');
-});
-
 test('drops a decision that the same part turns down', async () => {
   replies.replacements = () => ({ replacements: [{ earlierIndex: 0, laterIndex: 1 }] });
-  const insights = await verifyModelInsights(
-    createInsight('Should we also hire'),
-    createInsight("we can't afford that", { kind: 'rejected' }),
-  );
-  expect(insights).toEqual([]);
+  replies.insights = () =>
+    createPartReply([
+      createInsight('Should we also hire'),
+      createInsight("we can't afford that", { kind: 'rejected' }),
+    ]);
+  expect((await analyseLines(MEETING)).insights).toEqual([]);
 });
 
 test('ends a title that reached its maximum length at a whole word', async () => {
