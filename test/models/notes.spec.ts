@@ -57,6 +57,14 @@ test('a chapter of the show notes plays from its time', async ({ page }) => {
   await expect(getButton(page, 'Pause')).toBeVisible();
 });
 
+test('a definition of the study notes plays from its time', async ({ page }) => {
+  await selectNoteStyle(page, 'Study notes');
+
+  await getButton(page, /^Play from 0:0\d: Working memory\. /).click();
+
+  await expect(getButton(page, 'Pause')).toBeVisible();
+});
+
 test('"by Friday" counts from a changed date', async ({ page }) => {
   await selectTab(page, 'Insights');
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { AccessibilityInfo, Modal, Platform, Text } from 'react-native';
+import { AccessibilityInfo, Image, Modal, Platform, Text } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { getSheetPanel } from '../../../../test/support/screens/sheet-queries';
@@ -10,6 +10,7 @@ import { BottomSheet } from './BottomSheet';
 import { FormField } from './FormField';
 import { FormSheet } from './FormSheet';
 import { KeyboardHeightProvider, useKeyboardHeight } from './KeyboardHeightProvider';
+import { MarkdownText } from './MarkdownText';
 import { showToast } from './toast-store';
 import { ToastOutlet } from './ToastOutlet';
 
@@ -47,6 +48,13 @@ test("a field's error is announced only on iOS", () => {
   render(<FormField label="Title" error="Enter a title" />);
 
   expect(jest.mocked(AccessibilityInfo).announceForAccessibility.mock.calls).toEqual(expectedCalls);
+});
+
+test('MarkdownText shows an image as its description', () => {
+  render(<MarkdownText markdown="![Chart](http://127.0.0.1/chart.png)" />);
+
+  expect(screen.getByText('Chart')).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryAllByType(Image)).toEqual([]);
 });
 
 test('a second outlet does not prolong a toast', async () => {

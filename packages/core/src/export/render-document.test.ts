@@ -72,6 +72,12 @@ describe('renderMarkdown', () => {
     expect(renderMarkdown(createNotes('Best regards\nPriya'))).toContain('Best regards  \nPriya');
   });
 
+  test('a list with nested bullets stays tight', () => {
+    const markdown = '- One\n  - Nested\n- Two';
+
+    expect(renderMarkdownBlocks(parseMarkdown(markdown))).toBe(markdown);
+  });
+
   test('escapes the title', () => {
     expect(renderMarkdown(createNotes('', '![a](b) <i>'))).toContain('# !\\[a\\](b) \\<i\\>');
   });

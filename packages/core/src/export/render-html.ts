@@ -6,7 +6,7 @@ import type { Block, ExportDocument, Span } from './document';
 /** System fonts only: the platform's fallback covers every script without a download. */
 const PRINT_STYLES = `
 @page { margin: ${PAGE_MARGIN_POINTS}pt; }
-body { margin: 0; color: #1f2937; font: 11pt/1.5 -apple-system, Roboto, 'Noto Sans', sans-serif; overflow-wrap: anywhere; }
+body { margin: 0; color: #1f2937; font: 11pt/1.5 -apple-system, Roboto, 'Noto Sans', sans-serif; overflow-wrap: anywhere; text-wrap: pretty; }
 header { margin-bottom: 18pt; padding-bottom: 10pt; border-bottom: 1.5pt solid #2158d6; }
 header p { margin: 0; color: #5f6774; font-size: 10pt; }
 h1 { margin: 0 0 4pt; color: #111827; font-size: 22pt; line-height: 1.25; }

@@ -9,6 +9,11 @@ function renderSpan({ text, isBold, isItalic }: Span): string {
   return escapeMarkdownSyntax(text).replace(/\S(?:[^]*\S)?/, `${delimiter}$&${delimiter}`);
 }
 
+/** An empty line before nested bullets would widen the spacing of the whole outer list. */
+function renderListItem(blocks: Block[]): string {
+  return renderMarkdownBlocks(blocks).replace(/\n\n(?=- )/g, '\n');
+}
+
 function renderBlock(block: Block): string {
   switch (block.type) {
     case 'heading':
@@ -19,7 +24,7 @@ function renderBlock(block: Block): string {
     case 'quote':
       return renderMarkdownBlocks(block.blocks).replace(/^/gm, '> ');
     case 'list':
-      return renderTextList(block, '-', renderMarkdownBlocks);
+      return renderTextList(block, '-', renderListItem);
   }
 }
 

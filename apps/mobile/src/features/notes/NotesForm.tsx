@@ -9,7 +9,7 @@ import { TextInput, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useKeyboardHeight } from '../../components/KeyboardHeightProvider';
-import { MarkdownText } from '../../components/MarkdownText';
+import { NotesText } from './NotesText';
 import { navigateBack } from '../../components/navigate-back';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
@@ -80,7 +80,7 @@ export function NotesForm({
         />
       ) : (
         <ScreenScrollView className="p-0">
-          <MarkdownText markdown={markdown} />
+          <NotesText markdown={markdown} />
         </ScreenScrollView>
       )}
       {(error !== undefined || (mode === 'write' && !isKeyboardVisible)) && (

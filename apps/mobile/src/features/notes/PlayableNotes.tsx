@@ -10,7 +10,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ListGroup } from '../../components/ListGroup';
-import { MarkdownText } from '../../components/MarkdownText';
+import { NotesText } from './NotesText';
 import { mergeClasses } from '../../theme/merge-classes';
 import { PlayMomentButton } from '../insights/PlayMomentButton';
 
@@ -50,7 +50,7 @@ interface PlayableNotesProps {
 export function PlayableNotes({ markdown, context }: PlayableNotesProps): ReactNode {
   return splitPlayableNotes(markdown, context).map((part, partIndex) =>
     part.type === 'markdown' ? (
-      <MarkdownText key={partIndex} markdown={part.markdown} />
+      <NotesText key={partIndex} markdown={part.markdown} />
     ) : (
       <View key={partIndex} className="my-1">
         <ListGroup>

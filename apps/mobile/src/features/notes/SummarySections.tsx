@@ -12,7 +12,7 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
-import { MarkdownText } from '../../components/MarkdownText';
+import { NotesText } from './NotesText';
 import { KeyPointList } from './KeyPointList';
 import { useKeyPointSegmentsQuery } from './notes-queries';
 import { NotesSection } from './NotesSection';
@@ -71,7 +71,7 @@ export function SummarySections({
       case 'notes':
         // The draft message is shown as its recipient will read it.
         if (noteStyle === 'followup' && section === sections[0])
-          return <MarkdownText markdown={section.markdown} />;
+          return <NotesText markdown={section.markdown} />;
         return (
           <PlayableNotes markdown={section.markdown} context={{ noteStyle, durationSec, claims }} />
         );

@@ -119,7 +119,7 @@ describe('notes', () => {
     expect(await screen.findByText('Ines sends the deck.')).toBeOnTheScreen();
   });
 
-  test('an image is shown as its description', async () => {
+  test('an image is shown as literal text', async () => {
     await renderConversation('summary', {
       analyseTranscript: async (request) => ({
         ...(await analyseScripted(request)),
@@ -127,7 +127,7 @@ describe('notes', () => {
       }),
     });
 
-    expect(await screen.findByText('Chart')).toBeOnTheScreen();
+    expect(await screen.findByText('![Chart](http://127.0.0.1/chart.png)')).toBeOnTheScreen();
     expect(screen.UNSAFE_queryAllByType(Image).filter(({ props }) => props.source?.uri)).toEqual(
       [],
     );
