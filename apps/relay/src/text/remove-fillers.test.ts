@@ -8,6 +8,7 @@ test.each([
   ['false starts', 'It needs a lot - a lot more w work.', 'It needs a lot more work.'],
   ['an unpunctuated "you know"', 'It was you know too late.', 'It was too late.'],
   ['parenthetical fillers', 'It was, you know, late, right?', 'It was late.'],
+  ['a filler between clauses', 'It rained, right, we left.', 'It rained, we left.'],
 ])('removeFillers removes %s', (_name, text, expected) => {
   expect(removeFillers(text)).toBe(expected);
 });
@@ -17,7 +18,10 @@ test.each([
   'It opened in twenty twenty.',
   'Do you know what I like?',
   "I'll let you know tomorrow.",
+  'Take vitamin d daily.',
+  'It ships on Monday, I mean, Tuesday.',
   'The theme is an umbrella.',
+  'If you buy paint, paint the door.',
 ])('removeFillers keeps "%s"', (text) => {
   expect(removeFillers(text)).toBe(text);
 });

@@ -1,16 +1,22 @@
 import { collapseWhitespace } from '@saidso/contracts/plain-text';
 
+import { STOP_WORDS } from '../engines/glove/stop-words';
+
 const BACKCHANNEL_PATTERN = /\b(?:mm-?hmm|uh-?huh|mhm)\b/gi;
 /** Case-sensitive, so that "ER" and "UM" stay; "mm" after a number is a unit. */
 const HESITATION_PATTERN =
   /(?:, )?(?<![\p{L}\p{N}'-])(?:[Uu]h+m*|[Uu]m+|[Ee]rm?|[Ee]h|[Aa]h|[Hh]m+|(?<!\d )[Mm]m+)(?![\p{L}\p{N}'-]),?/gu;
+/** These separate two clauses, which need one of the commas. */
+const CLAUSE_SEPARATOR_PATTERN =
+  /, (?:right|okay)(?=, )|, (?:you know|I mean)(?=, (?:I|we|you|they|it|if|there)\b)/gi;
 const PARENTHETICAL_PATTERN =
-  /, (?:you know|I mean|like|sort of|kind of|basically|I guess|right|okay)(?:,|(?=[.?]?$))/gi;
+  /, (?:you know|like|sort of|kind of|basically|I guess|right|okay)(?:,|(?=[.?]?$))/gi;
 /** "You know" is a filler unless a word before or after it makes it part of the sentence. */
 const UNPUNCTUATED_FILLER_PATTERN =
   /(?<!\b(?:do|did|don't|if|as|let|letting|so|what|who|that|when|once|until|than)) (?:like )?you know,?(?= (?!(?:that|what|who|how|when|where|why|which|if|whether|about|it|them|him|her|me)\b))/gi;
 /** What remains of a false start: "the r remote". */
-const WORD_FRAGMENT_PATTERN = /(?<=^| )([b-hj-z]|[stwc]h) (?=\1|the \1)/g;
+const WORD_FRAGMENT_PATTERN =
+  /(?<=^| )(?<!(?:[Vv]itamin|[Pp]lan|[Oo]ption|[Tt]ype) )([b-hj-z]|[stwc]h) (?=\1|the \1)/g;
 const REPETITION_PATTERN =
   /(?<![\p{L}'-])([\p{L}']+(?: [\p{L}']+){0,2})(?:(?:,| -{1,2}|\.\.\.)? \1(?![\p{L}'-]))+/giu;
 /** Repetition changes the meaning of these: "twenty twenty", "she had had enough". */
@@ -26,6 +32,13 @@ export function capitalizeText(text: string): string {
   return text.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());
 }
 
+/** In "If you buy paint, paint the door", the repeated word ends one clause and starts the next. */
+function collapseRepetition(match: string, phrase: string): string {
+  const isContentWord = /^\p{L}+$/u.test(phrase) && !STOP_WORDS.has(phrase.toLowerCase());
+  const spansClauses = isContentWord && /[,.-]/.test(match);
+  return spansClauses || REPEATABLE_PATTERN.test(phrase) ? match : phrase;
+}
+
 /** Removes English hesitations, parenthetical fillers and immediately repeated words. */
 export function removeFillers(text: string): string {
   const withoutHesitations = collapseWhitespace(text)
@@ -34,12 +47,11 @@ export function removeFillers(text: string): string {
     .replace(HESITATION_PATTERN, ' ');
   return collapseWhitespace(withoutHesitations)
     .replace(/, (?:right|you know|okay)\?$/i, '.')
+    .replace(CLAUSE_SEPARATOR_PATTERN, '')
     .replace(PARENTHETICAL_PATTERN, '')
     .replace(UNPUNCTUATED_FILLER_PATTERN, '')
     .replace(WORD_FRAGMENT_PATTERN, '')
-    .replace(REPETITION_PATTERN, (match, phrase: string) =>
-      REPEATABLE_PATTERN.test(phrase) ? match : phrase,
-    )
+    .replace(REPETITION_PATTERN, collapseRepetition)
     .replace(/\b(g)onna\b/gi, '$1oing to')
     .replace(/\b(w)anna\b/gi, '$1ant to')
     .replace(/ (?=[,.?!](?: |$))|^(?:[,.?!](?: |$))+/g, '');
