@@ -9,7 +9,7 @@ import type { EngineInfo } from '@saidso/contracts/engine-info';
 import type { JobContext } from '../job-context';
 
 const INCOMPLETE_LIST_NOTICE =
-  '\n\n**There are more than fit in one answer.** Ask about a shorter period, one conversation or one person to see the others.';
+  '\n\n**There are more than fit in one answer.** To see the others, ask about a shorter period or one person, or open a conversation’s Insights tab.';
 
 export interface AnswerDraft {
   markdown: string;
