@@ -61,3 +61,23 @@ test('a summary with words of its own is not replaced by key points', () => {
 
   expect(partitionKeyPoints(overview).summaryPoints).toEqual([]);
 });
+
+test('the key points that end a summary are separated from its introduction', () => {
+  const overview = { ...OVERVIEW, summary: 'Ana habla de precios. Sube el precio.' };
+
+  expect(partitionKeyPoints(overview)).toEqual({
+    introduction: 'Ana habla de precios.',
+    summaryPoints: OVERVIEW.keyPoints,
+    otherPoints: [],
+  });
+});
+
+test('a section with the key points that the summary lacks becomes playable', () => {
+  const keyPoints = ['One.', 'Two.'].map((text) => ({ text, segmentId: null }));
+  const notes = { markdown: '## Summary\n\nOne.\n\n## Key points\n\n- Two.', isEdited: false };
+
+  expect(arrangeSummarySections({ summary: 'One.', keyPoints }, notes, 'general')).toEqual([
+    { type: 'summary' },
+    { type: 'keyPoints' },
+  ]);
+});

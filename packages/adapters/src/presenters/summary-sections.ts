@@ -50,10 +50,15 @@ export function arrangeSummarySections(
 ): SummarySection[] {
   const texts = markdown.split(/^(?=#{1,6} )/m);
   const summaryIndex = findSectionIndex(texts, [summary], 0);
-  const keyPointsIndex = findSectionIndex(
-    texts,
-    keyPoints.map(({ text }) => text),
-    summaryIndex + 1,
+  const keyPointTexts = keyPoints.map(({ text }) => text);
+  // The notes may leave out the key points that the summary states.
+  const keyPointsIndex = Math.max(
+    findSectionIndex(texts, keyPointTexts, summaryIndex + 1),
+    findSectionIndex(
+      texts,
+      keyPointTexts.filter((text) => !summary.includes(text)),
+      summaryIndex + 1,
+    ),
   );
   const sections = texts.map((text, index): SummarySection => {
     if (index === summaryIndex) return { type: 'summary' };
@@ -71,18 +76,21 @@ export function arrangeSummarySections(
 }
 
 /**
- * An extractive summary consists of key points. They are then shown once, in the summary's place.
- * `summaryPoints` is empty for any other summary.
+ * An extractive summary ends with key points. They are then shown once, in the summary's place.
+ * Any other summary is all `introduction`.
  */
 export function partitionKeyPoints({ summary, keyPoints }: Overview): {
+  introduction: string;
   summaryPoints: KeyPoint[];
   otherPoints: KeyPoint[];
 } {
   const summaryPoints = keyPoints.filter(({ text }) => summary.includes(text));
-  const isWholeSummary =
-    joinWithoutWhitespace(summaryPoints.map(({ text }) => text)) ===
-    joinWithoutWhitespace([summary]);
-  return isWholeSummary
-    ? { summaryPoints, otherPoints: keyPoints.filter((point) => !summaryPoints.includes(point)) }
-    : { summaryPoints: [], otherPoints: keyPoints };
+  const ending = summaryPoints.map(({ text }) => text).join(' ');
+  if (!summary.endsWith(ending))
+    return { introduction: summary, summaryPoints: [], otherPoints: keyPoints };
+  return {
+    introduction: summary.slice(0, summary.length - ending.length).trim(),
+    summaryPoints,
+    otherPoints: keyPoints.filter((point) => !summaryPoints.includes(point)),
+  };
 }

@@ -36,7 +36,7 @@ export function SummarySections({
     overview.keyPoints.map(({ segmentId }) => segmentId),
   );
   const sections = arrangeSummarySections(overview, notes, noteStyle);
-  const { summaryPoints, otherPoints } = partitionKeyPoints(overview);
+  const { introduction, summaryPoints, otherPoints } = partitionKeyPoints(overview);
   const keyPoints = sections.some(({ type }) => type === 'summary')
     ? otherPoints
     : overview.keyPoints;
@@ -53,10 +53,9 @@ export function SummarySections({
       case 'summary':
         return (
           <NotesSection title={t(hasOnlySummaryPoints ? 'summaryAndKeyPoints' : 'summary')}>
-            {summaryPoints.length > 0 ? (
+            {introduction !== '' && <AppText selectable>{introduction}</AppText>}
+            {summaryPoints.length > 0 && (
               <KeyPointList keyPoints={summaryPoints.map(createClaim)} />
-            ) : (
-              <AppText selectable>{overview.summary}</AppText>
             )}
           </NotesSection>
         );

@@ -16,9 +16,9 @@ function renderInsightList(analysis: NotesRequest, kind: InsightKind): string {
   return renderTextList(listConfidentInsights(analysis, kind).map((insight) => insight.text));
 }
 
-/** The summary of a very short conversation consists of its key points. */
+/** An extractive summary consists of key points, which the notes state only once. */
 function renderKeyPoints({ summary, keyPoints }: NotesRequest): string {
-  return keyPoints.every((text) => summary.includes(text)) ? '' : renderTextList(keyPoints);
+  return renderTextList(keyPoints.filter((text) => !summary.includes(text)));
 }
 
 /** Returns the notes in `analysis.noteStyle` as Markdown, without a title or empty sections. */
