@@ -1,16 +1,12 @@
-import {
-  computeLogit,
-  FEATURE_COUNT,
-  type FeatureVector,
-} from '@saidso/relay/engines/classifier/feature-vector';
-import { computeSigmoid } from '@saidso/relay/engines/classifier/tensor';
+import type { FeatureVector } from '@saidso/relay/analysis/extractive/phrases/feature-vector';
+import { computeSigmoid } from '@saidso/relay/engines/vector-math';
 
 import { SeededRandom } from './seeded-random';
 
 const EPOCH_COUNT = 12;
 const BISECTION_STEP_COUNT = 20;
 
-interface Example {
+export interface Example {
   features: FeatureVector;
   isPositive: boolean;
   /** The weight of the example's log loss. */
@@ -39,31 +35,29 @@ function solveDualVariable(
  * Minimizes the weighted log loss plus half the squared weights, by dual coordinate
  * descent (Yu, Huang and Lin, 2011).
  */
-export function trainLogisticRegression(examples: readonly Example[]): Float32Array {
+export function trainLogisticRegression(examples: readonly Example[]): Map<string, number> {
   const random = new SeededRandom(1);
-  const weights = new Float32Array(FEATURE_COUNT);
-  const states = examples.map((example) => ({
-    example,
+  const parameterByName = new Map<string, { weight: number }>();
+  const states = examples.map(({ features, isPositive, cost }) => ({
+    terms: features.map(([name, value]) => {
+      const parameter = parameterByName.get(name) ?? { weight: 0 };
+      parameterByName.set(name, parameter);
+      return { parameter, value };
+    }),
+    sign: isPositive ? 1 : -1,
+    cost,
     dual: 0,
-    squaredNorm: example.features.values.reduce((sum, value) => sum + value * value, 0),
+    squaredNorm: features.reduce((sum, [, value]) => sum + value * value, 0),
   }));
   for (let epoch = 0; epoch < EPOCH_COUNT; epoch++) {
     for (const state of random.shuffleItems(states)) {
-      const { features, isPositive, cost } = state.example;
-      const sign = isPositive ? 1 : -1;
-      const dual = solveDualVariable(
-        state.dual,
-        sign * computeLogit(features, weights),
-        state.squaredNorm,
-        cost,
-      );
-      const stepSize = sign * (dual - state.dual);
+      const { terms, sign, cost, squaredNorm } = state;
+      const logit = terms.reduce((sum, { parameter, value }) => sum + parameter.weight * value, 0);
+      const dual = solveDualVariable(state.dual, sign * logit, squaredNorm, cost);
+      for (const { parameter, value } of terms)
+        parameter.weight += sign * (dual - state.dual) * value;
       state.dual = dual;
-      for (let position = 0; position < features.indices.length; position++) {
-        const index = features.indices[position] ?? 0;
-        weights[index] = (weights[index] ?? 0) + stepSize * (features.values[position] ?? 0);
-      }
     }
   }
-  return weights;
+  return new Map(Array.from(parameterByName, ([name, { weight }]) => [name, weight]));
 }

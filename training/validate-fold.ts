@@ -1,24 +1,25 @@
-import { crc32 } from 'node:zlib';
+import { join } from 'node:path';
 
 import type { AnalysedInsight } from '@saidso/contracts/analyse';
 import { analyseConversation } from '@saidso/relay/analysis/analyse-conversation';
-import { ExtractiveDrafter } from '@saidso/relay/analysis/extractive/extractive-drafter';
-import { SentenceClassifier } from '@saidso/relay/engines/classifier/sentence-classifier';
+import { createExtractiveDrafter } from '@saidso/relay/analysis/extractive/extractive-drafter';
+import { type ExtractiveModels, loadModels } from '@saidso/relay/engines/classifier/load-models';
 import type { WordVectors } from '@saidso/relay/engines/glove/word-vectors';
 
-import type { TrainingConversation } from './corpora';
+import { isLabelled, type TrainingConversation } from './corpora';
 import { createSegments } from './create-segments';
+import { getFold } from './folds';
 import { computeMetrics, type Metrics } from './metrics';
 import { trainClassifier } from './train-classifier';
 
-export const FOLD_COUNT = 4;
-
 const SCORED_KINDS = [
-  { corpus: 'ami', kind: 'decision', label: 'decision' },
-  { corpus: 'ami', kind: 'followup', label: 'action' },
-  { corpus: 'model-labelled', kind: 'decision', label: 'decision' },
-  { corpus: 'model-labelled', kind: 'followup', label: 'action' },
-  { corpus: 'model-labelled', kind: 'question', label: 'open_question' },
+  { corpus: 'ami', kind: 'decision', label: 'minuted_decision' },
+  { corpus: 'ami', kind: 'followup', label: 'minuted_action' },
+  { corpus: 'calls', kind: 'decision', label: 'decision' },
+  { corpus: 'calls', kind: 'followup', label: 'action' },
+  { corpus: 'written', kind: 'decision', label: 'decision' },
+  { corpus: 'written', kind: 'followup', label: 'action' },
+  { corpus: 'written', kind: 'question', label: 'open_question' },
 ] as const;
 
 interface FoldScore extends Metrics {
@@ -27,15 +28,10 @@ interface FoldScore extends Metrics {
   includesSuggested: boolean;
 }
 
-/** AMI meetings whose ids differ only in the last letter have the same speakers, so they share a fold. */
-function getFold({ corpus, id }: TrainingConversation): number {
-  return crc32(corpus === 'ami' ? id.slice(0, -1) : id) % FOLD_COUNT;
-}
-
 /** The `segmentId` of each insight is the index of its utterance. */
 async function findInsights(
   { utterances }: TrainingConversation,
-  classifier: SentenceClassifier,
+  models: ExtractiveModels,
 ): Promise<AnalysedInsight[]> {
   const segments = createSegments(utterances).map((segment, index) => ({
     ...segment,
@@ -43,31 +39,25 @@ async function findInsights(
   }));
   const { insights } = await analyseConversation(
     { segments, noteStyle: 'general', recordingDate: '2027-01-04' },
-    new ExtractiveDrafter(segments, classifier),
+    await createExtractiveDrafter(segments, models),
   );
   return insights;
 }
 
-/** Trains without one cross-validation fold, and scores the relay's analysis of that fold. */
+/** Trains the classifier without one cross-validation fold, and scores the relay's analysis of that fold. */
 export async function validateFold(
   conversations: readonly TrainingConversation[],
   fold: number,
   wordVectors: WordVectors,
 ): Promise<FoldScore[]> {
-  const weights = trainClassifier(
-    conversations.filter((conversation) => getFold(conversation) !== fold),
-    wordVectors,
-    console.log,
-  );
-  const classifier = new SentenceClassifier(wordVectors, weights);
-  const results = await Promise.all(
-    conversations
-      .filter((conversation) => getFold(conversation) === fold)
-      .map(async (conversation) => ({
-        conversation,
-        insights: await findInsights(conversation, classifier),
-      })),
-  );
+  const directory = join('.cache', `fold-${fold}`);
+  const trainingSet = conversations.filter((conversation) => getFold(conversation) !== fold);
+  const validationSet = conversations.filter((conversation) => getFold(conversation) === fold);
+  trainClassifier(trainingSet, wordVectors, directory);
+  const models = await loadModels(directory);
+  const results: { conversation: TrainingConversation; insights: AnalysedInsight[] }[] = [];
+  for (const conversation of validationSet.filter(isLabelled))
+    results.push({ conversation, insights: await findInsights(conversation, models) });
 
   return SCORED_KINDS.flatMap(({ corpus, kind, label }) =>
     [false, true].map((includesSuggested) => {

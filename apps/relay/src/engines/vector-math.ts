@@ -21,3 +21,7 @@ export function computeDotProduct(first: Float32Array, second: Float32Array): nu
   }
   return sum;
 }
+
+export function computeSigmoid(logit: number): number {
+  return 1 / (1 + Math.exp(-logit));
+}

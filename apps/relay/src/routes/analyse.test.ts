@@ -174,6 +174,41 @@ test('a wish is no confident decision', async () => {
   expect(await listConfident('decision', lines)).toEqual([]);
 });
 
+test('a wish that is welcomed is no confident decision', async () => {
+  const lines = [
+    'Ana: How has the year gone?',
+    'Ben: Pretty well, the team likes it. We want to renew for forty seats.',
+    "Ana: Great. I'll send a quote tomorrow.",
+  ];
+  expect(await listConfident('decision', lines)).toEqual([]);
+});
+
+test('what an agent does during the call is no confident task', async () => {
+  const lines = CALL.toSpliced(2, 0, 'Ana: I will send a link to your phone now.', 'Ben: Got it.');
+  expect(await listConfident('followup', lines)).toEqual([]);
+});
+
+test('a sentence inside a quotation is no key point', async () => {
+  const { keyPoints } = await analyseLines([
+    'Ana: The advert says "Sign today. Our rivals doubled their prices last year. Call now."',
+  ]);
+  expect(keyPoints).not.toContain('Our rivals doubled their prices last year.');
+});
+
+test('each sentence of the summary is a key point, which has a segment', async () => {
+  const { summary, keyPoints } = await analyseLines(MEETING);
+  expect(keyPoints.filter((text) => summary.includes(text)).join(' ')).toBe(summary);
+});
+
+test.each([
+  ['a reference to a slide', 'You can see the suppliers on the next slide.'],
+  ['a vague remark', 'I guess the supplier stuff is maybe a problem or something.'],
+  ['small talk', "I'm going to get a sandwich after the call."],
+])('the summary has a finding, and not %s', async (_name, text) => {
+  const finding = 'Late deliveries doubled after we changed suppliers.';
+  expect((await analyseLines([finding, text])).summary).toBe(finding);
+});
+
 test('"Let\'s skip it" decides the question before it', async () => {
   const lines = [
     'Ana: Should we sponsor the meetup this year?',

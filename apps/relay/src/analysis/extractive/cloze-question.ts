@@ -2,9 +2,12 @@ import { capitalizeText } from '../../text/remove-fillers';
 import { countWords } from '../../text/split-words';
 import type { StudyNotes } from '../notes/note-schemas';
 
-const MAX_CLOZE_WORD_COUNT = 26;
+const MAX_CLOZE_WORD_COUNT = 30;
 const BLANK = '(…)';
-const FIGURE_PATTERN = /\p{Sc}?\b\d+(?:[,.]\d+)*(?:%| percent| \w+illion)?(?= )/u;
+
+/** An amount, a share or a large number. A small count is rarely worth recalling. */
+const FIGURE_PATTERN =
+  /\p{Sc}?\b\d[\d,.]*(?:%| percent| \w+illion)|(?:\p{Sc}\d|\b\d[\d,.]{2})[\d,.]*\b/u;
 
 export type ReviewQuestion = StudyNotes['reviewQuestions'][number];
 
@@ -16,7 +19,7 @@ export function createClozeQuestion(
   const shortPoints = points.filter((point) => countWords(point) <= MAX_CLOZE_WORD_COUNT);
   // A key phrase holds only letters, digits, hyphens and spaces, so it needs no escaping.
   const termPatterns = terms.map(
-    (term) => new RegExp(String.raw`(?<!\p{L})${term}s?(?!\p{L})`, 'iu'),
+    (term) => new RegExp(String.raw`(?<![\p{L}-])${term}s?(?![\p{L}-])`, 'iu'),
   );
   for (const pattern of [...termPatterns, FIGURE_PATTERN]) {
     const point = shortPoints.find((candidate) => candidate.split(pattern).length === 2);

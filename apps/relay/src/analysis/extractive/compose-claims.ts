@@ -1,21 +1,33 @@
-import type { InsightKind } from '@saidso/contracts/analyse';
-
 import { capitalizeText, removeFillers } from '../../text/remove-fillers';
+import { countWords } from '../../text/split-words';
 import { TIME_WORDS } from '../../text/time-words';
 import type { InsightDraft } from '../drafter';
 import { announcesRevision } from '../insights/compare-insights';
 import { parseCommitments } from '../insights/parse-commitments';
+import { countDisfluencies } from './disfluencies';
 import { formatTask, shortenFollowUp } from './format-task';
+import type { OutcomeKind } from './insight-thresholds';
 import { isAcceptance } from './replies';
 import { createClaim, type ScoredSentence } from './scored-sentence';
 import { isTopicToken } from './topic-words';
 
 const PRONOUNS = new Set(['it', 'that', 'this', 'them', 'those', 'one', 'more']);
 const MAX_ANTECEDENT_DISTANCE = 2;
+const MAX_ANTECEDENT_WORD_COUNT = 25;
+const MIN_REQUEST_PROBABILITY = 0.1;
 const PROPOSAL_PATTERN =
   /^(?:Why don't|Shall|Should|Could|Can|How about) we (?:just )?(?!.* or )(.+)\?$/;
 
 type Claim = Omit<InsightDraft, 'kind' | 'suggested'>;
+
+/** A promise is an item of its own, and a rambling sentence obscures more than it explains. */
+function canPrecede({ text, cleanText }: ScoredSentence): boolean {
+  return (
+    countWords(cleanText) <= MAX_ANTECEDENT_WORD_COUNT &&
+    countDisfluencies(cleanText) === 0 &&
+    !parseCommitments(text).some(({ agent }) => agent === 'speaker')
+  );
+}
 
 /** Returns the earlier sentence without which one such as "I'll do it" means nothing. */
 function findAntecedent(
@@ -24,9 +36,10 @@ function findAntecedent(
 ): ScoredSentence | undefined {
   if (cleanTokens.some(isTopicToken) || !cleanTokens.some((token) => PRONOUNS.has(token.normal)))
     return undefined;
-  return sentences
+  const antecedent = sentences
     .slice(Math.max(0, index - MAX_ANTECEDENT_DISTANCE), index)
     .findLast((candidate) => candidate.cleanTokens.some(isTopicToken));
+  return antecedent && canPrecede(antecedent) ? antecedent : undefined;
 }
 
 function composeFollowUps(
@@ -36,11 +49,13 @@ function composeFollowUps(
   const claim = createClaim(sentence);
   if (antecedent) {
     const hasOwnDeadline = sentence.tokens.some((token) => TIME_WORDS.has(token.normal));
+    // A date in any other antecedent belongs to an event, not to the task.
+    const isRequest = antecedent.getProbability('action') >= MIN_REQUEST_PROBABILITY;
     return [
       {
         ...claim,
         text: `${antecedent.cleanText} ${claim.text}`,
-        deadlineHint: hasOwnDeadline ? null : antecedent.text,
+        deadlineHint: isRequest && !hasOwnDeadline ? antecedent.text : null,
       },
     ];
   }
@@ -65,11 +80,10 @@ function formatDecision({ cleanText }: ScoredSentence, reply: ScoredSentence | u
 
 /** Words a picked sentence so that it can be read without the transcript. */
 export function composeClaims(
-  kind: InsightKind,
+  kind: OutcomeKind,
   sentence: ScoredSentence,
   sentences: readonly ScoredSentence[],
 ): Claim[] {
-  if (kind === 'quote') return [createClaim(sentence)];
   // A revision refers to the decision that it changes, which the merging step finds.
   const antecedent = announcesRevision(sentence.text)
     ? undefined

@@ -1,5 +1,3 @@
-import { countMatches } from './count-matches';
-
 const DETERMINER = 'the|an?|our|my|your|their';
 const SUBJECT = 'I|we|you|they|it|he|she';
 
@@ -37,5 +35,5 @@ const DISFLUENCY_PATTERNS = [
 
 /** Counts the false starts and unfinished phrases that remain in a sentence without fillers. */
 export function countDisfluencies(text: string): number {
-  return DISFLUENCY_PATTERNS.reduce((sum, pattern) => sum + countMatches(text, pattern), 0);
+  return DISFLUENCY_PATTERNS.reduce((sum, pattern) => sum + (text.match(pattern)?.length ?? 0), 0);
 }

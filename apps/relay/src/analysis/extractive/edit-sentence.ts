@@ -4,7 +4,7 @@ import { removeCourtesies } from './remove-courtesies';
 
 /** They link a sentence to the one before it, which the notes do not show. */
 const CONNECTIVE = [
-  '(?:then|also|again|actually|on the other hand|in fact|of course|for (?:example|instance)),? ',
+  '(?:then|also|again|actually|on the other hand|in fact|indeed|of course|for (?:example|instance)|in summary|to summari[sz]e),? ',
   '(?:however|instead|meanwhile|finally|lastly|overall|after all|in other words|more specifically), ',
   '(?:because )?(?:remember|you see|(?:bear|keep) in mind), ',
   '(?:now|however) (?=(?:the|there|if) )',

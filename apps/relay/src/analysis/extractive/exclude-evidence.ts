@@ -1,16 +1,16 @@
 import type { ClaimDraft } from '../drafter';
-import type { ScoredSentence } from './scored-sentence';
+import type { NoteLine } from './note-lines';
 
-/** Drops the sentences that are the evidence of `claims`, so that the notes do not repeat them. */
+/** Drops the lines whose sentences are the evidence of `claims`, so that the notes do not repeat them. */
 export function excludeEvidence(
-  sentences: readonly ScoredSentence[],
+  lines: readonly NoteLine[],
   claims: readonly Omit<ClaimDraft, 'text'>[],
-): ScoredSentence[] {
+): NoteLine[] {
   const evidenceBySegment = new Map<number, string[]>();
   for (const { segmentIndex, evidence } of claims)
     evidenceBySegment.set(segmentIndex, [...(evidenceBySegment.get(segmentIndex) ?? []), evidence]);
-  return sentences.filter(
-    ({ segmentIndex, text }) =>
+  return lines.filter(
+    ({ sentence: { segmentIndex, text } }) =>
       !evidenceBySegment.get(segmentIndex)?.some((evidence) => text.includes(evidence)),
   );
 }

@@ -4,6 +4,8 @@ import { splitSentences } from '../../text/split-sentences';
 import { listConfidentInsights } from '../notes/list-confident-insights';
 import type { FollowUpMessage } from '../notes/note-schemas';
 import type { EditedSentence } from './edited-sentence';
+import { getSpeakerName } from './introductions';
+import type { NoteLine } from './note-lines';
 
 const MAX_MAIN_POINT_COUNT = 5;
 const PARTICIPANT_PATTERN = /\b(?:I|me|my|we|our|you|your)\b/i;
@@ -32,11 +34,15 @@ function listMainPoints(analysis: NotesRequest, listedTexts: readonly string[]):
 }
 
 /** Without its speaker, a client's "We have 12 clinics" would read as the sender's statement. */
-function attributeText(text: string, sentences: readonly EditedSentence[]): string {
-  const speaker = sentences.find(({ cleanText }) => cleanText === text)?.speaker;
+function attributeText(
+  text: string,
+  sentences: readonly EditedSentence[],
+  lines: readonly NoteLine[],
+): string {
+  const speaker = lines.find((line) => line.text === text)?.sentence.speaker;
   const hasOtherSpeaker = sentences.some((sentence) => sentence.speaker !== speaker);
   return speaker && hasOtherSpeaker && PARTICIPANT_PATTERN.test(text)
-    ? `${speaker}: ${text}`
+    ? `${getSpeakerName(speaker, sentences)}: ${text}`
     : text;
 }
 
@@ -44,6 +50,7 @@ function attributeText(text: string, sentences: readonly EditedSentence[]): stri
 export function composeFollowUpMessage(
   analysis: NotesRequest,
   sentences: readonly EditedSentence[],
+  lines: readonly NoteLine[],
 ): FollowUpMessage {
   const listTexts = (kind: InsightKind): string[] =>
     listConfidentInsights(analysis, kind).map((insight) => insight.text);
@@ -54,7 +61,10 @@ export function composeFollowUpMessage(
     ...listTexts('followup'),
   ]);
   const lists = [
-    { text: 'The main points:', items: mainPoints.map((text) => attributeText(text, sentences)) },
+    {
+      text: 'The main points:',
+      items: mainPoints.map((text) => attributeText(text, sentences, lines)),
+    },
     { text: 'What we agreed:', items: decisions },
     { text: 'Still open:', items: questions },
   ];

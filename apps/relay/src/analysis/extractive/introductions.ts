@@ -7,8 +7,11 @@ const OPENING_SENTENCE_COUNT = 60;
 
 const NAME_WORD = String.raw`(?:O')?\p{Lu}\p{Ll}[\p{L}-]*`;
 
+export const SPEAKER_LABEL_PATTERN = /^Speaker \d+$/;
+
+/** After "I'm", one capitalized word may be an adjective: "I'm Irish". */
 const SELF_INTRODUCTION_PATTERN = new RegExp(
-  String.raw`\b(?:[Mm]y name(?: is|'s)|I(?: am|'m)(?: your host(?: today)?,?)?) (${NAME_WORD}(?: ${NAME_WORD}){1,2})(?=[,.;!]| and\b)`,
+  String.raw`\b(?:[Mm]y name(?: is|'s)|I(?: am|'m)(?: your host(?: today)?,?)?(?= \S+ \p{Lu})) (${NAME_WORD}(?: ${NAME_WORD}){0,2})(?=[,.;!]| and\b)`,
   'u',
 );
 
@@ -28,7 +31,7 @@ const WELCOME_PATTERN =
   /\b(?:(?:talk|speak|chatt)ing (?:with|to)|joined by|guest(?: today)?(?: is)?|with (?:us|me)(?: today)?(?: is)?|welcome),? $/i;
 const HOST_PATTERN = /host,? $/;
 
-export type SpokenSentence = Pick<EditedSentence, 'speaker' | 'cleanText' | 'index'>;
+export type SpokenSentence = Pick<EditedSentence, 'speaker' | 'text' | 'cleanText' | 'index'>;
 
 interface Guest {
   name: string;
@@ -38,16 +41,14 @@ interface Guest {
   sentenceIndex: number;
 }
 
-/** Returns the full name that `speaker` gives at the start: "I'm Ana Ruiz". */
-export function findSelfIntroducedName(
-  speaker: string,
-  sentences: readonly SpokenSentence[],
-): string | undefined {
-  return sentences
+/** Replaces a label such as "Speaker 2" with the name that its speaker gives: "I'm Ana Ruiz". */
+export function getSpeakerName(speaker: string, sentences: readonly SpokenSentence[]): string {
+  if (!SPEAKER_LABEL_PATTERN.test(speaker)) return speaker;
+  const names = sentences
     .slice(0, OPENING_SENTENCE_COUNT)
     .filter((sentence) => sentence.speaker === speaker)
-    .map(({ cleanText }) => SELF_INTRODUCTION_PATTERN.exec(cleanText)?.[1])
-    .find((name) => name !== undefined);
+    .flatMap(({ text }) => SELF_INTRODUCTION_PATTERN.exec(text)?.[1] ?? []);
+  return names[0] ?? speaker;
 }
 
 /** In "Ana, the head of sales wants a report", the words after the name are a clause. */

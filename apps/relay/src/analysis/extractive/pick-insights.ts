@@ -1,60 +1,31 @@
-import { INSIGHT_KINDS, type InsightKind } from '@saidso/contracts/analyse';
-
 import { isClassifiable } from '../../engines/classifier/tagged-sentence';
 import type { InsightDraft } from '../drafter';
 import { announcesRevision } from '../insights/compare-insights';
 import { composeClaims } from './compose-claims';
-import { selectThresholds, type Threshold } from './insight-thresholds';
-import { hasExpectedForm, isWorthReading } from './review-insights';
+import { measureConfidence, OUTCOME_KINDS, type OutcomeKind } from './insight-thresholds';
+import { isPresentable } from './review-insights';
 import type { ScoredSentence } from './scored-sentence';
 
 const MAX_REVISION_DISTANCE = 5;
 const REVISION_THRESHOLD = 0.1;
 
 interface Candidate {
-  kind: InsightKind;
+  kind: OutcomeKind;
   sentence: ScoredSentence;
   /** 1 or more for a confident insight. */
   confidence: number;
 }
 
-function multiplyProbabilities(sentence: ScoredSentence, { labels }: Threshold): number {
-  return labels.reduce((product, label) => product * sentence.getProbability(label), 1);
-}
-
-/** Returns 1 or more if the sentence reaches one of the thresholds of `level`. */
-function measureConfidence(
-  sentence: ScoredSentence,
-  thresholds: readonly Threshold[],
-  level: 'suggested' | 'confident',
-): number {
-  return Math.max(
-    ...thresholds.map((threshold) => multiplyProbabilities(sentence, threshold) / threshold[level]),
-  );
-}
-
-function listCandidates(
-  kind: InsightKind,
-  sentences: readonly ScoredSentence[],
-  thresholds: readonly Threshold[],
-): Candidate[] {
-  const candidates = sentences
+function listCandidates(kind: OutcomeKind, sentences: readonly ScoredSentence[]): Candidate[] {
+  return sentences
     .filter(
-      (sentence) =>
-        isClassifiable(sentence) && measureConfidence(sentence, thresholds, 'suggested') >= 1,
+      (sentence) => isClassifiable(sentence) && measureConfidence(kind, sentence, 'suggested') >= 1,
     )
     .map((sentence) => ({
       kind,
       sentence,
-      confidence: measureConfidence(sentence, thresholds, 'confident'),
+      confidence: measureConfidence(kind, sentence, 'confident'),
     }));
-  if (kind === 'decision' || kind === 'followup') return candidates;
-
-  // Of the other kinds, only the best few are worth reading.
-  return candidates
-    .filter(({ sentence }) => isWorthReading(kind, sentence))
-    .sort((first, second) => second.confidence - first.confidence)
-    .slice(0, Math.ceil(Math.log(sentences.length + 1)));
 }
 
 /** "Actually, make it Thursday" is a weak decision alone, but as certain as the one that it follows. */
@@ -71,17 +42,17 @@ function listRevisions(candidate: Candidate, sentences: readonly ScoredSentence[
 }
 
 export function pickInsights(sentences: readonly ScoredSentence[]): InsightDraft[] {
-  const thresholdsByKind = selectThresholds(sentences);
-  const candidates = INSIGHT_KINDS.flatMap((kind) =>
-    listCandidates(kind, sentences, thresholdsByKind[kind]),
-  );
+  const candidates = OUTCOME_KINDS.flatMap((kind) => listCandidates(kind, sentences));
   candidates.push(...candidates.flatMap((candidate) => listRevisions(candidate, sentences)));
   const confidentSentences = new Set(
     candidates.filter(({ confidence }) => confidence >= 1).map(({ sentence }) => sentence),
   );
   return candidates.flatMap(({ kind, sentence, confidence }) => {
     if (confidence < 1 && confidentSentences.has(sentence)) return [];
-    const suggested = confidence < 1 || !hasExpectedForm(kind, sentence, sentences);
-    return composeClaims(kind, sentence, sentences).map((claim) => ({ ...claim, kind, suggested }));
+    return composeClaims(kind, sentence, sentences).map((claim) => ({
+      ...claim,
+      kind,
+      suggested: confidence < 1 || !isPresentable(kind, claim.text, sentence, sentences),
+    }));
   });
 }

@@ -2,56 +2,58 @@ import type { InsightKind } from '@saidso/contracts/analyse';
 
 import type { AnalysisDraft, ClaimDraft, InsightDraft } from '../drafter';
 import { excludeEvidence } from './exclude-evidence';
-import { listMainTopics } from './format-title';
-import type { KeyPhrase } from './key-phrases';
-import { rankImportantSentences } from './rank-sentences';
-import { createClaim, type ScoredSentence, sortInSpokenOrder } from './scored-sentence';
+import { type NoteLine, sortInSpokenOrder } from './note-lines';
+import { addArticle, listMainTopics } from './phrases/format-title';
+import type { KeyPhrase } from './phrases/key-phrases';
+import { rankLines } from './rank-lines';
+import { createClaim, type ScoredSentence } from './scored-sentence';
 import { composeSummaryOpening } from './summary-opening';
 
-const SUMMARY_SENTENCE_COUNT = 3;
+const SUMMARY_LINE_COUNT = 3;
 const MAX_KEY_POINT_COUNT = 5;
 
-/** Three sentences cannot show the range of a conversation this long. */
-const MIN_LONG_SENTENCE_COUNT = 120;
-const MIN_MEDIUM_SENTENCE_COUNT = 40;
+/** Two lines that are closer than this fraction of a conversation make the same point. */
+const MIN_DISTANCE_FRACTION = 0.04;
 
-/** Among hundreds of sentences, more weak ones reach a given quality by chance. */
-function getMinQualities(sentenceCount: number): { summary: number; keyPoint: number } {
-  if (sentenceCount >= MIN_LONG_SENTENCE_COUNT) return { summary: 0.28, keyPoint: 0.4 };
-  return { summary: 0.12, keyPoint: sentenceCount >= MIN_MEDIUM_SENTENCE_COUNT ? 0.25 : 0.15 };
-}
+/** Three lines cannot show the range of a conversation this long. */
+const MIN_LONG_SENTENCE_COUNT = 60;
+
+/** A short conversation has few lines to choose from, and its reader remembers their context. */
+const MIN_QUALITIES = {
+  short: { summary: 0.2, keyPoint: 0.45 },
+  long: { summary: 0.5, keyPoint: 0.6 },
+};
 
 type Overview = Pick<AnalysisDraft, 'summary' | 'keyPoints'>;
+
+function createClaims(lines: readonly NoteLine[]): ClaimDraft[] {
+  return lines.map(({ sentence, text }) => createClaim(sentence, text));
+}
 
 function createOverview(
   openingText: string,
   summaryClaims: ClaimDraft[],
-  keyPoints: ClaimDraft[],
+  otherClaims: ClaimDraft[],
 ): Overview {
   return {
     summary: [openingText, ...new Set(summaryClaims.map(({ text }) => text))].join(' ').trim(),
-    // Only key points can be played, so a conversation that has no others offers its summary's.
-    keyPoints: keyPoints.length > 0 ? keyPoints : summaryClaims,
+    // Only a key point has a segment, which the app needs to play the summary.
+    keyPoints: [...summaryClaims, ...otherClaims],
   };
 }
 
-/** Prefers the sentences that mention one of `topics`, which the summary has just announced. */
-function pickSummarySentences(
-  rankedSentences: readonly ScoredSentence[],
-  topics: readonly KeyPhrase[],
-): ScoredSentence[] {
-  const topicalSentences = rankedSentences.filter(({ cleanTokens }) =>
-    topics.some(({ lemmas }) =>
-      lemmas.every((lemma) => cleanTokens.some((token) => token.lemma === lemma)),
-    ),
+function removeNearbyLines(rankedLines: readonly NoteLine[], minDistance: number): NoteLine[] {
+  return rankedLines.filter(({ sentence }, rank) =>
+    rankedLines
+      .slice(0, rank)
+      .every((better) => Math.abs(better.sentence.index - sentence.index) >= minDistance),
   );
-  const candidates = [...new Set([...topicalSentences, ...rankedSentences])];
-  return sortInSpokenOrder(candidates.slice(0, SUMMARY_SENTENCE_COUNT));
 }
 
-/** The summary may state a decision. Otherwise no sentence appears in two sections of the notes. */
+/** No sentence appears in two sections, unless it is a decision or the summary has no other. */
 export function pickSummary(
   sentences: readonly ScoredSentence[],
+  lines: readonly NoteLine[],
   insights: readonly InsightDraft[],
   keyPhrases: readonly KeyPhrase[],
 ): Overview {
@@ -59,33 +61,37 @@ export function pickSummary(
   const listOfKind = (kind: InsightKind): InsightDraft[] =>
     confidentInsights.filter((insight) => insight.kind === kind);
   const isLong = sentences.length >= MIN_LONG_SENTENCE_COUNT;
-  const minQuality = getMinQualities(sentences.length);
-  const topics = isLong ? listMainTopics(keyPhrases) : [];
-  // A short conversation has too few good sentences to spare its quotes.
+  const minQuality = isLong ? MIN_QUALITIES.long : MIN_QUALITIES.short;
+  // A short conversation has too few good lines to spare its quotes.
   const quotes = isLong ? insights.filter(({ kind }) => kind === 'quote') : [];
-  const opening = composeSummaryOpening(
-    sentences,
-    topics.map(({ text }) => text),
-  );
+  const topics = isLong ? listMainTopics(keyPhrases) : [];
+  const opening = composeSummaryOpening(sentences, topics.map(addArticle));
 
   const keyPointCount = Math.min(Math.ceil(Math.log(sentences.length + 1)), MAX_KEY_POINT_COUNT);
-  const rankedSentences = rankImportantSentences(
-    excludeEvidence(sentences, [...listOfKind('followup'), ...quotes]).filter(
-      ({ index }) => !opening.sentenceIndices.includes(index),
+  const rankedLines = rankLines(
+    excludeEvidence(lines, [...listOfKind('followup'), ...quotes]).filter(
+      ({ sentence }) => !opening.sentenceIndices.includes(sentence.index),
     ),
-    SUMMARY_SENTENCE_COUNT + keyPointCount,
+    SUMMARY_LINE_COUNT + keyPointCount,
     minQuality.summary,
+    topics.flatMap(({ stems }) => stems),
   );
-  if (rankedSentences.length === 0)
-    return createOverview(opening.text, confidentInsights.slice(0, SUMMARY_SENTENCE_COUNT), []);
+  if (rankedLines.length === 0)
+    return createOverview(
+      opening.text,
+      isLong ? [] : confidentInsights.slice(0, SUMMARY_LINE_COUNT),
+      [],
+    );
 
-  const summarySentences = pickSummarySentences(rankedSentences, topics);
-  const otherSentences = rankedSentences.filter(
-    (sentence) => !summarySentences.includes(sentence) && sentence.quality >= minQuality.keyPoint,
+  const spreadLines = removeNearbyLines(rankedLines, MIN_DISTANCE_FRACTION * sentences.length);
+  const summaryLines = sortInSpokenOrder(spreadLines.slice(0, SUMMARY_LINE_COUNT));
+  const otherLines = rankedLines.filter(
+    (line) =>
+      !summaryLines.includes(line) && line.getGradeProbability('good') >= minQuality.keyPoint,
   );
   return createOverview(
     opening.text,
-    summarySentences.map(createClaim),
-    excludeEvidence(otherSentences, listOfKind('decision')).map(createClaim),
+    createClaims(summaryLines),
+    createClaims(excludeEvidence(otherLines, listOfKind('decision'))),
   );
 }

@@ -2,6 +2,7 @@ import { STOP_WORDS } from '../../engines/glove/stop-words';
 import { isNumberWord } from '../../text/number-words';
 import { countWords, splitWords } from '../../text/split-words';
 import type { EditedSentence } from './edited-sentence';
+import { joinAnswer } from './join-answer';
 
 const MAX_REPLY_SENTENCE_COUNT = 8;
 const MIN_EXPLANATION_WORD_COUNT = 50;
@@ -40,8 +41,7 @@ export function isAnswered(
   const replies = listReplySentences(question, sentences);
   const [reply] = replies;
   if (!reply) return false;
-  // Editing has joined a figure to the question that it answers.
-  if (reply.cleanText.startsWith(question.cleanText)) return true;
+  if (joinAnswer(question, reply) !== undefined) return true;
   if (countWords(replies.map(({ text }) => text).join(' ')) >= MIN_EXPLANATION_WORD_COUNT)
     return true;
   if (

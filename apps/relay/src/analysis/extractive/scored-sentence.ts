@@ -2,22 +2,20 @@ import type { Prediction, SentenceClassifier } from '../../engines/classifier/se
 import { type TaggedSentence, tagSentence } from '../../engines/classifier/tagged-sentence';
 import type { ClaimDraft, Segment } from '../drafter';
 import { type EditedSentence, editSentences } from './edited-sentence';
-import { listSentences } from './transcript-sentences';
+import { listSentences, type TranscriptSentence } from './transcript-sentences';
 
-export type ScoredSentence = EditedSentence & TaggedSentence & Prediction;
+export type ScoredSentence = TranscriptSentence & EditedSentence & TaggedSentence & Prediction;
 
 export function scoreSentences(
   segments: readonly Segment[],
   classifier: SentenceClassifier,
-): ScoredSentence[] {
-  const sentences = editSentences(listSentences(segments), classifier.wordVectors);
-  return classifier.classifySentences(sentences.map(tagSentence));
+): Promise<ScoredSentence[]> {
+  return classifier.classifySentences(editSentences(listSentences(segments)).map(tagSentence));
 }
 
-export function createClaim({ cleanText, text, segmentIndex }: ScoredSentence): ClaimDraft {
-  return { text: cleanText, evidence: text, segmentIndex };
-}
-
-export function sortInSpokenOrder(sentences: readonly ScoredSentence[]): ScoredSentence[] {
-  return sentences.toSorted((first, second) => first.index - second.index);
+export function createClaim(
+  sentence: ScoredSentence,
+  text: string = sentence.cleanText,
+): ClaimDraft {
+  return { text, evidence: sentence.text, segmentIndex: sentence.segmentIndex };
 }

@@ -6,7 +6,9 @@ const MAX_SUBJECT_TOKEN_COUNT = 9;
 
 const ANAPHORS = new Set('it its they them their he him his she her same ones mine'.split(' '));
 const DEMONSTRATIVES = new Set(['this', 'that', 'these', 'those']);
-const SUBORDINATORS = new Set(['because', 'that', 'which', 'who', 'how', 'where', 'if', 'when']);
+const SUBORDINATORS = new Set(
+  'although because how if that unless when where which while who'.split(' '),
+);
 const DEPENDENT_OPENERS = new Set(
   'which or nor neither not just whereas of especially possibly'.split(' '),
 );
@@ -60,11 +62,6 @@ function listSubjectTokens(tokens: readonly Token[]): Token[] {
   return tokens.slice(0, verbIndex === -1 ? undefined : verbIndex);
 }
 
-/** Whether the sentence names its subject, instead of starting from "I", "we" or "it". */
-export function hasNounSubject(tokens: readonly Token[]): boolean {
-  return listSubjectTokens(tokens).some(isTopicToken);
-}
-
 /** Counts "has not been paid" as one verb. */
 function countVerbGroups(tokens: readonly Token[]): number {
   const words = tokens.filter(({ tag }) => tag !== 'ADV' && tag !== 'PART');
@@ -98,18 +95,4 @@ export function countFiniteVerbs(tokens: readonly Token[]): number {
 
 export function countSubordinators(tokens: readonly Token[]): number {
   return tokens.filter(isSubordinator).length;
-}
-
-function isPastVerb({ tag, normal, lemma }: Token): boolean {
-  if (tag === 'AUX') return /^(?:was|were|had|did)$/.test(normal);
-  return normal !== lemma && !normal.endsWith('s');
-}
-
-/** Whether the sentence has a subject, and all its verbs are in the past: "We lost a client". */
-export function isPastTense(tokens: readonly Token[]): boolean {
-  // The tagger reads the "'s" of "the date's fixed" as a possessive.
-  const verbs = tokens.filter((token) => isVerbToken(token) || token.normal === "'s");
-  const [mainVerb] = verbs;
-  if (!mainVerb || mainVerb === tokens[0] || mainVerb.normal.endsWith('ing')) return false;
-  return verbs.every(isPastVerb);
 }

@@ -4,18 +4,22 @@ import { countWords } from '../../text/split-words';
 import type { StudyNotes } from '../notes/note-schemas';
 import { createClozeQuestion, type ReviewQuestion } from './cloze-question';
 import { countDisfluencies } from './disfluencies';
-import { isTerm, type KeyPhrase } from './key-phrases';
+import { measureRelevance, type NoteLine, sortInSpokenOrder } from './note-lines';
 import { type Definition, parseDefinition } from './parse-definition';
-import { rankImportantSentences } from './rank-sentences';
-import { type ScoredSentence, sortInSpokenOrder } from './scored-sentence';
-import type { Topic } from './split-topics';
+import { rankLines } from './rank-lines';
+import type { ScoredSentence } from './scored-sentence';
+import { listTopicLines, type Topic } from './split-topics';
 
-const DEFINITION_THRESHOLD = 0.1;
+const DEFINITION_THRESHOLD = 0.07;
 const MAX_DEFINITION_WORD_COUNT = 28;
 const MAX_DEFINITION_QUESTION_COUNT = 8;
 const MIN_POINTS_PER_TOPIC = 3;
 const MIN_TOTAL_POINT_COUNT = 6;
-const MIN_POINT_QUALITY = 0.33;
+const MIN_POINT_QUALITY = 0.35;
+const MIN_POINT_RELEVANCE = 0.24;
+
+/** A phrase that is less likely to be a title is not worth recalling. */
+const MIN_ANSWER_PROBABILITY = 0.3;
 
 function findDefinition({ getProbability, cleanText }: ScoredSentence): Definition | undefined {
   if (getProbability('definition') < DEFINITION_THRESHOLD) return undefined;
@@ -37,47 +41,60 @@ function listDefinitions(topics: readonly Topic[]): StudyNotes['definitions'] {
   return deduplicateBy(definitions, ({ term }) => term.toLowerCase());
 }
 
-function listTexts(sentences: readonly ScoredSentence[]): string[] {
-  return sentences.map(({ cleanText }) => cleanText);
+function isMostlyDefinition(sentence: ScoredSentence): boolean {
+  return (findDefinition(sentence)?.definition.length ?? 0) > sentence.cleanText.length / 2;
 }
 
-function rankPoints(sentences: readonly ScoredSentence[], count: number): ScoredSentence[] {
-  const statements = sentences.filter((sentence) => !findDefinition(sentence));
-  return rankImportantSentences(statements, count, MIN_POINT_QUALITY);
+function rankPoints(topic: Topic, lines: readonly NoteLine[], count: number): NoteLine[] {
+  const candidates = listTopicLines(topic, lines).filter(
+    ({ sentence }) =>
+      measureRelevance(sentence) >= MIN_POINT_RELEVANCE && !isMostlyDefinition(sentence),
+  );
+  return rankLines(candidates, count, MIN_POINT_QUALITY);
 }
 
 function listClozeQuestions(
   topics: readonly Topic[],
-  isAnswer: (phrase: KeyPhrase) => boolean,
+  lines: readonly NoteLine[],
 ): ReviewQuestion[] {
-  return topics.flatMap(({ sentences, keyPhrases }) => {
-    const terms = keyPhrases.filter(isAnswer).map(({ text }) => text);
-    return createClozeQuestion(listTexts(rankPoints(sentences, MIN_POINTS_PER_TOPIC)), terms) ?? [];
+  return topics.flatMap((topic) => {
+    const terms = topic.keyPhrases
+      .filter(({ probability }) => probability >= MIN_ANSWER_PROBABILITY)
+      .map(({ text }) => text);
+    const points = rankPoints(topic, lines, MIN_POINTS_PER_TOPIC).map(({ text }) => text);
+    return createClozeQuestion(points, terms) ?? [];
   });
 }
 
-/** The sections draw only on `unusedSentences`. The questions may ask about any sentence. */
+/** A section draws on `unusedLines`, unless its topic would then be missing from the outline. */
 export function composeStudyNotes(
   topics: readonly Topic[],
-  unusedSentences: ReadonlySet<ScoredSentence>,
+  lines: readonly NoteLine[],
+  unusedLines: readonly NoteLine[],
 ): StudyNotes {
   const pointCount = Math.max(MIN_POINTS_PER_TOPIC, MIN_TOTAL_POINT_COUNT / topics.length);
-  const sections = topics.map(({ title, sentences }) => {
-    const candidates = sentences.filter((sentence) => unusedSentences.has(sentence));
-    const points = sortInSpokenOrder(rankPoints(candidates, pointCount)).map(
-      ({ cleanText, segmentIndex }) => ({ text: cleanText, segmentIndex }),
-    );
-    return { heading: title, points };
+  const sections = topics.map((topic) => {
+    const unusedPoints = rankPoints(topic, unusedLines, pointCount);
+    const points =
+      unusedPoints.length > 0 || topics.length === 1
+        ? unusedPoints
+        : rankPoints(topic, lines, pointCount);
+    return {
+      heading: topic.title,
+      points: sortInSpokenOrder(points).map(({ text, sentence }) => ({
+        text,
+        segmentIndex: sentence.segmentIndex,
+      })),
+    };
   });
 
   const definitions = listDefinitions(topics);
-  const questions = [
+  const reviewQuestions = [
     ...definitions.slice(0, MAX_DEFINITION_QUESTION_COUNT).map(({ term, definition }) => ({
       question: `What is meant by “${term}”?`,
       answer: definition,
     })),
-    ...listClozeQuestions(topics, isTerm),
+    ...listClozeQuestions(topics, lines),
   ];
-  const reviewQuestions = questions.length > 0 ? questions : listClozeQuestions(topics, () => true);
   return { sections, definitions, reviewQuestions };
 }

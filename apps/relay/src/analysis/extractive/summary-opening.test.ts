@@ -3,7 +3,12 @@ import { expect, test } from 'vitest';
 import { composeSummaryOpening } from './summary-opening';
 
 function composeText(lines: [speaker: string, text: string][], topics = ['bread']) {
-  const sentences = lines.map(([speaker, cleanText], index) => ({ speaker, cleanText, index }));
+  const sentences = lines.map(([speaker, text], index) => ({
+    speaker,
+    text,
+    cleanText: text,
+    index,
+  }));
   return composeSummaryOpening(sentences, topics).text;
 }
 

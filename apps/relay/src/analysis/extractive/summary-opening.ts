@@ -1,13 +1,16 @@
 import { countWords } from '../../text/split-words';
-import { findSelfIntroducedName, listGuests, type SpokenSentence } from './introductions';
+import {
+  getSpeakerName,
+  listGuests,
+  SPEAKER_LABEL_PATTERN,
+  type SpokenSentence,
+} from './introductions';
 
 /** Someone who says less is an announcer, or asks one question from the audience. */
 const MIN_WORD_FRACTION = 0.05;
 const MAX_SPEAKER_COUNT = 5;
 const MAX_UNNAMED_SPEAKER_COUNT = 3;
 const MAX_GUEST_COUNT = 2;
-
-const SPEAKER_LABEL_PATTERN = /^Speaker \d+$/;
 
 /** The name that the app gives its user. */
 const USER_NAME = 'Me';
@@ -52,11 +55,7 @@ export function composeSummaryOpening(
   topics: readonly string[],
 ): SummaryOpening {
   if (topics.length === 0) return { text: '', sentenceIndices: [] };
-  const names = listMainSpeakers(sentences).map((speaker) =>
-    SPEAKER_LABEL_PATTERN.test(speaker)
-      ? (findSelfIntroducedName(speaker, sentences) ?? speaker)
-      : speaker,
-  );
+  const names = listMainSpeakers(sentences).map((speaker) => getSpeakerName(speaker, sentences));
   const guests = listGuests(names, sentences).slice(0, MAX_GUEST_COUNT);
   return {
     text: [

@@ -1,6 +1,6 @@
-import type { SentenceClassifier } from '../../engines/classifier/sentence-classifier';
+import type { ExtractiveModels } from '../../engines/classifier/load-models';
 import { analyseConversation } from '../analyse-conversation';
-import { ExtractiveDrafter } from './extractive-drafter';
+import { createExtractiveDrafter } from './extractive-drafter';
 
 /** Has a decision, a figure and a deadline, so that every step of the analysis runs. */
 const WARM_UP_TEXT =
@@ -10,11 +10,11 @@ const WARM_UP_TEXT =
 const REPETITION_COUNT = 10;
 
 /** Initialises the date parser, the number formats and the compiled code before the first request. */
-export async function warmUpAnalysis(classifier: SentenceClassifier): Promise<void> {
+export async function warmUpAnalysis(models: ExtractiveModels): Promise<void> {
   const text = WARM_UP_TEXT.repeat(REPETITION_COUNT);
   const segments = [{ id: 'warm-up', speaker: null, startMs: 0, endMs: 0, text }];
   await analyseConversation(
     { segments, noteStyle: 'general', recordingDate: '2000-01-03', language: 'en' },
-    new ExtractiveDrafter(segments, classifier),
+    await createExtractiveDrafter(segments, models),
   );
 }

@@ -29,7 +29,7 @@ export class ClassifierEngine implements Analyser {
   private readonly pool = new WorkerPool<ClassifierTasks>(1, {
     moduleUrl: new URL('classifier-worker.ts', import.meta.url),
     moduleArguments: [],
-    environment: {},
+    environment: { ORT_DISABLE_TELEMETRY: '1' },
   });
 
   constructor() {

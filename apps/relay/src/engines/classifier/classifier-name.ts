@@ -1,2 +1,2 @@
 /** Stored with each analysis. Increment the version when a release changes the weights. */
-export const CLASSIFIER_NAME = 'saidso-classifier-v2';
+export const CLASSIFIER_NAME = 'saidso-classifier-v3';

@@ -6,10 +6,10 @@ import type {
 } from '@saidso/contracts/analyse';
 
 import { analyseConversation, writeNotes } from '../../analysis/analyse-conversation';
-import { ExtractiveDrafter } from '../../analysis/extractive/extractive-drafter';
+import { createExtractiveDrafter } from '../../analysis/extractive/extractive-drafter';
 import { warmUpAnalysis } from '../../analysis/extractive/warm-up';
 import { serveTasks } from '../workers/serve-tasks';
-import { loadSentenceClassifier } from './sentence-classifier';
+import { loadModels } from './load-models';
 
 export type ClassifierTasks = {
   analyseConversation: (request: AnalyseRequest) => Promise<AnalyseResponse>;
@@ -17,12 +17,12 @@ export type ClassifierTasks = {
 };
 
 await serveTasks(async (): Promise<ClassifierTasks> => {
-  const classifier = await loadSentenceClassifier();
-  await warmUpAnalysis(classifier);
+  const models = await loadModels();
+  await warmUpAnalysis(models);
   return {
-    analyseConversation: (request) =>
-      analyseConversation(request, new ExtractiveDrafter(request.segments, classifier)),
-    writeNotes: (request) =>
-      writeNotes(request, new ExtractiveDrafter(request.segments, classifier)),
+    analyseConversation: async (request) =>
+      analyseConversation(request, await createExtractiveDrafter(request.segments, models)),
+    writeNotes: async (request) =>
+      writeNotes(request, await createExtractiveDrafter(request.segments, models)),
   };
 });

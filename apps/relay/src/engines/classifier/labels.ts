@@ -1,33 +1,25 @@
-/** Learned from model-labelled conversations, in which one sentence states each item. */
-export const STATEMENT_LABELS = [
+/** The order of the network's outputs. */
+export const LABELS = [
   'decision',
+  /** A decision, or a firm proposal whatever became of it. */
+  'proposal',
+  /** An auxiliary target, which depends on the reply to a proposal. */
+  'rejected',
   'action',
   'open_question',
   'key_point',
   'definition',
   'quote',
+  'topic_start',
+  // People linked the sentence to that section of a meeting's minutes.
+  'minuted_decision',
+  'minuted_action',
+  'minuted_extract',
 ] as const;
-
-/** Learned from recorded meetings, whose annotators marked the sentences that support each item. */
-export const MEETING_LABELS = ['meeting_action', 'meeting_extract'] as const;
-
-/**
- * These find decisions in unscripted speech. `meeting_decision` is the annotators' label, and
- * `stated_decision` marks the wording of a decision, whether or not the annotators linked it.
- */
-export const DECISION_LABELS = ['meeting_decision', 'stated_decision'] as const;
-
-/** `spontaneous` tells recorded meetings and talks from the model-labelled conversations. */
-export const LABELS = [
-  ...STATEMENT_LABELS,
-  ...MEETING_LABELS,
-  ...DECISION_LABELS,
-  'spontaneous',
-] as const;
-
-/** The network also learns `rejected`, which teaches it to read the reply to a proposal. */
-export const NETWORK_LABELS = [...STATEMENT_LABELS, 'meeting_extract', 'rejected'] as const;
 
 export type Label = (typeof LABELS)[number];
-export type DecisionLabel = (typeof DECISION_LABELS)[number];
-export type TrainingLabel = Label | (typeof NETWORK_LABELS)[number];
+
+/** A statement's worth as a line of notes, from the worst. A reader keeps a `good` one unedited. */
+export const GRADES = ['unusable', 'weak', 'good', 'highlight', 'quotable'] as const;
+
+export type Grade = (typeof GRADES)[number];

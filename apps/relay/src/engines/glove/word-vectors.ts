@@ -6,7 +6,7 @@ export const WORD_VECTOR_DIMENSIONS = 100;
 export class WordVectors {
   constructor(
     private readonly rankByWord: ReadonlyMap<string, number>,
-    private readonly matrix: Float32Array,
+    readonly matrix: Float32Array,
   ) {}
 
   /** Returns 0 for the most frequent word, and `undefined` for a word outside the vocabulary. */

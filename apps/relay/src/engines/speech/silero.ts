@@ -6,7 +6,7 @@ import {
   FRAME_SAMPLE_COUNT,
   sliceFrames,
 } from '../../speech/audio/sample-format';
-import { getFloats, getOutput } from './onnx-session';
+import { getFloats, getOutput } from '../onnx-session';
 
 /** Each input row starts with this many samples of the previous frame. */
 const CONTEXT_SAMPLE_COUNT = 64;

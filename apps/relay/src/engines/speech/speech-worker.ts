@@ -5,7 +5,7 @@ import { MODEL_PATHS } from '../model-files/built-in-models';
 import { serveTasks } from '../workers/serve-tasks';
 import type { YieldControl } from '../workers/worker-protocol';
 import { loadMoonshineTasks, type MoonshineTasks } from './moonshine/moonshine-tasks';
-import { createSession } from './onnx-session';
+import { createSession } from '../onnx-session';
 import { convertCheckpoint } from './resemblyzer/convert-checkpoint';
 import { computeVoiceEmbeddings } from './resemblyzer/resemblyzer';
 import { computeSpeechProbabilities } from './silero';

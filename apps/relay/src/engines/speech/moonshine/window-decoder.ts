@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { type InferenceSession, Tensor } from 'onnxruntime-node';
 
 import { MODEL_PATHS } from '../../model-files/built-in-models';
-import { createSession, getOutput } from '../onnx-session';
+import { createSession, getOutput } from '../../onnx-session';
 import type { PredictTokens } from './beam-search';
 import { buildDecoderModel, TOP_TOKEN_COUNT } from './decoder-graph';
 import { buildEncoderModel } from './encoder-graph';

@@ -1,7 +1,7 @@
 import { type InferenceSession, Tensor } from 'onnxruntime-node';
 
 import { computeRootMeanSquare, SAMPLE_RATE } from '../../../speech/audio/sample-format';
-import { getFloats, getOutput } from '../onnx-session';
+import { getFloats, getOutput } from '../../onnx-session';
 import { VOICE_EMBEDDING_SIZE } from '../speech-engine';
 
 /** The duration on which the model was trained. */
