@@ -188,6 +188,20 @@ test('what an agent does during the call is no confident task', async () => {
   expect(await listConfident('followup', lines)).toEqual([]);
 });
 
+test('a decision that runs on from a finding is one confident insight', async () => {
+  const { insights } = await analyseLines([
+    'Sleep improves memory more than extra study does we decided to move the exam to March.',
+  ]);
+  expect(insights).toMatchObject([{ kind: 'decision', suggested: false }]);
+});
+
+test('the summary states a decision in the words of its insight', async () => {
+  const { summary, insights } = await analyseLines([
+    'Ana: We decided to close the Denver warehouse in June, and that is that.',
+  ]);
+  expect(summary).toBe(insights[0].text);
+});
+
 test('a sentence inside a quotation is no key point', async () => {
   const { keyPoints } = await analyseLines([
     'Ana: The advert says "Sign today. Our rivals doubled their prices last year. Call now."',

@@ -37,10 +37,12 @@ class ExtractiveDrafter implements Drafter {
   ) {}
 
   async draftAnalysis(): Promise<AnalysisDraft> {
-    const insights = [
-      ...pickInsights(this.sentences),
-      ...pickHighlights(this.lines, this.sentences.length),
-    ];
+    const outcomes = pickInsights(this.sentences);
+    const otherLines = excludeEvidence(
+      this.lines,
+      outcomes.filter(({ suggested }) => !suggested),
+    );
+    const insights = [...outcomes, ...pickHighlights(otherLines, this.sentences.length)];
     const keyPhrases = rankKeyPhrases(this.phraseFinder.listCandidates());
     const overview = pickSummary(this.sentences, this.lines, insights, keyPhrases);
     // In a short conversation nothing recurs, so only the summary shows which phrases matter.

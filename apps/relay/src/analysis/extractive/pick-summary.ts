@@ -50,6 +50,16 @@ function removeNearbyLines(rankedLines: readonly NoteLine[], minDistance: number
   );
 }
 
+/** The summary follows a changed, edited or dismissed insight only where it has the same text. */
+function excludeRewordings(
+  lines: readonly NoteLine[],
+  insights: readonly InsightDraft[],
+): NoteLine[] {
+  const insightTexts = new Set(insights.map(({ text }) => text));
+  const unrelatedLines = new Set(excludeEvidence(lines, insights));
+  return lines.filter((line) => unrelatedLines.has(line) || insightTexts.has(line.text));
+}
+
 /** No sentence appears in two sections, unless it is a decision or the summary has no other. */
 export function pickSummary(
   sentences: readonly ScoredSentence[],
@@ -69,9 +79,10 @@ export function pickSummary(
 
   const keyPointCount = Math.min(Math.ceil(Math.log(sentences.length + 1)), MAX_KEY_POINT_COUNT);
   const rankedLines = rankLines(
-    excludeEvidence(lines, [...listOfKind('followup'), ...quotes]).filter(
-      ({ sentence }) => !opening.sentenceIndices.includes(sentence.index),
-    ),
+    excludeEvidence(excludeRewordings(lines, insights), [
+      ...listOfKind('followup'),
+      ...quotes,
+    ]).filter(({ sentence }) => !opening.sentenceIndices.includes(sentence.index)),
     SUMMARY_LINE_COUNT + keyPointCount,
     minQuality.summary,
     topics.flatMap(({ stems }) => stems),

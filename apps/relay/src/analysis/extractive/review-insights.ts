@@ -8,13 +8,18 @@ import type { ScoredSentence } from './scored-sentence';
 const MAX_DISFLUENT_WORD_COUNT = 22;
 const MAX_WORD_COUNT = 45;
 
-/** A need that someone welcomes, as in "We want 40 seats." "Great.", also scores as a decision. */
-const MAX_KEY_POINT_PROBABILITY = 0.5;
+const WISH_PATTERN = /\b(?:wants?|(?:would|'d) like|hoping)\b/;
+const MIN_NEED_PROBABILITY = 0.5;
 
 function isRambling(text: string): boolean {
   return (
     countWords(text) > (countDisfluencies(text) > 0 ? MAX_DISFLUENT_WORD_COUNT : MAX_WORD_COUNT)
   );
+}
+
+/** A need that someone welcomes, as in "We want 40 seats." "Great.", also scores as a decision. */
+function statesNeed({ cleanText, getProbability }: ScoredSentence): boolean {
+  return WISH_PATTERN.test(cleanText) && getProbability('key_point') >= MIN_NEED_PROBABILITY;
 }
 
 /** "Shall we?" decides nothing while its speaker talks on, or another question follows. */
@@ -40,7 +45,7 @@ export function isPresentable(
   switch (kind) {
     case 'decision':
       return (
-        sentence.getProbability('key_point') < MAX_KEY_POINT_PROBABILITY &&
+        !statesNeed(sentence) &&
         !isRambling(text) &&
         !awaitsReply(sentence, sentences[sentence.index + 1])
       );
