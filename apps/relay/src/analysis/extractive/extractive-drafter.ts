@@ -38,10 +38,7 @@ class ExtractiveDrafter implements Drafter {
 
   async draftAnalysis(): Promise<AnalysisDraft> {
     const outcomes = pickInsights(this.sentences);
-    const otherLines = excludeEvidence(
-      this.lines,
-      outcomes.filter(({ suggested }) => !suggested),
-    );
+    const otherLines = excludeEvidence(this.lines, outcomes);
     const insights = [...outcomes, ...pickHighlights(otherLines, this.sentences.length)];
     const keyPhrases = rankKeyPhrases(this.phraseFinder.listCandidates());
     const overview = pickSummary(this.sentences, this.lines, insights, keyPhrases);
